@@ -1,0 +1,6 @@
+export const channelErrors = {
+  bad_signature: 'The signature is wrong or missing',
+  bad_handshake: 'The verify token is wrong',
+  outcome_unknown: 'May not have been delivered',
+  platform_unreachable: 'Could not reach {{platform}}',
+};

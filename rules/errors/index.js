@@ -1,0 +1,17 @@
+import { channelErrors } from './channels.js';
+import { conversationErrors } from './conversations.js';
+import { customerErrors } from './customers.js';
+import { generalErrors } from './general.js';
+import { signInErrors } from './signIn.js';
+
+/** The English text of every error code. `{{name}}` is filled from the error's details. */
+export const errorTexts = {
+  ...generalErrors,
+  ...signInErrors,
+  ...conversationErrors,
+  ...channelErrors,
+  ...customerErrors,
+};
+
+export const errorText = (code, details = {}) =>
+  errorTexts[code].replace(/{{(\w+)}}/g, (_, name) => details[name]);

@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import { codePoints } from './text.js';
+
+export const NAME_LENGTH = 80;
+
+export const id = z.string().min(1).max(64);
+
+export const clientId = z.string().min(1).max(64);
+
+export const personName = z
+  .string('name_required')
+  .trim()
+  .normalize('NFC')
+  .min(1, 'name_required')
+  .refine((name) => codePoints(name) <= NAME_LENGTH, 'name_too_long');
+
+/** A query parameter that may be left out or left blank. */
+export const optionalParameter = (schema) =>
+  z.preprocess((value) => (value === '' ? undefined : value), schema.optional());
+
+export const pageQuery = z.object({
+  limit: optionalParameter(z.coerce.number().int().min(1).max(100)).transform((n) => n ?? 30),
+  cursor: optionalParameter(z.string().max(1000)),
+});
+
+export const searchQuery = optionalParameter(z.string().max(200));
+
+export const idParameter = z.object({ id: z.string() });

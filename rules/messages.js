@@ -1,0 +1,20 @@
+import * as z from 'zod';
+import { channelLimits } from './channels.js';
+import { clientId, optionalParameter, pageQuery } from './fields.js';
+
+export const PREVIEW_LENGTH = 100;
+
+/** `before` is a `seq`, for a device that knows which messages it lacks. */
+export const messagesQuery = pageQuery.extend({ before: optionalParameter(z.coerce.number().int().min(1)) });
+
+export const outgoingMessage = z.object({
+  clientId,
+  text: z.string('text_required'),
+});
+
+/** Why `text` cannot go out on `channel`, as an error code with its details; null when it can. */
+export function textProblem(text, channel) {
+  const limit = channelLimits[channel].textLength;
+  if (text.trim() === '') return { code: 'text_required' };
+  return text.length > limit ? { code: 'text_too_long', limit } : null;
+}

@@ -1,0 +1,28 @@
+import cookie from '@fastify/cookie';
+import Fastify from 'fastify';
+import { notFound } from '../core/errors.js';
+import { importFolder } from '../core/modules.js';
+import { answerError } from './errors.js';
+import { guardRoutes } from './guard.js';
+import { acceptJson } from './input.js';
+import { serveSocket } from './socket.js';
+import { serveWebApp } from './webApp.js';
+
+/** The HTTP side. Each file of `routes/` exports a function of the app and the context. */
+export async function buildApp(context) {
+  const app = Fastify({ trustProxy: context.settings.trustProxy });
+  app.setErrorHandler(answerError(context));
+  app.setNotFoundHandler(() => {
+    throw notFound();
+  });
+  acceptJson(app);
+  await app.register(cookie, { hook: false });
+  guardRoutes(app, context);
+
+  await serveSocket(app, context);
+  for (const [, routes] of await importFolder(new URL('./routes/', import.meta.url))) {
+    await app.register(async (scope) => routes.default(scope, context));
+  }
+  await app.register(async (scope) => serveWebApp(scope, context));
+  return app;
+}

@@ -1,0 +1,27 @@
+import websocket from '@fastify/websocket';
+import { importFolder } from '../core/modules.js';
+import { createFeed } from '../services/feed.js';
+import { open } from './guard.js';
+import { attendSocket } from './socketClient.js';
+
+const FRAME_BYTES = 64 * 1024;
+
+/**
+ * Each file of `frames/` exports a function of the context that returns `handlers` by frame type,
+ * each `{schema, handle(client, data)}`, and may add `onReady(client)`, `onClose(client)` and `stop()`.
+ */
+export async function serveSocket(app, context) {
+  const modules = await importFolder(new URL('./frames/', import.meta.url));
+  const features = modules.map(([, module]) => module.default(context));
+  const handlers = new Map(features.flatMap((feature) => Object.entries(feature.handlers)));
+  const feed = createFeed(context);
+
+  await app.register(websocket, { options: { maxPayload: FRAME_BYTES } });
+  app.get('/socket', { ...open, websocket: true, schema: { hide: true } }, (socket) =>
+    attendSocket(socket, { context, feed, features, handlers }),
+  );
+  app.addHook('onClose', async () => {
+    feed.stop();
+    await Promise.all(features.map((feature) => feature.stop?.()));
+  });
+}

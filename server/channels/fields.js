@@ -1,0 +1,22 @@
+import * as z from 'zod';
+
+export const secret = z.string('is missing').trim().min(1, 'is missing');
+
+/** Platform ids are often pasted into JSON as numbers; one too long to survive that is refused. */
+export const numericId = z
+  .union([z.string().trim(), z.int().transform(String)], 'must be given as a string of digits')
+  .pipe(z.string().regex(/^\d+$/, 'must be digits only'));
+
+export const accountSettings = (shape) =>
+  z.strictObject({
+    ...shape,
+    apiBase: z
+      .url({ protocol: /^https?$/ })
+      .transform((url) => url.replace(/\/+$/, ''))
+      .optional(),
+  });
+
+/** What a kind of message becomes when we have no better way to show it. */
+export const unsupported = { text: '', content: { type: 'unsupported' } };
+
+export const listOf = (value) => (Array.isArray(value) ? value : []);

@@ -1,0 +1,16 @@
+import * as messenger from './messenger/index.js';
+import * as telegram from './telegram/index.js';
+import * as tiktok from './tiktok/index.js';
+import * as whatsapp from './whatsapp/index.js';
+
+/**
+ * Each channel knows its platform's wire and nothing of the database:
+ *
+ * - `settings`: the zod schema of an account's settings; `externalIdOf(settings)`: the platform's id
+ * - `connect(line, webhookUrl)`: checks the settings and subscribes; `line` is `{settings, timeoutMs}`
+ * - `handshake(settings, query)`, where the platform has one
+ * - `isSigned(settings, {headers, body})`: checks a webhook's raw bytes
+ * - `read(payload)`: neutral items, `{account, customer: {ids, address, name, phone}, externalId, at, text}`
+ * - `send(line, {address, text, reference})`: gives `{externalId}` or throws as in outcomes.js
+ */
+export const channels = { messenger, telegram, tiktok, whatsapp };

@@ -1,0 +1,30 @@
+import { text } from 'node:stream/consumers';
+import { readSettings } from '../core/settings.js';
+import { openContext } from '../services/context.js';
+import { demoSettings } from './demo/settings.js';
+
+/** Adds a command with what every administrator's command has: `--json`, `--demo` and an example. */
+export const adminCommand = (parent, usage, description, example) =>
+  parent
+    .command(usage)
+    .description(description)
+    .option('--json', 'print one JSON value')
+    .option('--demo', "act on the demo's data")
+    .addHelpText('after', `\nExample:\n  team-inbox ${example}`);
+
+/** An action that runs `work(context, ...arguments, options)` and prints its result with `describe`. */
+export const administer =
+  (work, describe) =>
+  async (...given) => {
+    const options = given.pop().opts();
+    const context = await openContext(options.demo ? demoSettings() : readSettings());
+    try {
+      const result = await work(context, ...given);
+      console.log(options.json ? JSON.stringify(result, null, 2) : describe(result));
+    } finally {
+      await context.close();
+    }
+  };
+
+/** Standard input without the line ending that `echo` adds. */
+export const standardInput = async () => (await text(process.stdin)).replace(/\r?\n$/, '');

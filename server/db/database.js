@@ -1,0 +1,27 @@
+import { join } from 'node:path';
+import { Kysely } from 'kysely';
+import { migrate } from './migrate.js';
+import { createWriter } from './writer.js';
+
+async function openEngine({ databaseUrl, dataDir }, log) {
+  if (databaseUrl) return (await import('./postgres.js')).openPostgres(databaseUrl, log);
+  return (await import('./sqlite.js')).openSqlite(join(dataDir, 'team-inbox.sqlite'));
+}
+
+/** Opens and migrates the database. Nothing outside this folder knows which kind it is. */
+export async function openDatabase(settings, log) {
+  const engine = await openEngine(settings, log);
+  const kysely = new Kysely({ dialect: engine.dialect });
+  const write = createWriter(kysely, engine);
+
+  async function close() {
+    await engine.close();
+    await kysely.destroy();
+  }
+
+  await migrate(write, engine.types).catch(async (error) => {
+    await close();
+    throw error;
+  });
+  return { kysely, write, signals: engine.signals, close };
+}

@@ -1,0 +1,46 @@
+import { hash } from 'node:crypto';
+import { PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { SetupError } from '../core/errors.js';
+import { postgresSignals } from './postgresSignals.js';
+
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+// PostgreSQL refuses U+0000 in text, and a customer's message must never be refused.
+const storable = (value) => (typeof value === 'string' ? value.replaceAll('\0', '\ufffd') : value);
+
+class Client extends pg.Client {
+  query(text, values, ...rest) {
+    return super.query(text, Array.isArray(values) ? values.map(storable) : values, ...rest);
+  }
+}
+
+export async function openPostgres(connectionString, log) {
+  const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const pool = new pg.Pool({ ...config, Client, types });
+  const dropped = (err) => log.warn({ err }, 'a database connection dropped');
+  pool.on('error', dropped);
+  // The pool listens only to idle clients, and an unheard error would end the process.
+  pool.on('connect', (client) => client.on('error', dropped));
+
+  await pool.query('select 1').catch(async (error) => {
+    await pool.end();
+    throw new SetupError(
+      `Cannot open the database in DATABASE_URL: ${error.message || error.code}`,
+    );
+  });
+  const signals = postgresSignals({ config, pool, log });
+
+  return {
+    dialect: new PostgresDialect({ pool }),
+    // Keys sort by code point, as they do in SQLite.
+    types: { key: sql`text collate "C"`, integer: 'bigint' },
+    laneOf: (lock) => lock,
+    begin: (lock) =>
+      `begin; select pg_advisory_xact_lock(${hash('sha256', lock, 'buffer').readUIntBE(0, 6)})`,
+    signals,
+    close: signals.close,
+  };
+}

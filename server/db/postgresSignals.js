@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter } from 'node:events';
+import pg from 'pg';
+
+const RELISTEN_MS = 1000;
+
+/** Small messages between the processes on one database. One can be lost, so none is relied on. */
+export function postgresSignals({ config, pool, log }) {
+  const emitter = new EventEmitter();
+  const self = randomUUID();
+  const missed = (err) => log.debug({ err }, 'a signal was lost');
+  let listener = null;
+  let timer = null;
+
+  function listen() {
+    listener = new pg.Client(config);
+    listener.on('error', missed);
+    listener.on('notification', ({ payload: text }) => {
+      const { from, topic, payload } = JSON.parse(text);
+      if (from !== self) emitter.emit(topic, payload);
+    });
+    listener.once('end', () => (timer = setTimeout(listen, RELISTEN_MS)));
+    const client = listener;
+    client
+      .connect()
+      .then(() => client.query('listen team_inbox'))
+      .catch(missed);
+  }
+
+  return {
+    publish(topic, payload) {
+      emitter.emit(topic, payload);
+      const text = JSON.stringify({ from: self, topic, payload });
+      pool.query("select pg_notify('team_inbox', $1)", [text]).catch(missed);
+    },
+    subscribe(topic, handler) {
+      if (!listener) listen();
+      emitter.on(topic, handler);
+    },
+    async close() {
+      clearTimeout(timer);
+      await listener?.removeAllListeners('end').end();
+    },
+  };
+}

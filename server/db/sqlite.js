@@ -1,0 +1,54 @@
+import { EventEmitter } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import { SqliteDialect } from 'kysely';
+
+const BUSY_MS = 10_000;
+const CACHED_STATEMENTS = 1000;
+
+// Two processes turning a new file to WAL at once get SQLITE_BUSY without the busy timeout.
+async function useWal(database) {
+  for (const deadline = Date.now() + BUSY_MS; ; await sleep(20)) {
+    try {
+      return database.pragma('journal_mode = WAL');
+    } catch (error) {
+      if (!error.code?.startsWith('SQLITE_BUSY') || Date.now() > deadline) throw error;
+    }
+  }
+}
+
+function preparingOnce(database) {
+  const statements = new Map();
+  return {
+    close: () => database.close(),
+    prepare(text) {
+      if (!statements.has(text)) {
+        if (statements.size === CACHED_STATEMENTS) statements.clear();
+        statements.set(text, database.prepare(text));
+      }
+      return statements.get(text);
+    },
+  };
+}
+
+export async function openSqlite(file) {
+  const database = new Database(file, { timeout: BUSY_MS });
+  await useWal(database);
+  // A reopened WAL database comes up as NORMAL, which can lose commits in a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  const emitter = new EventEmitter();
+
+  return {
+    dialect: new SqliteDialect({ database: preparingOnce(database) }),
+    types: { key: 'text', integer: 'integer' },
+    // One writer at a time holds the whole file, so every lock is the same lock.
+    laneOf: () => 'file',
+    begin: () => 'begin immediate',
+    signals: {
+      publish: (topic, payload) => emitter.emit(topic, payload),
+      subscribe: (topic, listener) => emitter.on(topic, listener),
+    },
+    close: async () => {},
+  };
+}

@@ -1,0 +1,23 @@
+export default function leases({ db, now }) {
+  return {
+    /** Takes or renews the right to do a named job in one place only. Tells whether it is held. */
+    async hold(name, holder, forMs) {
+      const lease = { holder, until: now + forMs };
+      const held = await db
+        .insertInto('leases')
+        .values({ name, ...lease })
+        .onConflict((conflict) =>
+          conflict
+            .column('name')
+            .doUpdateSet(lease)
+            .where((eb) => eb.or([eb('leases.holder', '=', holder), eb('leases.until', '<', now)])),
+        )
+        .returning('name')
+        .executeTakeFirst();
+      return held !== undefined;
+    },
+
+    release: (name, holder) =>
+      db.deleteFrom('leases').where('name', '=', name).where('holder', '=', holder).execute(),
+  };
+}

@@ -1,0 +1,17 @@
+import { newId } from '../rows.js';
+
+export default function organizations({ db, now }) {
+  return {
+    byCode: (code) =>
+      db.selectFrom('organizations').selectAll().where('code', '=', code).executeTakeFirst(),
+
+    cursors: () => db.selectFrom('organizations').select(['id', 'cursor']).execute(),
+
+    add: (organization) =>
+      db
+        .insertInto('organizations')
+        .values({ ...organization, id: newId(), createdAt: now })
+        .returningAll()
+        .executeTakeFirst(),
+  };
+}

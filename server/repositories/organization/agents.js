@@ -1,0 +1,34 @@
+import { newId, updateVersioned } from '../rows.js';
+
+export default function agents(scope) {
+  const { db, orgId, now } = scope;
+  const all = () => db.selectFrom('agents').selectAll().where('orgId', '=', orgId);
+
+  return {
+    get: (id) => all().where('id', '=', id).executeTakeFirst(),
+    byEmail: (email) => all().where('email', '=', email).executeTakeFirst(),
+    list: () => all().orderBy('id').execute(),
+
+    add: (agent) =>
+      db
+        .insertInto('agents')
+        .values({ ...agent, id: newId(), orgId, pushEnabled: 1, createdAt: now, version: 1 })
+        .returningAll()
+        .executeTakeFirst(),
+
+    update: (agent, changes) => updateVersioned(scope, 'agents', agent, changes),
+
+    view: (agent) => ({
+      id: agent.id,
+      orgId: agent.orgId,
+      displayName: agent.displayName,
+      email: agent.email,
+      role: agent.role,
+      avatarUrl: null,
+      pushEnabled: Boolean(agent.pushEnabled),
+      away: Boolean(agent.away),
+      disabled: agent.disabledAt !== null,
+      version: agent.version,
+    }),
+  };
+}

@@ -1,0 +1,77 @@
+import { pageOf } from '../paging.js';
+import { fromJson, isoTime, newId, toJson, updateVersioned } from '../rows.js';
+
+export default function messages(scope) {
+  const { db, orgId, now } = scope;
+  const all = () => db.selectFrom('messages').selectAll().where('orgId', '=', orgId);
+  const within = (conversationId) => all().where('conversationId', '=', conversationId);
+
+  return {
+    get: (id) => all().where('id', '=', id).executeTakeFirst(),
+
+    byClientId: (conversationId, clientId) =>
+      within(conversationId).where('clientId', '=', clientId).executeTakeFirst(),
+
+    byExternalId: (conversationId, externalId) =>
+      within(conversationId).where('externalId', '=', externalId).executeTakeFirst(),
+
+    /** The newest page, oldest first within it. */
+    async page(conversationId, { before, limit, cursor }) {
+      const older = within(conversationId).where('seq', '<', before ?? Number.MAX_SAFE_INTEGER);
+      const page = await pageOf(older, { by: { seq: Number }, limit, cursor });
+      return { ...page, items: page.items.reverse() };
+    },
+
+    async countReceivedAfter(conversationId, seq) {
+      const { count } = await within(conversationId)
+        .clearSelect()
+        .select((eb) => eb.fn.countAll().as('count'))
+        .where('seq', '>', seq)
+        .where('direction', '=', 'in')
+        .executeTakeFirst();
+      return count;
+    },
+
+    add: ({ content = null, attachments = null, ...message }) =>
+      db
+        .insertInto('messages')
+        .values({
+          id: newId(),
+          orgId,
+          kind: 'message',
+          createdAt: now,
+          version: 1,
+          ...message,
+          content: toJson(content),
+          attachments: toJson(attachments),
+        })
+        .returningAll()
+        .executeTakeFirst(),
+
+    update: (message, changes) => updateVersioned(scope, 'messages', message, changes),
+
+    view(message) {
+      const attachments = fromJson(message.attachments) ?? [];
+      return {
+        id: message.id,
+        conversationId: message.conversationId,
+        seq: message.seq,
+        kind: message.kind,
+        direction: message.direction,
+        text: message.text,
+        content: fromJson(message.content),
+        attachments,
+        attachmentUrl: attachments[0]?.url ?? null,
+        sentBy: message.sentBy,
+        clientId: message.clientId,
+        state: message.state,
+        failureCode: message.failureCode,
+        failureReason: message.failureReason,
+        deliveredAt: isoTime(message.deliveredAt),
+        readAt: isoTime(message.readAt),
+        createdAt: isoTime(message.createdAt),
+        version: message.version,
+      };
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { importFolder } from '../core/modules.js';
+
+/** A class whose instances build each repository of a folder, under its file's name, on first use. */
+async function scopeOver(folder) {
+  class Scope {
+    constructor(parts) {
+      Object.assign(this, parts);
+    }
+  }
+  for (const [name, module] of await importFolder(new URL(folder, import.meta.url))) {
+    Object.defineProperty(Scope.prototype, name, {
+      get() {
+        return Object.defineProperty(this, name, { value: module.default(this) })[name];
+      },
+    });
+  }
+  return Scope;
+}
+
+const OrganizationScope = await scopeOver('./organization/');
+const InstallationScope = await scopeOver('./installation/');
+
+/**
+ * The way to all stored data. Inside a change, use only the repositories handed to it and wait on
+ * nothing else: SQLite has one connection, so a `store.read` there would wait for ever.
+ */
+export function createStore({ database, vault, clock }) {
+  const across = (db) => new InstallationScope({ db, vault, now: clock() });
+  const within = (db, orgId, signal) =>
+    new OrganizationScope({ db, vault, orgId, now: clock(), signal });
+
+  return {
+    /** One organization's repositories, for reading. */
+    read: (orgId) => within(database.kysely, orgId),
+
+    /**
+     * Runs `work` in one transaction with its events, holding the organization's lock. The scope's
+     * `signal(topic, payload)` is published once that is committed.
+     */
+    async change(orgId, work) {
+      const signals = [];
+      const result = await database.write(orgId, async (db) => {
+        const scope = within(db, orgId, (...signal) => signals.push(signal));
+        const value = await work(scope);
+        await scope.events.flush();
+        return value;
+      });
+      for (const signal of signals) database.signals.publish(...signal);
+      return result;
+    },
+
+    /** The repositories that span organizations, for reading. */
+    installation: () => across(database.kysely),
+
+    changeInstallation: (work) => database.write('installation', (db) => work(across(db))),
+  };
+}

@@ -1,0 +1,26 @@
+import { found } from '../core/errors.js';
+import { composeOutgoing } from './outgoing.js';
+import { appendAnswer } from './waiting.js';
+
+/**
+ * Stores a reply with its delivery and gives an unassigned chat to the replier. A `clientId` that
+ * is already known gets the first result, so a device can resend as often as it needs to.
+ */
+export function reply({ store }, agent, conversationId, input) {
+  return store.change(agent.orgId, async (change) => {
+    const { conversations, messages, deliveries } = change;
+    const conversation = found(await conversations.get(conversationId));
+    const known = await messages.byClientId(conversationId, input.clientId);
+    if (known) return { message: messages.view(known), isNew: false };
+
+    const fields = await composeOutgoing(change, conversation, input);
+    const { message } = await appendAnswer(
+      change,
+      conversation,
+      { ...fields, clientId: input.clientId, sentBy: agent.id, state: 'sending' },
+      { assigneeId: conversation.assigneeId ?? agent.id },
+    );
+    await deliveries.add(conversation, message.id);
+    return { message: messages.view(message), isNew: true };
+  });
+}

@@ -1,0 +1,37 @@
+import { PREVIEW_LENGTH } from '../../rules/messages.js';
+import { firstCodePoints } from '../../rules/text.js';
+
+/** Saves changes to a conversation and tells the team. */
+export async function changeConversation({ conversations, events }, conversation, changes) {
+  const changed = await conversations.update(conversation, changes);
+  events.add('conversation.updated', conversations.view(changed));
+  return changed;
+}
+
+/** Saves changes to a message and tells the team. */
+export async function changeMessage({ messages, events }, message, changes) {
+  const changed = await messages.update(message, changes);
+  events.add('message.state', messages.view(changed));
+  return changed;
+}
+
+/**
+ * Puts a message at the end of a conversation, with the `effects` it has on that conversation.
+ * The row is announced first, so a device always knows the conversation of a message it is sent.
+ */
+export async function appendMessage(change, conversation, fields, effects = {}) {
+  const seq = conversation.lastSeq + 1;
+  const message = await change.messages.add({ ...fields, conversationId: conversation.id, seq });
+  const shownInRow = message.kind === 'message' && {
+    lastMessageAt: change.now,
+    lastMessagePreview: firstCodePoints(message.text, PREVIEW_LENGTH),
+  };
+
+  const changed = await changeConversation(change, conversation, {
+    lastSeq: seq,
+    ...shownInRow,
+    ...effects,
+  });
+  change.events.add('message.new', change.messages.view(message));
+  return { message, conversation: changed };
+}

@@ -1,0 +1,92 @@
+import { startSimulator } from '../../../simulator/index.js';
+import { addSimulatedAccounts, connectSimulatedAccounts } from '../../cli/demo/wiring.js';
+import { readSettings } from '../../core/settings.js';
+import { startServer } from '../../server.js';
+import { addAgent } from '../../services/agents.js';
+import { addOrganization } from '../../services/organizations.js';
+import { agentClient, httpClient } from './clients.js';
+import { emptyStorage } from './storage.js';
+import { until } from './waiting.js';
+
+export const PASSWORD = 'jasmine kettle 42';
+
+const TEAM = { mai: ['Mai', 'agent'], dara: ['Dara', 'agent'], somchai: ['Somchai', 'lead'] };
+
+async function addShop(installation, code, fields) {
+  const { server, simulator, anyone } = installation;
+  const place = { name: 'Lotus Tea', country: 'VN', timezone: 'Asia/Ho_Chi_Minh', currency: 'USD' };
+  const organization = await addOrganization(server.context, { ...place, ...fields, code });
+  await addSimulatedAccounts(server, simulator, organization);
+  const accounts = await connectSimulatedAccounts(server, simulator, organization.id);
+  const credentials = (name) => ({
+    orgCode: code,
+    email: `${name}@${code}.example`,
+    password: PASSWORD,
+  });
+  const signIn = async (name) =>
+    agentClient(() => installation.url, (await anyone.post('/auth/login', credentials(name))).body);
+
+  const team = {};
+  for (const [name, [displayName, role]] of Object.entries(TEAM)) {
+    await addAgent(server.context, organization.id, { ...credentials(name), displayName, role });
+    team[name] = await signIn(name);
+  }
+
+  const customer = (kind, person = { name: 'Lina Tran' }) =>
+    simulator.customer(accounts[kind].externalId, person);
+
+  /** A new customer who has written once; `id` is their conversation's. */
+  async function chat(kind, person, text = 'Hello') {
+    const known = new Set((await team.somchai.inbox('limit=100')).map(({ id }) => id));
+    const writer = customer(kind, person);
+    await writer.write(text);
+    const row = await until(async () =>
+      (await team.somchai.inbox()).find(({ id }) => !known.has(id)),
+    );
+    return { ...writer, id: row.id, customerId: row.customerId };
+  }
+
+  return { ...team, organization, accounts, credentials, signIn, customer, chat };
+}
+
+/**
+ * A real server on empty storage, with the simulator, an organization `lotus` on all four channels,
+ * and Mai, Dara and Somchai (the lead) signed in. `passTime` moves both sides' clocks.
+ */
+export async function startShop({ env, organization } = {}) {
+  let aheadMs = 0;
+  const clock = () => Date.now() + aheadMs;
+  const storage = await emptyStorage();
+  const simulator = await startSimulator({ clock });
+  const start = (more) => startServer(readSettings({ ...storage.env, ...env, ...more }), { clock });
+  const server = await start();
+
+  const shop = {
+    server,
+    url: server.url,
+    storage,
+    simulator,
+    anyone: httpClient(() => shop.url),
+    now: clock,
+    passTime: (ms) => (aheadMs += ms),
+    addShop: (code, fields) => addShop(shop, code, fields),
+
+    async stopServer() {
+      await shop.server?.stop();
+      shop.server = null;
+    },
+
+    /** Starts the server again on the same storage and port. */
+    async restart() {
+      await shop.stopServer();
+      shop.server = await start({ PORT: new URL(shop.url).port });
+    },
+
+    async close() {
+      await shop.stopServer();
+      await simulator.stop();
+      await storage.remove();
+    },
+  };
+  return Object.assign(shop, await shop.addShop('lotus', organization));
+}

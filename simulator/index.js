@@ -1,0 +1,52 @@
+import Fastify from 'fastify';
+import { actAsCustomer } from './customer.js';
+import { servePage } from './page.js';
+import { platforms } from './platforms/index.js';
+import { createWorld } from './world.js';
+
+async function listen(app, port) {
+  try {
+    return await app.listen({ host: '127.0.0.1', port });
+  } catch (error) {
+    if (error.code !== 'EADDRINUSE') throw error;
+    return app.listen({ host: '127.0.0.1', port: 0 });
+  }
+}
+
+/**
+ * The four platforms' side of the wire, on one loopback port. A server reaches it only through an
+ * account's `apiBase`. With `stateFile`, its accounts and chats outlast a restart.
+ */
+export async function startSimulator({ port = 0, stateFile, clock = () => Date.now() } = {}) {
+  const world = createWorld({ stateFile, clock });
+  const app = Fastify({ forceCloseConnections: true });
+  for (const serve of new Set(Object.values(platforms).map((platform) => platform.serve)))
+    serve(app, world);
+  servePage(app, world);
+  const url = await listen(app, port);
+
+  return {
+    url,
+    world,
+    hasAccount: (id) => world.accounts.has(id),
+
+    /** Returns the account, whose `settings` are what `channel add` needs. */
+    openAccount(kind, name) {
+      const { id, settings } = platforms[kind].newAccount();
+      return world.addAccount({ id, kind, name, settings: { ...settings, apiBase: url } });
+    },
+
+    /** What an administrator does in Meta's App Dashboard. Other platforms take the address by API. */
+    async enterInDashboard(accountId, callbackUrl) {
+      const account = world.accounts.get(accountId);
+      await platforms[account.kind].enterCallback?.(account, callbackUrl);
+    },
+
+    customer: (accountId, person) => actAsCustomer(world, world.addChat(accountId, person)),
+
+    async stop() {
+      world.close();
+      await app.close();
+    },
+  };
+}

@@ -1,0 +1,74 @@
+import { createHmac } from 'node:crypto';
+import { token } from '../ids.js';
+
+export class GraphError extends Error {
+  constructor(code, message, extra = {}) {
+    super(message);
+    this.body = {
+      error: { message, type: 'OAuthException', code, ...extra, fbtrace_id: token(9) },
+    };
+  }
+}
+
+/** Each Meta product's answers, by the kind of account that the token belongs to. */
+export const graphProducts = {};
+
+/** Meta escapes slashes and everything outside ASCII, and signs those bytes. */
+export function sign({ settings }, payload) {
+  const body = JSON.stringify(payload)
+    .replaceAll('/', '\\/')
+    .replace(
+      /[\u0080-\uffff]/g,
+      (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
+    );
+  const signature = createHmac('sha256', settings.appSecret).update(body).digest('hex');
+  return { body, headers: { 'x-hub-signature-256': `sha256=${signature}` } };
+}
+
+export async function enterCallback(account, url) {
+  const query = {
+    'hub.mode': 'subscribe',
+    'hub.verify_token': account.settings.verifyToken,
+    'hub.challenge': token(),
+  };
+  const answer = await fetch(`${url}?${new URLSearchParams(query)}`);
+  if (answer.status !== 200 || (await answer.text()) !== query['hub.challenge']) {
+    throw new Error("The callback URL or verify token couldn't be validated");
+  }
+  account.callbackUrl = url;
+}
+
+/** Nothing is delivered until the app is also subscribed to the account. */
+export function subscribe({ world, account }) {
+  account.webhook = account.callbackUrl ? { url: account.callbackUrl } : null;
+  world.changed();
+  return { success: true };
+}
+
+function answer(world, { method, params, headers, query, body }) {
+  const given = headers.authorization?.replace('Bearer ', '') ?? query.access_token;
+  const account = [...world.accounts.values()].find(
+    ({ kind, settings }) =>
+      graphProducts[kind] && (settings.accessToken ?? settings.pageToken) === given,
+  );
+  if (!account) throw new GraphError(190, 'Invalid OAuth access token - Cannot parse access token');
+
+  const path = [params.id, params.edge].filter(Boolean).join('/');
+  const endpoint = graphProducts[account.kind](account)[`${method} ${path}`];
+  if (!endpoint) {
+    const message = `Unsupported ${method.toLowerCase()} request. Object with ID '${params.id}' does not exist`;
+    throw new GraphError(100, message, { error_subcode: 33 });
+  }
+  return endpoint({ world, account, query, body: body ?? {} });
+}
+
+export function serve(app, world) {
+  app.all('/:version(^v\\d+\\.0$)/:id/:edge?', async (request, reply) => {
+    try {
+      return await answer(world, request);
+    } catch (error) {
+      if (!(error instanceof GraphError)) throw error;
+      return reply.code(400).send(error.body);
+    }
+  });
+}

@@ -1,0 +1,47 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Team Inbox simulator</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="page.css" />
+    <script type="module" src="page.js"></script>
+  </head>
+  <body>
+    <nav>
+      <h1>Simulator</h1>
+      <p>Write to the shop as a customer. Nothing leaves this machine.</p>
+      <form id="new-customer">
+        <label
+          >Channel
+          <select name="accountId"></select
+        ></label>
+        <label>Name <input name="name" required /></label>
+        <label
+          >Phone (WhatsApp shows it) <input name="phone" type="tel" placeholder="+84901234567"
+        /></label>
+        <button>New customer</button>
+      </form>
+      <div id="chats"></div>
+    </nav>
+    <main hidden>
+      <header>
+        <h2></h2>
+        <label><input id="block" type="checkbox" /> Block the shop</label>
+      </header>
+      <ol id="messages" aria-label="Messages"></ol>
+      <p id="notice" role="alert"></p>
+      <form id="write">
+        <input
+          name="text"
+          aria-label="Message"
+          placeholder="Write as this customer"
+          autocomplete="off"
+          required
+        />
+        <button>Send</button>
+      </form>
+    </main>
+  </body>
+</html>

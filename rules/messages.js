@@ -5,7 +5,9 @@ import { clientId, optionalParameter, pageQuery } from './fields.js';
 export const PREVIEW_LENGTH = 100;
 
 /** `before` is a `seq`, for a device that knows which messages it lacks. */
-export const messagesQuery = pageQuery.extend({ before: optionalParameter(z.coerce.number().int().min(1)) });
+export const messagesQuery = pageQuery.extend({
+  before: optionalParameter(z.coerce.number().int().min(1)),
+});
 
 export const outgoingMessage = z.object({
   clientId,

@@ -1,4 +1,3 @@
-import { channelLimits } from '../../rules/channels.js';
 import { errorText } from '../../rules/errors/index.js';
 import { channels } from '../channels/index.js';
 import { NotTaken, Refused } from '../channels/outcomes.js';
@@ -33,7 +32,7 @@ const begin = ({ store, settings }, due) =>
     );
   });
 
-function afterError(context, { delivery, account }, error) {
+function afterError(context, { delivery }, error) {
   if (error instanceof Refused) return settle(context, delivery, failed('refused', error.message));
   if (!(error instanceof NotTaken)) {
     context.log.warn({ err: error, messageId: delivery.messageId }, 'a send has no known outcome');
@@ -42,9 +41,7 @@ function afterError(context, { delivery, account }, error) {
 
   const waitMs = BACK_OFF_MS[delivery.tries - 1];
   if (waitMs === undefined) {
-    const reason = errorText('platform_unreachable', {
-      platform: channelLimits[account.kind].label,
-    });
+    const reason = errorText('platform_unreachable');
     return settle(context, delivery, failed('platform_unreachable', reason));
   }
   return context.store.change(delivery.orgId, ({ deliveries }) =>

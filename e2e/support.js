@@ -1,0 +1,53 @@
+import { test as base, expect } from '@playwright/test';
+import { startShop } from '../server/test/support/shop.js';
+
+export { expect };
+
+export async function fillSignIn(page, { orgCode, email, password }) {
+  await page.getByLabel('Organization code').fill(orgCode);
+  await page.getByLabel('E-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+export const inboxRow = (page, customerName) =>
+  page.getByRole('button', { name: new RegExp(`^${customerName},`) });
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+
+/** Text on the screen in front; the screens under it stay in the page, hidden. */
+export const shown = (page, text) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+export async function sendReply(page, text) {
+  await page.getByRole('textbox', { name: 'Message' }).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+export const test = base.extend({
+  /** A real server of the test's own, with the simulator and the team of `startShop`. */
+  // eslint-disable-next-line no-empty-pattern
+  shop: async ({}, use) => {
+    const shop = await startShop();
+    await use(shop);
+    await shop.close();
+  },
+
+  /** Opens a browser of its own, signed in as `mai`, `dara` or `somchai`. A crash fails the test. */
+  phoneOf: async ({ browser, shop }, use) => {
+    const contexts = [];
+    const crashes = [];
+    await use(async (name, options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      context.on('weberror', (event) => crashes.push(event.error().stack));
+      const page = await context.newPage();
+      await page.goto(shop.url);
+      await fillSignIn(page, shop.credentials(name));
+      await expect(page.getByRole('tab', { name: 'Inbox' })).toBeVisible();
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(crashes).toEqual([]);
+  },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '../theme/tokens';
+import AppText from './AppText';
+import ChannelMark from './ChannelMark';
+
+function initialsOf(name, most) {
+  const letters = name.split(/[\s._]+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return (
+    most === 1 || letters.length < 2 ? (letters[0] ?? '?') : letters[0] + letters.at(-1)
+  ).toUpperCase();
+}
+
+/** Initials in a circle, with the channel's badge when one is given. */
+export default function Avatar({ name, size = 52, channel, ring }) {
+  return (
+    <View aria-hidden style={[styles.circle, ring && styles.ring, { width: size, height: size }]}>
+      <AppText
+        color="accent"
+        face="bold"
+        allowFontScaling={false}
+        style={{ fontSize: Math.max(11, size * 0.35), lineHeight: size * 0.8 }}
+      >
+        {initialsOf(name, size < 30 ? 1 : 2)}
+      </AppText>
+      {channel ? (
+        <View style={styles.badge}>
+          <ChannelMark channel={channel} size={Math.max(16, size * 0.4)} />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: colors.avatar,
+  },
+  ring: { borderWidth: 2, borderColor: colors.accent },
+  badge: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    padding: 2,
+    borderRadius: radius.full,
+    backgroundColor: colors.page,
+  },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space, tones } from '../theme/tokens';
+import AppText from './AppText';
+import Icon from './Icon';
+
+/** A notice in one of the `tones`. Children are its actions. */
+export default function Banner({ text, icon, tone = 'orange', style, children }) {
+  const { fill, text: ink } = tones[tone];
+  return (
+    <View role="alert" style={[styles.banner, { backgroundColor: fill }, style]}>
+      {icon ? <Icon of={icon} size={18} color={ink} /> : null}
+      <AppText variant="small" style={[styles.text, { color: ink }]}>
+        {text}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.field,
+  },
+  text: { flex: 1, paddingVertical: space.sm },
+});

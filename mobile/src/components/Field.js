@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { errorMessage } from '../i18n';
+import { space } from '../theme/tokens';
+import AppText from './AppText';
+
+/** The label above a form control and the message below it. A rule's message is an error code. */
+export default function Field({ label, hint, error, style, children }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.field, style]}>
+      <AppText variant="label" color="soft">
+        {label}
+      </AppText>
+      {children}
+      {error ? (
+        <AppText role="alert" variant="caption" color="danger">
+          {errorMessage(t, { code: error.message, message: error.message })}
+        </AppText>
+      ) : null}
+      {hint && !error ? (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.xs } });

@@ -1,0 +1,27 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { space } from '../theme/tokens';
+import AboveKeyboard from './AboveKeyboard';
+import Screen from './Screen';
+
+/** A scrolling form between its `header` and a pinned `footer`, all kept above the keyboard. */
+export default function FormScreen({ header, footer, contentStyle, children }) {
+  return (
+    <Screen>
+      {header}
+      <AboveKeyboard>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.fields, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </AboveKeyboard>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
+});

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { sizes, space } from '../theme/tokens';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+export function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={ChevronLeft}
+      size={26}
+      color="text"
+      label={t('common.back')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
+/** A tab's large title, or with `back` a pushed screen's centred one. Children are its actions. */
+export default function Header({ title, subtitle, back, children }) {
+  return (
+    <View style={[styles.bar, back && styles.pushed]}>
+      {back ? <BackButton /> : null}
+      <View style={styles.titles}>
+        <AppText
+          role="heading"
+          variant={back ? 'title' : 'display'}
+          centered={back}
+          numberOfLines={1}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="small" color="muted" centered={back} numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  pushed: { paddingHorizontal: space.xs },
+  titles: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.target },
+});

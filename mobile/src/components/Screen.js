@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, sizes } from '../theme/tokens';
+import OfflineBanner from './OfflineBanner';
+
+/** The page under every screen: clear of the status bar, and one readable column unless `wide`. */
+export default function Screen({ wide, children }) {
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+      <OfflineBanner />
+      <View style={[styles.content, !wide && styles.column]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { flex: 1, width: '100%' },
+  column: { maxWidth: sizes.column, alignSelf: 'center' },
+});

@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectToast, toastDismissed } from '../redux/toast';
+import { radius, sizes } from '../theme/tokens';
+
+export default function Toast() {
+  const dispatch = useDispatch();
+  const text = useSelector(selectToast);
+  if (!text) return null;
+
+  return (
+    <Snackbar
+      key={text}
+      visible
+      role="alert"
+      duration={4000}
+      onDismiss={() => dispatch(toastDismissed())}
+      wrapperStyle={styles.place}
+      style={styles.toast}
+    >
+      {text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  place: { bottom: sizes.tabBar + 16, maxWidth: sizes.column, alignSelf: 'center' },
+  toast: { borderRadius: radius.field },
+});

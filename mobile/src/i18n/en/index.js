@@ -1,0 +1,6 @@
+export { common, deviceErrors, tabs } from './common';
+export * from './inbox';
+export * from './messages';
+export * from './records';
+export * from './signIn';
+export { errorTexts as errors } from '../../../../rules/errors/index.js';

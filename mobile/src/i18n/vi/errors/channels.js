@@ -1,0 +1,6 @@
+export default {
+  bad_signature: 'Chữ ký sai hoặc bị thiếu',
+  bad_handshake: 'Mã xác minh không đúng',
+  outcome_unknown: 'Có thể tin nhắn chưa được gửi đến',
+  platform_unreachable: 'Không kết nối được với nền tảng',
+};

@@ -1,0 +1,9 @@
+export default {
+  invalid_input: 'Dữ liệu không hợp lệ: {{problem}}',
+  invalid_cursor: 'Con trỏ trang không hợp lệ',
+  not_found: 'Không tìm thấy',
+  no_web_build: 'Chưa dựng ứng dụng web; hãy chạy: npm run build',
+  too_large: 'Nội dung quá lớn, không gửi được',
+  events_expired: 'Các sự kiện đó không còn được lưu; hãy tải lại danh sách',
+  server_error: 'Máy chủ gặp lỗi. Hãy thử lại.',
+};

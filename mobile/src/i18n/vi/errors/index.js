@@ -1,0 +1,7 @@
+import channels from './channels';
+import conversations from './conversations';
+import customers from './customers';
+import general from './general';
+import signIn from './signIn';
+
+export const errors = { ...general, ...signIn, ...conversations, ...channels, ...customers };

@@ -1,0 +1,27 @@
+import '../i18n';
+import { StatusBar } from 'expo-status-bar';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider as StoreProvider } from 'react-redux';
+import { KeyboardProvider } from '../components/AboveKeyboard';
+import Toast from '../components/Toast';
+import { paperTheme } from '../theme/libraries';
+import GestureRoot from './GestureRoot';
+
+export default function Providers({ store, children }) {
+  return (
+    <StoreProvider store={store}>
+      <GestureRoot>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <PaperProvider theme={paperTheme}>
+              <StatusBar style="light" />
+              {children}
+              <Toast />
+            </PaperProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureRoot>
+    </StoreProvider>
+  );
+}

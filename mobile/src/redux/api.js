@@ -1,0 +1,34 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+async function overAxios(config, { extra }) {
+  try {
+    return {
+      data:
+        (await extra.http.request(typeof config === 'string' ? { url: config } : config)) ?? null,
+    };
+  } catch (error) {
+    return { error };
+  }
+}
+
+/** A query that provides the tag `order` is fetched again on any `order.…` event, and so on. */
+export const liveTags = [
+  'agent',
+  'board',
+  'channel',
+  'customer',
+  'deal',
+  'label',
+  'order',
+  'savedReply',
+  'task',
+];
+
+/** `inSlice` marks a query whose records live in a slice, which the events feed directly. */
+export const allTags = [...liveTags, 'inSlice'];
+
+/** The one API. Each file of `endpoints/` adds its area, with axios request options as queries. */
+export const api = createApi({ baseQuery: overAxios, tagTypes: allTags, endpoints: () => ({}) });
+
+/** Options for an infinite query over the server's `{items, nextCursor}` pages. */
+export const byCursor = { initialPageParam: '', getNextPageParam: (page) => page.nextCursor };

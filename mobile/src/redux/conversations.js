@@ -1,0 +1,25 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { fromServer, isNewer } from './serverFrames';
+
+function keep(state, row) {
+  if (isNewer(row, state.byId[row.id])) state.byId[row.id] = row;
+}
+
+export const conversationsSlice = createSlice({
+  name: 'conversations',
+  initialState: { byId: {} },
+  reducers: {
+    conversationsReceived: (state, { payload: rows }) => rows.forEach((row) => keep(state, row)),
+  },
+  extraReducers: (builder) =>
+    builder.addCase(fromServer('conversation.updated'), (state, { payload }) =>
+      keep(state, payload),
+    ),
+  selectors: {
+    selectConversationsById: (state) => state.byId,
+    selectConversation: (state, id) => state.byId[id],
+  },
+});
+
+export const { conversationsReceived } = conversationsSlice.actions;
+export const { selectConversationsById, selectConversation } = conversationsSlice.selectors;

@@ -1,0 +1,11 @@
+import { api } from '../api';
+
+export const { useAgentsQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    agents: build.query({
+      query: () => '/agents',
+      transformResponse: ({ items }) => items,
+      providesTags: ['agent'],
+    }),
+  }),
+});

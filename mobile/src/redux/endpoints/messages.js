@@ -1,0 +1,24 @@
+import { api } from '../api';
+import { messagesReceived } from '../messages';
+
+export const { useMessagePageQuery, useLazyMessagePageQuery, useRetryMessageMutation } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      messagePage: build.query({
+        keepUnusedDataFor: 0,
+        providesTags: ['inSlice'],
+        async queryFn({ conversationId, before }, { dispatch }, _options, request) {
+          const { data, error } = await request({
+            url: `/conversations/${conversationId}/messages`,
+            params: { before, limit: 40 },
+          });
+          if (error) return { error };
+          dispatch(messagesReceived(data.items));
+          return { data: null };
+        },
+      }),
+      retryMessage: build.mutation({
+        query: (id) => ({ method: 'POST', url: `/messages/${id}/retry` }),
+      }),
+    }),
+  });

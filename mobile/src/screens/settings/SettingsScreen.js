@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import Header from '../../components/Header';
+import Screen from '../../components/Screen';
+import { useTabBarRoom } from '../../hooks/useTabBarRoom';
+import { space } from '../../theme/tokens';
+import ProfileHead from './ProfileHead';
+import SignOutCard from './SignOutCard';
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  const paddingBottom = useTabBarRoom();
+  return (
+    <Screen>
+      <Header title={t('tabs.Settings')} />
+      <ScrollView contentContainerStyle={[styles.cards, { paddingBottom }]}>
+        <ProfileHead />
+        <SignOutCard />
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ cards: { gap: space.lg, padding: space.lg } });

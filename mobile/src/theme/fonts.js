@@ -1,0 +1,33 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+
+export const fontFiles = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
+
+export const faces = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_500Medium',
+  semibold: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+};
+
+// Lines are half as tall again as their letters, so stacked Thai and Khmer marks are not cut.
+const style = (fontSize, face) => ({
+  fontSize,
+  lineHeight: Math.round(fontSize * 1.5),
+  fontFamily: faces[face],
+});
+
+export const type = {
+  display: style(28, 'bold'),
+  title: style(20, 'bold'),
+  heading: style(17, 'bold'),
+  message: style(16, 'regular'),
+  body: style(15, 'regular'),
+  name: style(15, 'semibold'),
+  small: style(13, 'regular'),
+  label: style(13, 'semibold'),
+  caption: style(12, 'regular'),
+  tiny: style(11, 'medium'),
+};

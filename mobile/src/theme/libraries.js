@@ -1,0 +1,36 @@
+import { DarkTheme } from '@react-navigation/native';
+import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+import { faces } from './fonts';
+import { colors } from './tokens';
+
+export const paperTheme = {
+  ...MD3DarkTheme,
+  fonts: configureFonts({ config: { fontFamily: faces.regular } }),
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: colors.accent,
+    onPrimary: colors.onAccent,
+    background: colors.page,
+    surface: colors.card,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.muted,
+    inverseSurface: colors.incoming,
+    inverseOnSurface: colors.text,
+    inversePrimary: colors.accent,
+    error: colors.danger,
+    backdrop: colors.scrim,
+  },
+};
+
+export const navigationTheme = {
+  ...DarkTheme,
+  colors: {
+    ...DarkTheme.colors,
+    primary: colors.accent,
+    background: colors.page,
+    card: colors.tabBar,
+    text: colors.text,
+    border: colors.border,
+    notification: colors.accent,
+  },
+};

@@ -11,7 +11,7 @@ function listenError(error, { host, port }) {
 
 /** Migrates, serves and starts the workers. `stop` finishes what is in flight first. */
 export async function startServer(settings, options) {
-  const context = await openContext(settings, options);
+  const context = await openContext(settings, { ...options, exclusive: true });
   const app = await buildApp(context);
   const url = await app
     .listen({ host: settings.host, port: settings.port })

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { SetupError } from './errors.js';
@@ -12,19 +11,13 @@ export function prepareDataFolder(dataDir) {
   }
 }
 
-/** The folder's key, made on first use. Linking it into place lets only one of many starts win. */
-export function folderKey(dataDir) {
-  const file = join(dataDir, 'secret.key');
-  if (!fs.existsSync(file)) {
-    const draft = `${file}.${process.pid}`;
-    fs.writeFileSync(draft, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
-    try {
-      fs.linkSync(draft, file);
-    } catch (error) {
-      if (error.code !== 'EEXIST') throw error;
-    } finally {
-      fs.rmSync(draft);
-    }
-  }
-  return fs.readFileSync(file, 'utf8').trim();
+export const keyFile = (dataDir) => join(dataDir, 'secret.key');
+
+export const readKey = (dataDir) =>
+  fs.existsSync(keyFile(dataDir)) ? fs.readFileSync(keyFile(dataDir), 'utf8').trim() : null;
+
+export function writeKey(dataDir, key) {
+  const draft = `${keyFile(dataDir)}.new`;
+  fs.writeFileSync(draft, key, { mode: 0o600, flush: true });
+  fs.renameSync(draft, keyFile(dataDir));
 }

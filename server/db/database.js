@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { Kysely } from 'kysely';
+import { dump, load } from './dump.js';
 import { migrate } from './migrate.js';
 import { createWriter } from './writer.js';
 
@@ -19,9 +20,18 @@ export async function openDatabase(settings, log) {
     await kysely.destroy();
   }
 
-  await migrate(write, engine.types).catch(async (error) => {
+  await write('migrations', (db) => migrate(db, engine)).catch(async (error) => {
     await close();
     throw error;
   });
-  return { kysely, write, signals: engine.signals, close };
+  return {
+    kysely,
+    write,
+    signals: engine.signals,
+    close,
+    dump: (use) => dump(kysely, engine, use),
+    load: (contents, finish) => write('migrations', (db) => load(db, engine, contents, finish)),
+    /** Refuses while a server has a database that only one may serve. */
+    claim: engine.claim,
+  };
 }

@@ -1,6 +1,8 @@
 import { SetupError } from '../core/errors.js';
 import { importFolder } from '../core/modules.js';
 
+const migrations = new Map(await importFolder(new URL('./migrations/', import.meta.url)));
+
 /** Column shorthands for migrations. Times, money and flags are all integers. */
 function columnsFor({ key, integer }) {
   const required = (column) => column.notNull();
@@ -20,17 +22,30 @@ function columnsFor({ key, integer }) {
   };
 }
 
-function toolsFor(db, types) {
+const createTable = (db, name, columns) =>
+  Object.entries(columns).reduce(
+    (table, [columnName, type]) => table.addColumn(columnName, ...type),
+    db.schema.createTable(name),
+  );
+
+/** Our tables, each after those that it refers to. A database may hold other programs' too. */
+export const tableNames = async (db) =>
+  (await db.selectFrom('ownTables').select('name').orderBy('position').execute()).map(
+    (row) => row.name,
+  );
+
+export const appliedMigrations = async (db) =>
+  (await db.selectFrom('migrations').select('name').execute()).map((row) => row.name);
+
+function toolsFor(db, engine) {
   return {
     db,
-    column: columnsFor(types),
-    table: (name, columns, refine = (table) => table) =>
-      refine(
-        Object.entries(columns).reduce(
-          (table, [columnName, type]) => table.addColumn(columnName, ...type),
-          db.schema.createTable(name),
-        ),
-      ).execute(),
+    column: columnsFor(engine.types),
+    async table(name, columns, refine = (table) => table) {
+      await refine(createTable(db, name, columns)).execute();
+      const position = (await tableNames(db)).length;
+      await db.insertInto('ownTables').values({ name, position }).execute();
+    },
     addColumn: (table, name, type) =>
       db.schema
         .alterTable(table)
@@ -42,28 +57,25 @@ function toolsFor(db, types) {
 }
 
 /**
- * Applies the migrations that are missing, all or none. Kysely's own Migrator takes neither a lock
- * nor a transaction on SQLite, where several commands may start at once.
+ * Applies the migrations that are missing, or only those named in `upTo`, inside the caller's
+ * transaction. Kysely's own Migrator takes neither a lock nor a transaction on SQLite, where several
+ * commands may start at once.
  */
-export async function migrate(write, types) {
-  const migrations = await importFolder(new URL('./migrations/', import.meta.url));
+export async function migrate(db, engine, upTo) {
+  const tools = toolsFor(db, engine);
+  const { id, integer } = tools.column;
+  await createTable(db, 'migrations', { name: id }).ifNotExists().execute();
+  await createTable(db, 'ownTables', { name: id, position: integer }).ifNotExists().execute();
 
-  await write('migrations', async (db) => {
-    const tools = toolsFor(db, types);
-    await tools.table('migrations', { name: tools.column.id }, (table) => table.ifNotExists());
-    const applied = (await db.selectFrom('migrations').select('name').execute()).map(
-      (row) => row.name,
+  const applied = await appliedMigrations(db);
+  if ((upTo ?? applied).some((name) => !migrations.has(name))) {
+    throw new SetupError(
+      'This data was written by a newer release of Team Inbox; upgrade to open it',
     );
-    if (applied.some((name) => !migrations.some(([known]) => known === name))) {
-      throw new SetupError(
-        'This database was written by a newer release of Team Inbox; upgrade to open it',
-      );
-    }
-
-    for (const [name, { up }] of migrations) {
-      if (applied.includes(name)) continue;
-      await up(tools);
-      await db.insertInto('migrations').values({ name }).execute();
-    }
-  });
+  }
+  for (const [name, { up }] of migrations) {
+    if (applied.includes(name) || upTo?.includes(name) === false) continue;
+    await up(tools);
+    await db.insertInto('migrations').values({ name }).execute();
+  }
 }

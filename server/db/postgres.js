@@ -17,6 +17,21 @@ class Client extends pg.Client {
   }
 }
 
+// A frozen or cut-off process must not keep an organization's lock from the others.
+const beginHolding = (lock) => `begin;
+  set local idle_in_transaction_session_timeout = '60s';
+  select pg_advisory_xact_lock(${hash('sha256', lock, 'buffer').readUIntBE(0, 6)})`;
+
+async function* batchesOf(db, table, size) {
+  await sql`declare batches cursor for select * from ${sql.table(table)}`.execute(db);
+  for (;;) {
+    const { rows } = await sql`fetch ${sql.lit(size)} from batches`.execute(db);
+    if (rows.length === 0) break;
+    yield rows;
+  }
+  await sql`close batches`.execute(db);
+}
+
 export async function openPostgres(connectionString, log) {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
   const pool = new pg.Pool({ ...config, Client, types });
@@ -38,8 +53,11 @@ export async function openPostgres(connectionString, log) {
     // Keys sort by code point, as they do in SQLite.
     types: { key: sql`text collate "C"`, integer: 'bigint' },
     laneOf: (lock) => lock,
-    begin: (lock) =>
-      `begin; select pg_advisory_xact_lock(${hash('sha256', lock, 'buffer').readUIntBE(0, 6)})`,
+    begin: beginHolding,
+    beginSnapshot: 'begin isolation level repeatable read, read only',
+    batchesOf,
+    // Any number of servers may share it.
+    claim() {},
     signals,
     close: signals.close,
   };

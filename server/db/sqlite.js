@@ -1,7 +1,9 @@
 import { EventEmitter } from 'node:events';
+import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
+import { SetupError } from '../core/errors.js';
 
 const BUSY_MS = 10_000;
 const CACHED_STATEMENTS = 1000;
@@ -31,6 +33,30 @@ function preparingOnce(database) {
   };
 }
 
+/** A lock on a file beside the database. The system lifts it when its process dies. */
+function lockBeside(file) {
+  const lock = new Database(`${file}.lock`, { timeout: 0 });
+  try {
+    return lock.exec('pragma journal_mode = memory; begin exclusive');
+  } catch (error) {
+    lock.close();
+    if (error.code !== 'SQLITE_BUSY') throw error;
+    throw new SetupError(
+      `A Team Inbox server is already running on ${dirname(file)}; stop it first`,
+    );
+  }
+}
+
+async function* batchesOf(db, table, size) {
+  let batch = [];
+  for await (const row of db.selectFrom(table).selectAll().stream()) {
+    if (batch.push(row) < size) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}
+
 export async function openSqlite(file) {
   const database = new Database(file, { timeout: BUSY_MS });
   await useWal(database);
@@ -38,6 +64,7 @@ export async function openSqlite(file) {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   const emitter = new EventEmitter();
+  let lock = null;
 
   return {
     dialect: new SqliteDialect({ database: preparingOnce(database) }),
@@ -49,6 +76,11 @@ export async function openSqlite(file) {
       publish: (topic, payload) => emitter.emit(topic, payload),
       subscribe: (topic, listener) => emitter.on(topic, listener),
     },
-    close: async () => {},
+    beginSnapshot: 'begin',
+    batchesOf,
+    claim() {
+      if (!database.memory) lock = lockBeside(file);
+    },
+    close: async () => lock?.close(),
   };
 }

@@ -53,5 +53,11 @@ export function createStore({ database, vault, clock }) {
     installation: () => across(database.kysely),
 
     changeInstallation: (work) => database.write('installation', (db) => work(across(db))),
+
+    /** Calls `use` with everything stored, as it stood at one moment. */
+    dump: database.dump,
+
+    /** Replaces everything with a dump's contents, then runs `finish` in the same transaction. */
+    load: (contents, finish) => database.load(contents, (db) => finish(across(db))),
   };
 }

@@ -1,23 +1,34 @@
-import { folderKey, prepareDataFolder } from '../core/dataFolder.js';
+import { prepareDataFolder } from '../core/dataFolder.js';
 import { createLog } from '../core/log.js';
 import { createVault } from '../core/vault.js';
 import { openDatabase } from '../db/database.js';
 import { createStore } from '../repositories/store.js';
+import { unlock } from './keys.js';
 
-/** What every service is handed first. Creates the data folder, key and tables if missing. */
-export async function openContext(settings, { clock = () => Date.now() } = {}) {
+/**
+ * What every service is handed first. Creates the data folder, key and tables if missing. With
+ * `exclusive`, no server may be running on the same SQLite folder.
+ */
+export async function openContext(settings, { clock = () => Date.now(), exclusive } = {}) {
   const log = createLog(settings.logLevel);
   prepareDataFolder(settings.dataDir);
-  const vault = createVault(settings.secretKey ?? folderKey(settings.dataDir));
   const database = await openDatabase(settings, log);
 
-  return {
-    settings,
-    log,
-    vault,
-    clock,
-    store: createStore({ database, vault, clock }),
-    signals: database.signals,
-    close: database.close,
-  };
+  try {
+    if (exclusive) database.claim();
+    const { secretKey, dataKey } = await unlock(createStore({ database, clock }), settings);
+    const vault = createVault(dataKey);
+    return {
+      settings: { ...settings, secretKey },
+      log,
+      vault,
+      clock,
+      store: createStore({ database, vault, clock }),
+      signals: database.signals,
+      close: database.close,
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 }

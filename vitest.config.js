@@ -2,19 +2,24 @@ import { defineConfig } from 'vitest/config';
 import { findPostgres } from './scripts/postgres.js';
 
 const patient = { testTimeout: 90_000, hookTimeout: 90_000, expect: { poll: { timeout: 20_000 } } };
-const server = { ...patient, include: ['server/test/**/*.test.js'] };
+const on = (name) => ({
+  ...patient,
+  name,
+  include: ['server/test/**/*.test.js'],
+  exclude: [`server/test/${name === 'sqlite' ? 'postgres' : 'sqlite'}/**`],
+});
 
-// The server's tests run once on each database.
+// The server's tests run once on each database, but for those in a folder named after one.
 export default defineConfig({
   test: {
     // The product's modules load as Node loads them, which is also faster.
     experimental: { viteModuleRunner: false, nodeLoader: false },
     projects: [
       { extends: true, test: { ...patient, name: 'rules', include: ['rules/**/*.test.js'] } },
-      { extends: true, test: { ...server, name: 'sqlite' } },
+      { extends: true, test: on('sqlite') },
       findPostgres() && {
         extends: true,
-        test: { ...server, name: 'postgres', globalSetup: 'server/test/support/postgresSetup.js' },
+        test: { ...on('postgres'), globalSetup: 'server/test/support/postgresSetup.js' },
       },
     ].filter(Boolean),
   },

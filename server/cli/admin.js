@@ -14,10 +14,10 @@ export const adminCommand = (parent, usage, description, example) =>
 
 /** An action that runs `work(context, ...arguments, options)` and prints its result with `describe`. */
 export const administer =
-  (work, describe) =>
+  (work, describe, opening) =>
   async (...given) => {
     const options = given.pop().opts();
-    const context = await openContext(options.demo ? demoSettings() : readSettings());
+    const context = await openContext(options.demo ? demoSettings() : readSettings(), opening);
     try {
       const result = await work(context, ...given);
       console.log(options.json ? JSON.stringify(result, null, 2) : describe(result));

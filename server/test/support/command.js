@@ -5,8 +5,9 @@ import { until } from './waiting.js';
 
 const main = fileURLToPath(new URL('../../cli/main.js', import.meta.url));
 
-function launch({ folder, env }, args, moreEnv) {
-  const child = spawn(process.execPath, [main, ...args], {
+function launch({ folder, env }, args, moreEnv, through = []) {
+  const [program, ...rest] = [...through, process.execPath, main, ...args];
+  const child = spawn(program, rest, {
     cwd: folder,
     env: { ...env, ...moreEnv },
   });
@@ -28,9 +29,9 @@ export async function command(storage, args, { input = '', env } = {}) {
   };
 }
 
-/** Runs `team-inbox serve` as a process of its own, until `stop`. */
-export async function serveProcess(storage, { args = [], env } = {}) {
-  const { child, output, exited } = launch(storage, ['serve', ...args], env);
+/** Runs `team-inbox serve` as a process of its own, until `stop`. `through` wraps the command. */
+export async function serveProcess(storage, { args = [], env, through } = {}) {
+  const { child, output, exited } = launch(storage, ['serve', ...args], env, through);
   const [url] = await until(() => {
     if (child.exitCode !== null) throw new Error(`The server did not start: ${output.stderr}`);
     return /http:\/\/[\d.]+:\d+/.exec(output.stdout);

@@ -4,10 +4,14 @@ import { platforms } from './platforms/index.js';
 
 const RETRY_MS = [500, 1000, 2000, 4000, 8000, 16_000, 32_000];
 
-/** Resolves to the server's status, or 0 when it could not be reached. */
+/** Resolves to the server's status (200 if kept for its next poll), or 0 when it was not reached. */
 export async function post(account, payload) {
-  if (!account.webhook) return 0;
-  const { body, headers } = platforms[account.kind].sign(account, payload);
+  const { sign, keepForPoll } = platforms[account.kind];
+  if (!account.webhook) {
+    keepForPoll?.(account, payload);
+    return keepForPoll ? 200 : 0;
+  }
+  const { body, headers } = sign(account, payload);
   try {
     const answer = await request(account.webhook.url, {
       method: 'POST',

@@ -20,3 +20,5 @@ export const accountSettings = (shape) =>
 export const unsupported = { text: '', content: { type: 'unsupported' } };
 
 export const listOf = (value) => (Array.isArray(value) ? value : []);
+
+export const isSecretSetting = (name) => /token|secret/i.test(name);

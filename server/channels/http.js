@@ -1,18 +1,35 @@
 import { request } from 'undici';
-import { networkFault } from './outcomes.js';
+import { networkFault, NotTaken } from './outcomes.js';
 
-/** One JSON call to a platform. Resolves to its body whatever the status, which each reads its own way. */
-export async function callJson(url, { method, headers, query, body, timeoutMs }) {
+function encoded(body) {
+  if (!body || body[Symbol.toStringTag] === 'FormData') return { body };
+  return { body: JSON.stringify(body), type: { 'content-type': 'application/json' } };
+}
+
+/**
+ * One call to a platform, with a JSON or undici `FormData` body. Resolves to the JSON answer, which
+ * each platform reads its own way. Redirects are not followed, so a token goes to one origin only.
+ */
+export async function callJson(url, { method, headers, query, body: given, timeoutMs, signal }) {
+  const { body, type } = encoded(given);
+  // A timer of our own: Node 20 can collect an `AbortSignal.timeout` that only `any` refers to.
+  const giveUp = new AbortController();
+  const timer = setTimeout(() => giveUp.abort(new DOMException('', 'TimeoutError')), timeoutMs);
+  let answer;
   try {
-    const answer = await request(url, {
+    answer = await request(url, {
       method: method ?? (body ? 'POST' : 'GET'),
-      headers: { ...headers, ...(body && { 'content-type': 'application/json' }) },
+      headers: { ...headers, ...type },
       query,
-      body: body && JSON.stringify(body),
-      signal: AbortSignal.timeout(timeoutMs),
+      body,
+      signal: signal ? AbortSignal.any([giveUp.signal, signal]) : giveUp.signal,
     });
-    return await answer.body.json();
+    if (answer.statusCode !== 429) return await answer.body.json();
+    await answer.body.dump();
   } catch (error) {
     throw networkFault(error);
+  } finally {
+    clearTimeout(timer);
   }
+  throw new NotTaken('Too many requests', answer.headers['retry-after'] * 1000 || undefined);
 }

@@ -6,8 +6,12 @@ import * as whatsapp from './whatsapp/index.js';
 /**
  * Each channel knows its platform's wire and nothing of the database:
  *
- * - `settings`: the zod schema of an account's settings; `externalIdOf(settings)`: the platform's id
- * - `connect(line, webhookUrl)`: checks the settings and subscribes; `line` is `{settings, timeoutMs}`
+ * - `settings`: the zod schema of an account's settings, and `questions` to ask for them
+ * - `externalIdOf(settings)`: the platform's id of the account
+ * - `connect(line, {webhookUrl, insist})`: checks the settings, subscribes, and gives notes for the
+ *   administrator. It takes a webhook from another program only on `insist`. See services/lines.js
+ * - `setsWebhook(settings)` where the address is set by a call, or `dashboardFields` where by hand
+ * - `disconnect`, `poll`, `consentUrl`, `redeem` and `renew`, where the platform has them
  * - `handshake(settings, query)`, where the platform has one
  * - `isSigned(settings, {headers, body})`: checks a webhook's raw bytes
  * - `read(payload)`: neutral items, `{account, customer: {ids, address, name, phone}, externalId, at, text}`

@@ -1,7 +1,24 @@
 // How a call to a platform can fail. Any other error means that nobody knows what it did.
 
-/** The platform said no, and would again. The message is its reason. */
-export class Refused extends Error {}
+/** The platform said no, and would again. The message is its reason; `code` and `subcode` are its own. */
+export class Refused extends Error {
+  constructor(message, { code, subcode } = {}) {
+    super(message);
+    this.code = code;
+    this.subcode = subcode;
+  }
+}
+
+/**
+ * A refusal that is the account's fault, not one message's. `problem` is `credentials`, `restricted`
+ * (it may not send), `subscription`, or `conflict` (another program gets its messages).
+ */
+export class AccountRefused extends Refused {
+  constructor(problem, message, codes) {
+    super(message, codes);
+    this.problem = problem;
+  }
+}
 
 /** The platform certainly did not take the call, so making it again cannot double anything. */
 export class NotTaken extends Error {
@@ -15,9 +32,15 @@ const NEVER_CONNECTED = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|UND_ERR_CONNECT_TIME
 
 /** Keeps only the code of a network error, because its text can hold an address with a token in it. */
 export function networkFault(error) {
-  const code = String(error?.code ?? error?.name ?? 'no answer');
+  const code = typeof error?.code === 'string' ? error.code : (error?.type ?? error?.name);
   const neverConnected = NEVER_CONNECTED.test(code) || error?.syscall === 'connect';
   return neverConnected
     ? new NotTaken(`could not connect (${code})`)
     : new Error(`no usable answer (${code})`);
 }
+
+/** For a promise's `catch`: adds to a refusal what the administrator should do about it. */
+export const advising = (adviceFor) => (error) => {
+  if (error instanceof Refused) error.advice ??= adviceFor(error);
+  throw error;
+};

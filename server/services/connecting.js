@@ -1,34 +1,44 @@
 import { channels } from '../channels/index.js';
-import { parse, SetupError } from '../core/errors.js';
-import { newId } from '../repositories/rows.js';
+import { AccountRefused } from '../channels/outcomes.js';
+import { HEALTHY, problemOf, recordHealth } from './health.js';
+import { openStoredLine, removedAccount } from './lines.js';
 
 export const webhookPath = ({ kind, id }) => `/webhooks/${kind}/${id}`;
 
+export const webhookUrlOf = ({ settings }, account) =>
+  settings.publicUrl ? settings.publicUrl + webhookPath(account) : null;
+
+/**
+ * Every call to a platform goes through here, as `use(line)`. It keeps the account's tokens fresh,
+ * its secrets out of errors and its health up to date, and refuses for a removed account.
+ */
+export async function callAccount(context, account, use, { signal } = {}) {
+  if (account.removedAt) throw removedAccount();
+  const line = openStoredLine(context, account, signal);
+  // What the platform did matters more to the caller than our note of it.
+  const record = (health) =>
+    recordHealth(context, line.latest(), health).catch((err) =>
+      context.log.error({ err }, "an account's health could not be recorded"),
+    );
+
+  try {
+    const result = await line.run(use);
+    if (line.ruledOut.has(account.problem)) await record(HEALTHY);
+    return result;
+  } catch (error) {
+    if (error instanceof AccountRefused) await record(problemOf(account.kind, error));
+    throw error;
+  }
+}
+
 /** What a channel is handed to call its platform for one account. */
-export const lineFor = ({ settings }, account) => ({
-  settings: account.settings,
-  timeoutMs: settings.platformTimeoutMs,
-});
+export const lineFor = openStoredLine;
 
 /** Checks an account's settings with its platform and subscribes the webhook. */
-export function connectAccount(context, account) {
-  const { publicUrl } = context.settings;
-  const webhookUrl = publicUrl && publicUrl + webhookPath(account);
-  return channels[account.kind].connect(lineFor(context, account), webhookUrl);
-}
-
-export async function addAccount(context, orgId, { kind, name, settings: given, check }) {
-  const channel = channels[kind];
-  const settings = parse(channel.settings, given);
-  const account = { id: newId(), kind, name, settings, externalId: channel.externalIdOf(settings) };
-  if (await context.store.installation().channelAccounts.byExternalId(kind, account.externalId)) {
-    throw new SetupError(`That ${kind} account is already connected`);
-  }
-  if (check) await connectAccount(context, account);
-
-  await context.store.change(orgId, async ({ channelAccounts, audit }) => {
-    await channelAccounts.add(account);
-    await audit.add('channel.added', null, { id: account.id, kind, name });
-  });
-  return { id: account.id, webhookPath: webhookPath(account) };
-}
+export const connectAccount = (context, account) =>
+  callAccount(context, account, (line) =>
+    channels[account.kind].connect(line, {
+      webhookUrl: webhookUrlOf(context, account),
+      insist: true,
+    }),
+  );

@@ -2,23 +2,33 @@ import { channels } from '../channels/index.js';
 import { forbidden, found, unauthorized } from '../core/errors.js';
 import { receive } from './receiving.js';
 
-const accountAt = async ({ store }, { kind, id }) =>
-  found(await store.installation().channelAccounts.get(kind, id));
+/**
+ * The account at an address, and those whose secrets open it. The address of a removed account may
+ * still be the one that its platform app uses for the others.
+ */
+async function accountsAt({ store }, { kind, id }) {
+  const { channelAccounts } = store.installation();
+  const addressed = found(await channelAccounts.get(kind, id));
+  const keyHolders = addressed.removedAt ? await channelAccounts.inUse(kind) : [addressed];
+  return { addressed, keyHolders, channel: channels[kind] };
+}
 
 /** Meta's check that we own the address. Returns the challenge to echo. */
 export async function answerHandshake(context, address, query) {
-  const account = await accountAt(context, address);
-  const challenge = channels[account.kind].handshake?.(account.settings, query);
-  if (typeof challenge !== 'string') throw forbidden('bad_handshake');
+  const { keyHolders, channel } = await accountsAt(context, address);
+  const challenge = keyHolders
+    .map(({ settings }) => channel.handshake?.(settings, query))
+    .find((answer) => typeof answer === 'string');
+  if (challenge === undefined) throw forbidden('bad_handshake');
   return challenge;
 }
 
-function itemsIn({ log }, channel, body) {
+/** The items of the body that `payloadOf` gives. One we cannot read would only be sent again. */
+export function itemsIn({ log }, channel, payloadOf) {
   try {
-    return channel.read(JSON.parse(body));
+    return channel.read(payloadOf());
   } catch {
-    // A signed body that we cannot read would only be sent again, so it is acknowledged.
-    log.warn('a signed webhook could not be read');
+    log.warn("a platform's update could not be read");
     return [];
   }
 }
@@ -28,22 +38,21 @@ function itemsIn({ log }, channel, body) {
  * item goes to its own account, and counts only if the signature fits that account's secret too.
  */
 export async function acceptWebhook(context, address, request) {
-  const addressed = await accountAt(context, address);
-  const channel = channels[addressed.kind];
-  if (!channel.isSigned(addressed.settings, request)) throw unauthorized('bad_signature');
+  const { addressed, keyHolders, channel } = await accountsAt(context, address);
+  const hasSigned = (account) => channel.isSigned(account.settings, request);
+  if (!keyHolders.some(hasSigned)) throw unauthorized('bad_signature');
 
-  const items = itemsIn(context, channel, request.body);
+  async function signerOf(externalId = addressed.externalId) {
+    if (!addressed.removedAt && externalId === addressed.externalId) return addressed;
+    const { channelAccounts } = context.store.installation();
+    const account = await channelAccounts.byExternalId(addressed.kind, String(externalId));
+    return account && hasSigned(account) ? account : null;
+  }
+
+  const items = itemsIn(context, channel, () => JSON.parse(request.body));
   for (const externalId of new Set(items.map((item) => item.account))) {
-    const isAddressed = externalId === undefined || externalId === addressed.externalId;
-    const account = isAddressed
-      ? addressed
-      : await context.store.installation().channelAccounts.byExternalId(addressed.kind, externalId);
-    if (isAddressed || (account && channel.isSigned(account.settings, request))) {
-      await receive(
-        context,
-        account,
-        items.filter((item) => item.account === externalId),
-      );
-    }
+    const account = await signerOf(externalId);
+    const its = items.filter((item) => item.account === externalId);
+    if (account) await receive(context, account, its);
   }
 }

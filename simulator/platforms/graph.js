@@ -36,13 +36,39 @@ export async function enterCallback(account, url) {
     throw new Error("The callback URL or verify token couldn't be validated");
   }
   account.callbackUrl = url;
+  if (account.subscribedFields) account.webhook = { url };
 }
 
 /** Nothing is delivered until the app is also subscribed to the account. */
-export function subscribe({ world, account }) {
+export function subscribe({ world, account, query }) {
+  account.subscribedFields = query.subscribed_fields?.split(',') ?? [];
   account.webhook = account.callbackUrl ? { url: account.callbackUrl } : null;
   world.changed();
   return { success: true };
+}
+
+function unsubscribe({ world, account }) {
+  account.subscribedFields = null;
+  account.webhook = null;
+  world.changed();
+  return { success: true };
+}
+
+const subscriptionsOf = ({ id }) => ({
+  [`GET ${id}/subscribed_apps`]: ({ account: { subscribedFields } }) => ({
+    data: subscribedFields ? [{ id: '1', subscribed_fields: subscribedFields }] : [],
+  }),
+  [`DELETE ${id}/subscribed_apps`]: unsubscribe,
+});
+
+function checkToken(account, given, { appsecret_proof: proof }) {
+  // Meta does quote a token that it cannot read.
+  if (!account) throw new GraphError(190, `Malformed access token ${given}`);
+  if (account.isRevoked)
+    throw new GraphError(190, 'Error validating access token: The session has been invalidated');
+  const expected = createHmac('sha256', account.settings.appSecret).update(given).digest('hex');
+  if (proof && proof !== expected)
+    throw new GraphError(100, 'Invalid appsecret_proof provided in the API argument');
 }
 
 function answer(world, { method, params, headers, query, body }) {
@@ -51,10 +77,11 @@ function answer(world, { method, params, headers, query, body }) {
     ({ kind, settings }) =>
       graphProducts[kind] && (settings.accessToken ?? settings.pageToken) === given,
   );
-  if (!account) throw new GraphError(190, 'Invalid OAuth access token - Cannot parse access token');
+  checkToken(account, given, query);
 
   const path = [params.id, params.edge].filter(Boolean).join('/');
-  const endpoint = graphProducts[account.kind](account)[`${method} ${path}`];
+  const endpoints = { ...subscriptionsOf(account), ...graphProducts[account.kind](account) };
+  const endpoint = endpoints[`${method} ${path}`];
   if (!endpoint) {
     const message = `Unsupported ${method.toLowerCase()} request. Object with ID '${params.id}' does not exist`;
     throw new GraphError(100, message, { error_subcode: 33 });

@@ -1,10 +1,7 @@
-import { digits, token } from '../ids.js';
-import { isCallbackUrl } from '../webhooks.js';
+import { accountMethods, botOf, botWithToken, ok, refusal } from '../accounts/telegram.js';
+import { digits } from '../ids.js';
 
-export function newAccount() {
-  const id = digits(10);
-  return { id, settings: { botToken: `${id}:${token()}`, mode: 'webhook' } };
-}
+export { keepForPoll, newAccount } from '../accounts/telegram.js';
 
 export const newCustomer = () => ({ id: digits(10) });
 
@@ -15,13 +12,6 @@ export const sign = (account, payload) => ({
   headers: account.webhook.secret
     ? { 'x-telegram-bot-api-secret-token': account.webhook.secret }
     : {},
-});
-
-const botOf = (account) => ({
-  id: Number(account.id),
-  is_bot: true,
-  first_name: account.name,
-  username: 'simulated_bot',
 });
 
 const messageOf = (chat, from, { id, at, text }) => ({
@@ -38,26 +28,7 @@ export function messageEvent(account, chat, message) {
   return { update_id: account.lastUpdateId, message: messageOf(chat, from, message) };
 }
 
-const ok = (result) => ({ ok: true, result });
-const refusal = (code, description) => ({ ok: false, error_code: code, description });
-
 const methods = {
-  getMe: ({ account }) => ok(botOf(account)),
-
-  setWebhook({ world, account, body }) {
-    if (!isCallbackUrl(body.url))
-      return refusal(400, 'Bad Request: bad webhook: An HTTPS URL must be provided for webhook');
-    account.webhook = { url: body.url, secret: body.secret_token };
-    world.changed();
-    return ok(true);
-  },
-
-  deleteWebhook({ world, account }) {
-    account.webhook = null;
-    world.changed();
-    return ok(true);
-  },
-
   sendMessage({ world, account, body: { chat_id: chatId, text } }) {
     const chat = world.findChat(account, ({ id }) => id === String(chatId));
     if (!chat) return refusal(400, 'Bad Request: chat not found');
@@ -69,13 +40,11 @@ const methods = {
 };
 
 function answer(world, { params, body }) {
-  const account = world.findAccount(
-    'telegram',
-    ({ settings }) => settings.botToken === params.token,
-  );
+  const account = botWithToken(world, params.token);
+  const method = new Map(Object.entries({ ...accountMethods, ...methods })).get(params.method);
   if (!account) return refusal(401, 'Unauthorized');
-  if (!Object.hasOwn(methods, params.method)) return refusal(404, 'Not Found');
-  return methods[params.method]({ world, account, body: body ?? {} });
+  if (!method) return refusal(404, 'Not Found');
+  return method({ world, account, body: body ?? {} });
 }
 
 export function serve(app, world) {

@@ -1,14 +1,10 @@
 import { createHmac } from 'node:crypto';
-import { digits, opaque, token } from '../ids.js';
-import { isCallbackUrl } from '../webhooks.js';
+import { businessWithToken, ok, path, refusal, serveAccounts } from '../accounts/tiktok.js';
+import { opaque } from '../ids.js';
+
+export { newAccount } from '../accounts/tiktok.js';
 
 const WINDOW_MS = 48 * 3_600_000;
-
-export function newAccount() {
-  const id = `_000${token(9)}`;
-  const tokens = { accessToken: `act.${token()}`, refreshToken: `rft.${token()}` };
-  return { id, settings: { appId: digits(19), appSecret: token(), businessId: id, ...tokens } };
-}
 
 export const newCustomer = () => ({ id: opaque(), conversationId: opaque() });
 
@@ -43,9 +39,6 @@ export const messageEvent = (account, chat, { id, at, text }) => ({
   }),
 });
 
-const ok = (data) => ({ code: 0, message: 'OK', request_id: token(9), data });
-const refusal = (code, message) => ({ code, message, request_id: token(9), data: {} });
-
 function send({ world, account, body }) {
   const text = body.text?.body;
   const chat = world.findChat(account, ({ conversationId }) => conversationId === body.recipient);
@@ -59,35 +52,18 @@ function send({ world, account, body }) {
   return ok({ message: { message_id: world.record(chat, 'business', { text }).id } });
 }
 
-function updateWebhook(world, { body }) {
-  const fits = ({ settings }) =>
-    settings.appId === body.app_id && settings.appSecret === body.secret;
-  const account = world.findAccount('tiktok', fits);
-  if (!account) return refusal(40001, 'The app id or secret is incorrect.');
-  if (body.event_type !== 'DIRECT_MESSAGE' || !isCallbackUrl(body.callback_url)) {
-    return refusal(40002, 'Param callback_url is invalid.');
-  }
-  account.webhook = { url: body.callback_url };
-  world.changed();
-  return ok({ app_id: body.app_id, callback_url: body.callback_url, event_type: body.event_type });
-}
-
 export function serve(app, world) {
-  const path = (name) => `/open_api/v1.3/${name}/`;
   const withToken =
     (endpoint) =>
     ({ headers, query, body }) => {
-      const account = world.findAccount(
-        'tiktok',
-        ({ settings }) => settings.accessToken === headers['access-token'],
-      );
+      const account = businessWithToken(world, headers['access-token']);
       if (!account) return refusal(40105, 'Access token is incorrect or has been revoked.');
       if ((body ?? query).business_id !== account.id)
         return refusal(40001, 'No permission for this business_id.');
       return endpoint({ world, account, query, body });
     };
 
-  app.post(path('business/webhook/update'), (request) => updateWebhook(world, request));
+  serveAccounts(app, world);
   app.post(path('business/message/send'), withToken(send));
   app.get(
     path('business/message/conversation/list'),

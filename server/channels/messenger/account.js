@@ -1,21 +1,61 @@
 import * as z from 'zod';
-import { accountSettings, numericId, secret } from '../fields.js';
+import { accountSettings, listOf, numericId, secret } from '../fields.js';
+import { adviceFor, appSecretQuestion, appSettings, proofOf } from '../meta/account.js';
 import { callGraph } from '../meta/graph.js';
+import { advising } from '../outcomes.js';
 
 export const settings = accountSettings({
   pageId: numericId,
   pageToken: secret,
-  appSecret: secret,
-  verifyToken: secret,
+  ...appSettings,
   humanAgent: z.boolean().default(false),
 });
+
+export const questions = [
+  { setting: 'pageId', message: 'Page id' },
+  { setting: 'pageToken', message: 'Page access token' },
+  appSecretQuestion,
+  { setting: 'humanAgent', message: 'Has Meta approved the Human Agent feature?', isYesNo: true },
+];
+
+export const dashboardFields = [
+  'messages',
+  'message_echoes',
+  'message_deliveries',
+  'message_reads',
+  'message_reactions',
+  'message_edits',
+  'messaging_postbacks',
+  'messaging_referrals',
+  'messaging_policy_enforcement',
+  'send_cart',
+  'standby',
+];
 
 export const externalIdOf = ({ pageId }) => pageId;
 
 export const call = (line, path, options) =>
   callGraph(line, line.settings.pageToken, path, options);
 
-export async function connect(line) {
-  const query = { subscribed_fields: 'messages' };
-  await call(line, `${line.settings.pageId}/subscribed_apps`, { method: 'POST', query });
+const subscriptions = (line, options) =>
+  call(line, `${line.settings.pageId}/subscribed_apps`, options);
+
+const advice = adviceFor(
+  'pageToken',
+  "pageId must be the Page's id, and pageToken that Page's own token with pages_messaging and pages_manage_metadata",
+);
+
+const hasOurFields = (app) =>
+  dashboardFields.every((field) => listOf(app.subscribed_fields).includes(field));
+
+export async function connect(line, { insist }) {
+  const query = proofOf(line.settings.pageToken, line.settings.appSecret);
+  const { data } = await subscriptions(line, { query }).catch(advising(advice));
+  if (insist || !listOf(data).some(hasOurFields)) {
+    const fields = { subscribed_fields: dashboardFields.join(',') };
+    await subscriptions(line, { method: 'POST', query: fields }).catch(advising(advice));
+  }
+  return [];
 }
+
+export const disconnect = (line) => subscriptions(line, { method: 'DELETE' });

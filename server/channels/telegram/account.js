@@ -1,28 +1,80 @@
 import * as z from 'zod';
 import { randomToken, sameSecret } from '../../core/secrets.js';
 import { accountSettings, secret } from '../fields.js';
+import { AccountRefused, advising } from '../outcomes.js';
 import { callBot } from './bot.js';
+
+const POLL_SECONDS = 25;
+// Left out, the list would stay as whatever last used this bot set it.
+const UPDATES = ['message', 'edited_message', 'message_reaction', 'my_chat_member'];
 
 export const settings = accountSettings({
   botToken: secret.regex(/^\d+:[\w-]+$/, 'must look like 123456:ABC-def, as BotFather gave it'),
-  mode: z.enum(['polling', 'webhook']).default('polling'),
+  mode: z.enum(['polling', 'webhook'], 'must be polling or webhook').default('polling'),
   webhookSecret: secret
     .regex(/^[\w-]{1,256}$/, 'may hold only letters, digits, _ and -')
     .default(() => randomToken()),
 });
 
+export const questions = [
+  { setting: 'botToken', message: 'Bot token from @BotFather' },
+  {
+    setting: 'mode',
+    message: 'How should messages arrive?',
+    choices: [
+      { value: 'polling', name: 'Polling (needs no public address)' },
+      { value: 'webhook', name: 'Webhook (needs PUBLIC_URL)' },
+    ],
+  },
+];
+
 export const externalIdOf = ({ botToken }) => botToken.split(':')[0];
+
+export const setsWebhook = ({ mode }) => mode === 'webhook';
 
 export const isSigned = ({ webhookSecret }, { headers }) =>
   sameSecret(headers['x-telegram-bot-api-secret-token'], webhookSecret);
 
-export const connect = (line, webhookUrl) =>
-  callBot(line, async (api) => {
-    await api.getMe();
-    if (line.settings.mode === 'polling') await api.deleteWebhook();
-    else
-      await api.setWebhook(webhookUrl, {
-        secret_token: line.settings.webhookSecret,
-        allowed_updates: ['message'],
-      });
-  });
+export const disconnect = (line) => callBot(line, (api) => api.deleteWebhook());
+
+async function keepWebhook(line, { webhookUrl, insist }) {
+  const held = await callBot(line, (api) => api.getWebhookInfo());
+  if (!insist && held.url && held.url !== webhookUrl)
+    throw new AccountRefused('conflict', "the bot's webhook is set to another address");
+  if (insist || !held.url) {
+    const options = { secret_token: line.settings.webhookSecret, allowed_updates: UPDATES };
+    await callBot(line, (api) => api.setWebhook(webhookUrl, options)).catch(
+      advising(() => 'Telegram needs PUBLIC_URL to be HTTPS on port 443, 80, 88 or 8443'),
+    );
+  }
+  const isStuck = held.url === webhookUrl && held.pending_update_count && held.last_error_message;
+  return isStuck
+    ? [`${held.pending_update_count} updates wait at Telegram: ${held.last_error_message}`]
+    : [];
+}
+
+export async function connect(line, { webhookUrl, insist }) {
+  const { username } = await callBot(line, (api) => api.getMe()).catch(
+    advising(() => 'botToken is wrong or revoked; @BotFather shows the current one'),
+  );
+  const notes = [`Customers write to https://t.me/${username}`];
+  if (setsWebhook(line.settings)) {
+    if (webhookUrl) notes.push(...(await keepWebhook(line, { webhookUrl, insist })));
+  } else if (insist) {
+    await disconnect(line);
+  }
+  return notes;
+}
+
+/**
+ * Waits for updates. Passing the `next` of one answer to the following call makes Telegram forget
+ * that answer for good. After an empty answer there is no `next`: ids start anew after a quiet week.
+ */
+export async function poll(line, { next, wait }) {
+  const timeout = wait ? POLL_SECONDS : 0;
+  const updates = await callBot({ ...line, timeoutMs: line.timeoutMs + timeout * 1000 }, (api) =>
+    api.getUpdates({ offset: next, timeout, allowed_updates: UPDATES }),
+  );
+  line.ruleOut('conflict');
+  return { updates, next: updates.length > 0 ? updates.at(-1).update_id + 1 : undefined };
+}

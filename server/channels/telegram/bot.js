@@ -1,22 +1,31 @@
-import { Api, GrammyError } from 'grammy';
-import { networkFault, NotTaken, Refused } from '../outcomes.js';
+import { AccountRefused, networkFault, NotTaken, Refused } from '../outcomes.js';
 
-function botFault(error) {
-  if (!(error instanceof GrammyError)) return networkFault(error.error);
-  if (error.error_code === 429)
-    return new NotTaken(error.description, (error.parameters.retry_after ?? 1) * 1000);
-  return error.error_code >= 500 ? new Error(error.description) : new Refused(error.description);
+const PROBLEMS = { 401: 'credentials', 404: 'credentials', 409: 'conflict' };
+
+function botFault({ error_code: code, description, parameters }) {
+  if (code === 429) return new NotTaken(description, (parameters.retry_after ?? 1) * 1000);
+  if (PROBLEMS[code]) return new AccountRefused(PROBLEMS[code], description, { code });
+  return code < 500 ? new Refused(description, { code }) : new Error(description);
 }
 
-/** Runs `use` with the account's Bot API, turning grammy's errors (which can hold the token) into ours. */
-export async function callBot({ settings, timeoutMs }, use) {
-  const options = {
+/**
+ * Runs `use(api, grammy)` with the account's Bot API, turning grammy's errors (which can hold the
+ * token) into ours.
+ */
+export async function callBot({ settings, timeoutMs, signal, ruleOut }, use) {
+  const grammy = await import('grammy');
+  const api = new grammy.Api(settings.botToken, {
     apiRoot: settings.apiBase ?? 'https://api.telegram.org',
     timeoutSeconds: timeoutMs / 1000,
-  };
+    baseFetchConfig: { redirect: 'error' },
+  });
+  api.config.use((call, method, payload) => call(method, payload, signal));
   try {
-    return await use(new Api(settings.botToken, options));
+    const result = await use(api, grammy);
+    ruleOut('credentials');
+    return result;
   } catch (error) {
-    throw botFault(error);
+    if (error instanceof grammy.HttpError) throw networkFault(error.error);
+    throw error instanceof grammy.GrammyError ? botFault(error) : error;
   }
 }

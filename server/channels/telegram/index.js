@@ -1,3 +1,3 @@
-export { connect, externalIdOf, isSigned, settings } from './account.js';
+export * from './account.js';
 export { read } from './read.js';
 export { send } from './send.js';

@@ -1,17 +1,32 @@
 import { callJson } from '../http.js';
-import { NotTaken, Refused } from '../outcomes.js';
+import { AccountRefused, NotTaken, Refused } from '../outcomes.js';
 
 const THROTTLED = new Set([40100, 40016]);
+const STALE_TOKEN = new Set([40102, 40104, 40105]);
 
-/** TikTok's errors arrive inside HTTP 200: only code 0 is success. */
-export async function call({ settings, timeoutMs }, path, options) {
+/** A call that carries no access token. TikTok's errors arrive inside HTTP 200: only code 0 is success. */
+export async function callAsApp({ settings, timeoutMs, signal }, path, options) {
   const base = settings.apiBase ?? 'https://business-api.tiktok.com';
   const { code, message, data } = await callJson(`${base}/open_api/v1.3/${path}/`, {
-    headers: { 'access-token': settings.accessToken },
-    ...options,
     timeoutMs,
+    signal,
+    ...options,
   });
   if (code === 0) return data;
   if (THROTTLED.has(code)) throw new NotTaken(message);
-  throw code < 50_000 ? new Refused(message) : new Error(message);
+  if (STALE_TOKEN.has(code)) throw new AccountRefused('credentials', message, { code });
+  throw code < 50_000 ? new Refused(message, { code }) : new Error(message);
+}
+
+/** A call for the account. One whose token is turned down is made once more, with a renewed token. */
+export async function call(line, path, options) {
+  const attempt = () =>
+    callAsApp(line, path, { ...options, headers: { 'access-token': line.settings.accessToken } });
+  const data = await attempt().catch(async (error) => {
+    if (!(error instanceof AccountRefused)) throw error;
+    await line.renew();
+    return attempt();
+  });
+  line.ruleOut('credentials');
+  return data;
 }

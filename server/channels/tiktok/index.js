@@ -1,4 +1,4 @@
-export { connect, externalIdOf, settings } from './account.js';
+export * from './account.js';
 export { read } from './read.js';
 export { send } from './send.js';
 export { isSigned } from './signature.js';

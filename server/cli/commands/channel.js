@@ -34,7 +34,7 @@ export default function channelCommands(program) {
     .action(
       administer(
         async (context, code, kind, { name, settings, check }) => {
-          const { addAccount } = await import('../../services/connecting.js');
+          const { addAccount } = await import('../../services/channelAccounts.js');
           const { id } = await organizationByCode(context, code);
           return addAccount(context, id, {
             kind,

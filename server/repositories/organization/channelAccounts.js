@@ -5,23 +5,48 @@ export const unsealAccount = (vault, row) =>
 
 export default function channelAccounts({ db, orgId, now, vault }) {
   const all = () => db.selectFrom('channelAccounts').selectAll().where('orgId', '=', orgId);
+  const first = async (query) => unsealAccount(vault, await query.executeTakeFirst());
 
   return {
-    get: async (id) => unsealAccount(vault, await all().where('id', '=', id).executeTakeFirst()),
+    get: (id) => first(all().where('id', '=', id)),
     list: async () => (await all().orderBy('id').execute()).map((row) => unsealAccount(vault, row)),
 
-    async add({ id = newId(), settings, ...account }) {
-      const row = { ...account, id, orgId, sealedSettings: vault.seal(settings), createdAt: now };
-      await db.insertInto('channelAccounts').values(row).execute();
-      return { ...row, settings };
-    },
+    removed: (kind, externalId) =>
+      first(
+        all()
+          .where('kind', '=', kind)
+          .where('externalId', '=', externalId)
+          .where('removedAt', 'is not', null),
+      ),
 
-    saveSettings: (id, settings) =>
-      db
-        .updateTable('channelAccounts')
-        .set({ sealedSettings: vault.seal(settings) })
-        .where('orgId', '=', orgId)
-        .where('id', '=', id)
-        .execute(),
+    add: ({ id = newId(), settings, ...account }) =>
+      first(
+        db
+          .insertInto('channelAccounts')
+          .values({ ...account, id, orgId, sealedSettings: vault.seal(settings), createdAt: now })
+          .returningAll(),
+      ),
+
+    update: (id, { settings, ...changes }) =>
+      first(
+        db
+          .updateTable('channelAccounts')
+          .set({ ...changes, ...(settings && { sealedSettings: vault.seal(settings) }) })
+          .where('orgId', '=', orgId)
+          .where('id', '=', id)
+          .returningAll(),
+      ),
+
+    delete: (id) =>
+      db.deleteFrom('channelAccounts').where('orgId', '=', orgId).where('id', '=', id).execute(),
+
+    /** All that the app is told of an account. */
+    view: ({ id, kind, name, problem, removedAt }) => ({
+      id,
+      kind,
+      name,
+      problem,
+      removed: removedAt !== null,
+    }),
   };
 }

@@ -1,0 +1,82 @@
+// A bot's own side of the Bot API: its token, its webhook, and the updates that wait for a poll.
+import { digits, token } from '../ids.js';
+import { isCallbackUrl, postUntilTaken } from '../webhooks.js';
+
+/** Each bot's open `getUpdates`, as the function that ends it. */
+const openPolls = new WeakMap();
+
+export const ok = (result) => ({ ok: true, result });
+export const refusal = (code, description) => ({ ok: false, error_code: code, description });
+
+export function newAccount() {
+  const id = digits(10);
+  return { id, settings: { botToken: `${id}:${token()}`, mode: 'webhook' } };
+}
+
+export const botOf = (account) => ({
+  id: Number(account.id),
+  is_bot: true,
+  first_name: account.name,
+  username: 'simulated_bot',
+});
+
+export const botWithToken = (world, given) =>
+  world.findAccount(
+    'telegram',
+    ({ settings, isRevoked }) => !isRevoked && settings.botToken === given,
+  );
+
+/** Without a webhook, an update waits until a poll confirms it. */
+export function keepForPoll(account, update) {
+  account.updates = [...(account.updates ?? []), update];
+  endPoll(account);
+}
+
+export const endPoll = (account, answer) => openPolls.get(account)?.(answer);
+
+const nextNews = (account, seconds) =>
+  new Promise((resolve) => {
+    const timer = setTimeout(resolve, seconds * 1000).unref();
+    openPolls.set(account, (answer) => {
+      clearTimeout(timer);
+      resolve(answer);
+    });
+  });
+
+const terminatedBy = (what) => refusal(409, `Conflict: terminated by ${what} request`);
+
+export const accountMethods = {
+  getMe: ({ account }) => ok(botOf(account)),
+
+  getWebhookInfo: ({ account }) =>
+    ok({
+      url: account.webhook?.url ?? '',
+      has_custom_certificate: false,
+      pending_update_count: account.updates?.length ?? 0,
+    }),
+
+  setWebhook({ world, account, body }) {
+    if (!isCallbackUrl(body.url))
+      return refusal(400, 'Bad Request: bad webhook: An HTTPS URL must be provided for webhook');
+    account.webhook = { url: body.url, secret: body.secret_token };
+    endPoll(account, terminatedBy('setWebhook'));
+    for (const update of account.updates?.splice(0) ?? []) postUntilTaken(world, account, update);
+    world.changed();
+    return ok(true);
+  },
+
+  deleteWebhook({ world, account }) {
+    account.webhook = null;
+    world.changed();
+    return ok(true);
+  },
+
+  async getUpdates({ account, body: { offset = 0, timeout = 0, limit = 100 } }) {
+    if (account.webhook)
+      return refusal(409, "Conflict: can't use getUpdates method while webhook is active");
+    endPoll(account, terminatedBy('other getUpdates'));
+    account.updates = (account.updates ?? []).filter((update) => update.update_id >= offset);
+    const ended = account.updates.length === 0 && (await nextNews(account, Math.min(timeout, 50)));
+    return ended || ok(account.updates.slice(0, limit));
+  },
+};

@@ -1,0 +1,61 @@
+import { SetupError } from '../../core/errors.js';
+import { adminCommand, administer } from '../admin.js';
+
+async function passphrase({ twice }) {
+  if (process.env.BACKUP_PASSPHRASE) return process.env.BACKUP_PASSPHRASE;
+  if (!process.stdin.isTTY)
+    throw new SetupError('Set BACKUP_PASSPHRASE, or run this in a terminal');
+
+  const { password } = await import('@inquirer/prompts');
+  const ask = (message, validate) =>
+    password({ message, mask: true, validate }, { output: process.stderr });
+  const typed = await ask('Passphrase:', Boolean);
+  if (twice) await ask('The same again:', (again) => again === typed || 'They differ');
+  return typed;
+}
+
+const backups = () => import('../../services/backups.js');
+
+export default function dataCommands(program) {
+  adminCommand(
+    program,
+    'backup <file>',
+    'Save the database, media and key to an encrypted file',
+    'backup lotus.age',
+  ).action(
+    administer(
+      async (context, file) =>
+        (await backups()).backUp(context, file, await passphrase({ twice: true })),
+      ({ file, rows, files }) => `Saved ${rows} rows and ${files} media files to ${file}`,
+    ),
+  );
+
+  adminCommand(
+    program,
+    'restore <file>',
+    'Fill an empty installation from a backup',
+    'restore lotus.age',
+  ).action(
+    administer(
+      async (context, file, { demo }) =>
+        (await backups()).restore(context, file, await passphrase({ twice: false }), {
+          hasOwnKey: !demo && Boolean(process.env.SECRET_KEY),
+        }),
+      ({ rows, files }) =>
+        `Restored ${rows} rows and ${files} media files. Every agent must sign in again.`,
+      { exclusive: true },
+    ),
+  );
+
+  adminCommand(
+    program,
+    'move-to-postgres',
+    "Move DATA_DIR's SQLite database into the empty database at DATABASE_URL",
+    'move-to-postgres',
+  ).action(
+    administer(
+      async (context) => (await import('../../services/moving.js')).moveToPostgres(context),
+      () => 'Moved. Serve with the same DATABASE_URL and SECRET_KEY; media stays in DATA_DIR.',
+    ),
+  );
+}

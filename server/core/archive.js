@@ -1,0 +1,68 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip, createGzip } from 'node:zlib';
+import { Decrypter, Encrypter } from 'age-encryption';
+import tar from 'tar-stream';
+import { SetupError } from './errors.js';
+
+// An archive is a gzipped tar in the age format, so `age -d FILE | tar xz` opens one too.
+
+/** Streams `entries`, each `{name, size, body}`, to a file that appears only once it is whole. */
+export async function writeArchive(file, passphrase, entries) {
+  const pack = tar.pack();
+  const gzip = createGzip({ level: 1 });
+  const encrypter = new Encrypter();
+  encrypter.setPassphrase(passphrase);
+
+  async function fill() {
+    for await (const { name, size, body } of entries)
+      await pipeline(body, pack.entry({ name, size }));
+    pack.finalize();
+  }
+
+  const draft = `${file}.${randomUUID()}.partial`;
+  const output = fs.createWriteStream('', { fd: fs.openSync(draft, 'wx', 0o600), flush: true });
+  try {
+    const encrypted = await encrypter.encrypt(Readable.toWeb(gzip));
+    await Promise.all([fill(), pipeline(pack, gzip), pipeline(encrypted, output)]);
+    fs.renameSync(draft, file);
+  } catch (error) {
+    pack.destroy(error);
+    fs.rmSync(draft, { force: true });
+    throw error;
+  }
+}
+
+/** Yields `{name, body}` for each entry. It ends without an error only if the whole file was sound. */
+export async function* readArchive(file, passphrase) {
+  const decrypter = new Decrypter();
+  decrypter.addPassphrase(passphrase);
+  const input = Readable.toWeb(fs.createReadStream('', { fd: fs.openSync(file, 'r') }));
+  const plain = await decrypter.decrypt(input).catch(() => {
+    throw new SetupError(`The passphrase is wrong, or ${file} is not a backup`);
+  });
+
+  const damaged = () => new SetupError(`${file} is damaged or cut short`);
+  const extract = tar.extract();
+  const isSound = pipeline(plain, createGunzip(), extract).then(
+    () => true,
+    () => false,
+  );
+
+  async function* bodyOf(entry) {
+    try {
+      yield* entry;
+    } catch {
+      throw damaged();
+    }
+  }
+
+  try {
+    for await (const entry of extract) yield { name: entry.header.name, body: bodyOf(entry) };
+  } catch {
+    throw damaged();
+  }
+  if (!(await isSound)) throw damaged();
+}

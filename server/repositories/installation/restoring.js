@@ -1,0 +1,18 @@
+// Further than any log can have run between a backup and its restore.
+const CURSOR_LEAP = 1e10;
+
+export default function restoring({ db, now }) {
+  return {
+    async forgetTheRecentPast() {
+      await db.updateTable('signIns').set({ endedAt: now }).where('endedAt', 'is', null).execute();
+      await db.deleteFrom('events').execute();
+      await db
+        .updateTable('organizations')
+        .set((eb) => ({ cursor: eb('cursor', '+', CURSOR_LEAP) }))
+        .execute();
+      await db.deleteFrom('leases').execute();
+      // As if its worker had died in mid-call, which fails it as "May not have been delivered".
+      await db.updateTable('deliveries').set({ leasedUntil: 0 }).execute();
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import fs from 'node:fs';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { agentClient, httpClient } from './support/clients.js';
+import { command, serveProcess } from './support/command.js';
+import { openShop, openStorage } from './support/index.js';
+
+const env = { BACKUP_PASSPHRASE: 'kettle on the boil' };
+
+async function backupOf({ storage }) {
+  const file = join(storage.folder, 'shop.age');
+  expect((await command(storage, ['backup', file], { env })).stderr).toBe('');
+  return file;
+}
+
+test('a backup of a running server restores whole, signs everyone out and resends nothing', async () => {
+  const shop = await openShop();
+  const lina = await shop.chat('telegram', { name: 'Đặng Thị Hồng' }, 'My secret address');
+  const { cursor } = await shop.mai.socket();
+  const photo = join('media', 'ab', 'slip');
+  fs.mkdirSync(join(shop.storage.env.DATA_DIR, 'media', 'ab'), { recursive: true });
+  fs.writeFileSync(join(shop.storage.env.DATA_DIR, photo), 'x'.repeat(300_000));
+  const pending = await shop.server.context.store.change(shop.organization.id, async (change) => {
+    const fields = {
+      conversationId: lina.id,
+      seq: 99,
+      direction: 'out',
+      text: 'Waiting its turn',
+      state: 'sending',
+    };
+    const message = await change.messages.add(fields);
+    change.now += 3_600_000;
+    await change.deliveries.add(await change.conversations.get(lina.id), message.id);
+    return message;
+  });
+  const file = await backupOf(shop);
+  expect(fs.readFileSync(file).includes('secret address')).toBe(false);
+  await shop.stopServer();
+
+  const target = await openStorage();
+  expect((await command(target, ['restore', file], { env })).stderr).toBe('');
+  const server = await serveProcess(target);
+  onTestFinished(() => server.stop());
+  const urlOf = () => server.url;
+  const mai = agentClient(
+    urlOf,
+    (await httpClient(urlOf).post('/auth/login', shop.credentials('mai'))).body,
+  );
+
+  expect((await httpClient(urlOf, shop.mai.accessToken).get('/me')).status).toBe(401);
+  expect((await mai.socket(cursor)).frames[0].type).toBe('reset');
+  expect(await mai.inbox('q=dang hong')).toMatchObject([{ id: lina.id }]);
+  expect(fs.readFileSync(join(target.env.DATA_DIR, photo))).toHaveLength(300_000);
+  expect(await mai.settled(pending)).toMatchObject({
+    state: 'failed',
+    failureReason: 'May not have been delivered',
+  });
+  await mai.settled((await mai.reply(lina.id, 'We are back')).body);
+  expect(lina.replies()).toEqual(['We are back']);
+});
+
+test('a restore that cannot work says why and leaves the target as it was', async () => {
+  const shop = await openShop();
+  const file = await backupOf(shop);
+  await shop.stopServer();
+  const cut = join(shop.storage.folder, 'cut.age');
+  fs.writeFileSync(cut, fs.readFileSync(file).subarray(0, -20));
+  const target = await openStorage();
+  const restore = async (storage, from, more) =>
+    (await command(storage, ['restore', from], { env: { ...env, ...more } })).stderr;
+
+  expect(await restore(shop.storage, file)).toMatch(
+    /^error: The target already holds an organization/,
+  );
+  expect(await restore(target, file, { BACKUP_PASSPHRASE: 'guess' })).toMatch(
+    /^error: The passphrase is wrong/,
+  );
+  expect(await restore(target, cut)).toMatch(/^error: .* is damaged or cut short\n$/);
+  expect(await restore(target, file)).toBe('');
+});
+
+test('a wrong key is refused in plain words', async () => {
+  const { storage } = await openShop();
+  const { stderr } = await command(storage, ['backup', 'unused'], {
+    env: { ...env, SECRET_KEY: 'ab'.repeat(32) },
+  });
+
+  expect(stderr).toBe('error: SECRET_KEY is not the key that this data was stored with\n');
+});

@@ -1,16 +1,28 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { asciiDigits } from './text.js';
 
+// Spaces, punctuation and the unseen marks that come with a pasted number. # and * are keys.
+const SEPARATORS = /(?![#*])[\s\p{P}\p{Cf}\u2212]/gu;
+
+function read(compact, country) {
+  const local = parsePhoneNumberFromString(compact, country);
+  if (!compact.startsWith('00')) return local?.number ?? compact;
+
+  // People write 00 for + even where, as in Thailand, 008 is the way to dial abroad.
+  const withPlus = `+${compact.slice(2)}`;
+  const isDialled = local?.isValid() && !parsePhoneNumberFromString(withPlus)?.isValid();
+  return isDialled ? local.number : withPlus;
+}
+
 /** The E.164 form of a number as typed in `country`, or null when it is not a phone number. */
 export function normalisePhone(typed, country) {
-  const compact = asciiDigits(typed.normalize('NFKC')).replace(
-    /[\s\-.,/()[\]_'\u200b-\u200f\u2010-\u2015\u202a-\u202e\u2066-\u2069\u2212]/g,
-    '',
-  );
+  const compact = asciiDigits(typed.normalize('NFKC')).replace(SEPARATORS, '');
   if (!/^\+?\d+$/.test(compact)) return null;
 
-  const number = parsePhoneNumberFromString(compact, country)?.number;
-  return number && /^\+\d{8,15}$/.test(number) ? number : null;
+  // Each reading drops one trunk prefix, and a stored number must read as itself.
+  const number = read(compact, country);
+  if (number !== compact) return normalisePhone(number, country);
+  return /^\+[1-9]\d{7,14}$/.test(number) ? number : null;
 }
 
 /** The digits of a number as people write it at home: 0901234567 for +84901234567. */

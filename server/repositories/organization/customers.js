@@ -1,16 +1,36 @@
 import { searchableText } from '../../../rules/search.js';
+import { pageOf } from '../paging.js';
 import { isoTime, newId, updateVersioned } from '../rows.js';
+import { whereCustomerMatches } from '../searching.js';
 
 export default function customers(scope) {
   const { db, orgId, now } = scope;
   const all = () => db.selectFrom('customers').selectAll().where('orgId', '=', orgId);
+  const byId = (id) => all().where('id', '=', id).executeTakeFirst();
+  const survivorOf = (id) => db.selectFrom('mergedCustomers').select('intoId').where('id', '=', id);
+  const addToCount = (delta) =>
+    db
+      .updateTable('organizations')
+      .set((eb) => ({ customerCount: eb('customerCount', '+', delta) }))
+      .where('id', '=', orgId)
+      .execute();
 
   return {
-    get: (id) => all().where('id', '=', id).executeTakeFirst(),
+    /** The id of a customer who was merged leads to the survivor. */
+    get: async (id) => (await byId(id)) ?? byId(survivorOf(id)),
     byPhone: (phoneE164) => all().where('phoneE164', '=', phoneE164).executeTakeFirst(),
 
-    add: (customer) =>
-      db
+    page: ({ q, limit, cursor }) =>
+      pageOf(whereCustomerMatches(all(), q), {
+        by: { 'customers.searchText': String, 'customers.id': String },
+        order: 'asc',
+        limit,
+        cursor,
+      }),
+
+    async add(customer) {
+      await addToCount(1);
+      return db
         .insertInto('customers')
         .values({
           ...customer,
@@ -22,7 +42,8 @@ export default function customers(scope) {
           version: 1,
         })
         .returningAll()
-        .executeTakeFirst(),
+        .executeTakeFirst();
+    },
 
     update: (customer, changes) =>
       updateVersioned(scope, 'customers', customer, {
@@ -31,8 +52,16 @@ export default function customers(scope) {
         updatedAt: now,
       }),
 
-    remove: (id) =>
-      db.deleteFrom('customers').where('orgId', '=', orgId).where('id', '=', id).execute(),
+    async remove(id) {
+      await db.deleteFrom('customers').where('orgId', '=', orgId).where('id', '=', id).execute();
+      await addToCount(-1);
+    },
+
+    /** From now on `id`, and every id that led to it, leads to `intoId`. */
+    async forward(id, intoId) {
+      await db.updateTable('mergedCustomers').set({ intoId }).where('intoId', '=', id).execute();
+      await db.insertInto('mergedCustomers').values({ id, orgId, intoId }).execute();
+    },
 
     view: (customer) => ({
       id: customer.id,

@@ -1,0 +1,87 @@
+import Big from 'big.js';
+import * as z from 'zod';
+import { asciiDigits } from './text.js';
+
+const LARGEST = '999999999999';
+
+export const fitsLimit = (amount) => Big(amount).lte(LARGEST);
+
+export const toCents = (amount) => Big(amount).times(100).toNumber();
+
+export const fromCents = (cents) => Big(cents).div(100).toFixed(2);
+
+const decimalsIn = (amount) => Big(amount).toFixed().split('.')[1]?.length ?? 0;
+
+/** A number or decimal string of up to `decimals` places, as a string with at least two. */
+const money = (decimals, tooPrecise) =>
+  z
+    .union([z.number().transform((n) => Big(n).toFixed()), z.string().trim()], 'amount_required')
+    .pipe(z.string().regex(/^\d{1,40}(\.\d{1,40})?$/, { error: 'amount_invalid', abort: true }))
+    .refine(fitsLimit, 'amount_too_large')
+    .refine((amount) => decimalsIn(amount) <= decimals, tooPrecise)
+    .transform((amount) => Big(amount).toFixed(Math.max(2, decimalsIn(amount))));
+
+export const amount = money(2, 'amount_too_precise');
+
+export const unitPrice = money(4, 'price_too_precise');
+
+const currencyFormat = (currency, language, options) =>
+  new Intl.NumberFormat(language, { style: 'currency', currency, ...options });
+
+const hasDecimals = (currency) =>
+  currencyFormat(currency, 'en').resolvedOptions().maximumFractionDigits > 0;
+
+export const showMoney = (value, currency, language) =>
+  currencyFormat(currency, language, { maximumFractionDigits: 4 }).format(Number(value));
+
+/** A stored amount as the text to edit. */
+export const asTyped = (value, currency) => (hasDecimals(currency) ? value : Big(value).toFixed());
+
+function withoutCurrency(text, currency) {
+  const symbol = showMoney(0, currency, 'en').replace(/[\d\s.]/g, '');
+  const marks = [currency, symbol, symbol === '₫' ? 'đ' : symbol].map((mark) => mark.toLowerCase());
+  const mark = marks.find((each) => text.startsWith(each) || text.endsWith(each));
+  return mark ? text.replace(mark, '').trim() : text;
+}
+
+/** What `text` means if `point` is the decimal mark and `comma` or a space groups the digits. */
+function readingWith(text, point, comma) {
+  const groups = `[1-9]\\d{0,2}([ '${comma}])(?:\\d{3}\\2)*\\d{3}`;
+  const lakhs = `[1-9]\\d?(?:,\\d{2})+,\\d{3}(?!,)`;
+  const match = new RegExp(`^(\\d*|${groups}|${lakhs})(?:[${point}](\\d*))?$`).exec(text);
+  if (!match || !/\d/.test(text)) return [];
+  return [{ whole: match[1].replace(/\D/g, '') || '0', fraction: match[3] ?? '' }];
+}
+
+/** An amount as a person typed it: `{value}`, a plain decimal string, or `{problem}`, a code. */
+export function readAmount(typed, currency) {
+  const clean = asciiDigits(typed.normalize('NFKC'))
+    .toLowerCase()
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\u066b/g, '.')
+    .replace(/[\s\u066c\u2019]+/g, ' ')
+    .trim();
+  if (clean === '') return { problem: 'amount_required' };
+
+  const text = withoutCurrency(clean, currency);
+  const readings = [...readingWith(text, '.', ','), ...readingWith(text, ',', '.')];
+  if (readings.length === 0) return { problem: 'amount_invalid' };
+
+  // Where there are no cents, three digits after a mark can only have been meant as thousands.
+  const meant = readings.filter(({ fraction }) => hasDecimals(currency) || fraction.length !== 3);
+  const values = new Set(
+    meant.map(({ whole, fraction }) => Big(`${whole}.${fraction}0`).toFixed()),
+  );
+  return values.size === 1 ? { value: [...values][0] } : { problem: 'amount_ambiguous' };
+}
+
+/** A form's field for `rule`, one of the schemas above. */
+export const typedMoney = (rule, currency) =>
+  z
+    .string()
+    .transform((typed, context) => {
+      const { value, problem } = readAmount(typed, currency);
+      if (problem) context.addIssue(problem);
+      return value;
+    })
+    .pipe(rule);

@@ -1,0 +1,90 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { normalisePhone } from '../phone.js';
+
+const seeded = { seed: 7, numRuns: 2000 };
+
+test.each([
+  '090 123 4567',
+  '901234567',
+  '+84901234567',
+  '+84 090 123 4567',
+  '+84 (0) 90-123.4567',
+  '(+84) 90 123 4567',
+  '84901234567',
+  '84 090 123 4567',
+  '0084 90 123 4567',
+  '0084 090 123 4567',
+  '๐๙๐ ๑๒๓ ๔๕๖๗',
+  '០៩០ ១២៣ ៤៥៦៧',
+  '٠٩٠١٢٣٤٥٦٧',
+  '＋８４　９０１２３４５６７',
+  '\u202a+84\u00a090\u2011123·4567\u202c',
+  '“090\u00ad123\u20604567”',
+])('%s in Vietnam is +84901234567', (typed) => {
+  expect(normalisePhone(typed, 'VN')).toBe('+84901234567');
+});
+
+test.each([
+  ['0084 90 123 4567', 'TH', '+84901234567'],
+  ['0084 90 123 4567', 'KH', '+84901234567'],
+  ['0084 90 123 4567', 'US', '+84901234567'],
+  ['001 84 90 123 4567', 'TH', '+84901234567'],
+  ['011 84 90 123 4567', 'US', '+84901234567'],
+  ['084 901 2345', 'VN', '+84849012345'],
+  ['849012345', 'VN', '+84849012345'],
+  ['+66 081 234 5678', 'VN', '+66812345678'],
+  ['06 1234 5678', 'IT', '+390612345678'],
+  ['+84 111 111', 'VN', '+84111111'],
+  ['+999 1234 5678', 'VN', '+99912345678'],
+])('%s in %s is %s', (typed, country, number) => {
+  expect(normalisePhone(typed, country)).toBe(number);
+});
+
+test.each([
+  '',
+  '123',
+  '+84 123 45',
+  '+84 9012 3456 7890 12',
+  '+0901234567',
+  '090 123 4567 ext 2',
+  '0901234567#12',
+  '090+1234567',
+  '0901234567, 0912345678',
+  '0000000000',
+])('"%s" is not a phone number', (typed) => {
+  expect(normalisePhone(typed, 'VN')).toBeNull();
+});
+
+test('a mobile number is the same whatever its prefix, separators and script', () => {
+  const digits = fc.stringMatching(/^(3[2-9]|7[06-9]|8[1-9]|9[0-46-8])\d{7}$/);
+  const prefix = fc.constantFrom('', '0', '84', '+84', '+840', '0084', '(+84)');
+  const gaps = fc.array(fc.constantFrom('', ' ', '-', '.', '\u00a0', '/'), { minLength: 1 });
+  const zero = fc.constantFrom(0x30, 0x660, 0xe50, 0x17e0, 0xff10);
+
+  fc.assert(
+    fc.property(digits, prefix, gaps, zero, (national, start, between, base) => {
+      const typed = (start + national).replace(
+        /\d/g,
+        (digit, at) => String.fromCharCode(base + Number(digit)) + between[at % between.length],
+      );
+      expect(normalisePhone(typed, 'VN')).toBe(`+84${national}`);
+    }),
+    seeded,
+  );
+});
+
+test('what is accepted has 8 to 15 digits and reads as itself in any country', () => {
+  const typed = fc.stringMatching(/^(\+|00|0|\+840{0,3}|\+540?|\+550?|\+78?)?\d{4,17}$/);
+  const country = fc.constantFrom('VN', 'TH', 'KH', 'US', 'AR', 'BR', 'IT', 'RU');
+
+  fc.assert(
+    fc.property(typed, country, country, (text, home, elsewhere) => {
+      const number = normalisePhone(text, home);
+      fc.pre(number !== null);
+      expect(number).toMatch(/^\+\d{8,15}$/);
+      expect(normalisePhone(number, elsewhere)).toBe(number);
+    }),
+    seeded,
+  );
+});

@@ -1,0 +1,42 @@
+import { found } from '../core/errors.js';
+import { viewPage } from '../repositories/paging.js';
+
+// `kind` is the name of a repository: customers, deals, tasks, orders or points.
+
+export async function getRecord({ store }, agent, kind, id) {
+  const records = store.read(agent.orgId)[kind];
+  return records.view(found(await records.get(id)));
+}
+
+export async function listRecords({ store }, agent, kind, query) {
+  const { customers, [kind]: records } = store.read(agent.orgId);
+  const ofCustomer = query.customerId && {
+    customerId: found(await customers.get(query.customerId)).id,
+  };
+  return viewPage(await records.page({ ...query, ...ofCustomer }), records.view);
+}
+
+/**
+ * Runs `create(change)`, which gives `{record, isNew}`, unless this agent has sent `clientId`
+ * before: then the record of that time is the answer.
+ */
+export function createOnce({ store }, agent, { kind, clientId }, create) {
+  return store.change(agent.orgId, async (change) => {
+    const { creations, [kind]: records } = change;
+    const key = { agentId: agent.id, kind, clientId };
+    const earlier = clientId && (await creations.find(key));
+    if (earlier)
+      return { record: records.view(found(await records.get(earlier.recordId))), isNew: false };
+
+    const result = await create(change);
+    if (clientId && result.isNew) await creations.add(key, result.record.id);
+    return result;
+  });
+}
+
+/** Tells the team of a saved `customer`, `deal`, `task` or `order`, and returns its view. */
+export function announce(change, name, row) {
+  const record = change[`${name}s`].view(row);
+  change.events.add(`${name}.updated`, record);
+  return record;
+}

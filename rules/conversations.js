@@ -1,16 +1,75 @@
 import * as z from 'zod';
 import { channelKinds } from './channels.js';
-import { optionalParameter, pageQuery, searchQuery } from './fields.js';
+import { id, optionalParameter, pageQuery, searchQuery } from './fields.js';
+import { noteText } from './notes.js';
 
 export const statuses = ['open', 'pending', 'closed'];
 export const views = ['mine', 'unassigned', 'all'];
+export const sorts = ['latest', 'waiting'];
+
+/** Every chat is on one shelf. A snoozed chat's status is Pending, and spam's is Closed. */
+export const shelves = [...statuses, 'snoozed', 'spam'];
+
+export function shelfOf({ status, snoozed, spam }) {
+  if (spam) return 'spam';
+  return snoozed ? 'snoozed' : status;
+}
+
+/** The shelves that each value of the status filter shows. */
+export const statusFilters = {
+  active: ['open', 'pending'],
+  open: ['open'],
+  pending: ['pending', 'snoozed'],
+  snoozed: ['snoozed'],
+  closed: ['closed', 'spam'],
+  spam: ['spam'],
+};
+
+export const shelvesFor = (status) => statusFilters[status] ?? shelves;
+
+/** Rises from the longest wait to the shortest, then through the other chats, latest first. */
+export const waitRankOf = (waitingSinceMs, lastMessageAtMs) =>
+  waitingSinceMs ?? Number.MAX_SAFE_INTEGER - lastMessageAtMs;
+
+export const countsQuery = z.object({
+  status: optionalParameter(z.enum(Object.keys(statusFilters))),
+  channel: optionalParameter(z.enum(channelKinds)),
+  labelId: optionalParameter(id),
+});
 
 export const inboxQuery = pageQuery.extend({
+  ...countsQuery.shape,
   view: optionalParameter(z.enum(views)),
-  status: optionalParameter(z.enum(statuses)),
-  channel: optionalParameter(z.enum(channelKinds)),
+  assigneeId: optionalParameter(id),
+  sort: optionalParameter(z.enum(sorts)),
   q: searchQuery,
 });
+
+/** `seenAssigneeId` is the owner that the sender saw, so that a lead too can lose a race. */
+export const conversationChanges = z
+  .object({
+    assigneeId: id.nullable().optional(),
+    seenAssigneeId: id.nullable().optional(),
+    note: noteText.optional(),
+    status: z.enum(statuses).optional(),
+    snooze: z.object({ until: z.iso.datetime({ offset: true }).nullable() }).optional(),
+    spam: z.boolean().optional(),
+    seenSeq: z.int().min(0).nullable().optional(),
+  })
+  .refine(
+    ({ status, snooze, spam }) => [status, snooze, spam].filter((x) => x !== undefined).length < 2,
+    'give only one of status, snooze and spam',
+  )
+  .refine(
+    ({ note, assigneeId }) => note === undefined || assigneeId !== undefined,
+    'a note goes with an assigneeId',
+  );
+
+/** Whose chats a list shows: an agent's id, null for the unassigned, undefined for everyone's. */
+export function assigneeShown({ view, assigneeId }, agent) {
+  if (view === 'mine') return agent.id;
+  return view === 'unassigned' ? null : assigneeId;
+}
 
 export const isInView = (conversation, view, agent) =>
   view === 'all' || conversation.assigneeId === (view === 'mine' ? agent.id : null);
@@ -18,3 +77,13 @@ export const isInView = (conversation, view, agent) =>
 /** The count is the team's, so only the assignee's reading clears it; others only look. */
 export const readingClearsUnread = (agent, conversation) =>
   conversation.assigneeId === null || conversation.assigneeId === agent.id;
+
+export const mayManageInbox = (agent) => agent.role === 'lead';
+
+/** An agent takes an unassigned chat, and releases or hands off their own. A lead does anything. */
+export const mayAssign = (agent, conversation, assigneeId) =>
+  mayManageInbox(agent) ||
+  conversation.assigneeId === agent.id ||
+  (conversation.assigneeId === null && assigneeId === agent.id);
+
+export const isColleaguesChat = (agent, conversation) => !readingClearsUnread(agent, conversation);

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { channelLimits } from './channels.js';
 import { clientId, optionalParameter, pageQuery } from './fields.js';
+import { teamworkFields } from './notes.js';
 
 export const PREVIEW_LENGTH = 100;
 
@@ -12,6 +13,7 @@ export const messagesQuery = pageQuery.extend({
 export const outgoingMessage = z.object({
   clientId,
   text: z.string('text_required'),
+  ...teamworkFields,
 });
 
 /** Why `text` cannot go out on `channel`, as an error code with its details; null when it can. */

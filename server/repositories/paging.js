@@ -15,11 +15,8 @@ function decode(cursor, keys) {
   throw invalid('invalid_cursor');
 }
 
-/**
- * One page by keyset, which neither skips nor repeats while rows are added. `by` maps the sort
- * columns, which together must be unique, to `Number` or `String`.
- */
-export async function pageOf(query, { by, order = 'desc', limit, cursor }) {
+/** Narrows a query to the rows of one page and one more, which tells whether another follows. */
+export function rowsOfPage(query, { by, order = 'desc', limit, cursor }) {
   const keys = Object.entries(by);
   let page = keys.reduce((sorted, [column]) => sorted.orderBy(column, order), query);
   if (cursor) {
@@ -27,12 +24,22 @@ export async function pageOf(query, { by, order = 'desc', limit, cursor }) {
     const beyond = order === 'desc' ? '<' : '>';
     page = page.where(sql`(${columns})`, beyond, sql`(${sql.join(decode(cursor, keys))})`);
   }
+  return page.limit(limit + 1);
+}
 
-  const rows = await page.limit(limit + 1).execute();
+/**
+ * One page by keyset, which neither skips nor repeats while rows are added. `by` maps the sort
+ * columns, which together must be unique, to `Number` or `String`.
+ */
+export async function pageOf(query, paging) {
+  const { by, limit } = paging;
+  const rows = await rowsOfPage(query, paging).execute();
   const last = rows.length > limit && rows[limit - 1];
   return {
     items: rows.slice(0, limit),
-    nextCursor: last ? encode(keys.map(([column]) => last[column.split('.').pop()])) : null,
+    nextCursor: last
+      ? encode(Object.keys(by).map((column) => last[column.split('.').pop()]))
+      : null,
   };
 }
 

@@ -1,12 +1,33 @@
-import { readingClearsUnread } from '../../rules/conversations.js';
+import { assigneeShown, readingClearsUnread, shelvesFor } from '../../rules/conversations.js';
 import { found } from '../core/errors.js';
 import { viewPage } from '../repositories/paging.js';
+import { unreadAgain } from './shelving.js';
 import { changeConversation } from './timeline.js';
 
-export async function listConversations({ store }, agent, { view, ...filters }) {
-  const { conversations } = store.read(agent.orgId);
-  const assigneeId = { mine: agent.id, unassigned: null }[view];
-  return viewPage(await conversations.page({ ...filters, assigneeId }), conversations.view);
+export async function listConversations({ store }, agent, query) {
+  const { conversations, labels } = store.read(agent.orgId);
+  if (query.labelId) found(await labels.get(query.labelId));
+  const page = await conversations.page({
+    ...query,
+    assigneeId: assigneeShown(query, agent),
+    shelves: shelvesFor(query.status),
+  });
+  return viewPage(page, conversations.view);
+}
+
+/** The size of each view under the filters. `unread` counts the chats that are this agent's to read. */
+export async function countConversations({ store }, agent, { status, ...filters }) {
+  const { inboxCounts } = store.read(agent.orgId);
+  const rows = await inboxCounts.byAssignee({ ...filters, shelves: shelvesFor(status) });
+  const sum = (name, fits) => rows.filter(fits).reduce((total, row) => total + row[name], 0);
+  const assigned = rows.filter(({ assigneeId, total }) => assigneeId && total > 0);
+  return {
+    mine: sum('total', ({ assigneeId }) => assigneeId === agent.id),
+    unassigned: sum('total', ({ assigneeId }) => assigneeId === null),
+    all: sum('total', () => true),
+    unread: sum('unread', (row) => readingClearsUnread(agent, row)),
+    byAssignee: Object.fromEntries(assigned.map(({ assigneeId, total }) => [assigneeId, total])),
+  };
 }
 
 export async function getConversation({ store }, agent, id) {
@@ -32,6 +53,16 @@ export function markRead({ store }, agent, conversationId, seq) {
     const unreadCount = await messages.countReceivedAfter(conversationId, readSeq);
     return conversations.view(
       await changeConversation(change, conversation, { readSeq, unreadCount }),
+    );
+  });
+}
+
+export function markUnread({ store }, agent, conversationId) {
+  return store.change(agent.orgId, async (change) => {
+    const conversation = found(await change.conversations.get(conversationId));
+    const changes = await unreadAgain(change, conversation);
+    return change.conversations.view(
+      changes ? await changeConversation(change, conversation, changes) : conversation,
     );
   });
 }

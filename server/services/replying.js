@@ -1,6 +1,14 @@
-import { found } from '../core/errors.js';
+import { conflict, found } from '../core/errors.js';
+import { appendNote } from './notes.js';
 import { composeOutgoing } from './outgoing.js';
 import { appendAnswer } from './waiting.js';
+
+/** Holds a reply that a colleague has overtaken since the last message its sender saw. */
+async function checkNotAnswered({ messages }, agent, conversation, seenSeq) {
+  if ((seenSeq ?? Infinity) >= conversation.lastSeq) return;
+  const answer = await messages.othersReplyAfter(conversation.id, seenSeq, agent.id);
+  if (answer) throw conflict('answered_meanwhile', { sentBy: answer.sentBy });
+}
 
 /**
  * Stores a reply with its delivery and gives an unassigned chat to the replier. A `clientId` that
@@ -13,6 +21,12 @@ export function reply({ store }, agent, conversationId, input) {
     const known = await messages.byClientId(conversationId, input.clientId);
     if (known) return { message: messages.view(known), isNew: false };
 
+    if (input.kind === 'note') {
+      const { message } = await appendNote(change, conversation, agent, input);
+      return { message: messages.view(message), isNew: true };
+    }
+
+    await checkNotAnswered(change, agent, conversation, input.seenSeq);
     const fields = await composeOutgoing(change, conversation, input);
     const { message } = await appendAnswer(
       change,

@@ -1,6 +1,7 @@
-import { pageOf } from '../paging.js';
+import { shelfOf, waitRankOf } from '../../../rules/conversations.js';
+import { inboxPage, selectRows } from '../inboxPage.js';
 import { isoTime, newId, updateVersioned } from '../rows.js';
-import { whereCustomerMatches } from '../searching.js';
+import { labelIdsOf } from './labelled.js';
 
 export const withCustomer = (conversation, customer) => ({
   ...conversation,
@@ -9,15 +10,16 @@ export const withCustomer = (conversation, customer) => ({
   customerPhone: customer.phoneE164,
 });
 
+/** The indexed columns that follow from the rest. */
+const placeOf = (conversation) => ({
+  shelf: shelfOf(conversation),
+  waitRank: waitRankOf(conversation.waitingSince, conversation.lastMessageAt),
+});
+
 export default function conversations(scope) {
   const { db, orgId, now } = scope;
   const all = () =>
-    db
-      .selectFrom('conversations')
-      .innerJoin('customers', 'customers.id', 'conversations.customerId')
-      .selectAll('conversations')
-      .select(['customers.name as customerName', 'customers.phoneE164 as customerPhone'])
-      .where('conversations.orgId', '=', orgId);
+    selectRows(db.selectFrom('conversations')).where('conversations.orgId', '=', orgId);
 
   return {
     get: (id) => all().where('conversations.id', '=', id).executeTakeFirst(),
@@ -31,19 +33,7 @@ export default function conversations(scope) {
         .where('identities.externalId', '=', externalId)
         .executeTakeFirst(),
 
-    /** `assigneeId` null means unassigned, and undefined anyone. */
-    page({ assigneeId, status, channel, q, limit, cursor }) {
-      let query = whereCustomerMatches(all(), q);
-      if (assigneeId !== undefined)
-        query = query.where('assigneeId', assigneeId ? '=' : 'is', assigneeId);
-      if (status) query = query.where('status', '=', status);
-      if (channel) query = query.where('channel', '=', channel);
-      return pageOf(query, {
-        by: { lastMessageAt: Number, 'conversations.id': String },
-        limit,
-        cursor,
-      });
-    },
+    page: (filters) => inboxPage(scope, filters),
 
     async add({ account, customer, address }) {
       const conversation = await db
@@ -57,15 +47,29 @@ export default function conversations(scope) {
           address: JSON.stringify(address),
           status: 'open',
           lastMessageAt: now,
+          ...placeOf({ status: 'open', lastMessageAt: now }),
           version: 0,
         })
         .returningAll()
         .executeTakeFirst();
+      await scope.inboxCounts.follow(null, conversation);
       return withCustomer(conversation, customer);
     },
 
-    update: (conversation, changes) =>
-      updateVersioned(scope, 'conversations', conversation, changes),
+    /** `conversation` must be the row as it stands, since the counts move from it. */
+    async update(conversation, changes) {
+      // Writing a column rewrites its indexes, even with the same value.
+      const place = Object.entries(placeOf({ ...conversation, ...changes })).filter(
+        ([name, value]) => value !== conversation[name],
+      );
+      const changed = await updateVersioned(scope, 'conversations', conversation, {
+        ...changes,
+        ...Object.fromEntries(place),
+      });
+      await scope.inboxCounts.follow(conversation, changed);
+      await scope.labelled.follow(conversation, changed);
+      return changed;
+    },
 
     view: (conversation) => ({
       id: conversation.id,
@@ -79,6 +83,10 @@ export default function conversations(scope) {
       accountId: conversation.accountId,
       channel: conversation.channel,
       status: conversation.status,
+      spam: Boolean(conversation.spam),
+      snoozed: Boolean(conversation.snoozed),
+      snoozedUntil: isoTime(conversation.snoozedUntil),
+      labelIds: labelIdsOf(conversation),
       assigneeId: conversation.assigneeId,
       lastMessageAt: isoTime(conversation.lastMessageAt),
       lastMessagePreview: conversation.lastMessagePreview,

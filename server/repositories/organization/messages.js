@@ -32,6 +32,24 @@ export default function messages(scope) {
       return count;
     },
 
+    newestReceived: (conversationId) =>
+      within(conversationId)
+        .where('direction', '=', 'in')
+        .orderBy('seq', 'desc')
+        .limit(1)
+        .executeTakeFirst(),
+
+    /** A reply after `seq` from anyone but `agentId`, the platform's own app included. */
+    othersReplyAfter: (conversationId, seq, agentId) =>
+      within(conversationId)
+        .where('seq', '>', seq)
+        .where('kind', '=', 'message')
+        .where('direction', '=', 'out')
+        .where('state', '!=', 'failed')
+        .where('sentBy', 'is distinct from', agentId)
+        .limit(1)
+        .executeTakeFirst(),
+
     add: ({ content = null, attachments = null, ...message }) =>
       db
         .insertInto('messages')
@@ -62,6 +80,7 @@ export default function messages(scope) {
         content: fromJson(message.content),
         attachments,
         attachmentUrl: attachments[0]?.url ?? null,
+        mentions: fromJson(message.mentions) ?? [],
         sentBy: message.sentBy,
         clientId: message.clientId,
         state: message.state,

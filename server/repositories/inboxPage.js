@@ -1,0 +1,74 @@
+import { sql } from 'kysely';
+import { channelKinds } from '../../rules/channels.js';
+import { shelves as everyShelf } from '../../rules/conversations.js';
+import { pageOf, rowsOfPage } from './paging.js';
+import { whereCustomerMatches } from './searching.js';
+
+const SORTS = {
+  latest: { column: 'lastMessageAt', order: 'desc' },
+  waiting: { column: 'waitRank', order: 'asc' },
+};
+
+function pagingOf(table, { sort = 'latest', limit, cursor }) {
+  const { column, order } = SORTS[sort];
+  return { by: { [`${table}.${column}`]: Number, [`${table}.id`]: String }, order, limit, cursor };
+}
+
+const whereAssignee = (query, assigneeId) =>
+  assigneeId === undefined ? query : query.where('assigneeId', assigneeId ? '=' : 'is', assigneeId);
+
+/** Joins conversations to their customers, as every row of the Inbox needs. */
+export const selectRows = (query) =>
+  query
+    .innerJoin('customers', 'customers.id', 'conversations.customerId')
+    .selectAll('conversations')
+    .select(['customers.name as customerName', 'customers.phoneE164 as customerPhone']);
+
+/** Reads a page's worth of each shelf and channel straight off an index, and merges those runs. */
+function mergedPage({ db, orgId }, filters) {
+  const { assigneeId, shelves, channel, labelId } = filters;
+  const table = labelId ? 'labelled' : 'conversations';
+  const paging = pagingOf(table, filters);
+  const places = whereAssignee(db.selectFrom(table), assigneeId)
+    .select(Object.keys(paging.by))
+    .where(labelId ? 'labelId' : 'orgId', '=', labelId ?? orgId);
+
+  const runs = shelves.flatMap((shelf) =>
+    (channel ? [channel] : channelKinds).map((kind) => {
+      const run = places.where('shelf', '=', shelf).where('channel', '=', kind);
+      return sql`select * from ${rowsOfPage(run, paging)} as run`;
+    }),
+  );
+  const merged = { ...pagingOf('place', filters), cursor: undefined };
+  const everyRun = db.selectFrom(sql`(${sql.join(runs, sql` union all `)})`.as('place'));
+  const rows = db
+    .selectFrom(rowsOfPage(everyRun.selectAll(), merged).as('place'))
+    .innerJoin('conversations', 'conversations.id', 'place.id');
+  return pageOf(selectRows(rows), merged);
+}
+
+/** A search is narrowed by its customers, and the unfiltered list has an index of its own. */
+function plainPage({ db, orgId }, filters) {
+  const { assigneeId, shelves, channel, labelId, q } = filters;
+  const rows = selectRows(db.selectFrom('conversations')).where('conversations.orgId', '=', orgId);
+  const hasLabel = db
+    .selectFrom('labelled')
+    .select('labelled.id')
+    .whereRef('labelled.id', '=', 'conversations.id')
+    .where('labelId', '=', labelId);
+
+  const query = whereAssignee(whereCustomerMatches(rows, q), assigneeId)
+    .$if(shelves.length < everyShelf.length, (all) => all.where('shelf', 'in', shelves))
+    .$if(Boolean(channel), (all) => all.where('channel', '=', channel))
+    .$if(Boolean(labelId), (all) => all.where((eb) => eb.exists(hasLabel)));
+  return pageOf(query, pagingOf('conversations', filters));
+}
+
+/** `assigneeId` null means unassigned, and undefined anyone. `labelId` must be the organization's. */
+export function inboxPage(scope, { shelves = everyShelf, ...rest }) {
+  const { assigneeId, channel, labelId, sort, q } = rest;
+  const isNarrowed =
+    shelves.length < everyShelf.length || assigneeId !== undefined || channel || labelId;
+  const read = !q?.trim() && (isNarrowed || sort === 'waiting') ? mergedPage : plainPage;
+  return read(scope, { ...rest, shelves });
+}

@@ -1,0 +1,51 @@
+export default function connections({ db, orgId, now }) {
+  const live = () =>
+    db.selectFrom('connections').where('connections.orgId', '=', orgId).where('until', '>', now);
+  const own = () => db.deleteFrom('connections').where('orgId', '=', orgId);
+
+  return {
+    /** The agents who have a socket open, on any process. */
+    async agentIds() {
+      const rows = await live().select('agentId').distinct().execute();
+      return rows.map(({ agentId }) => agentId);
+    },
+
+    /** Replaces what one process holds, and drops what a dead one left behind. */
+    async keep(processId, agentIds, forMs) {
+      await own()
+        .where((eb) => eb.or([eb('processId', '=', processId), eb('until', '<=', now)]))
+        .execute();
+      const rows = agentIds.map((agentId) => ({ agentId, processId, orgId, until: now + forMs }));
+      if (rows.length > 0) await db.insertInto('connections').values(rows).execute();
+    },
+
+    /** With round-robin on, takes the turn of the available agent who has gone longest without. */
+    async takeTurn() {
+      const next = await live()
+        .innerJoin('organizations', 'organizations.id', 'connections.orgId')
+        .innerJoin('agents', 'agents.id', 'connections.agentId')
+        .select((eb) => [
+          'agents.id',
+          eb
+            .selectFrom('agents as team')
+            .select(({ fn }) => fn.max('team.lastTurn').as('turn'))
+            .where('team.orgId', '=', orgId)
+            .as('turn'),
+        ])
+        .where('roundRobin', '=', 1)
+        .where('away', '=', 0)
+        .where('disabledAt', 'is', null)
+        .orderBy('agents.lastTurn')
+        .orderBy('agents.id')
+        .limit(1)
+        .executeTakeFirst();
+      if (!next) return null;
+      await db
+        .updateTable('agents')
+        .set({ lastTurn: next.turn + 1 })
+        .where('id', '=', next.id)
+        .execute();
+      return next.id;
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { fromJson } from '../rows.js';
+
+const COPIED = ['assigneeId', 'shelf', 'channel', 'lastMessageAt', 'waitRank'];
+
+export const labelIdsOf = (conversation) => fromJson(conversation.labelIds) ?? [];
+
+/** Copies of what the Inbox filters and sorts by, so that a label's list has indexes of its own. */
+export default function labelled({ db, orgId }) {
+  return {
+    async follow(before, after) {
+      const place = Object.fromEntries(COPIED.map((name) => [name, after[name]]));
+      const labelIds = labelIdsOf(after);
+
+      if (before.labelIds !== after.labelIds) {
+        await db.deleteFrom('labelled').where('id', '=', after.id).execute();
+        const rows = labelIds.map((labelId) => ({ ...place, id: after.id, labelId, orgId }));
+        if (rows.length > 0) await db.insertInto('labelled').values(rows).execute();
+      } else if (labelIds.length > 0 && COPIED.some((name) => before[name] !== after[name])) {
+        await db.updateTable('labelled').set(place).where('id', '=', after.id).execute();
+      }
+    },
+  };
+}

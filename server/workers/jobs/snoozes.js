@@ -1,0 +1,6 @@
+import { wakeSnoozed } from '../../services/shelving.js';
+import { repeat } from '../repeat.js';
+
+export default function snoozes(context) {
+  return repeat(context, { name: 'snoozes', everyMs: 1000 }, () => wakeSnoozed(context));
+}

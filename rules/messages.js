@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { channelLimits } from './channels.js';
-import { clientId, optionalParameter, pageQuery } from './fields.js';
+import { clientId, id, optionalParameter, pageQuery } from './fields.js';
 import { teamworkFields } from './notes.js';
+import { templateChoice } from './templates.js';
 
 export const PREVIEW_LENGTH = 100;
 
@@ -12,13 +13,17 @@ export const messagesQuery = pageQuery.extend({
 
 export const outgoingMessage = z.object({
   clientId,
-  text: z.string('text_required'),
+  text: z.string('text_required').default(''),
+  mediaId: id.nullish(),
+  quoteId: id.nullish(),
+  template: templateChoice.nullish(),
+  askPhone: z.boolean().nullish(),
   ...teamworkFields,
 });
 
 /** Why `text` cannot go out on `channel`, as an error code with its details; null when it can. */
-export function textProblem(text, channel) {
+export function textProblem(text, channel, hasFile = false) {
   const limit = channelLimits[channel].textLength;
-  if (text.trim() === '') return { code: 'text_required' };
+  if (text.trim() === '' && !hasFile) return { code: 'text_required' };
   return text.length > limit ? { code: 'text_too_long', limit } : null;
 }

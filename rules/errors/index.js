@@ -2,6 +2,7 @@ import { channelErrors } from './channels.js';
 import { conversationErrors } from './conversations.js';
 import { customerErrors } from './customers.js';
 import { generalErrors } from './general.js';
+import { messageErrors } from './messages.js';
 import { signInErrors } from './signIn.js';
 
 /** The English text of every error code. `{{name}}` is filled from the error's details. */
@@ -10,6 +11,7 @@ export const errorTexts = {
   ...signInErrors,
   ...conversationErrors,
   ...channelErrors,
+  ...messageErrors,
   ...customerErrors,
 };
 

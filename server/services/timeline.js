@@ -1,5 +1,25 @@
 import { PREVIEW_LENGTH } from '../../rules/messages.js';
 import { firstCodePoints } from '../../rules/text.js';
+import { fromJson } from '../repositories/rows.js';
+
+/** A stored message in brief, for its conversation's row and for whatever quotes it. */
+export const glimpseOf = ({ text, attachments, content, deletedAt }) => ({
+  text: firstCodePoints(text, PREVIEW_LENGTH),
+  type: deletedAt
+    ? 'deleted'
+    : (fromJson(attachments)?.[0]?.type ?? fromJson(content)?.type ?? null),
+});
+
+export function previewOf(message) {
+  const { text, type } = glimpseOf(message);
+  return { lastMessagePreview: text, lastMessageType: type };
+}
+
+/** The stored fields by which a message quotes `quoted`. */
+export const quoteOf = (quoted) => ({
+  quoteId: quoted.id,
+  quote: JSON.stringify({ id: quoted.id, direction: quoted.direction, ...glimpseOf(quoted) }),
+});
 
 /** Saves changes to a conversation and tells the team. */
 export async function changeConversation({ conversations, events }, conversation, changes) {
@@ -24,7 +44,7 @@ export async function appendMessage(change, conversation, fields, effects = {}) 
   const message = await change.messages.add({ ...fields, conversationId: conversation.id, seq });
   const shownInRow = message.kind === 'message' && {
     lastMessageAt: change.now,
-    lastMessagePreview: firstCodePoints(message.text, PREVIEW_LENGTH),
+    ...previewOf(message),
   };
 
   const changed = await changeConversation(change, conversation, {

@@ -90,6 +90,7 @@ export default function conversations(scope) {
       assigneeId: conversation.assigneeId,
       lastMessageAt: isoTime(conversation.lastMessageAt),
       lastMessagePreview: conversation.lastMessagePreview,
+      lastMessageType: conversation.lastMessageType,
       lastSeq: conversation.lastSeq,
       readSeq: conversation.readSeq,
       unreadCount: conversation.unreadCount,

@@ -1,3 +1,4 @@
+import { viewAttachment } from '../mediaLinks.js';
 import { pageOf } from '../paging.js';
 import { fromJson, isoTime, newId, toJson, updateVersioned } from '../rows.js';
 
@@ -14,6 +15,29 @@ export default function messages(scope) {
 
     byExternalId: (conversationId, externalId) =>
       within(conversationId).where('externalId', '=', externalId).executeTakeFirst(),
+
+    byCaptionId: (conversationId, externalId) =>
+      within(conversationId).where('captionExternalId', '=', externalId).executeTakeFirst(),
+
+    quoting: (id) => all().where('quoteId', '=', id).limit(1000).execute(),
+
+    /** Answers among a conversation's latest messages that are not known to be read, oldest first. */
+    unreadAnswers: ({ id, lastSeq }) =>
+      within(id)
+        .where('seq', '>', lastSeq - 200)
+        .where('kind', '=', 'message')
+        .where('direction', '=', 'out')
+        .where('readAt', 'is', null)
+        .orderBy('seq')
+        .execute(),
+
+    /** The message that a conversation's row shows. */
+    newest: (conversationId) =>
+      within(conversationId)
+        .where('kind', '=', 'message')
+        .orderBy('seq', 'desc')
+        .limit(1)
+        .executeTakeFirst(),
 
     /** The newest page, oldest first within it. */
     async page(conversationId, { before, limit, cursor }) {
@@ -69,7 +93,9 @@ export default function messages(scope) {
     update: (message, changes) => updateVersioned(scope, 'messages', message, changes),
 
     view(message) {
-      const attachments = fromJson(message.attachments) ?? [];
+      const attachments = (fromJson(message.attachments) ?? []).map((attachment) =>
+        viewAttachment(scope, attachment),
+      );
       return {
         id: message.id,
         conversationId: message.conversationId,
@@ -81,6 +107,11 @@ export default function messages(scope) {
         attachments,
         attachmentUrl: attachments[0]?.url ?? null,
         mentions: fromJson(message.mentions) ?? [],
+        referral: fromJson(message.referral),
+        quote: fromJson(message.quote),
+        reactions: fromJson(message.reactions) ?? [],
+        editedAt: isoTime(message.editedAt),
+        deletedAt: isoTime(message.deletedAt),
         sentBy: message.sentBy,
         clientId: message.clientId,
         state: message.state,

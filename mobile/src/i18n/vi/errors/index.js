@@ -2,6 +2,14 @@ import channels from './channels';
 import conversations from './conversations';
 import customers from './customers';
 import general from './general';
+import messages from './messages';
 import signIn from './signIn';
 
-export const errors = { ...general, ...signIn, ...conversations, ...channels, ...customers };
+export const errors = {
+  ...general,
+  ...signIn,
+  ...conversations,
+  ...channels,
+  ...messages,
+  ...customers,
+};

@@ -1,0 +1,69 @@
+import multipart from '@fastify/multipart';
+import files from '@fastify/static';
+import * as z from 'zod';
+import { LARGEST_FILE, MB } from '../../../rules/channels.js';
+import { idParameter as params } from '../../../rules/fields.js';
+import { invalid } from '../../core/errors.js';
+import { mediaRoot, placeOf } from '../../core/mediaFolder.js';
+import { fileTooLarge, getMessage, linkedFile, uploadMedia } from '../../services/media.js';
+import { open } from '../guard.js';
+
+// Types that a browser shows without running anything. All else is a download of plain bytes.
+const INERT = /^(image\/(jpeg|png|gif|webp)|(audio|video)\/[\w.-]+)$/;
+const DOCUMENT = /^(application\/(pdf|zip|msword|vnd\.[\w.-]+)|text\/(plain|csv))$/;
+
+const link = z.object({ expires: z.string().default(''), signature: z.string().default('') });
+
+const encodedName = (name) =>
+  encodeURIComponent(name).replace(/['()*]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
+
+function headersFor({ mimeType, name }) {
+  const isInert = INERT.test(mimeType);
+  const saveAs = name ? `; filename*=UTF-8''${encodedName(name)}` : '';
+  return {
+    'content-type': isInert || DOCUMENT.test(mimeType) ? mimeType : 'application/octet-stream',
+    'content-disposition': (isInert ? 'inline' : 'attachment') + saveAs,
+    'content-security-policy': "sandbox; default-src 'none'; media-src 'self'",
+    'x-content-type-options': 'nosniff',
+    'cache-control': 'private, max-age=600',
+  };
+}
+
+export default async function mediaRoutes(app, context) {
+  // One byte over, so that a file which is too large is refused and never cut short.
+  await app.register(multipart, { limits: { files: 1, parts: 10, fileSize: LARGEST_FILE + 1 } });
+  await app.register(files, {
+    root: mediaRoot(context.settings),
+    serve: false,
+    contentType: false,
+    cacheControl: false,
+    suppressWarning: true,
+  });
+
+  app.post('/media', async (request, reply) => {
+    if (request.headers['content-length'] > LARGEST_FILE + MB) throw fileTooLarge();
+    // A form that cannot be parsed holds no file either.
+    const part = await request.file().catch(() => undefined);
+    if (part?.fieldname !== 'file') throw invalid('file_required');
+    const upload = { stream: part.file, name: part.filename, mimeType: part.mimetype };
+    return reply.code(201).send(await uploadMedia(context, request.agent, upload));
+  });
+
+  const signed = { ...open, schema: { params, querystring: link } };
+
+  app.get('/media/:id', signed, async (request, reply) => {
+    const file = await linkedFile(context, request.params.id, request.query);
+    return reply.headers(headersFor(file)).sendFile(placeOf(file.id));
+  });
+
+  app.get('/media/:id/thumbnail', signed, async (request, reply) => {
+    const { id } = await linkedFile(context, request.params.id, request.query);
+    return reply
+      .headers(headersFor({ mimeType: 'image/webp' }))
+      .sendFile(placeOf(id, { isThumbnail: true }));
+  });
+
+  app.get('/messages/:id', { schema: { params } }, (request) =>
+    getMessage(context, request.agent, request.params.id),
+  );
+}

@@ -2,6 +2,8 @@ import { channelLimits } from '../../rules/channels.js';
 import { NotTaken, Refused } from '../channels/outcomes.js';
 
 export const HEALTHY = { problem: null, problemDetail: null };
+export const CHECK_EVERY_MS = 3_600_000;
+export const CHECK_AGAIN_MS = 300_000;
 
 const ADVICE = {
   credentials: 'The token is wrong, expired or revoked',
@@ -36,7 +38,8 @@ export const recordHealth = ({ store, log }, account, health) =>
   store.change(account.orgId, async (change) => {
     const held = await change.channelAccounts.get(account.id);
     if (held.sealedSettings !== account.sealedSettings) return;
-    await changeAccount(change, held, health);
+    const soon = health.problem && { checkAt: Math.min(held.checkAt, change.now + CHECK_AGAIN_MS) };
+    await changeAccount(change, held, { ...health, ...soon });
     if (health.problem && health.problem !== held.problem)
       log.warn({ accountId: held.id, ...health }, 'a channel account needs attention');
   });

@@ -32,10 +32,21 @@ export const externalIdOf = ({ botToken }) => botToken.split(':')[0];
 
 export const setsWebhook = ({ mode }) => mode === 'webhook';
 
+export const isPolled = ({ mode }) => mode === 'polling';
+
 export const isSigned = ({ webhookSecret }, { headers }) =>
   sameSecret(headers['x-telegram-bot-api-secret-token'], webhookSecret);
 
-export const disconnect = (line) => callBot(line, (api) => api.deleteWebhook());
+/** Telegram answers no poll while a webhook is set. */
+export const makeWayForPolls = (line) => callBot(line, (api) => api.deleteWebhook());
+
+/** A webhook that another program has set since is left alone. */
+export async function disconnect(line, webhookPath) {
+  if (!setsWebhook(line.settings)) return;
+  await callBot(line, async (api) => {
+    if ((await api.getWebhookInfo()).url.endsWith(webhookPath)) await api.deleteWebhook();
+  });
+}
 
 async function keepWebhook(line, { webhookUrl, insist }) {
   const held = await callBot(line, (api) => api.getWebhookInfo());
@@ -61,7 +72,7 @@ export async function connect(line, { webhookUrl, insist }) {
   if (setsWebhook(line.settings)) {
     if (webhookUrl) notes.push(...(await keepWebhook(line, { webhookUrl, insist })));
   } else if (insist) {
-    await disconnect(line);
+    await makeWayForPolls(line);
   }
   return notes;
 }
@@ -76,5 +87,6 @@ export async function poll(line, { next, wait }) {
     api.getUpdates({ offset: next, timeout, allowed_updates: UPDATES }),
   );
   line.ruleOut('conflict');
+  line.ruleOut('unreachable');
   return { updates, next: updates.length > 0 ? updates.at(-1).update_id + 1 : undefined };
 }

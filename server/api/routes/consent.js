@@ -1,0 +1,31 @@
+import * as z from 'zod';
+import { SetupError } from '../../core/errors.js';
+import { finishConsent } from '../../services/consenting.js';
+import { open } from '../guard.js';
+
+const querystring = z.object({
+  state: z
+    .string()
+    .regex(/^[\w.-]{0,200}$/)
+    .optional(),
+  code: z.string().optional(),
+});
+
+/** The page that a TikTok account's owner lands on after allowing the app. */
+export default function consentRoutes(app, context) {
+  app.get('/consent/tiktok/', { ...open, schema: { querystring } }, async ({ query }, reply) => {
+    const say = (status, text) =>
+      reply
+        .code(status)
+        .type('text/plain; charset=utf-8')
+        .headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' })
+        .send(text);
+    try {
+      const { name } = await finishConsent(context, 'tiktok', query);
+      return say(200, `${name} is connected to Team Inbox. You can close this page.`);
+    } catch (error) {
+      if (!(error instanceof SetupError)) throw error;
+      return say(400, `TikTok was not connected.\n\n${error.message}`);
+    }
+  });
+}

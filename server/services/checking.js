@@ -1,0 +1,89 @@
+import { channels } from '../channels/index.js';
+import { Refused } from '../channels/outcomes.js';
+import { describeAccount } from './channelAccounts.js';
+import { webhookUrlOf } from './connecting.js';
+import {
+  CHECK_AGAIN_MS,
+  CHECK_EVERY_MS,
+  explain,
+  HEALTHY,
+  problemOf,
+  recordHealth,
+} from './health.js';
+import { openStoredLine } from './lines.js';
+
+const AT_ONCE = 20;
+
+/** Whether a check that passed shows the account's problem to be over. */
+function isMended({ kind, settings, problem }, { insist, isWebhookUnseen }) {
+  if (problem === 'credentials') return true;
+  // Only a send shows that sending works, unless the administrator says it is mended.
+  if (problem === 'restricted') return insist;
+  return channels[kind].isPolled?.(settings) ? insist : !isWebhookUnseen;
+}
+
+/**
+ * Checks the account's credentials, mends its subscription and renews tokens that are half spent.
+ * `failure` says why the platform gave no verdict, which leaves the account's health as it was.
+ */
+async function checkAccount(context, account, { insist, signal }) {
+  const channel = channels[account.kind];
+  const webhookUrl = webhookUrlOf(context, account);
+  const isWebhookUnseen = !webhookUrl && channel.setsWebhook?.(account.settings);
+  const line = openStoredLine(context, account, signal);
+  let notes;
+  try {
+    notes = await line.run(async () => {
+      if (account.renewAt && account.renewAt <= context.clock()) await line.renew();
+      return channel.connect(line, { webhookUrl, insist });
+    });
+  } catch (error) {
+    if (!(error instanceof Refused)) return { failure: explain(account.kind, error) };
+    await recordHealth(context, line.latest(), problemOf(account.kind, error));
+    return {};
+  }
+
+  if (account.problem && isMended(account, { insist, isWebhookUnseen }))
+    await recordHealth(context, line.latest(), HEALTHY);
+  if (isWebhookUnseen) notes.push('PUBLIC_URL is not set, so the webhook was not checked');
+  return { notes };
+}
+
+/** The administrator's check, which also takes a webhook back from another program. */
+export async function checkAccounts(context, orgId, only) {
+  const { channelAccounts } = context.store.read(orgId);
+  const accounts = only ? [only] : (await channelAccounts.list()).filter((one) => !one.removedAt);
+  return Promise.all(
+    accounts.map(async (account) => {
+      const { notes = [], failure } = account.externalId
+        ? await checkAccount(context, account, { insist: true })
+        : {};
+      const checked = describeAccount(await channelAccounts.get(account.id));
+      const unanswered = failure && { problem: 'unreachable', problemDetail: failure };
+      return { ...checked, ...unanswered, notes };
+    }),
+  );
+}
+
+export const makeChecksDue = ({ store }) =>
+  store.changeInstallation(({ channelAccounts }) => channelAccounts.makeAllDue());
+
+async function checkIfFirst(context, account, signal) {
+  const move = (from, afterMs) =>
+    context.store.changeInstallation(async ({ channelAccounts, now }) => {
+      const checkAt = now + afterMs;
+      return (await channelAccounts.claimCheck(from, checkAt)) && { ...from, checkAt };
+    });
+
+  const claimed = await move(account, CHECK_EVERY_MS);
+  if (!claimed) return;
+  const { failure } = await checkAccount(context, account, { insist: false, signal });
+  if (!failure || signal.aborted) return;
+  context.log.warn({ accountId: account.id, failure }, 'a channel account could not be checked');
+  await move(claimed, CHECK_AGAIN_MS);
+}
+
+export async function checkDueAccounts(context, signal) {
+  const due = await context.store.installation().channelAccounts.dueForCheck(AT_ONCE);
+  await Promise.all(due.map((account) => checkIfFirst(context, account, signal)));
+}

@@ -1,0 +1,102 @@
+import { channelLimits } from '../../rules/channels.js';
+import { channels } from '../channels/index.js';
+import { SetupError } from '../core/errors.js';
+import { newId } from '../repositories/rows.js';
+import { webhookUrlOf } from './connecting.js';
+import { changeAccount, CHECK_EVERY_MS, explain, HEALTHY } from './health.js';
+import { openLine, openStoredLine, renewalTime } from './lines.js';
+
+// Tokens that were pasted in are taken to be fresh. If not, their first refusal renews them.
+const ASSUMED_TOKEN_MS = 24 * 3_600_000;
+
+const AWAITING_CONSENT = {
+  problem: 'consent',
+  problemDetail: 'The owner has not allowed the app yet; "channel consent" prints a new link',
+  checkAt: null,
+};
+
+/** The address that a platform is given must be HTTPS. A stand-in at `apiBase` may take any. */
+export function publicUrlFor({ settings: { publicUrl } }, { kind, settings }) {
+  if (publicUrl?.startsWith('https:') || (publicUrl && settings.apiBase)) return publicUrl;
+  const otherwise = channels[kind].poll ? ', or use the polling mode' : '';
+  throw new SetupError(
+    `${channelLimits[kind].label} needs this server's public address: set PUBLIC_URL to its https:// address${otherwise}`,
+  );
+}
+
+/** Runs `use(line)` for an administrator, who is told of a failure in one plain line. */
+export const runForAdministrator = (kind, line, use) =>
+  line.run(use).catch((error) => {
+    throw new SetupError(explain(kind, error));
+  });
+
+/** The stored account that these settings are for, which may be one that was removed. */
+async function storedAs({ store }, orgId, { kind, externalId, held }) {
+  const { label } = channelLimits[kind];
+  if (held?.externalId) {
+    if (held.externalId === externalId) return held;
+    throw new SetupError(`That is another ${label} account; connect it with "channel add"`);
+  }
+  if (externalId === null) return held;
+
+  const inUse = await store.installation().channelAccounts.byExternalId(kind, externalId);
+  if (inUse) {
+    const where =
+      inUse.orgId === orgId
+        ? `as "${inUse.name}"; change it with "channel update"`
+        : 'to another organization';
+    throw new SetupError(`That ${label} account is already connected ${where}`);
+  }
+  return (await store.read(orgId).channelAccounts.removed(kind, externalId)) ?? held;
+}
+
+/**
+ * Checks settings with their platform, then stores them: as a new account, over the `held` one, or
+ * over a removed one, whose conversations then go on. Nothing is stored if the check fails.
+ */
+export async function enrol(context, orgId, { kind, name, settings, check, held, lastsMs }) {
+  const channel = channels[kind];
+  const externalId = channel.externalIdOf(settings);
+  const stored = await storedAs(context, orgId, { kind, externalId, held });
+  const id = stored?.id ?? newId();
+
+  // A running server may renew the stored tokens at any moment, so those are never written back.
+  const keepsTokens =
+    settings.refreshToken && settings.refreshToken === held?.settings.refreshToken;
+  const line = keepsTokens
+    ? openStoredLine(context, { ...held, settings })
+    : openLine(context, kind, settings);
+  let notes = [];
+  if (check && externalId) {
+    if (channel.setsWebhook?.(settings)) publicUrlFor(context, { kind, settings });
+    const options = { webhookUrl: webhookUrlOf(context, { kind, id }), insist: true };
+    notes = await runForAdministrator(kind, line, () => channel.connect(line, options));
+  }
+
+  const account = await context.store.change(orgId, async (change) => {
+    const { channelAccounts, audit, events, now } = change;
+    const latest = await channelAccounts.get(id);
+    const fields = {
+      name,
+      externalId,
+      settings: line.settings,
+      removedAt: null,
+      consentDigest: null,
+      ...(externalId ? { ...HEALTHY, checkAt: now + CHECK_EVERY_MS } : AWAITING_CONSENT),
+    };
+    if (keepsTokens) {
+      const { accessToken, refreshToken } = latest.settings;
+      fields.settings = { ...settings, accessToken, refreshToken };
+    } else if (settings.refreshToken) {
+      fields.renewAt = renewalTime(context, lastsMs ?? ASSUMED_TOKEN_MS);
+    }
+
+    await audit.add(held ? 'channel.updated' : 'channel.added', null, { id, kind, name });
+    if (held && held.id !== id) await channelAccounts.delete(held.id);
+    if (latest) return changeAccount(change, latest, fields);
+    const added = await channelAccounts.add({ ...fields, id, kind });
+    events.add('channel.updated', channelAccounts.view(added));
+    return added;
+  });
+  return { account, notes };
+}

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { codePoints } from './text.js';
+import { personName } from './fields.js';
+import { asciiDigits, codePoints } from './text.js';
 
 export const roles = ['agent', 'lead'];
 
@@ -21,8 +22,27 @@ export const newPassword = z
   .string('password_required')
   .refine((text) => codePoints(text) >= 10 && codePoints(text) <= 128, 'password_length');
 
-export const signInForm = z.object({
-  orgCode,
-  email,
-  password: z.string('password_required').min(1, 'password_required').max(1024),
-});
+const password = z.string('password_required').min(1, 'password_required').max(1024);
+
+/** A code without the spaces, dashes and capitals that it may be shown or typed with. */
+export const bareCode = (text) =>
+  asciiDigits(text)
+    .toLowerCase()
+    .replace(/[\s\p{Pd}\p{Cf}]/gu, '');
+
+/** Six digits from an authenticator app, or a recovery code. */
+export const twoStepCode = z
+  .string('two_step_required')
+  .max(64, 'two_step_invalid')
+  .transform(bareCode)
+  .refine(Boolean, 'two_step_required');
+
+export const signInForm = z.object({ orgCode, email, password });
+
+export const passwordForm = z.object({ password });
+
+export const twoStepForm = z.object({ code: twoStepCode });
+
+export const passwordChange = z.object({ password, newPassword });
+
+export const profileForm = z.object({ displayName: personName });

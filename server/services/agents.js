@@ -1,27 +1,39 @@
 import * as z from 'zod';
 import { personName } from '../../rules/fields.js';
 import { email, newPassword, roles } from '../../rules/signIn.js';
-import { parse, SetupError } from '../core/errors.js';
-import { hashPassword, randomPassword } from '../core/passwords.js';
-import { announceEnded, describeAgent } from './signingIn.js';
+import { invalid, parse, SetupError } from '../core/errors.js';
+import { hashPassword, isGuessable, randomPassword } from '../core/passwords.js';
 
-const agentFields = z.object({
-  email,
-  displayName: personName,
-  role: z.enum(roles).default('agent'),
-});
+const TEMPORARY_MS = 7 * 86_400_000;
+
+export const role = z.enum(roles, 'a role is agent or lead');
+
+const agentFields = z.object({ email, displayName: personName, role: role.default('agent') });
+
+export async function hashNewPassword(password, address) {
+  const ownWords = [address, ...address.split('@'), 'team inbox', 'team-inbox'];
+  if (await isGuessable(parse(newPassword, password), ownWords)) {
+    throw invalid('password_common', { field: 'newPassword' });
+  }
+  return hashPassword(password);
+}
 
 /** A password that the administrator chose, or else a temporary one to hand to the agent. */
-async function choosePassword(chosen) {
+export async function choosePassword({ clock }, address, chosen) {
   const temporaryPassword = chosen === undefined ? randomPassword() : null;
-  const passwordHash = await hashPassword(temporaryPassword ?? parse(newPassword, chosen));
   return {
     temporaryPassword,
-    stored: { passwordHash, mustChangePassword: temporaryPassword ? 1 : 0 },
+    stored: {
+      passwordHash: await (temporaryPassword
+        ? hashPassword(temporaryPassword)
+        : hashNewPassword(chosen, address)),
+      mustChangePassword: temporaryPassword ? 1 : 0,
+      temporaryPasswordUntil: temporaryPassword && clock() + TEMPORARY_MS,
+    },
   };
 }
 
-async function agentByEmail({ agents }, address) {
+export async function agentByEmail({ agents }, address) {
   const agent = await agents.byEmail(parse(email, address));
   if (!agent) throw new SetupError(`No agent of this organization has the e-mail ${address}`);
   return agent;
@@ -34,39 +46,22 @@ export async function changeAgent({ agents, events }, agent, changes) {
   return changed;
 }
 
-export async function addAgent({ store }, orgId, { password, ...input }) {
+export async function addAgent(context, orgId, { password, ...input }) {
   const fields = parse(agentFields, input);
-  const { temporaryPassword, stored } = await choosePassword(password);
+  const { temporaryPassword, stored } = await choosePassword(context, fields.email, password);
 
-  return store.change(orgId, async ({ agents, audit, events }) => {
+  return context.store.change(orgId, async ({ agents, audit, events }) => {
     if (await agents.byEmail(fields.email)) {
       throw new SetupError(`${fields.email} is already an agent of this organization`);
     }
     const agent = agents.view(await agents.add({ ...fields, ...stored }));
-    await audit.add('agent.added', null, { email: agent.email, role: agent.role });
+    await audit.addAbout(agent, 'agent.added', { role: agent.role });
     events.add('agent.updated', agent);
     return { ...agent, temporaryPassword };
-  });
-}
-
-/** Replaces an agent's password and ends all their sign-ins. */
-export async function resetPassword({ store }, orgId, address, password) {
-  const { temporaryPassword, stored } = await choosePassword(password);
-
-  return store.change(orgId, async (change) => {
-    const agent = await changeAgent(change, await agentByEmail(change, address), stored);
-    announceEnded(change, await change.signIns.endAllOf(agent.id));
-    await change.audit.add('agent.password_reset', null, { email: agent.email });
-    return { ...change.agents.view(agent), temporaryPassword };
   });
 }
 
 export async function listAgents({ store }, orgId) {
   const { agents } = store.read(orgId);
   return { items: (await agents.list()).map(agents.view), nextCursor: null };
-}
-
-export async function describeMe({ store }, me) {
-  const { agent, organization } = await describeAgent(store.read(me.orgId), me);
-  return { ...agent, organization };
 }

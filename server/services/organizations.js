@@ -1,7 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isSupportedCountry } from 'libphonenumber-js/min';
 import * as z from 'zod';
 import { orgCode } from '../../rules/signIn.js';
 import { parse, SetupError } from '../core/errors.js';
+import { endSignInsOf } from './signingIn.js';
+
+// Long enough for every running server to have read the event log.
+const NOTICE_MS = 1000;
 
 function knownZone(name, context) {
   try {
@@ -42,4 +47,48 @@ export async function organizationByCode({ store }, code) {
   const organization = await store.installation().organizations.byCode(parse(orgCode, code));
   if (!organization) throw new SetupError(`No organization has the code "${code}"`);
   return organization;
+}
+
+export async function listOrganizations({ store }) {
+  const rows = await store.installation().organizations.list();
+  return { items: rows.map((row) => store.read(row.id).organization.view(row)), nextCursor: null };
+}
+
+const organizationChanges = organizationFields
+  .omit({ code: true })
+  .extend({ requireTwoStep: z.stringbool('give on or off') })
+  .partial();
+
+/** Requiring two-step signs out whoever lacks it; they set it up as they sign in again. */
+export function changeOrganization({ store }, { id }, input) {
+  const given = parse(organizationChanges, input);
+  if (Object.keys(given).length === 0) throw new SetupError('Name something to change; see --help');
+  const columns = Object.entries(given).map(([name, value]) => [
+    name,
+    typeof value === 'boolean' ? Number(value) : value,
+  ]);
+
+  return store.change(id, async (change) => {
+    const { organization, agents, audit, events } = change;
+    const changed = organization.view(await organization.update(Object.fromEntries(columns)));
+    for (const agent of given.requireTwoStep ? await agents.list() : []) {
+      if (!agent.twoStepOn) await endSignInsOf(change, agent.id);
+    }
+    await audit.add('organization.changed', null, given);
+    events.add('organization.updated', changed);
+    return changed;
+  });
+}
+
+/** Deletes an organization with all it holds, after its connected devices are told to wipe. */
+export async function removeOrganization({ store }, row) {
+  await store.change(row.id, async (change) => {
+    for (const agent of await change.agents.list()) {
+      await change.agents.update(agent, { disabledAt: change.now });
+      await endSignInsOf(change, agent.id);
+    }
+  });
+  await sleep(NOTICE_MS);
+  await store.change(row.id, ({ organization }) => organization.remove());
+  return store.read(row.id).organization.view(row);
 }

@@ -1,25 +1,69 @@
-import { forbidden, invalid, unauthorized } from '../core/errors.js';
-import { passwordMatches } from '../core/passwords.js';
+import { forbidden, unauthorized } from '../core/errors.js';
 import { digest, randomToken } from '../core/secrets.js';
 
 const DAY = 86_400_000;
 export const IDLE_MS = 30 * DAY;
 const LIFETIME_MS = 180 * DAY;
+const UNFINISHED_MS = 30 * 60_000;
+// How long the other answers to one refresh token stay good, once one of them has been used.
+const TWIN_GRACE_MS = 60_000;
 
-async function issueTokens({ signIns, now }, { accessTokenMs }, signInId, generation) {
-  const [accessToken, refreshToken] = [randomToken(), randomToken()];
-  await signIns.addTokens([
-    {
-      hash: digest(accessToken),
-      signInId,
-      kind: 'access',
-      generation,
-      expiresAt: now + accessTokenMs,
-    },
-    { hash: digest(refreshToken), signInId, kind: 'refresh', generation, expiresAt: now + IDLE_MS },
-  ]);
-  return { accessToken, refreshToken };
+const STEP_REFUSALS = { password: 'password_change_required', twoStep: 'two_step_setup_required' };
+
+/** What an agent must do before a sign-in opens anything else: `password`, `twoStep` or null. */
+export function nextStepOf(agent, { requireTwoStep } = agent) {
+  if (agent.mustChangePassword) return 'password';
+  return requireTwoStep && !agent.twoStepOn ? 'twoStep' : null;
 }
+
+export async function describeAgent({ agents, organization }, agent) {
+  const row = await organization.get();
+  return {
+    agent: agents.view(agent),
+    organization: organization.view(row),
+    nextStep: nextStepOf(agent, row),
+  };
+}
+
+/** Moves a sign-in's end on from now, as far as its lifetime and the agent's next step allow. */
+export async function prolong(change, { id, createdAt }, agent, changes) {
+  const standing = await describeAgent(change, agent);
+  const lifetimeMs = standing.nextStep ? UNFINISHED_MS : LIFETIME_MS;
+  const expiresAt = Math.min(change.now + IDLE_MS, createdAt + lifetimeMs);
+  await change.signIns.update(id, { ...changes, expiresAt, renewedAt: change.now });
+  return standing;
+}
+
+async function issueToken({ signIns, now }, signInId, kind, lastsMs, generation = 0) {
+  const token = randomToken();
+  await signIns.addToken({
+    hash: digest(token),
+    signInId,
+    kind,
+    generation,
+    expiresAt: now + lastsMs,
+  });
+  return token;
+}
+
+const issuePair = async (change, { accessTokenMs }, signInId, generation) => ({
+  accessToken: await issueToken(change, signInId, 'access', accessTokenMs),
+  refreshToken: await issueToken(change, signInId, 'refresh', IDLE_MS, generation),
+});
+
+/** `signOutKey` can only end the sign-in, so a device that signs out offline may keep it for later. */
+export async function beginSignIn(change, settings, agent, origin) {
+  const signIn = await change.signIns.add({ ...origin, agentId: agent.id, expiresAt: change.now });
+  await change.audit.add('sign_in', agent.id, origin);
+  return {
+    ...(await issuePair(change, settings, signIn.id, 0)),
+    signOutKey: await issueToken(change, signIn.id, 'signOut', LIFETIME_MS),
+    ...(await prolong(change, signIn, agent)),
+  };
+}
+
+const holderOf = ({ store }, token, kind) =>
+  typeof token === 'string' && store.installation().tokens.holder(digest(token), kind);
 
 function stillAdmitted(holder, now) {
   if (!holder) throw unauthorized();
@@ -29,45 +73,16 @@ function stillAdmitted(holder, now) {
   return holder;
 }
 
-async function holderOf({ store }, token, kind) {
-  const { tokens, now } = store.installation();
-  return stillAdmitted(
-    typeof token === 'string' && (await tokens.holder(digest(token), kind)),
-    now,
-  );
+/**
+ * The agent behind an access token, with `signInId`. Read anew each time, so revoking is instant.
+ * An agent with a next step to take is let in only where the request `servesStep`.
+ */
+export async function authenticate(context, accessToken, servesStep) {
+  const agent = stillAdmitted(await holderOf(context, accessToken, 'access'), context.clock());
+  const step = nextStepOf(agent);
+  if (step && !servesStep?.includes(step)) throw forbidden(STEP_REFUSALS[step]);
+  return agent;
 }
-
-/** Tells the sockets of sign-ins that have just been ended, in every process, to close. */
-export function announceEnded({ events }, signIns) {
-  for (const { id, agentId } of signIns) events.add('signIn.ended', { id }, { onlyFor: agentId });
-}
-
-export async function describeAgent({ agents, organization }, agent) {
-  return { agent: agents.view(agent), organization: organization.view(await organization.get()) };
-}
-
-export async function signIn({ store, settings }, { orgCode, email, password }) {
-  const organization = await store.installation().organizations.byCode(orgCode);
-  const known = organization && (await store.read(organization.id).agents.byEmail(email));
-  if (!(await passwordMatches(known?.passwordHash, password))) throw invalid('invalid_credentials');
-
-  return store.change(organization.id, async (change) => {
-    // The administrator may have acted while the password was being checked.
-    const agent = await change.agents.get(known.id);
-    if (agent.passwordHash !== known.passwordHash) throw invalid('invalid_credentials');
-    if (agent.disabledAt !== null) throw forbidden('account_disabled');
-
-    const { id } = await change.signIns.add(agent.id, change.now + LIFETIME_MS);
-    await change.audit.add('sign_in', agent.id);
-    return {
-      ...(await issueTokens(change, settings, id, 0)),
-      ...(await describeAgent(change, agent)),
-    };
-  });
-}
-
-/** The agent behind an access token, with `signInId`. Read anew each time, so revoking is instant. */
-export const authenticate = (context, accessToken) => holderOf(context, accessToken, 'access');
 
 /** The same for an open socket, which lasts as long as its sign-in does. */
 export async function reauthenticate({ store }, signInId) {
@@ -75,28 +90,71 @@ export async function reauthenticate({ store }, signInId) {
   return stillAdmitted(await tokens.holderOfSignIn(signInId), now);
 }
 
+/** A change to the caller's own account, refused if their sign-in ended while it was on its way. */
+export const changeOwnAccount = ({ store }, me, work) =>
+  store.change(me.orgId, async (change) => {
+    const signIn = await change.signIns.get(me.signInId);
+    if (signIn?.endedAt !== null) throw unauthorized();
+    return work(change, await change.agents.get(me.id), signIn);
+  });
+
+/** Tells the sockets of sign-ins that have just been ended, in every process, to close. */
+export function announceEnded({ events }, signIns) {
+  for (const { id, agentId } of signIns) events.add('signIn.ended', { id }, { onlyFor: agentId });
+  return signIns.length;
+}
+
+/** Ends an agent's sign-ins, but for the one that is kept, and tells how many there were. */
+export const endSignInsOf = async (change, agentId, keptId) =>
+  announceEnded(change, await change.signIns.endAllOf(agentId, keptId));
+
+export const endSignIn = async (change, id) => announceEnded(change, await change.signIns.end(id));
+
+function isReplayed(signIn, generation, hash, now) {
+  if (generation !== signIn.generation) return generation < signIn.generation;
+  return (signIn.rotatedBy ?? hash) !== hash && now - signIn.rotatedAt > TWIN_GRACE_MS;
+}
+
 /**
  * Swaps a refresh token for a new pair. The old one works until its successor is first used, so a
  * lost answer signs nobody out; use after that means it was stolen, and ends the sign-in.
  */
-export async function refresh(context, refreshToken) {
-  const holder = await holderOf(context, refreshToken, 'refresh');
+export async function refresh(context, refreshToken, address) {
+  const holder = stillAdmitted(await holderOf(context, refreshToken, 'refresh'), context.clock());
+  const { generation } = holder;
+  const hash = digest(refreshToken);
 
-  const renewed = await context.store.change(holder.orgId, async (change) => {
-    const { id, generation } = await change.signIns.get(holder.signInId);
-    if (holder.generation < generation) {
-      announceEnded(change, await change.signIns.end(id));
+  const renewed = await changeOwnAccount(context, holder, async (change, agent, signIn) => {
+    if (isReplayed(signIn, generation, hash, change.now)) {
+      await endSignIn(change, signIn.id);
+      await change.audit.addAbout(agent, 'sign_in.token_reused', { address });
       return null;
     }
-    await change.signIns.advance(id, holder.generation);
-    const tokens = await issueTokens(change, context.settings, id, holder.generation + 1);
-    return { ...tokens, ...(await describeAgent(change, holder)) };
+    const rotation = generation > signIn.generation && {
+      generation,
+      rotatedBy: hash,
+      rotatedAt: change.now,
+    };
+    return {
+      ...(await issuePair(change, context.settings, signIn.id, generation + 1)),
+      ...(await prolong(change, signIn, agent, { ...rotation, address })),
+    };
   });
   if (!renewed) throw unauthorized();
   return renewed;
 }
 
 export const signOut = ({ store }, agent) =>
-  store.change(agent.orgId, async (change) =>
-    announceEnded(change, await change.signIns.end(agent.signInId)),
-  );
+  store.change(agent.orgId, async (change) => {
+    if (await endSignIn(change, agent.signInId)) await change.audit.add('sign_out', agent.id);
+  });
+
+/** Ends the sign-in that a token of `kind` belongs to, if there is one, and returns its id. */
+export async function signOutBy(context, token, kind) {
+  const holder = await holderOf(context, token, kind);
+  if (holder) await signOut(context, holder);
+  return holder?.signInId;
+}
+
+export const signInIdOf = async (context, refreshToken) =>
+  (await holderOf(context, refreshToken, 'refresh'))?.signInId;

@@ -1,39 +1,115 @@
+import rateLimit from '@fastify/rate-limit';
 import * as z from 'zod';
-import { signInForm } from '../../../rules/signIn.js';
-import { IDLE_MS, refresh, signIn, signOut } from '../../services/signingIn.js';
-import { open } from '../guard.js';
+import { signInForm, twoStepCode } from '../../../rules/signIn.js';
+import { firstCodePoints } from '../../../rules/text.js';
+import { signIn } from '../../services/credentials.js';
+import { tooManyAttempts } from '../../services/guessing.js';
+import { IDLE_MS, refresh, signInIdOf, signOut, signOutBy } from '../../services/signingIn.js';
+import { open, servingStep } from '../guard.js';
 
-const COOKIE = 'team_inbox_refresh';
-const COOKIE_OPTIONS = { path: '/auth', httpOnly: true, sameSite: 'strict' };
+// A whole shop shares one address, so this only bounds how many accounts one stranger can try.
+const MISSES_PER_ADDRESS = { max: 120, timeWindow: 60_000, allowList: null };
+
+/** What a browser keeps where scripts cannot read it, by the field that it replaces. */
+const COOKIES = {
+  refreshToken: { name: 'team_inbox_refresh', maxAge: IDLE_MS / 1000 },
+  deviceKey: { name: 'team_inbox_device', maxAge: 400 * 86_400 },
+};
+
+const secret = z.string().max(200).nullish();
 const wantsCookie = { cookie: z.boolean().default(false) };
 
-export default function authRoutes(app, context) {
-  /** A browser gets its refresh token where scripts cannot read it. */
-  function handOver(request, reply, granted) {
-    reply.header('cache-control', 'no-store');
-    if (!request.body.cookie) return granted;
-    const secure = request.protocol === 'https' || request.headers.origin?.startsWith('https:');
-    const options = { ...COOKIE_OPTIONS, secure, maxAge: IDLE_MS / 1000 };
-    reply.header('set-cookie', app.serializeCookie(COOKIE, granted.refreshToken, options));
-    return { ...granted, refreshToken: null };
-  }
+const loginBody = signInForm.extend({
+  ...wantsCookie,
+  code: twoStepCode.nullish(),
+  deviceKey: secret,
+  deviceName: z
+    .string()
+    .transform((name) => firstCodePoints(name.replace(/\p{C}/gu, '').trim(), 80) || null)
+    .nullish(),
+});
 
-  app.post(
-    '/auth/login',
-    { ...open, schema: { body: signInForm.extend(wantsCookie) } },
-    async (request, reply) => handOver(request, reply, await signIn(context, request.body)),
-  );
-
-  const refreshBody = z.object({ refreshToken: z.string().nullish(), ...wantsCookie });
-  app.post('/auth/refresh', { ...open, schema: { body: refreshBody } }, async (request, reply) => {
-    const { cookie, refreshToken } = request.body;
-    const token = cookie ? app.parseCookie(request.headers.cookie ?? '')[COOKIE] : refreshToken;
-    return handOver(request, reply, await refresh(context, token));
+export default async function authRoutes(app, context) {
+  await app.register(rateLimit, { global: false });
+  const countAttempt = app.createRateLimit({
+    ...MISSES_PER_ADDRESS,
+    keyGenerator: ({ ip }) => rateLimit.normalizeIP(ip),
   });
 
-  app.post('/auth/logout', async (request, reply) => {
+  const cookieOf = (request, field) =>
+    app.parseCookie(request.headers.cookie ?? '')[COOKIES[field].name];
+  const presented = (request, field) =>
+    request.body.cookie ? cookieOf(request, field) : request.body[field];
+
+  function setCookie(request, reply, field, value) {
+    const { name, maxAge } = COOKIES[field];
+    const options = {
+      path: '/auth',
+      httpOnly: true,
+      sameSite: 'strict',
+      secure: request.protocol === 'https' || request.headers.origin?.startsWith('https:'),
+      maxAge: value ? maxAge : 0,
+    };
+    reply.header('set-cookie', app.serializeCookie(name, value, options));
+  }
+
+  function handOver(request, reply, granted) {
+    if (!request.body.cookie) return granted;
+    const fields = Object.keys(COOKIES).filter((field) => field in granted);
+    for (const field of fields) setCookie(request, reply, field, granted[field]);
+    return { ...granted, ...Object.fromEntries(fields.map((field) => [field, null])) };
+  }
+
+  async function signInFrom(request) {
+    const device = { deviceKey: presented(request, 'deviceKey'), address: request.ip };
+    try {
+      return await signIn(context, { ...request.body, ...device }, async () => {
+        const { isExceeded, ttl } = await countAttempt(request, { increment: false });
+        if (isExceeded) throw tooManyAttempts(ttl);
+      });
+    } catch (error) {
+      if (error.code === 'invalid_credentials') await countAttempt(request);
+      throw error;
+    }
+  }
+
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  app.addHook('onError', async (_request, reply, { details }) => {
+    if (details?.retryAfter) reply.header('retry-after', details.retryAfter);
+  });
+
+  app.post('/auth/login', { ...open, schema: { body: loginBody } }, async (request, reply) => {
+    const granted = await signInFrom(request);
+    // The new cookie takes the old one's place, and nobody could sign that one out afterwards.
+    if (request.body.cookie) await signOutBy(context, cookieOf(request, 'refreshToken'), 'refresh');
+    return handOver(request, reply, granted);
+  });
+
+  const refreshBody = z.object({ refreshToken: z.string().nullish(), ...wantsCookie });
+  app.post('/auth/refresh', { ...open, schema: { body: refreshBody } }, async (request, reply) =>
+    handOver(
+      request,
+      reply,
+      await refresh(context, presented(request, 'refreshToken'), request.ip),
+    ),
+  );
+
+  app.post('/auth/logout', servingStep('password', 'twoStep'), async (request, reply) => {
     await signOut(context, request.agent);
-    reply.header('set-cookie', app.serializeCookie(COOKIE, '', { ...COOKIE_OPTIONS, maxAge: 0 }));
+    setCookie(request, reply, 'refreshToken', '');
+    return reply.code(204).send();
+  });
+
+  const revokeBody = z.object({ signOutKey: z.string().max(200) });
+  app.post('/auth/revoke', { ...open, schema: { body: revokeBody } }, async (request, reply) => {
+    const endedId = await signOutBy(context, request.body.signOutKey, 'signOut');
+    // A late sign-out must leave alone whoever has signed in on that browser since.
+    if (endedId && endedId === (await signInIdOf(context, cookieOf(request, 'refreshToken')))) {
+      setCookie(request, reply, 'refreshToken', '');
+      reply.header('clear-site-data', '"cache"');
+    }
     return reply.code(204).send();
   });
 }

@@ -5,6 +5,8 @@ export default function organizations({ db, now }) {
     byCode: (code) =>
       db.selectFrom('organizations').selectAll().where('code', '=', code).executeTakeFirst(),
 
+    list: () => db.selectFrom('organizations').selectAll().orderBy('code').execute(),
+
     cursors: () => db.selectFrom('organizations').select(['id', 'cursor']).execute(),
 
     add: (organization) =>

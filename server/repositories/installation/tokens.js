@@ -1,14 +1,22 @@
-export default function tokens({ db }) {
+const PER_SWEEP = 2000;
+
+export default function tokens({ db, now }) {
+  const withAgents = () =>
+    db.selectFrom('signIns').innerJoin('agents', 'agents.id', 'signIns.agentId');
+
   const agentsSignedIn = () =>
-    db
-      .selectFrom('signIns')
-      .innerJoin('agents', 'agents.id', 'signIns.agentId')
+    withAgents()
+      .innerJoin('organizations', 'organizations.id', 'agents.orgId')
       .selectAll('agents')
       .select([
+        'organizations.requireTwoStep',
         'signIns.id as signInId',
         'signIns.endedAt',
         'signIns.expiresAt as signInExpiresAt',
       ]);
+
+  // A disabled agent's rows stay, so that their phone is told and wiped however late it calls.
+  const ofActiveAgents = () => withAgents().where('agents.disabledAt', 'is', null).limit(PER_SWEEP);
 
   return {
     /** The agent who holds a token, with the state of the token and of its sign-in. */
@@ -22,5 +30,25 @@ export default function tokens({ db }) {
 
     holderOfSignIn: (signInId) =>
       agentsSignedIn().where('signIns.id', '=', signInId).executeTakeFirst(),
+
+    /** Sign-ins that have run out and are not yet marked as ended. */
+    lapsedSignIns: () =>
+      db
+        .selectFrom('signIns')
+        .select(['id', 'orgId'])
+        .where('endedAt', 'is', null)
+        .where('expiresAt', '<=', now)
+        .limit(100)
+        .execute(),
+
+    async dropBefore(time) {
+      const ended = ofActiveAgents().select('signIns.id').where('signIns.endedAt', '<', time);
+      await db.deleteFrom('signIns').where('id', 'in', ended).execute();
+      const expired = ofActiveAgents()
+        .innerJoin('tokens', 'tokens.signInId', 'signIns.id')
+        .select('tokens.hash')
+        .where('tokens.expiresAt', '<', time);
+      await db.deleteFrom('tokens').where('hash', 'in', expired).execute();
+    },
   };
 }

@@ -24,7 +24,7 @@ export default function agents(scope) {
       displayName: agent.displayName,
       email: agent.email,
       role: agent.role,
-      avatarUrl: null,
+      avatarUrl: agent.photoId && `/photos/${agent.photoId}`,
       pushEnabled: Boolean(agent.pushEnabled),
       away: Boolean(agent.away),
       disabled: agent.disabledAt !== null,

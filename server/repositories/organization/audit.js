@@ -1,19 +1,54 @@
-import { newId } from '../rows.js';
+import { pageOf } from '../paging.js';
+import { isoTime, newId } from '../rows.js';
 
 export default function audit({ db, orgId, now }) {
+  const add = (action, agentId, details = {}, subjectId = null) =>
+    db
+      .insertInto('auditEntries')
+      .values({
+        id: newId(),
+        orgId,
+        agentId,
+        subjectId,
+        action,
+        details: JSON.stringify(details),
+        createdAt: now,
+      })
+      .execute();
+
   return {
     /** `agentId` is who did it; null means the administrator or the server itself. */
-    add: (action, agentId, details = {}) =>
-      db
-        .insertInto('auditEntries')
-        .values({
-          id: newId(),
-          orgId,
-          agentId,
-          action,
-          details: JSON.stringify(details),
-          createdAt: now,
-        })
-        .execute(),
+    add,
+
+    /** Something that the administrator, the server or a stranger did to an agent's account. */
+    addAbout: (agent, action, details) =>
+      add(action, null, { email: agent.email, ...details }, agent.id),
+
+    /** Newest first. `action` also finds the actions under it, as `agent` finds `agent.added`. */
+    page({ agentId, action, since, limit, cursor }) {
+      const entries = db
+        .selectFrom('auditEntries')
+        .leftJoin('agents', 'agents.id', 'auditEntries.agentId')
+        .selectAll('auditEntries')
+        .select('agents.email')
+        .where('auditEntries.orgId', '=', orgId)
+        .where('auditEntries.createdAt', '>=', since ?? 0)
+        .$if(Boolean(agentId), (query) =>
+          query.where((eb) => eb('agentId', '=', agentId).or('subjectId', '=', agentId)),
+        )
+        .$if(Boolean(action), (query) =>
+          query.where((eb) => eb('action', '=', action).or('action', 'like', `${action}.%`)),
+        );
+      const by = { 'auditEntries.createdAt': Number, 'auditEntries.id': String };
+      return pageOf(entries, { by, limit, cursor });
+    },
+
+    view: ({ id, createdAt, action, email, details }) => ({
+      id,
+      createdAt: isoTime(createdAt),
+      action,
+      by: email,
+      details: JSON.parse(details),
+    }),
   };
 }

@@ -3,13 +3,25 @@ export default function organization({ db, orgId }) {
     get: () =>
       db.selectFrom('organizations').selectAll().where('id', '=', orgId).executeTakeFirst(),
 
-    view: ({ id, code, name, country, timezone, currency }) => ({
+    update: (changes) =>
+      db
+        .updateTable('organizations')
+        .set(changes)
+        .where('id', '=', orgId)
+        .returningAll()
+        .executeTakeFirst(),
+
+    /** Everything that the organization owns goes with it. */
+    remove: () => db.deleteFrom('organizations').where('id', '=', orgId).execute(),
+
+    view: ({ id, code, name, country, timezone, currency, requireTwoStep }) => ({
       id,
       code,
       name,
       country,
       timezone,
       currency,
+      requireTwoStep: Boolean(requireTwoStep),
     }),
   };
 }

@@ -1,0 +1,10 @@
+import { dropSpentRows, endLapsedSignIns } from '../../services/signInUpkeep.js';
+import { repeat } from '../repeat.js';
+
+export default function signIns(context) {
+  const jobs = [
+    repeat(context, { name: 'sign-in expiry', everyMs: 1000 }, () => endLapsedSignIns(context)),
+    repeat(context, { name: 'sign-in clean-up', everyMs: 300_000 }, () => dropSpentRows(context)),
+  ];
+  return { stop: () => Promise.all(jobs.map((job) => job.stop())) };
+}

@@ -9,6 +9,7 @@ import ConversationScreen from '../screens/conversation/ConversationScreen';
 import InboxScreen from '../screens/inbox/InboxScreen';
 import OrdersScreen from '../screens/orders/OrdersScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import { recordScreens } from './recordScreens';
 
 export const tabScreens = [
   { name: 'Inbox', path: 'inbox', component: InboxScreen, icon: Inbox },
@@ -21,4 +22,5 @@ export const tabScreens = [
 /** Screens that open over the tabs. Each `path` is its address under /app/. */
 export const pushedScreens = [
   { name: 'Conversation', path: 'conversations/:conversationId', component: ConversationScreen },
+  ...recordScreens,
 ];

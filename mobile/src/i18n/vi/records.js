@@ -1,5 +1,117 @@
-export const contacts = { empty: 'Chưa có khách hàng — hãy thêm người đầu tiên' };
+export const editor = {
+  title: 'Tiêu đề',
+  needsConnection: 'Việc này cần kết nối mạng.',
+  savedEarlier: 'Lần lưu đầu đã thành công, nhưng không gồm các thay đổi sau đó.',
+  gone: 'Mục này không còn nữa',
+  discardTitle: 'Bỏ các thay đổi?',
+  discardText: 'Nội dung bạn nhập chưa được lưu.',
+  discard: 'Bỏ',
+  keepEditing: 'Sửa tiếp',
+  chooseDate: 'Chọn ngày',
+  useDate: 'Dùng ngày này',
+  clearDate: 'Xóa ngày',
+};
 
-export const orders = { empty: 'Chưa có đơn hàng nào' };
+export const contacts = {
+  empty: 'Chưa có khách hàng — hãy thêm người đầu tiên',
+  search: 'Tìm khách hàng',
+  count_other: '{{count, number}} khách hàng',
+  add: 'Thêm khách hàng',
+  exists: 'Khách hàng đã tồn tại',
+};
 
-export const board = { emptyMonth: 'Tháng này chưa có điểm' };
+export const customer = {
+  title: 'Khách hàng',
+  name: 'Tên',
+  phone: 'Số điện thoại',
+  phoneHint: 'Với số nước ngoài, hãy bắt đầu bằng + và mã quốc gia.',
+  noPhone: 'Chưa có số điện thoại',
+  call: 'Gọi {{phone}}',
+  cannotCall: 'Thiết bị này không gọi điện được',
+  source: 'Khách liên hệ qua',
+  sources: {
+    phone_call: 'Gọi điện',
+    walk_in: 'Đến cửa hàng',
+    own_facebook: 'Facebook riêng',
+    own_telegram: 'Telegram riêng',
+    own_tiktok: 'TikTok riêng',
+  },
+  chats: 'Cuộc trò chuyện',
+  noChats: 'Chưa có cuộc trò chuyện nào',
+  startChat: 'Bắt đầu nhắn WhatsApp',
+  notLoaded: 'Chưa tải được',
+  showMore: 'Xem thêm',
+  edit: 'Sửa khách hàng',
+  merge: 'Gộp',
+  mergeText:
+    'Gộp {{name}} vào {{survivor}}? Mọi cuộc trò chuyện, cơ hội, công việc và đơn hàng sẽ chuyển sang đó, và {{survivor}} giữ nguyên tên. Không thể hoàn tác.',
+  askLead: '{{name}} đã dùng số này. Nếu là cùng một người, hãy nhờ trưởng nhóm gộp lại.',
+  delete: 'Xóa khách hàng',
+  cannotDelete: 'Không thể xóa',
+  deleteTitle: 'Xóa {{name}}?',
+  deleteText: 'Các cơ hội và công việc của khách cũng bị xóa. Không thể hoàn tác.',
+  confirmDelete: 'Xóa',
+  deleted: 'Đã xóa khách hàng',
+};
+
+export const deal = {
+  section: 'Cơ hội',
+  none: 'Chưa có cơ hội nào',
+  add: 'Thêm cơ hội',
+  edit: 'Sửa cơ hội',
+  amount: 'Số tiền ({{currency}})',
+  stage: 'Giai đoạn',
+  stages: { new: 'Mới', negotiating: 'Đang thương lượng', won: 'Thành công', lost: 'Thất bại' },
+  expectedClose: 'Ngày dự kiến chốt',
+};
+
+export const task = {
+  section: 'Công việc',
+  none: 'Chưa có công việc nào',
+  add: 'Thêm công việc',
+  edit: 'Sửa công việc',
+  due: 'Hạn',
+  reminder: 'Người phụ trách sẽ được nhắc vào lúc này.',
+  past: 'Thời điểm này đã qua nên sẽ không có lời nhắc.',
+  assignee: 'Người phụ trách',
+  done: 'Đã xong',
+  overdue: 'Quá hạn',
+};
+
+export const orders = {
+  empty: 'Chưa có đơn hàng nào',
+  emptyHint: 'Hãy ghi đơn từ một cuộc trò chuyện hoặc trang khách hàng.',
+  title: 'Đơn hàng',
+  new: 'Đơn mới',
+  record: 'Ghi đơn hàng',
+  saved: 'Đã lưu đơn hàng',
+  statuses: { active: 'Hiệu lực', cancelled: 'Đã hủy' },
+  sources: { chat: 'Qua chat', outside: 'Bên ngoài' },
+  items: 'Mặt hàng',
+  item: 'Mặt hàng {{number}}',
+  itemName: 'Tên mặt hàng',
+  qty: 'Số lượng',
+  unitPrice: 'Đơn giá ({{currency}})',
+  addItem: 'Thêm mặt hàng',
+  removeItem: 'Bỏ mặt hàng {{number}}',
+  deliveryNote: 'Ghi chú giao hàng',
+  total: 'Tổng cộng',
+  points: 'Điểm',
+  pointsRemoved: 'Đã trừ khỏi bảng xếp hạng',
+  createdBy: '{{name}} đã tạo',
+  cancelledBy: '{{name}} đã hủy',
+  openChat: 'Mở cuộc trò chuyện',
+  cancel: 'Hủy đơn',
+  cancelTitle: 'Hủy đơn hàng này?',
+  cancelText: 'Điểm của đơn sẽ bị trừ khỏi bảng xếp hạng. Không thể hoàn tác.',
+  keep: 'Giữ đơn',
+};
+
+export const board = {
+  rule: '1 điểm cho mỗi {{unit}} đặt hàng',
+  period: 'Khoảng thời gian',
+  periods: { month: 'Tháng này', all: 'Từ trước đến nay' },
+  empty: { month: 'Tháng này chưa có điểm', all: 'Chưa có điểm' },
+  standing: 'Hạng {{rank}}, {{name}}, {{points}} điểm',
+  you: 'Bạn',
+};

@@ -1,15 +1,52 @@
 import Trophy from 'lucide-react-native/icons/trophy';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { periods } from '../../../../rules/orders.js';
+import { ChipBar, ChipChoice } from '../../components/Chips';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
+import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
+import { useIsOnScreen } from '../../hooks/useIsOnScreen';
+import { useMoney } from '../../hooks/useMoney';
+import { useBoardQuery } from '../../redux/endpoints/records';
+import BoardRow from './BoardRow';
+
+const renderRow = ({ item }) => <BoardRow standing={item} />;
+const agentOf = ({ agentId }) => agentId;
 
 export default function BoardScreen() {
   const { t } = useTranslation();
+  const { money } = useMoney();
+  const [period, setPeriod] = useState('month');
+  const query = useBoardQuery(period);
+  const { refetch } = query;
+  const isOnScreen = useIsOnScreen();
+
+  // No event says that a new month has begun.
+  useEffect(() => {
+    if (isOnScreen) refetch();
+  }, [isOnScreen, period, refetch]);
+
   return (
     <Screen>
-      <Header title={t('tabs.Board')} />
-      <EmptyState icon={Trophy} title={t('board.emptyMonth')} />
+      <Header title={t('tabs.Board')} subtitle={t('board.rule', { unit: money(1) })} />
+      <ChipBar>
+        <ChipChoice
+          label={t('board.period')}
+          options={periods.map((value) => ({ value, label: t(`board.periods.${value}`) }))}
+          value={period}
+          onChange={setPeriod}
+        />
+      </ChipBar>
+      <PagedList
+        query={query}
+        data={query.currentData?.items ?? []}
+        keyExtractor={agentOf}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={{ disabled: true }}
+        empty={<EmptyState icon={Trophy} title={t(`board.empty.${period}`)} />}
+      />
     </Screen>
   );
 }

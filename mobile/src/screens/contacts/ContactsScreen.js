@@ -1,15 +1,59 @@
+import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { matchesSearch, searchTerms } from '../../../../rules/search.js';
+import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
+import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
+import SearchBox from '../../components/SearchBox';
+import { useSettled } from '../../hooks/useSettled';
+import { useTabBarRoom } from '../../hooks/useTabBarRoom';
+import { narrowedList } from '../../redux/cachedLists';
+import { useCustomerCountQuery, useCustomersInfiniteQuery } from '../../redux/endpoints/records';
+import { sizes, space } from '../../theme/tokens';
+import ContactRow from './ContactRow';
 
-export default function ContactsScreen() {
+const renderRow = ({ item }) => <ContactRow customer={item} />;
+
+export default function ContactsScreen({ navigation }) {
   const { t } = useTranslation();
+  const bottom = useTabBarRoom();
+  const [search, setSearch] = useState('');
+  const terms = searchTerms(search);
+  const count = useCustomerCountQuery().data?.count;
+  const list = narrowedList(
+    useCustomersInfiniteQuery({ q: useSettled(search.trim()) || undefined }),
+    useCustomersInfiniteQuery({}),
+    (customer) => terms.length === 0 || matchesSearch(customer, terms),
+  );
+
   return (
     <Screen>
-      <Header title={t('tabs.Contacts')} />
-      <EmptyState icon={Users} title={t('contacts.empty')} />
+      <Header title={t('tabs.Contacts')} subtitle={count ? t('contacts.count', { count }) : ' '} />
+      <SearchBox label={t('contacts.search')} value={search} onChange={setSearch} />
+      <PagedList
+        {...list}
+        renderItem={renderRow}
+        contentContainerStyle={{
+          paddingTop: space.xs,
+          paddingBottom: bottom + sizes.field + space.md,
+        }}
+        empty={
+          <EmptyState icon={Users} title={t(search ? 'common.noResults' : 'contacts.empty')} />
+        }
+      />
+      <Button
+        icon={Plus}
+        label={t('contacts.add')}
+        onPress={() => navigation.navigate('AddCustomer')}
+        style={[styles.add, { bottom }]}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ add: { position: 'absolute', right: space.lg } });

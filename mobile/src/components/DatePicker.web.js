@@ -1,0 +1,49 @@
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { faces } from '../theme/fonts';
+import { colors, radius, sizes, space } from '../theme/tokens';
+
+const DAY = { type: 'date', max: '9999-12-31', pattern: 'yyyy-MM-dd' };
+const MOMENT = { type: 'datetime-local', max: '9999-12-31T23:59', pattern: "yyyy-MM-dd'T'HH:mm" };
+
+/** The browser's own picker. It gives a `Date`, an invalid one while half typed, or null if empty. */
+export default function DatePicker({ label, value, withTime, onChange }) {
+  const { type, max, pattern } = withTime ? MOMENT : DAY;
+  // The input keeps its own text, since a half-typed date has no value to give back to it.
+  const [start] = useState(isValid(value) ? format(value, pattern) : '');
+  const [isFocused, setIsFocused] = useState(false);
+  const report = ({ target }) =>
+    onChange(target.value || target.validity.badInput ? parseISO(target.value) : null);
+
+  return (
+    <input
+      aria-label={label}
+      type={type}
+      max={max}
+      defaultValue={start}
+      onChange={report}
+      onFocus={() => setIsFocused(true)}
+      onBlur={(event) => {
+        setIsFocused(false);
+        if (!event.target.value) report(event);
+      }}
+      style={{ ...look, borderColor: isFocused ? colors.accent : colors.fieldBorder }}
+    />
+  );
+}
+
+const look = {
+  boxSizing: 'border-box',
+  width: '100%',
+  minHeight: sizes.field,
+  paddingInline: space.md,
+  borderWidth: 1,
+  borderStyle: 'solid',
+  borderRadius: radius.field,
+  backgroundColor: colors.field,
+  color: colors.text,
+  fontFamily: faces.regular,
+  fontSize: 16,
+};

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import FormScreen from './FormScreen';
+import Header from './Header';
+import InlineError from './InlineError';
+import LeaveGuard from './LeaveGuard';
+import OnlineButton from './OnlineButton';
+
+/** A record's form over `saving`, from `useSaving`. `summary` is pinned above Save. */
+export default function Editor({ title, subtitle, saving, summary, children }) {
+  const { t } = useTranslation();
+  const { submit, error, isBusy, hasUnsaved } = saving;
+  const mayPass = error?.status === 0 || error?.status >= 500;
+
+  return (
+    <FormScreen
+      header={<Header back title={title} subtitle={subtitle} />}
+      footer={
+        <>
+          <InlineError error={error} onRetry={mayPass ? submit : undefined} />
+          {summary}
+          <OnlineButton label={t('common.save')} busy={isBusy} onPress={() => submit()} />
+        </>
+      }
+    >
+      {children}
+      <LeaveGuard when={hasUnsaved} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,29 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUnloadQuestion } from '../hooks/useUnloadQuestion';
+import Question from './Question';
+
+/** Asks before the screen is left, `when` it holds something typed and not saved. */
+export default function LeaveGuard({ when }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [heldAction, setHeldAction] = useState(null);
+  usePreventRemove(when, ({ data }) => setHeldAction(data.action));
+  useUnloadQuestion(when);
+
+  return heldAction ? (
+    <Question
+      danger
+      title={t('editor.discardTitle')}
+      text={t('editor.discardText')}
+      confirmLabel={t('editor.discard')}
+      cancelLabel={t('editor.keepEditing')}
+      onConfirm={() => {
+        setHeldAction(null);
+        navigation.dispatch(heldAction);
+      }}
+      onCancel={() => setHeldAction(null)}
+    />
+  ) : null;
+}

@@ -1,0 +1,41 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { customerForm } from '../../../../rules/customers.js';
+import { normalisePhone } from '../../../../rules/phone.js';
+import Editor from '../../components/Editor';
+import { useSaving } from '../../hooks/useSaving';
+import { rowsOf } from '../../redux/cachedLists';
+import { useCustomersInfiniteQuery, useSaveCustomerMutation } from '../../redux/endpoints/records';
+import { selectOrganization } from '../../redux/session';
+import CustomerFields from './CustomerFields';
+
+export default function AddCustomerScreen({ navigation }) {
+  const { t } = useTranslation();
+  const country = useSelector(selectOrganization)?.country;
+  const contacts = useCustomersInfiniteQuery({}).currentData;
+  const [saveCustomer] = useSaveCustomerMutation();
+  const form = useForm({
+    resolver: zodResolver(customerForm(country)),
+    defaultValues: { name: '', phone: '', source: '' },
+  });
+
+  // The device knows only the contacts it has loaded; the server checks them all.
+  function save(body) {
+    const phoneE164 = normalisePhone(body.phone, country);
+    const known = rowsOf(contacts).find((customer) => customer.phoneE164 === phoneE164);
+    return known ? { ...known, existing: true } : saveCustomer(body).unwrap();
+  }
+
+  const saving = useSaving(form, {
+    save,
+    onSaved: ({ id }) => navigation.popTo('Customer', { customerId: id }),
+  });
+
+  return (
+    <Editor title={t('contacts.add')} saving={saving}>
+      <CustomerFields form={form} withSource />
+    </Editor>
+  );
+}

@@ -1,0 +1,44 @@
+import Phone from 'lucide-react-native/icons/phone';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { contactSources } from '../../../../rules/customers.js';
+import ChoiceField from '../../components/ChoiceField';
+import TextField from '../../components/TextField';
+import { sourceName } from './sourceName';
+
+export default function CustomerFields({ form: { control, setFocus }, withSource }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        control={control}
+        name="name"
+        label={t('customer.name')}
+        icon={User}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('phone')}
+      />
+      <TextField
+        control={control}
+        name="phone"
+        label={t('customer.phone')}
+        hint={t('customer.phoneHint')}
+        icon={Phone}
+        inputMode="tel"
+        autoComplete="off"
+      />
+      {withSource ? (
+        <ChoiceField
+          control={control}
+          name="source"
+          label={t('customer.source')}
+          values={contactSources}
+          labelOf={(source) => sourceName(t, source)}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { channelLimits } from '../../../../rules/channels.js';
+import ChannelMark from '../../components/ChannelMark';
+import Row from '../../components/Row';
+import StatusPill from '../../components/StatusPill';
+import { shortMoment } from '../../i18n/dates';
+import { useCustomerChatsQuery } from '../../redux/endpoints/records';
+import Section from './Section';
+
+export default function ChatsSection({ customer, chats }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const query = useCustomerChatsQuery(customer.id, { refetchOnMountOrArgChange: true });
+
+  return (
+    <Section title={t('customer.chats')} query={query} empty={t('customer.noChats')}>
+      {chats.map(({ id, channel, status, lastMessageAt }) => (
+        <Row
+          key={id}
+          opens
+          leading={<ChannelMark channel={channel} size={28} />}
+          label={channelLimits[channel].label}
+          detail={shortMoment(lastMessageAt)}
+          onPress={() => navigation.navigate('Conversation', { conversationId: id })}
+        >
+          <StatusPill status={status} />
+        </Row>
+      ))}
+    </Section>
+  );
+}

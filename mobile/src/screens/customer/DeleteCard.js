@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import Card from '../../components/Card';
+import Question from '../../components/Question';
+import Row from '../../components/Row';
+import { selectIsOffline } from '../../redux/connection';
+import { useDeleteCustomerMutation } from '../../redux/endpoints/records';
+import { toastShown } from '../../redux/toast';
+
+function DeleteQuestion({ customer, onCancel }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [remove, { isLoading, error }] = useDeleteCustomerMutation();
+
+  async function confirm() {
+    if ((await remove(customer.id)).error) return;
+    dispatch(toastShown(t('customer.deleted')));
+    navigation.goBack();
+  }
+
+  return (
+    <Question
+      danger
+      title={t('customer.deleteTitle', { name: customer.name })}
+      text={t('customer.deleteText')}
+      confirmLabel={t('customer.confirmDelete')}
+      busy={isLoading}
+      error={error}
+      onConfirm={confirm}
+      onCancel={onCancel}
+    />
+  );
+}
+
+/** Delete, or the reason why not: `problem` is its error code. */
+export default function DeleteCard({ customer, problem }) {
+  const { t } = useTranslation();
+  const isOffline = useSelector(selectIsOffline);
+  const [isAsking, setIsAsking] = useState(false);
+  const reason = problem ? t(`errors.${problem}`) : isOffline && t('editor.needsConnection');
+
+  return (
+    <Card>
+      {reason ? (
+        <Row label={t('customer.cannotDelete')} detail={reason} />
+      ) : (
+        <Row danger icon={Trash} label={t('customer.delete')} onPress={() => setIsAsking(true)} />
+      )}
+      {isAsking ? <DeleteQuestion customer={customer} onCancel={() => setIsAsking(false)} /> : null}
+    </Card>
+  );
+}

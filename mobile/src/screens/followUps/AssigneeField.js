@@ -1,0 +1,47 @@
+import User from 'lucide-react-native/icons/user';
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import Avatar from '../../components/Avatar';
+import Field from '../../components/Field';
+import InlineError from '../../components/InlineError';
+import PickerButton from '../../components/PickerButton';
+import { ChoiceRow } from '../../components/Row';
+import Sheet from '../../components/Sheet';
+import { useAgentsQuery } from '../../redux/endpoints/agents';
+
+export default function AssigneeField({ control }) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'assigneeId' });
+  const { data: agents = [], error, refetch } = useAgentsQuery();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = t('task.assignee');
+  const name = agents.find(({ id }) => id === field.value)?.displayName ?? '';
+
+  function choose(id) {
+    field.onChange(id);
+    setIsOpen(false);
+  }
+
+  return (
+    <Field label={label} error={fieldState.error}>
+      <PickerButton label={label} text={name} icon={User} onPress={() => setIsOpen(true)} />
+      {isOpen ? (
+        <Sheet title={label} onClose={() => setIsOpen(false)}>
+          <InlineError error={error} onRetry={refetch} />
+          {agents
+            .filter(({ disabled }) => !disabled)
+            .map(({ id, displayName, avatarUrl }) => (
+              <ChoiceRow
+                key={id}
+                label={displayName}
+                leading={<Avatar name={displayName} photo={avatarUrl} size={36} />}
+                chosen={id === field.value}
+                onPress={() => choose(id)}
+              />
+            ))}
+        </Sheet>
+      ) : null}
+    </Field>
+  );
+}

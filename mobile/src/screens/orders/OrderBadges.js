@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Pill from '../../components/Pill';
+import { space } from '../../theme/tokens';
+
+const TONES = { chat: 'cyan', outside: 'grey', active: 'green', cancelled: 'rose' };
+
+export default function OrderBadges({ order: { source, status } }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.badges}>
+      <Pill label={t(`orders.sources.${source}`)} tone={TONES[source]} />
+      <Pill label={t(`orders.statuses.${status}`)} tone={TONES[status]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ badges: { flexDirection: 'row', gap: space.xs } });

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Tappable from '../../components/Tappable';
+import { useAgent } from '../../hooks/useAgent';
+import { useMoney } from '../../hooks/useMoney';
+import { shortMoment } from '../../i18n/dates';
+import { space } from '../../theme/tokens';
+import OrderBadges from './OrderBadges';
+
+export default function OrderRow({ order, title }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const total = useMoney().money(order.total);
+  const creator = useAgent(order.createdBy);
+  const made = [shortMoment(order.createdAt), creator?.displayName].filter(Boolean);
+  const badges = [t(`orders.sources.${order.source}`), t(`orders.statuses.${order.status}`)];
+  const isCancelled = order.status === 'cancelled';
+
+  return (
+    <Tappable
+      aria-label={[title, total, ...badges, ...made].join(', ')}
+      onPress={() => navigation.navigate('Order', { orderId: order.id })}
+      style={styles.row}
+    >
+      <View style={styles.line}>
+        <AppText variant="name" numberOfLines={1} style={styles.fill}>
+          {title}
+        </AppText>
+        <AppText
+          variant="heading"
+          color={isCancelled ? 'muted' : 'text'}
+          style={isCancelled && styles.struck}
+        >
+          {total}
+        </AppText>
+      </View>
+      <View style={styles.line}>
+        <AppText variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
+          {made.join(' · ')}
+        </AppText>
+        <OrderBadges order={order} />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: 10 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  fill: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

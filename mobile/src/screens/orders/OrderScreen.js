@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import Ban from 'lucide-react-native/icons/ban';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Trophy from 'lucide-react-native/icons/trophy';
+import User from 'lucide-react-native/icons/user';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { mayCancelOrder } from '../../../../rules/orders.js';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import FormScreen from '../../components/FormScreen';
+import Header from '../../components/Header';
+import InlineError from '../../components/InlineError';
+import Loaded from '../../components/Loaded';
+import Row from '../../components/Row';
+import { useAgent } from '../../hooks/useAgent';
+import { useMoney } from '../../hooks/useMoney';
+import { dateAndTime } from '../../i18n/dates';
+import { useOrderQuery } from '../../redux/endpoints/records';
+import { selectMe } from '../../redux/session';
+import { space } from '../../theme/tokens';
+import CancelOrder from './CancelOrder';
+import OrderBadges from './OrderBadges';
+import Total from './Total';
+
+function History({ order }) {
+  const { t } = useTranslation();
+  const { signed } = useMoney();
+  const creator = useAgent(order.createdBy)?.displayName ?? '…';
+  const canceller = useAgent(order.cancelledBy)?.displayName ?? '…';
+  const isCancelled = order.status === 'cancelled';
+
+  return (
+    <Card>
+      <Row
+        icon={CircleCheck}
+        label={t('orders.createdBy', { name: creator })}
+        detail={dateAndTime(order.createdAt)}
+      />
+      {isCancelled ? (
+        <Row
+          icon={Ban}
+          danger
+          label={t('orders.cancelledBy', { name: canceller })}
+          detail={dateAndTime(order.cancelledAt)}
+        />
+      ) : null}
+      <Row
+        icon={Trophy}
+        label={t('orders.points')}
+        detail={isCancelled ? t('orders.pointsRemoved') : null}
+      >
+        <AppText variant="name" color={isCancelled ? 'muted' : 'accent'}>
+          {signed(order.points)}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}
+
+function OrderDetail({ order, query }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { money } = useMoney();
+  const me = useSelector(selectMe);
+  const { customerId, conversationId } = order;
+  const mayCancel = me && order.status === 'active' && mayCancelOrder(me, order);
+
+  return (
+    <FormScreen
+      header={<Header back title={t('orders.title')} />}
+      footer={mayCancel ? <CancelOrder order={order} /> : null}
+    >
+      <InlineError error={query.error} onRetry={query.refetch} />
+      <Card style={styles.padded}>
+        <OrderBadges order={order} />
+        <Total amount={order.total} />
+      </Card>
+      <Card>
+        <Row
+          opens
+          icon={User}
+          label={order.customer.name}
+          onPress={() => navigation.navigate('Customer', { customerId })}
+        />
+        {conversationId ? (
+          <Row
+            opens
+            icon={MessageCircle}
+            label={t('orders.openChat')}
+            onPress={() => navigation.navigate('Conversation', { conversationId })}
+          />
+        ) : null}
+      </Card>
+      <Card title={t('orders.items')}>
+        {order.items.map(({ name, qty, unitPrice }, at) => (
+          <Row key={at} label={name}>
+            <AppText color="soft">{`${qty} × ${money(unitPrice)}`}</AppText>
+          </Row>
+        ))}
+      </Card>
+      {order.deliveryNote ? (
+        <Card title={t('orders.deliveryNote')} style={styles.padded}>
+          <AppText selectable>{order.deliveryNote}</AppText>
+        </Card>
+      ) : null}
+      <History order={order} />
+    </FormScreen>
+  );
+}
+
+export default function OrderScreen({ route }) {
+  const { t } = useTranslation();
+  const { orderId } = route.params;
+  const query = useOrderQuery(orderId);
+  return (
+    <Loaded title={t('orders.title')} query={query} id={orderId} listedIn="orders">
+      {(order) => <OrderDetail order={order} query={query} />}
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({ padded: { gap: space.sm, padding: space.lg } });

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import { useMoney } from '../../hooks/useMoney';
+import { space } from '../../theme/tokens';
+
+export default function Total({ amount }) {
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  return (
+    <View aria-live="polite" style={styles.total}>
+      <AppText variant="name" color="soft">
+        {t('orders.total')}
+      </AppText>
+      <AppText variant="display" color="accent">
+        {money(amount)}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+});

@@ -3,6 +3,7 @@ import { conversationErrors } from './conversations.js';
 import { customerErrors } from './customers.js';
 import { generalErrors } from './general.js';
 import { messageErrors } from './messages.js';
+import { notificationErrors } from './notifications.js';
 import { signInErrors } from './signIn.js';
 
 /** The English text of every error code. `{{name}}` is filled from the error's details. */
@@ -13,6 +14,7 @@ export const errorTexts = {
   ...channelErrors,
   ...messageErrors,
   ...customerErrors,
+  ...notificationErrors,
 };
 
 export const errorText = (code, details = {}) =>

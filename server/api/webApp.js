@@ -8,6 +8,7 @@ import { open } from './guard.js';
 const root = fileURLToPath(new URL('../../web/', import.meta.url));
 // Bundles and assets carry a hash of their content in their name.
 const FOR_EVER = { maxAge: '1y', immutable: true };
+const LOOSE_FILES = ['favicon.ico', 'notifications.js', 'notification-icon.png'];
 
 export const hasWebBuild = () => existsSync(`${root}index.html`);
 
@@ -40,6 +41,6 @@ export async function serveWebApp(app) {
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, FOR_EVER);
     if (!hasWebBuild()) throw new Refusal(404, 'no_web_build');
     // Any other address is a screen of the app.
-    return reply.sendFile(path === 'favicon.ico' ? path : 'index.html');
+    return reply.sendFile(LOOSE_FILES.includes(path) ? path : 'index.html');
   });
 }

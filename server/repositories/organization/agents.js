@@ -1,4 +1,5 @@
-import { newId, updateVersioned } from '../rows.js';
+import { defaultNotificationSettings } from '../../../rules/notifications.js';
+import { fromJson, newId, updateVersioned } from '../rows.js';
 
 export default function agents(scope) {
   const { db, orgId, now } = scope;
@@ -26,6 +27,8 @@ export default function agents(scope) {
       role: agent.role,
       avatarUrl: agent.photoId && `/photos/${agent.photoId}`,
       pushEnabled: Boolean(agent.pushEnabled),
+      notifications: { ...defaultNotificationSettings, ...fromJson(agent.notifications) },
+      hasTelegramAlerts: Boolean(agent.hasTelegramAlerts),
       away: Boolean(agent.away),
       disabled: agent.disabledAt !== null,
       version: agent.version,

@@ -3,6 +3,7 @@ import conversations from './conversations';
 import customers from './customers';
 import general from './general';
 import messages from './messages';
+import notifications from './notifications';
 import signIn from './signIn';
 
 export const errors = {
@@ -12,4 +13,5 @@ export const errors = {
   ...channels,
   ...messages,
   ...customers,
+  ...notifications,
 };

@@ -1,0 +1,37 @@
+export default function reminders({ db, orgId }) {
+  return {
+    /** An agent's tasks to be reminded of after a time, soonest first. */
+    after: (agentId, time, limit) =>
+      db
+        .selectFrom('tasks')
+        .innerJoin('customers', 'customers.id', 'tasks.customerId')
+        .selectAll('tasks')
+        .select('customers.name as customerName')
+        .where('tasks.orgId', '=', orgId)
+        .where('assigneeId', '=', agentId)
+        .where('done', '=', 0)
+        .where('dueAt', '>', time)
+        .where('remindAt', 'is not', null)
+        .orderBy('dueAt')
+        .orderBy('tasks.id')
+        .limit(limit)
+        .execute(),
+
+    /** The tasks of agents with Telegram alerts that have come due by `time` since the last look. */
+    dueForAlert: (time) =>
+      db
+        .selectFrom('alertLinks')
+        .innerJoin('tasks', (join) =>
+          join
+            .onRef('tasks.orgId', '=', 'alertLinks.orgId')
+            .onRef('tasks.assigneeId', '=', 'alertLinks.agentId'),
+        )
+        .selectAll('tasks')
+        .where('alertLinks.orgId', '=', orgId)
+        .where('done', '=', 0)
+        .whereRef('dueAt', '>', 'remindedUntil')
+        .where('dueAt', '<=', time)
+        .where('remindAt', 'is not', null)
+        .execute(),
+  };
+}

@@ -1,0 +1,103 @@
+import { randomInt } from 'node:crypto';
+import { botName, startUrl } from '../channels/telegram/alerts.js';
+import { conflict, Refusal } from '../core/errors.js';
+import { digest } from '../core/secrets.js';
+import { isoTime } from '../repositories/rows.js';
+import { changeAgent } from './agents.js';
+import { alertText } from './alertTexts.js';
+import { callAccount } from './connecting.js';
+
+const CODE_MS = 10 * 60_000;
+// Sent by the bot's Start button or typed, in any case and with any separators.
+const CODE = /^(?:\/start\s+)?alerts((?:[\s_.-]*\d){12})$/i;
+
+const digitsOfCodeIn = ({ text }) => CODE.exec(text?.trim() ?? '')?.[1].replace(/\D/g, '');
+
+async function botsOf({ channelAccounts }) {
+  const accounts = await channelAccounts.list();
+  const bots = accounts.filter(({ kind, removedAt }) => kind === 'telegram' && !removedAt);
+  return bots.sort((a, b) => Boolean(a.problem) - Boolean(b.problem));
+}
+
+export async function describeAlerts({ store }, agent) {
+  const scope = store.read(agent.orgId);
+  const [bots, link] = [await botsOf(scope), await scope.alertLinks.of(agent.id)];
+  const isLinked = bots.some(({ id }) => id === link?.accountId);
+  return { available: bots.length > 0, linkedTo: isLinked ? link.chatName : null };
+}
+
+/** A one-time code for the agent to send to the organization's bot. It replaces any earlier one. */
+export async function offerLinkCode(context, agent, language) {
+  const [bot] = await botsOf(context.store.read(agent.orgId));
+  if (!bot) throw conflict('no_telegram_bot');
+  const name = await callAccount(context, bot, botName).catch(() => {
+    throw new Refusal(502, 'platform_unreachable');
+  });
+
+  const digits = String(randomInt(1e12)).padStart(12, '0');
+  const code = ['ALERTS', ...digits.match(/\d{4}/g)].join('-');
+  return context.store.change(agent.orgId, async ({ alertLinks, now }) => {
+    const expiresAt = now + CODE_MS;
+    await alertLinks.putCode({ agentId: agent.id, hash: digest(digits), language, expiresAt });
+    return { code, bot: name, url: startUrl(name, code), expiresAt: isoTime(expiresAt) };
+  });
+}
+
+/** Does nothing to an agent who is not linked. */
+export async function unlink(change, agentId) {
+  await change.alertLinks.remove(agentId);
+  const agent = await change.agents.get(agentId);
+  if (!agent.hasTelegramAlerts) return;
+  await changeAgent(change, agent, { hasTelegramAlerts: 0 });
+  await change.audit.add('alerts.unlinked', agentId);
+}
+
+export const unlinkAlerts = ({ store }, agent) =>
+  store.change(agent.orgId, (change) => unlink(change, agent.id));
+
+async function linkByCode(change, chat, chatName, digits) {
+  const code = await change.alertLinks.useCode(digest(digits));
+  if (!code) return null;
+
+  const { agentId, language } = code;
+  const { cursor } = await change.organization.get();
+  const link = { ...chat, agentId, chatName, language, cursor, remindedUntil: change.now };
+  await change.alertLinks.put(link);
+  await changeAgent(change, await change.agents.get(agentId), { hasTelegramAlerts: 1 });
+  await change.audit.add('alerts.linked', agentId, { telegramName: chatName });
+  return link;
+}
+
+const chatIdOf = (item) => item.customer.address.chatId;
+
+/** Tells whether the chat is linked afterwards. */
+async function answerAgent(change, account, item) {
+  const chat = { accountId: account.id, chatId: chatIdOf(item) };
+  const digits = digitsOfCodeIn(item);
+  const linked =
+    digits && (await linkByCode(change, chat, item.customer.name || 'Telegram', digits));
+  const [link] = await change.alertLinks.inChats(account.id, [chat.chatId]);
+  const answer = linked ? 'linked' : digits ? 'badCode' : 'alertsOnly';
+  await change.alerts.add(
+    chat,
+    `answer:${item.externalId}`,
+    alertText(link?.language ?? 'en', answer),
+  );
+  return link !== undefined;
+}
+
+/** Answers link codes and linked agents' own messages to the bot, and returns the customers' items. */
+export async function withoutAgentMessages({ store }, account, items) {
+  if (account.kind !== 'telegram' || items.length === 0) return items;
+
+  const chatIds = [...new Set(items.map(chatIdOf))];
+  const links = await store.read(account.orgId).alertLinks.inChats(account.id, chatIds);
+  const linkedChats = new Set(links.map(({ chatId }) => chatId));
+  const fromCustomers = [];
+  for (const item of items) {
+    if (!linkedChats.has(chatIdOf(item)) && !digitsOfCodeIn(item)) fromCustomers.push(item);
+    else if (await store.change(account.orgId, (change) => answerAgent(change, account, item)))
+      linkedChats.add(chatIdOf(item));
+  }
+  return fromCustomers;
+}

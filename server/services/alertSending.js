@@ -1,0 +1,51 @@
+import { NotTaken, Refused } from '../channels/outcomes.js';
+import { sendAlert } from '../channels/telegram/alerts.js';
+import { isOnDuty } from './alerting.js';
+import { unlink } from './alertLinking.js';
+import { callAccount } from './connecting.js';
+
+const AT_ONCE = 16;
+const RETRY_MS = 5000;
+const GIVE_UP_MS = 3_600_000;
+const REMEMBERED_MS = 30 * 86_400_000;
+const BLOCKED_BY_USER = 403;
+
+async function isStillWanted(change, { agentId, chatId }) {
+  if (agentId === null) return true;
+  const link = await change.alertLinks.of(agentId);
+  return link?.chatId === chatId && isOnDuty(change, await change.agents.get(agentId));
+}
+
+/** An alert is claimed before the call and put back only if Telegram certainly did not take it. */
+async function send(context, alert) {
+  const inChange = (work) => context.store.change(alert.orgId, work);
+  const account = await inChange(
+    async (change) =>
+      (await change.alerts.claim(alert.id)) &&
+      (await isStillWanted(change, alert)) &&
+      change.channelAccounts.get(alert.accountId),
+  );
+  if (!account) return;
+
+  try {
+    await callAccount(context, account, (line) => sendAlert(line, alert.chatId, alert.text));
+  } catch (error) {
+    if (error instanceof NotTaken && context.clock() < alert.createdAt + GIVE_UP_MS) {
+      await inChange(({ alerts }) => alerts.putBack(alert, error.retryAfterMs ?? RETRY_MS));
+    } else if (error instanceof Refused && error.code === BLOCKED_BY_USER && alert.agentId) {
+      await inChange((change) => unlink(change, alert.agentId));
+    } else {
+      context.log.warn({ err: error, agentId: alert.agentId }, 'a Telegram alert was not sent');
+    }
+  }
+}
+
+/** Sends the alerts that are due, and tells whether more are waiting. */
+export async function sendDueAlerts(context) {
+  const due = await context.store.installation().alerts.due(AT_ONCE);
+  await Promise.all(due.map((alert) => send(context, alert)));
+  return due.length === AT_ONCE;
+}
+
+export const forgetOldAlerts = ({ store }) =>
+  store.changeInstallation(({ alerts }) => alerts.forgetOlderThan(REMEMBERED_MS));

@@ -4,6 +4,7 @@ export const generalErrors = {
   not_found: 'Not found',
   no_web_build: 'The web app is not built; run: npm run build',
   too_large: 'That is too large to send',
+  too_many_frames: 'Too much was sent at once. Send it again in a moment.',
   events_expired: 'Those events are no longer kept; load the lists again',
   server_error: 'Something went wrong on the server. Try again.',
 };

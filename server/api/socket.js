@@ -3,8 +3,7 @@ import { importFolder } from '../core/modules.js';
 import { createFeed } from '../services/feed.js';
 import { open } from './guard.js';
 import { attendSocket } from './socketClient.js';
-
-const FRAME_BYTES = 64 * 1024;
+import { createSeats, FRAME_BYTES } from './socketLimits.js';
 
 /**
  * Each file of `frames/` exports a function of the context that returns `handlers` by frame type,
@@ -15,10 +14,11 @@ export async function serveSocket(app, context) {
   const features = modules.map(([, module]) => module.default(context));
   const handlers = new Map(features.flatMap((feature) => Object.entries(feature.handlers)));
   const feed = createFeed(context);
+  const shared = { context, feed, features, handlers, seats: createSeats() };
 
   await app.register(websocket, { options: { maxPayload: FRAME_BYTES } });
-  app.get('/socket', { ...open, websocket: true, schema: { hide: true } }, (socket) =>
-    attendSocket(socket, { context, feed, features, handlers }),
+  app.get('/socket', { ...open, websocket: true, schema: { hide: true } }, (socket, request) =>
+    attendSocket(socket, request.raw.socket, shared),
   );
   app.addHook('onClose', async () => {
     feed.stop();

@@ -1,16 +1,20 @@
 import * as z from 'zod';
 import { invalid, parse, unauthorized } from '../core/errors.js';
-import { isVisibleTo } from '../services/eventLog.js';
+import { eventCount, isVisibleTo } from '../services/eventLog.js';
 import { authenticate, reauthenticate } from '../services/signingIn.js';
 import { asRefusal } from './errors.js';
+import { createAllowance, UNSENT_BYTES, WAITING_FRAMES } from './socketLimits.js';
 
 const AUTH_MS = 5000;
 const CLOSE_CODES = { sign_in_required: 4401, account_disabled: 4403 };
 const TRY_AGAIN = 1011;
+const SILENT_BEATS = 3;
+const AS_TEXT = { binary: false };
 
 const authData = z.object({
   token: z.string(),
-  since: z.coerce.number().int().min(0).nullable().optional(),
+  since: eventCount.nullish(),
+  maxEvents: eventCount.nullish(),
 });
 
 function readFrame(bytes) {
@@ -21,16 +25,23 @@ function readFrame(bytes) {
   }
 }
 
-/** One device's socket, from its `auth` frame to its close. */
-export function attendSocket(socket, { context, feed, features, handlers }) {
-  const client = {
-    agent: null,
-    send: (type, data) => socket.send(JSON.stringify({ type, data })),
-  };
+/** One device's socket, from its `auth` frame to its close. `wire` is the connection under it. */
+export function attendSocket(socket, wire, { context, feed, features, handlers, seats }) {
+  const { heartbeatMs } = context.settings;
+  const client = { agent: null, send: (type, data) => write(JSON.stringify({ type, data })) };
   const isOpen = () => socket.readyState === socket.OPEN;
+  const spendFrame = createAllowance();
   const authTimer = setTimeout(() => shut(unauthorized()), AUTH_MS);
+  const heart = setInterval(beat, heartbeatMs);
+  let silentBeats = 0;
   let isReady = false;
   let turn = Promise.resolve();
+  let waiting = 0;
+
+  function write(frame) {
+    if (socket.bufferedAmount > UNSENT_BYTES) socket.terminate();
+    else socket.send(frame, AS_TEXT);
+  }
 
   function shut(error) {
     const { code } = asRefusal(context, error);
@@ -41,23 +52,36 @@ export function attendSocket(socket, { context, feed, features, handlers }) {
     client.agent = await reauthenticate(context, client.agent.signInId);
   }
 
+  /** Scripts cannot see a ping, so the device gets a frame too; its pong is what the server hears. */
+  function beat() {
+    if (!client.agent) return;
+    if (++silentBeats > SILENT_BEATS) return socket.terminate();
+    if (client.agent.signInExpiresAt <= context.clock()) checkSignIn().catch(shut);
+    socket.ping();
+    if (isReady) client.send('heartbeat');
+  }
+
   const follower = {
     isOpen,
     drained: () => new Promise((resolve) => socket.ping(undefined, undefined, resolve)),
     onEvents(events) {
+      // One system call for all of them.
+      wire.cork();
       for (const event of events) {
         if (follower.isEnded || !isVisibleTo(event, client.agent.id)) continue;
         if (event.type === 'signIn.ended' && JSON.parse(event.data).id === client.agent.signInId) {
           follower.isEnded = true;
           checkSignIn().catch(shut);
         } else {
-          socket.send(event.frame, { binary: false });
+          write(event.frame);
         }
       }
+      wire.uncork();
     },
+    onGap: () => socket.close(TRY_AGAIN, 'events_expired'),
     onReset: () => client.send('reset'),
     onReady(cursor) {
-      client.send('ready', { cursor });
+      client.send('ready', { cursor, heartbeatMs });
       isReady = true;
       for (const feature of features) feature.onReady?.(client);
     },
@@ -68,13 +92,16 @@ export function attendSocket(socket, { context, feed, features, handlers }) {
     if (type !== 'auth' || !auth) throw unauthorized();
     clearTimeout(authTimer);
     client.agent = await authenticate(context, auth.token);
-    await feed.follow(client.agent.orgId, auth.since, follower);
+    if (!isOpen()) return;
+    seats.take(client.agent.signInId, socket);
+    await feed.follow(client.agent.orgId, auth, follower);
     // The sign-in may have ended before the feed was there to tell of it.
     await checkSignIn();
   }
 
   async function answer({ type, data }) {
     try {
+      spendFrame();
       const handler = handlers.get(type);
       if (!handler) throw invalid('invalid_input', { problem: 'not a known frame' });
       await checkSignIn();
@@ -82,17 +109,27 @@ export function attendSocket(socket, { context, feed, features, handlers }) {
     } catch (error) {
       const refusal = asRefusal(context, error);
       if (refusal.code in CLOSE_CODES) throw refusal;
-      client.send('error', { ...refusal.toJSON(), clientId: data?.clientId ?? null });
+      const clientId = data?.clientId ?? null;
+      client.send('error', { ...refusal.toJSON(), status: refusal.status, clientId });
     }
   }
 
+  async function handle(bytes) {
+    silentBeats = 0;
+    if (isOpen()) await (client.agent ? answer : greet)(readFrame(bytes)).catch(shut);
+    if (--waiting === 0) socket.resume();
+  }
+
   socket.on('message', (bytes) => {
-    const frame = readFrame(bytes);
-    turn = turn.then(() => isOpen() && (client.agent ? answer(frame) : greet(frame))).catch(shut);
+    if (++waiting === WAITING_FRAMES) socket.pause();
+    turn = turn.then(() => handle(bytes));
   });
+
+  socket.on('pong', () => (silentBeats = 0));
 
   socket.on('close', () => {
     clearTimeout(authTimer);
+    clearInterval(heart);
     if (!isReady) return;
     feed.leave(client.agent.orgId, follower);
     for (const feature of features) feature.onClose?.(client);

@@ -20,6 +20,7 @@ const environment = z.object({
   TRUST_PROXY: z.string().optional(),
   ACCESS_TOKEN_SECONDS: seconds.default(900),
   PLATFORM_TIMEOUT_SECONDS: seconds.default(20),
+  HEARTBEAT_SECONDS: seconds.default(15),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -47,6 +48,7 @@ export function readSettings(env = process.env) {
     trustProxy: trustedProxies(data.TRUST_PROXY),
     accessTokenMs: data.ACCESS_TOKEN_SECONDS * 1000,
     platformTimeoutMs: data.PLATFORM_TIMEOUT_SECONDS * 1000,
+    heartbeatMs: data.HEARTBEAT_SECONDS * 1000,
     logLevel: data.LOG_LEVEL,
   };
 }

@@ -14,8 +14,13 @@ export function createFeed(context) {
   function handOut(followers, events) {
     const framed = events.map((event) => ({ ...event, frame: Buffer.from(frameOf(event)) }));
     for (const follower of followers) {
-      const unseen = framed.filter((event) => event.cursor > follower.cursor);
+      const isAllNew = framed[0]?.cursor > follower.cursor;
+      const unseen = isAllNew ? framed : framed.filter((event) => event.cursor > follower.cursor);
       if (unseen.length === 0) continue;
+      if (unseen[0].cursor > follower.cursor + 1) {
+        follower.onGap();
+        continue;
+      }
       follower.cursor = unseen.at(-1).cursor;
       follower.onEvents(unseen);
     }
@@ -51,10 +56,10 @@ export function createFeed(context) {
   }
 
   /** Replays the log until the follower is level with the room, which it can then join. */
-  async function catchUp(orgId, follower) {
+  async function catchUp(orgId, follower, maxEvents) {
     let isLevel = false;
     while (!isLevel && follower.isOpen()) {
-      const events = await eventsAfter(context, orgId, follower.cursor, PAGE);
+      const events = await eventsAfter(context, orgId, { since: follower.cursor, maxEvents }, PAGE);
       if (events) {
         handOut([follower], events);
         await follower.drained();
@@ -83,11 +88,11 @@ export function createFeed(context) {
   return {
     /**
      * Hands `follower` every event after `since`, or from now on without it, once and in order. It
-     * has `onEvents(events)`, `onReset()`, `onReady(cursor)`, `isOpen()` and `drained()`.
+     * has `onEvents(events)`, `onReset()`, `onReady(cursor)`, `onGap()`, `isOpen()` and `drained()`.
      */
-    async follow(orgId, since, follower) {
+    async follow(orgId, { since, maxEvents }, follower) {
       follower.cursor = since ?? (await latestCursor(context, orgId));
-      await catchUp(orgId, follower);
+      await catchUp(orgId, follower, maxEvents);
     },
 
     leave(orgId, follower) {

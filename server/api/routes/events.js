@@ -1,9 +1,10 @@
 import * as z from 'zod';
 import { optionalParameter } from '../../../rules/fields.js';
-import { eventPage } from '../../services/eventLog.js';
+import { eventCount, eventPage, latestCursor } from '../../services/eventLog.js';
 
 const querystring = z.object({
-  since: z.coerce.number().int().min(0).default(0),
+  since: eventCount.default(0),
+  maxEvents: optionalParameter(eventCount),
   limit: optionalParameter(z.coerce.number().int().min(1).max(100)).transform((n) => n ?? 100),
 });
 
@@ -11,4 +12,8 @@ export default function eventRoutes(app, context) {
   app.get('/events', { schema: { querystring } }, async ({ agent, query }, reply) =>
     reply.type('application/json').send(await eventPage(context, agent, query)),
   );
+
+  app.get('/events/latest', async ({ agent }) => ({
+    cursor: await latestCursor(context, agent.orgId),
+  }));
 }

@@ -32,6 +32,18 @@ export default function events({ db, orgId, now, signal }) {
       signal('events', orgId);
     },
 
+    oldest: (limit) =>
+      db
+        .selectFrom('events')
+        .select(['cursor', 'createdAt'])
+        .where('orgId', '=', orgId)
+        .orderBy('cursor')
+        .limit(limit)
+        .execute(),
+
+    removeThrough: (cursor) =>
+      db.deleteFrom('events').where('orgId', '=', orgId).where('cursor', '<=', cursor).execute(),
+
     after: (cursor, limit) =>
       db
         .selectFrom('events')

@@ -4,6 +4,7 @@ export default {
   not_found: 'Không tìm thấy',
   no_web_build: 'Chưa dựng ứng dụng web; hãy chạy: npm run build',
   too_large: 'Nội dung quá lớn, không gửi được',
+  too_many_frames: 'Gửi quá nhiều cùng lúc. Hãy gửi lại sau giây lát.',
   events_expired: 'Các sự kiện đó không còn được lưu; hãy tải lại danh sách',
   server_error: 'Máy chủ gặp lỗi. Hãy thử lại.',
 };

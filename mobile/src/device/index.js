@@ -1,13 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
+import { onChanceOfNetwork } from './network';
+import { onOtherTabWrite } from './otherTabs';
 import { serverUrl } from './serverUrl';
+import { timings } from './timings';
 import { tokenStore } from './tokenStore';
+import { unsentFiles } from './unsentFiles';
+
+// Browsers withhold randomUUID from a plain-HTTP page.
+const newId = () =>
+  Array.from(getRandomValues(new Uint8Array(16)), (byte) =>
+    byte.toString(16).padStart(2, '0'),
+  ).join('');
 
 /** All that the store needs of the phone or browser. Tests hand it other ones. */
 export const device = {
   storage: AsyncStorage,
+  onOtherTabWrite,
+  unsentFiles,
   tokenStore,
   serverUrl,
-  newId: randomUUID,
+  newId,
   openSocket: (url) => new WebSocket(url),
+  onChanceOfNetwork,
+  timings,
 };

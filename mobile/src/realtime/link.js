@@ -1,77 +1,120 @@
-import { connectionLost, selectCursor } from '../redux/connection';
-import { frameAction } from '../redux/serverFrames';
+import { connectionLost, selectIsLive, selectIsOffline, socketClosed } from '../redux/connection';
 import { selectMe } from '../redux/session';
 import { leave } from '../redux/signingIn';
+import { followLog, MAX_EVENTS } from './catchingUp';
+import { backOffMs, isUnreachable } from './retrying';
+import { openSocket } from './socket';
 
 const [TOKEN_REFUSED, ACCOUNT_DISABLED] = [4401, 4403];
 
-const backOffMs = (failures) => Math.min(15_000, 500 * 2 ** failures) * (0.5 + Math.random() / 2);
-
-/** The app's one socket, open whenever an agent is signed in. */
-export function createLink({ dispatch, getState, subscribe }, { device, http }) {
-  let agentId = null;
+/**
+ * Keeps the device in touch with the server while an agent is signed in: by one socket, or by
+ * polling between tries where a network lets HTTP through and sockets not.
+ */
+export function createLink(store, { device, http, listeners }) {
+  const { dispatch, getState } = store;
+  const { timings } = device;
+  const log = followLog(store, { http });
   let attempt = null;
   let failures = 0;
+  let isStarted = false;
 
   function hangUp() {
-    const ended = attempt;
+    clearTimeout(attempt?.timer);
+    attempt?.socket?.close();
     attempt = null;
-    clearTimeout(ended?.timer);
-    ended?.socket?.close();
+    if (selectIsLive(getState())) dispatch(socketClosed());
   }
 
-  function tryAgain(mine, refusedToken) {
-    if (mine !== attempt) return;
-    dispatch(connectionLost());
-    mine.timer = setTimeout(() => dial(refusedToken), backOffMs(failures++));
+  function dialLater(problem) {
+    hangUp();
+    attempt = { timer: setTimeout(dial, backOffMs(timings, failures++)) };
+    if (problem && (isUnreachable(problem) || problem.status >= 500)) dispatch(connectionLost());
+  }
+
+  async function afterEnd(mine, code) {
+    const readyAt = mine.socket.readyAt();
+    if (code === ACCOUNT_DISABLED) return dispatch(leave('account_disabled'));
+    if (code === TOKEN_REFUSED && !mine.refusedToken) return dial(mine.token);
+    if (readyAt === null) {
+      const problem = await log.poll().catch((error) => error);
+      return mine === attempt && dialLater(problem);
+    }
+    if (Date.now() - readyAt < timings.longestWaitMs) return dialLater();
+    // With no timer, since Android stops them in the background.
+    failures = 0;
+    return dial();
   }
 
   async function dial(refusedToken) {
-    const mine = (attempt = {});
-    const token = await (refusedToken ? http.renew(refusedToken) : http.accessToken()).catch(
-      () => null,
-    );
-    if (!token || mine !== attempt) return tryAgain(mine, refusedToken);
-
-    const socket = (mine.socket = device.openSocket(
-      `${device.serverUrl().replace(/^http/, 'ws')}/socket`,
-    ));
-    socket.onopen = () =>
-      socket.send(
-        JSON.stringify({ type: 'auth', data: { token, since: selectCursor(getState()) } }),
+    hangUp();
+    const mine = (attempt = { refusedToken });
+    try {
+      mine.token = await (refusedToken ? http.renew(refusedToken) : http.accessToken());
+      const since = await log.findCursor();
+      if (mine !== attempt) return;
+      mine.socket = openSocket(
+        device,
+        { token: mine.token, since, maxEvents: MAX_EVENTS },
+        { onFrames: log.take, onEnd: (code) => afterEnd(mine, code) },
       );
-    socket.onmessage = ({ data }) => {
-      if (mine !== attempt) return;
-      failures = 0;
-      dispatch(frameAction(JSON.parse(data)));
-    };
-    // A close always follows an error.
-    socket.onerror = () => {};
-    socket.onclose = ({ code }) => {
-      if (mine !== attempt) return;
-      if (code === ACCOUNT_DISABLED) dispatch(leave('account_disabled'));
-      else if (code === TOKEN_REFUSED && !refusedToken) dial(token);
-      else tryAgain(mine);
-    };
+    } catch (problem) {
+      if (mine === attempt) dialLater(problem);
+    }
   }
 
-  const unsubscribe = subscribe(() => {
-    const signedInId = selectMe(getState())?.id ?? null;
-    if (signedInId === agentId) return;
-    agentId = signedInId;
+  /** Asks the server itself, by both ways, whether what looks like a live connection is one. */
+  function check() {
+    const mine = attempt;
+    mine.socket.probe();
+    http.request({ url: '/health', timeout: timings.connectMs }).catch((problem) => {
+      if (mine === attempt && isUnreachable(problem)) dialLater(problem);
+    });
+  }
+
+  function tryNow() {
+    if (!attempt) return;
+    failures = 0;
+    if (selectIsLive(getState())) check();
+    else dial();
+  }
+
+  function followSignIn() {
     hangUp();
-    if (agentId) dial();
+    failures = 0;
+    dispatch(socketClosed());
+    if (selectMe(getState())) dial();
+  }
+
+  listeners.startListening({
+    predicate: (_action, state, before) =>
+      isStarted && selectMe(state)?.id !== selectMe(before)?.id,
+    effect: followSignIn,
   });
+  const stopHints = device.onChanceOfNetwork(tryNow);
 
   return {
+    findCursor: log.findCursor,
+    poll: log.poll,
+
     /** Sends a frame if the socket is open, and tells whether it was. */
-    send(type, data) {
-      const isOpen = attempt?.socket?.readyState === 1;
-      if (isOpen) attempt.socket.send(JSON.stringify({ type, data }));
-      return isOpen;
+    send: (type, data) => attempt?.socket?.send(type, data) ?? false,
+    ask: async (type, data) => attempt?.socket?.ask(type, data) ?? null,
+
+    /** Takes the outcome of any HTTP call as news of whether the server can be reached. */
+    noteOutcome(problem) {
+      const isReached = !problem || !isUnreachable(problem);
+      if (!isReached && selectIsLive(getState())) check();
+      if (!problem && attempt?.timer && selectIsOffline(getState())) dial();
+    },
+
+    start() {
+      isStarted = true;
+      followSignIn();
     },
     stop() {
-      unsubscribe();
+      isStarted = false;
+      stopHints();
       hangUp();
     },
   };

@@ -1,12 +1,18 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
+import { selectWipes } from './connection';
 
-async function overAxios(config, { extra }) {
+async function overAxios(config, { extra: { http, link }, getState, type }) {
+  const isQuery = type === 'query';
   try {
-    return {
-      data:
-        (await extra.http.request(typeof config === 'string' ? { url: config } : config)) ?? null,
-    };
+    if (isQuery) await link.findCursor();
+    const wipes = selectWipes(getState());
+    const data = await http.request(typeof config === 'string' ? { url: config } : config);
+    link.noteOutcome();
+    // What was asked for before a sign-out or a reset must not enter the cache that follows it.
+    const isLate = isQuery && wipes !== selectWipes(getState());
+    return isLate ? { error: { status: 0, code: 'unreachable' } } : { data: data ?? null };
   } catch (error) {
+    link.noteOutcome(error);
     return { error };
   }
 }

@@ -1,30 +1,33 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { messagesReceived } from './messages';
 import { fromServer } from './serverFrames';
+import { selectMe } from './session';
 
 function dropStored(state, messages) {
-  const isStored = (entry) => messages.some(({ clientId }) => clientId === entry.clientId);
-  if (state.entries.some(isStored))
-    state.entries = state.entries.filter((entry) => !isStored(entry));
+  for (const { clientId } of messages) delete state.byClientId[clientId];
 }
 
-const entryOf = (state, clientId) => state.entries.find((entry) => entry.clientId === clientId);
-
 /**
- * Messages that the server has not stored yet, oldest first. An entry is `{clientId, conversationId,
- * body, createdAt, problem}`, where `body` goes to the server as it is and `problem` is its refusal.
+ * Messages that the server has not stored yet. An entry is `{clientId, conversationId, agentId, body,
+ * attachments, createdAt, place, problem}`: `body` goes to the server as it is, `place` orders the
+ * queue, and `problem` is the server's refusal.
  */
 export const sendQueueSlice = createSlice({
   name: 'sendQueue',
-  initialState: { entries: [] },
+  initialState: { byClientId: {} },
   reducers: {
-    messageQueued(state, { payload }) {
-      state.entries.push(payload);
+    queuedFileUploaded(state, { payload: { clientId, mediaId } }) {
+      const entry = state.byClientId[clientId];
+      if (entry) entry.body.mediaId = mediaId;
     },
     /** Lets a refused entry go again, with any `changes` to its body. */
     queuedMessageResent(state, { payload: { clientId, changes } }) {
-      const entry = entryOf(state, clientId);
-      if (entry) Object.assign(entry, { problem: null, body: { ...entry.body, ...changes } });
+      const entry = state.byClientId[clientId];
+      if (!entry) return;
+      // The server does not keep an unused upload for ever.
+      if (entry.attachments.length > 0) delete entry.body.mediaId;
+      Object.assign(entry.body, changes);
+      entry.problem = null;
     },
     queuedMessageDiscarded: (state, { payload: clientId }) => dropStored(state, [{ clientId }]),
   },
@@ -34,26 +37,66 @@ export const sendQueueSlice = createSlice({
       .addCase(fromServer('message.new'), (state, { payload }) => dropStored(state, [payload]))
       .addCase(messagesReceived, (state, { payload }) => dropStored(state, payload))
       .addCase(fromServer('error'), (state, { payload }) => {
-        const entry = entryOf(state, payload.clientId);
+        const entry = state.byClientId[payload.clientId];
         if (entry) entry.problem = payload;
       }),
   selectors: {
-    selectQueue: (state) => state.entries,
+    /** Oldest first. */
+    selectQueue: createSelector(
+      (state) => state.byClientId,
+      (entries) => Object.values(entries).sort((a, b) => a.place - b.place),
+    ),
   },
 });
 
-export const { queuedMessageResent, queuedMessageDiscarded } = sendQueueSlice.actions;
+export const { queuedFileUploaded, queuedMessageResent, queuedMessageDiscarded } =
+  sendQueueSlice.actions;
 export const { selectQueue } = sendQueueSlice.selectors;
 
+/** A kept file's address lasts only as long as the app runs, so it is looked up on every read. */
+export async function withFileAddress(entry, { unsentFiles }) {
+  const [attachment] = entry.attachments;
+  if (!attachment) return entry;
+  return {
+    ...entry,
+    attachments: [{ ...attachment, url: await unsentFiles.uriOf(entry.clientId) }],
+  };
+}
+
+const asAttachment = ({ name, mimeType, size, width = null, height = null }) => ({
+  type: mimeType.startsWith('image/') ? 'photo' : 'file',
+  state: 'ready',
+  name,
+  mimeType,
+  size,
+  width,
+  height,
+});
+
+/**
+ * Queues a message, with a picked `file` if given. It is in storage before its bubble shows.
+ * Resolves to its `clientId`, and rejects only when the file cannot be copied.
+ */
 export const sendMessage =
-  (conversationId, body) =>
-  (dispatch, _getState, { device }) =>
-    dispatch(
-      sendQueueSlice.actions.messageQueued({
-        clientId: device.newId(),
+  (conversationId, body, file) =>
+  async (_dispatch, getState, { device, stored }) => {
+    const clientId = device.newId();
+    const agentId = selectMe(getState())?.id;
+
+    await stored.add(sendQueueSlice.name, clientId, async () => {
+      if (file) await device.unsentFiles.keep(clientId, file.uri);
+      const entry = {
+        clientId,
         conversationId,
+        agentId,
         body,
+        attachments: file ? [asAttachment(file)] : [],
         createdAt: new Date().toISOString(),
+        // Last in line even if the clock has been set back.
+        place: Math.max(Date.now(), (selectQueue(getState()).at(-1)?.place ?? 0) + 1),
         problem: null,
-      }),
-    );
+      };
+      return withFileAddress(entry, device);
+    });
+    return clientId;
+  };

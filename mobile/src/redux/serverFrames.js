@@ -1,10 +1,16 @@
-/** Each frame from the socket is dispatched as an action, so any slice can follow it. */
+import { SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
+
+/** Each frame from the server is dispatched as an action, so any slice can follow it. */
 export const fromServer = (frameType) => `server/${frameType}`;
 
-export const frameAction = ({ type, data, cursor }) => ({
+/**
+ * `isCatchUp` marks what happened while the device was away; a `ready` frame follows the last of
+ * it. Events that arrive together are drawn together.
+ */
+export const frameAction = ({ type, data, cursor }, isCatchUp = false) => ({
   type: fromServer(type),
   payload: data,
-  meta: { cursor },
+  meta: { cursor, isCatchUp, [SHOULD_AUTOBATCH]: cursor !== undefined },
 });
 
 /** Responses and events can cross on the way, so an older copy never replaces a newer one. */

@@ -2,16 +2,19 @@ import { connectionSlice } from './connection';
 import { conversationsSlice } from './conversations';
 import { draftsSlice } from './drafts';
 import { messagesSlice } from './messages';
-import { sendQueueSlice } from './sendQueue';
+import { sendQueueSlice, withFileAddress } from './sendQueue';
 import { cacheWiped, sessionSlice, writingWiped } from './session';
 import { toastSlice } from './toast';
 
-/** Every slice, with whether it is `stored` under its own key and the action that it is `wipedBy`. */
+/**
+ * Every slice, with the action that it is `wipedBy` and how it outlasts a restart: `stored` whole
+ * under its own key, or with a key for each entry of its field `records`.
+ */
 export const slices = [
   { slice: sessionSlice, stored: true },
-  { slice: draftsSlice, stored: true, wipedBy: writingWiped },
-  { slice: sendQueueSlice, stored: true, wipedBy: writingWiped },
-  { slice: connectionSlice, wipedBy: cacheWiped },
+  { slice: draftsSlice, records: 'byConversation', wipedBy: writingWiped },
+  { slice: sendQueueSlice, records: 'byClientId', revive: withFileAddress, wipedBy: writingWiped },
+  { slice: connectionSlice },
   { slice: conversationsSlice, wipedBy: cacheWiped },
   { slice: messagesSlice, wipedBy: cacheWiped },
   { slice: toastSlice },

@@ -1,39 +1,74 @@
-import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { createLink } from '../realtime/link';
 import { keepQueriesLive } from '../realtime/liveQueries';
 import { drainQueue } from '../realtime/sending';
 import { api } from './api';
 import { createHttp } from './http';
+import { selectMe } from './session';
 import { leave } from './signingIn';
 import { slices } from './slices';
+import { storeRecords, withRecord } from './storage/records';
 
-function reducerOf({ slice, stored, wipedBy }, storage) {
+function reducerOf(entry, storage) {
+  const { slice, stored, wipedBy } = entry;
   const reducer = (state, action) =>
-    slice.reducer(wipedBy?.match(action) ? undefined : state, action);
+    withRecord(entry, slice.reducer(wipedBy?.match(action) ? undefined : state, action), action);
   return [
     slice.name,
     stored ? persistReducer({ key: slice.name, storage, timeout: 0 }, reducer) : reducer,
   ];
 }
 
-/** The whole app but its screens. Thunks and listeners get `{device, http, link}` as their extra. */
+/** The whole app but its screens. Thunks and listeners get `{device, http, link}` in their extra. */
 export function createAppStore(device) {
   const extra = { device, http: createHttp(device, (code) => store.dispatch(leave(code))) };
-  const listeners = createListenerMiddleware({ extra });
+  const listeners = (extra.listeners = createListenerMiddleware({ extra }));
   const store = configureStore({
-    reducer: {
+    reducer: combineReducers({
       ...Object.fromEntries(slices.map((entry) => reducerOf(entry, device.storage))),
       [api.reducerPath]: api.reducer,
-    },
+    }),
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: extra }, serializableCheck: false, immutableCheck: false })
         .prepend(listeners.middleware)
         .concat(api.middleware),
   });
 
-  extra.link = createLink(store, extra);
-  keepQueriesLive(listeners);
-  drainQueue(store, extra);
-  return { store, persistor: persistStore(store), stop: extra.link.stop };
+  const withRecords = slices.filter((entry) => entry.records);
+  const stored = (extra.stored = storeRecords(withRecords, store, extra));
+  const link = (extra.link = createLink(store, extra));
+  const queries = keepQueriesLive(store, extra);
+  const sender = drainQueue(store, extra);
+
+  let persistor;
+  const ready = new Promise((resolve) => {
+    persistor = persistStore(store, { manualPersist: true }, resolve);
+  }).then(link.start);
+  stored.load().finally(persistor.persist);
+
+  return {
+    store,
+    persistor,
+    /** Resolves once storage has been read. */
+    ready,
+    startListening: listeners.startListening,
+
+    /** For work with no screen: catches up, sends the queue and saves. Tells if the server answered. */
+    async sync() {
+      await ready;
+      await stored.flush();
+      if (!selectMe(store.getState())) return false;
+      const problem = await link.poll().catch((error) => error);
+      if (!problem) await sender.flush();
+      await Promise.all([stored.flush(), persistor.flush()]);
+      return !problem;
+    },
+
+    stop() {
+      listeners.clearListeners();
+      for (const part of [link, sender, queries, stored]) part.stop();
+      store.dispatch(api.util.resetApiState());
+    },
+  };
 }

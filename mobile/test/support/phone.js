@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 import { render } from '@testing-library/react-native';
 import WebSocket from 'ws';
+import { timings } from '../../src/device/timings';
 import Providers from '../../src/navigation/Providers';
 import RootNavigator from '../../src/navigation/RootNavigator';
 import { signIn } from '../../src/redux/signingIn';
@@ -9,12 +11,28 @@ import { createAppStore } from '../../src/redux/store';
 /** A phone's storage and network. Starting the app twice on one of these is a restart. */
 export function newDevice(shop) {
   const stored = new Map();
+  const files = new Map();
+  const hints = new Set();
   let tokens = null;
   return {
     storage: {
       getItem: async (key) => stored.get(key) ?? null,
       setItem: async (key, value) => void stored.set(key, value),
       removeItem: async (key) => void stored.delete(key),
+      getAllKeys: async () => [...stored.keys()],
+    },
+    onOtherTabWrite: () => () => {},
+    // A test's picked file is a `data:` address.
+    unsentFiles: {
+      keep: async (key, uri) => void files.set(key, uri),
+      uriOf: async (key) => files.get(key) ?? null,
+      remove: async (key) => void files.delete(key),
+      asForm: async (key, { name, mimeType }) => ({
+        file: Object.assign(Readable.from([Buffer.from(files.get(key).split(',')[1], 'base64')]), {
+          name,
+          type: mimeType,
+        }),
+      }),
     },
     tokenStore: {
       usesCookie: false,
@@ -25,6 +43,13 @@ export function newDevice(shop) {
     serverUrl: () => shop.url,
     newId: randomUUID,
     openSocket: (url) => new WebSocket(url),
+    onChanceOfNetwork(listener) {
+      hints.add(listener);
+      return () => hints.delete(listener);
+    },
+    /** What NetInfo or a return to the front does. */
+    hint: () => hints.forEach((listener) => listener()),
+    timings,
   };
 }
 
@@ -32,9 +57,7 @@ export function newDevice(shop) {
 export async function startApp(device) {
   const app = createAppStore(device);
   global.afterThisTest(app.stop);
-  await new Promise((resolve) =>
-    app.persistor.subscribe(() => app.persistor.getState().bootstrapped && resolve()),
-  );
+  await app.ready;
   return app;
 }
 

@@ -1,0 +1,74 @@
+import { createAction } from '@reduxjs/toolkit';
+
+/** Storage holds `value` for this record, or nothing if it is null. */
+const recordRead = createAction('device/recordRead');
+export const storageFailed = createAction('device/storageFailed');
+
+const keyOf = (name, id) => `${name}/${id}`;
+
+/** The state of a slice with `records` once a record has been read into it. */
+export function withRecord({ slice, records }, state, action) {
+  if (!recordRead.match(action) || action.payload.name !== slice.name) return state;
+  const { id, value } = action.payload;
+  const { [id]: _replaced, ...others } = state[records];
+  return { ...state, [records]: value === null ? others : { ...others, [id]: value } };
+}
+
+/**
+ * Stores what the agent wrote with one key per record, so that two tabs never overwrite each other
+ * and a damaged value costs one record. Reads and writes take turns, in the order asked for.
+ */
+export function storeRecords(kinds, { dispatch }, { device, listeners }) {
+  const { storage } = device;
+  let turn = Promise.resolve();
+
+  function inTurn(work) {
+    const result = turn.then(work);
+    turn = result.catch(() => {});
+    return result;
+  }
+
+  const write = (key, value) =>
+    (value === undefined
+      ? storage.removeItem(key)
+      : storage.setItem(key, JSON.stringify(value))
+    ).catch(() => dispatch(storageFailed()));
+
+  async function read(key) {
+    const [name, id] = key.split('/');
+    const kind = kinds.find(({ slice }) => slice.name === name);
+    if (!kind) return;
+    const saved = JSON.parse(await storage.getItem(key));
+    const value = saved !== null && kind.revive ? await kind.revive(saved, device) : saved;
+    dispatch(recordRead({ name, id, value }));
+  }
+
+  for (const { slice, records } of kinds) {
+    const recordsIn = (state) => state[slice.name][records];
+    listeners.startListening({
+      predicate: (action, state, before) =>
+        recordsIn(state) !== recordsIn(before) && !recordRead.match(action),
+      effect(_action, { getState, getOriginalState }) {
+        const [now, before] = [recordsIn(getState()), recordsIn(getOriginalState())];
+        for (const id of Object.keys({ ...before, ...now })) {
+          if (now[id] !== before[id]) inTurn(() => write(keyOf(slice.name, id), now[id]));
+        }
+      },
+    });
+  }
+
+  return {
+    load: () => inTurn(async () => Promise.allSettled((await storage.getAllKeys()).map(read))),
+
+    /** Stores the record that `make` gives, and only then puts it in its slice. */
+    add: (name, id, make) =>
+      inTurn(async () => {
+        const value = await make();
+        await write(keyOf(name, id), value);
+        dispatch(recordRead({ name, id, value }));
+      }),
+
+    flush: () => turn,
+    stop: device.onOtherTabWrite((key) => inTurn(() => read(key))),
+  };
+}

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import files from '@fastify/static';
 import * as z from 'zod';
+import { serveAccountControls } from './accounts/controls.js';
 import { actAsCustomer } from './customer.js';
 import { isCallbackUrl } from './webhooks.js';
 
@@ -24,6 +25,8 @@ export function servePage(app, world) {
       root: fileURLToPath(new URL('./public/', import.meta.url)),
       wildcard: false,
     });
+
+    serveAccountControls(page, world);
 
     const customerOf = ({ chatId }) => actAsCustomer(world, world.chats.get(chatId));
 

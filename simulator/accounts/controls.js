@@ -1,5 +1,6 @@
 // What can befall an account at its platform, for the page and for tests.
 import * as z from 'zod';
+import { channelLimits } from '../../rules/channels.js';
 import { endPoll, refusal } from './telegram.js';
 
 const EFFECTS = {
@@ -23,7 +24,7 @@ export function serveAccountControls(page, world) {
   page.get('/page/accounts', () =>
     [...world.accounts.values()].map(({ id, kind, name, isRevoked, webhook, settings }) => ({
       id,
-      kind,
+      label: channelLimits[kind].label,
       name,
       isRevoked: Boolean(isRevoked),
       hasWebhook: Boolean(webhook),

@@ -12,6 +12,7 @@
     <nav>
       <h1>Simulator</h1>
       <p>Write to the shop as a customer. Nothing leaves this machine.</p>
+      <p><a href="accounts.html">Revoke a token or drop a webhook</a></p>
       <form id="new-customer">
         <label
           >Channel

@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as en from './en';
+import { setPageLanguage } from './pageLanguage';
 import * as vi from './vi';
 
 export const languages = { en: { ...en }, vi: { ...vi } };
@@ -9,6 +10,7 @@ export const languages = { en: { ...en }, vi: { ...vi } };
 export const deviceLanguage = () =>
   getLocales().find(({ languageCode }) => languageCode in languages)?.languageCode ?? 'en';
 
+i18next.on('languageChanged', setPageLanguage);
 i18next.use(initReactI18next).init({
   resources: { en: { translation: languages.en }, vi: { translation: languages.vi } },
   lng: deviceLanguage(),

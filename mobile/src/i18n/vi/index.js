@@ -1,3 +1,4 @@
+export * from './channels';
 export { common, deviceErrors, tabs } from './common';
 export * from './inbox';
 export * from './messages';

@@ -20,6 +20,19 @@ module.exports = {
   plugins: [
     'expo-secure-store',
     'expo-localization',
+    // Recordings are played in the open app, and never made.
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Take photos to send to your customers.',
+        photosPermission: 'Choose photos to send to your customers.',
+        microphonePermission: false,
+      },
+    ],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 120, backgroundColor: PAGE }],
   ],
 };

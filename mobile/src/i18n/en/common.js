@@ -23,4 +23,12 @@ export const tabs = {
   Settings: 'Settings',
 };
 
-export const deviceErrors = { unreachable: 'Could not reach the server. Check your connection.' };
+export const deviceErrors = {
+  unreachable: 'Could not reach the server. Check your connection.',
+  camera_denied: 'Allow the camera for Team Inbox in your phone’s settings, then try again.',
+  file_not_picked: 'That could not be attached. Try again, or choose another.',
+  file_not_opened: 'The file could not be opened. Check your connection and try again.',
+  photo_not_read: 'That photo could not be read here. Choose a JPEG or PNG.',
+  photo_not_loaded: 'The full-size photo could not be loaded.',
+  video_not_played: 'This video cannot be played here. Open it as a file instead.',
+};

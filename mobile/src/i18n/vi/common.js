@@ -23,4 +23,12 @@ export const tabs = {
   Settings: 'Cài đặt',
 };
 
-export const deviceErrors = { unreachable: 'Không kết nối được máy chủ. Hãy kiểm tra mạng.' };
+export const deviceErrors = {
+  unreachable: 'Không kết nối được máy chủ. Hãy kiểm tra mạng.',
+  camera_denied: 'Hãy cho phép Team Inbox dùng máy ảnh trong cài đặt điện thoại rồi thử lại.',
+  file_not_picked: 'Không đính kèm được. Hãy thử lại hoặc chọn mục khác.',
+  file_not_opened: 'Không mở được tệp. Hãy kiểm tra mạng rồi thử lại.',
+  photo_not_read: 'Không đọc được ảnh này ở đây. Hãy chọn ảnh JPEG hoặc PNG.',
+  photo_not_loaded: 'Không tải được ảnh cỡ đầy đủ.',
+  video_not_played: 'Không phát được video này ở đây. Hãy mở dưới dạng tệp.',
+};

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
@@ -9,36 +10,60 @@ import { useAgent } from '../../hooks/useAgent';
 import { timeOfDay } from '../../i18n/dates';
 import { space } from '../../theme/tokens';
 import FailedSend from './FailedSend';
+import { stageOf } from './runs';
 
-const ICONS = { sending: Clock, sent: Check, failed: CircleAlert };
+const MARKS = {
+  sending: { icon: Clock, ink: 'muted' },
+  sent: { icon: Check, ink: 'muted' },
+  delivered: { icon: CheckCheck, ink: 'muted' },
+  read: { icon: CheckCheck, ink: 'accent' },
+  failed: { icon: CircleAlert, ink: 'danger' },
+};
 
-/** Who sent a message and when, and how far it has got. */
-export default function MessageFooter({ message }) {
+/** Who sent a message and when (if `isSigned`), and how far it has got (if `isMarked`). */
+export default function MessageFooter({ message, isSigned, isMarked }) {
   const { t } = useTranslation();
-  const sender = useAgent(message.sentBy);
-  const { state } = message;
-  const ink = state === 'failed' ? 'danger' : 'muted';
+  const { direction, sentBy, createdAt, editedAt, deletedAt, queued } = message;
+  const agent = useAgent(sentBy);
+  const sender = direction === 'out' && !sentBy ? t('message.sentOutside') : agent?.displayName;
+  const words = [
+    isSigned && sender,
+    isSigned && timeOfDay(createdAt),
+    editedAt && !deletedAt && t('message.edited'),
+  ].filter(Boolean);
+  // A held reply has not failed, and the timeline asks about it.
+  const isHeld = queued?.problem?.code === 'answered_meanwhile';
+  const stage = isMarked && !isHeld ? stageOf(message) : null;
+  const mark = MARKS[stage];
 
+  if (words.length === 0 && !mark) return null;
   return (
     <>
       <View style={styles.line}>
-        <AppText variant="tiny" color="muted">
-          {[sender?.displayName, timeOfDay(message.createdAt)].filter(Boolean).join(' · ')}
+        <AppText variant="tiny" color="muted" style={styles.words}>
+          {words.join(' · ')}
         </AppText>
-        {state === 'received' ? null : (
+        {mark ? (
           <>
-            <Icon of={ICONS[state]} size={13} color={ink} />
-            <AppText variant="tiny" color={ink}>
-              {t(`message.${state}`)}
+            <Icon of={mark.icon} size={13} color={mark.ink} />
+            <AppText variant="tiny" color={mark.ink}>
+              {t(`message.${stage}`)}
             </AppText>
           </>
-        )}
+        ) : null}
       </View>
-      {state === 'failed' ? <FailedSend message={message} /> : null}
+      {stage === 'failed' ? <FailedSend key={message.clientId} message={message} /> : null}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: space.xs },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    maxWidth: '100%',
+    paddingTop: 2,
+  },
+  words: { flexShrink: 1 },
 });

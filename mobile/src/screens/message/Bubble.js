@@ -1,0 +1,103 @@
+import Ban from 'lucide-react-native/icons/ban';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectMessages } from '../../redux/messages';
+import { radius, space } from '../../theme/tokens';
+import { BubbleContext, looks } from './bubbleContext';
+import Content, { Referral } from './Content';
+import { asQuote } from './kinds';
+import LinkedText from './LinkedText';
+import Attachment from './media/Attachment';
+import { PICTURE_WIDTH } from './media/Picture';
+import Quote from './Quote';
+import Remark from './Remark';
+
+const INSET = 4;
+
+/** What a queued message will hold once the server has stored it. */
+function contentOf({ content, template, askPhone }) {
+  if (template) return { type: 'template', name: template.name };
+  return askPhone ? { type: 'phoneRequest' } : content;
+}
+
+function Parts({ message, customerName, look, onLongPress }) {
+  const { t } = useTranslation();
+  const { text, attachments, referral, quoteId, conversationId } = message;
+  const quoted = useSelector(
+    (state) => quoteId && selectMessages(state, conversationId).find(({ id }) => id === quoteId),
+  );
+  const quote = message.quote ?? (quoted && asQuote(quoted));
+  const content = contentOf(message);
+
+  if (message.deletedAt) return <Remark icon={Ban} text={t('message.deleted')} />;
+  return (
+    <>
+      {referral ? <Referral referral={referral} /> : null}
+      {quote ? <Quote quote={quote} customerName={customerName} style={styles.quote} /> : null}
+      {attachments.map((attachment, at) => (
+        // The list reuses rows, and a picture's or player's state must not pass to another message.
+        <Attachment key={`${message.clientId ?? message.id}.${at}`} attachment={attachment} />
+      ))}
+      {content ? <Content content={content} /> : null}
+      {text ? (
+        <LinkedText
+          text={text}
+          variant="message"
+          color={look.ink}
+          linkColor={look.strong}
+          onLongPress={onLongPress}
+          style={styles.text}
+        />
+      ) : null}
+    </>
+  );
+}
+
+/** Everything that a message holds, on its side's colour. */
+export default function Bubble({ message, customerName, startsRun, onLongPress }) {
+  const { direction, attachments, text, quote, deletedAt } = message;
+  const look = looks[direction];
+  const [{ type, state } = {}] = deletedAt ? [] : attachments;
+  const isBare = type === 'sticker' && state === 'ready' && !text && !quote;
+
+  return (
+    <BubbleContext value={{ message, look, onLongPress }}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onLongPress={onLongPress}
+        style={[
+          styles.bubble,
+          styles[direction],
+          !startsRun && joins[direction],
+          !isBare && { backgroundColor: look.fill },
+          type === 'photo' && styles.asWideAsPicture,
+        ]}
+      >
+        <Parts {...{ message, customerName, look, onLongPress }} />
+      </Pressable>
+    </BubbleContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: {
+    flexShrink: 1,
+    maxWidth: 480,
+    gap: 2,
+    padding: INSET,
+    borderRadius: radius.bubble,
+    cursor: 'auto',
+  },
+  in: { borderBottomLeftRadius: radius.tail },
+  out: { borderBottomRightRadius: radius.tail },
+  asWideAsPicture: { maxWidth: PICTURE_WIDTH + 2 * INSET },
+  quote: { margin: space.xs, marginBottom: 0 },
+  text: { paddingHorizontal: space.md, paddingVertical: 5 },
+});
+
+const joins = StyleSheet.create({
+  in: { borderTopLeftRadius: radius.tail },
+  out: { borderTopRightRadius: radius.tail },
+});

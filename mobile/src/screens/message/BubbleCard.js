@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import Tappable from '../../components/Tappable';
+import { colors, radius, space } from '../../theme/tokens';
+import { useBubble } from './bubbleContext';
+
+/** The round icon at the start of a card. */
+export function Disc({ icon, busy }) {
+  const { look } = useBubble();
+  return (
+    <View style={[styles.disc, { backgroundColor: colors[look.strong] }]}>
+      {busy ? (
+        <ActivityIndicator size={18} color={colors[look.onStrong]} aria-hidden />
+      ) : (
+        <Icon of={icon} size={20} color={look.onStrong} />
+      )}
+    </View>
+  );
+}
+
+/** A file, place, person or link within a bubble. `action` says what pressing it does. */
+export default function BubbleCard({ icon, title, detail, action, busy, onPress, role }) {
+  const { look, onLongPress } = useBubble();
+  const Frame = onPress ? Tappable : View;
+  const press = onPress && { role, onPress, onLongPress, 'aria-busy': busy };
+
+  return (
+    <Frame {...press} style={styles.card}>
+      <Disc icon={icon} busy={busy} />
+      <View style={styles.texts}>
+        <AppText variant="name" color={look.ink} numberOfLines={3}>
+          {title}
+        </AppText>
+        {detail ? (
+          <AppText variant="caption" color={look.softInk} numberOfLines={3}>
+            {detail}
+          </AppText>
+        ) : null}
+        {action ? (
+          <AppText variant="label" color={look.strong}>
+            {action}
+          </AppText>
+        ) : null}
+      </View>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 10,
+    padding: space.sm,
+    paddingRight: space.md,
+  },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 40,
+    height: 40,
+    borderRadius: radius.full,
+  },
+  texts: { flexShrink: 1 },
+});

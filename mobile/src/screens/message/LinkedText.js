@@ -1,0 +1,52 @@
+import { find } from 'linkifyjs';
+import { useMemo } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import AppText from '../../components/AppText';
+import { colors } from '../../theme/tokens';
+import { isSafeLink, useOpenLink } from './useOpenLink';
+
+function piecesOf(text) {
+  const pieces = [];
+  let at = 0;
+  for (const { start, end, href } of find(text, { defaultProtocol: 'https' })) {
+    if (!isSafeLink(href)) continue;
+    pieces.push({ words: text.slice(at, start) }, { words: text.slice(start, end), href });
+    at = end;
+  }
+  return [...pieces, { words: text.slice(at) }];
+}
+
+/** Text whose web and e-mail addresses open. Other props are `AppText`'s. */
+export default function LinkedText({ text, linkColor = 'accent', onLongPress, ...props }) {
+  const open = useOpenLink();
+  const pieces = useMemo(() => piecesOf(text), [text]);
+
+  const follow = (href) => (event) => {
+    // In a browser the piece is a real link, which would replace the app.
+    event?.preventDefault();
+    open(href);
+  };
+
+  return (
+    <AppText {...props}>
+      {pieces.map(({ words, href }, at) =>
+        href ? (
+          <Text
+            key={at}
+            role="link"
+            href={href}
+            onPress={follow(href)}
+            onLongPress={onLongPress}
+            style={[styles.link, { color: colors[linkColor] }]}
+          >
+            {words}
+          </Text>
+        ) : (
+          words
+        ),
+      )}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });

@@ -1,0 +1,60 @@
+import { setStringAsync } from 'expo-clipboard';
+import Copy from 'lucide-react-native/icons/copy';
+import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import Row from '../../components/Row';
+import Sheet from '../../components/Sheet';
+import { dateAndTime } from '../../i18n/dates';
+import { quoteChosen } from '../../redux/quoting';
+import { queuedMessageDiscarded } from '../../redux/sendQueue';
+import { toastShown } from '../../redux/toast';
+import { asQuote } from './kinds';
+
+// Only what the platform holds can be quoted there.
+const canQuote = ({ state }) => state === 'received' || state === 'sent';
+
+function wordsOf({ text, content }) {
+  const people = content?.cards?.flatMap(({ name, phones }) => [name, ...phones]) ?? [];
+  const place = content?.type === 'location' && [
+    content.name,
+    content.address || `${content.latitude}, ${content.longitude}`,
+  ];
+  return [text, content?.url, ...people, ...(place || [])].filter(Boolean).join('\n');
+}
+
+export const hasActions = (message) =>
+  !message.deletedAt && (canQuote(message) || Boolean(message.queued) || wordsOf(message) !== '');
+
+export default function MessageActions({ message, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const words = wordsOf(message);
+
+  function quote() {
+    dispatch(quoteChosen({ conversationId: message.conversationId, quote: asQuote(message) }));
+    onClose();
+  }
+
+  async function copy() {
+    const isCopied = await setStringAsync(words);
+    dispatch(toastShown(t(isCopied ? 'message.copied' : 'message.notCopied')));
+    onClose();
+  }
+
+  function discard() {
+    dispatch(queuedMessageDiscarded(message.clientId));
+    onClose();
+  }
+
+  return (
+    <Sheet title={dateAndTime(message.createdAt)} onClose={onClose}>
+      {canQuote(message) ? <Row icon={Reply} label={t('message.quote')} onPress={quote} /> : null}
+      {words ? <Row icon={Copy} label={t('message.copy')} onPress={copy} /> : null}
+      {message.queued ? (
+        <Row danger icon={Trash} label={t('message.discard')} onPress={discard} />
+      ) : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,71 @@
+import Camera from 'lucide-react-native/icons/camera';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { channelLimits, fileProblem, MB } from '../../../../../rules/channels.js';
+import InlineError from '../../../components/InlineError';
+import Row from '../../../components/Row';
+import { chooseFile, choosePhoto, takePhoto } from '../../../device/picking';
+import { space } from '../../../theme/tokens';
+import { kindIcons } from '../kinds';
+
+/** What this chat's channel can take besides text. */
+export default function AttachChoices({ conversation: { channel, customer }, onFile, onStep }) {
+  const { t } = useTranslation();
+  const { file: files, asksPhone } = channelLimits[channel];
+  const [{ picker, error }, setState] = useState({});
+
+  async function pickWith(pick) {
+    setState({ picker: pick });
+    try {
+      const file = await pick();
+      const problem = file && fileProblem(file, channel);
+      setState({ error: problem });
+      if (file && !problem) onFile(file);
+    } catch (problem) {
+      setState({ error: problem instanceof Error ? { code: 'file_not_picked' } : problem });
+    }
+  }
+
+  const source = (pick, row) => (
+    <Row {...row} aria-busy={picker === pick} onPress={() => pickWith(pick)}>
+      {picker === pick ? <ActivityIndicator size={18} aria-hidden /> : null}
+    </Row>
+  );
+
+  return (
+    <>
+      <InlineError error={error} style={styles.error} />
+      {source(takePhoto, { icon: Camera, label: t('attach.camera') })}
+      {source(choosePhoto, { icon: kindIcons.photo, label: t('attach.library') })}
+      {files
+        ? source(chooseFile, {
+            icon: kindIcons.file,
+            label: t('attach.chooseFile'),
+            detail: t(files.types ? 'attach.someFiles' : 'attach.anyFile', {
+              megabytes: files.bytes / MB,
+            }),
+          })
+        : null}
+      {asksPhone && !customer.phoneE164 ? (
+        <Row
+          opens
+          icon={kindIcons.phoneRequest}
+          label={t('attach.askPhone')}
+          onPress={() => onStep('askPhone')}
+        />
+      ) : null}
+      {channel === 'whatsapp' ? (
+        <Row
+          opens
+          icon={kindIcons.template}
+          label={t('attach.template')}
+          onPress={() => onStep('template')}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ error: { marginHorizontal: space.lg, marginBottom: space.xs } });

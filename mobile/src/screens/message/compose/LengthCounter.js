@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { channelLimits } from '../../../../../rules/channels.js';
+import AppText from '../../../components/AppText';
+
+const SHOWN_FROM = 0.8;
+
+/** How much of the channel's limit a text has used, once that starts to matter. */
+export default function LengthCounter({ text: { length }, channel }) {
+  const { t } = useTranslation();
+  const limit = channelLimits[channel].textLength;
+  if (length < limit * SHOWN_FROM) return null;
+
+  return (
+    <AppText variant="caption" color={length > limit ? 'danger' : 'muted'} style={styles.counter}>
+      {t('attach.length', { length, limit })}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ counter: { textAlign: 'right' } });

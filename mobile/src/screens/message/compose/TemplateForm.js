@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
+import { fillTemplate, templateValue } from '../../../../../rules/templates.js';
+import AppText from '../../../components/AppText';
+import Button from '../../../components/Button';
+import Field from '../../../components/Field';
+import InlineError from '../../../components/InlineError';
+import TextField from '../../../components/TextField';
+import { colors, radius, space } from '../../../theme/tokens';
+import { useKeepTyped } from './WritingSheet';
+
+// The form holds a list: fields are often named 1 and 2, which it would take for positions anyway.
+const resolver = zodResolver(z.object({ values: z.array(templateValue) }));
+
+/** `order_ready` as "Order ready". */
+export const inWords = (name) =>
+  name.replace(/_+/g, ' ').replace(/^./, (first) => first.toUpperCase());
+
+/** A template's fields, under the message as the customer will get it. */
+export default function TemplateForm({ template, busy, error, onSend, onBack }) {
+  const { t } = useTranslation();
+  const { name, language, text, fields } = template;
+  const { control, handleSubmit, formState } = useForm({
+    resolver,
+    defaultValues: { values: fields.map(() => '') },
+  });
+  const typed = useWatch({ control, name: 'values' });
+  useKeepTyped(formState.isDirty);
+
+  const byField = (values) => Object.fromEntries(fields.map((field, at) => [field, values[at]]));
+  const cleaned = typed.map((value) => templateValue.safeParse(value).data);
+  const send = handleSubmit(({ values }) =>
+    onSend({ name, language, values: byField(values) }, fillTemplate(text, byField(values))),
+  );
+
+  return (
+    <View style={styles.form}>
+      <Field label={t('templates.preview', { name: inWords(name), language })}>
+        <View style={styles.preview}>
+          <AppText variant="message" color="onAccent">
+            {fillTemplate(text, byField(cleaned))}
+          </AppText>
+        </View>
+      </Field>
+      {fields.map((field, at) => (
+        <TextField
+          key={field}
+          control={control}
+          name={`values.${at}`}
+          label={/^\d+$/.test(field) ? t('templates.field', { field }) : inWords(field)}
+        />
+      ))}
+      <InlineError error={error} />
+      <Button label={t('templates.send')} busy={busy || formState.isSubmitting} onPress={send} />
+      <Button kind="link" label={t('templates.another')} onPress={onBack} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: space.md, paddingHorizontal: space.lg },
+  preview: {
+    alignSelf: 'flex-end',
+    maxWidth: '100%',
+    paddingHorizontal: space.lg,
+    paddingVertical: 9,
+    borderRadius: radius.bubble,
+    borderBottomRightRadius: radius.tail,
+    backgroundColor: colors.accent,
+  },
+});

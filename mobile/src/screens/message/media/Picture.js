@@ -1,0 +1,98 @@
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import AppText from '../../../components/AppText';
+import Icon from '../../../components/Icon';
+import Tappable from '../../../components/Tappable';
+import { colors, radius, space } from '../../../theme/tokens';
+import { useBubble } from '../bubbleContext';
+import PhotoViewer from './PhotoViewer';
+import { usePicture } from './usePicture';
+
+export const PICTURE_WIDTH = 240;
+
+/** Known before the picture loads, so that the list does not jump. Extreme shapes are cropped. */
+function frameOf({ type, width, height }) {
+  if (type === 'sticker') return styles.sticker;
+  const ratio = width && height ? width / height : 4 / 3;
+  return [styles.photo, { height: PICTURE_WIDTH / Math.min(2, Math.max(0.75, ratio)) }];
+}
+
+export function LoadingTile({ attachment }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[frameOf(attachment), styles.tile]}>
+      <ActivityIndicator aria-label={t('media.loadingPhoto')} />
+    </View>
+  );
+}
+
+function BrokenPicture({ onRetry, style }) {
+  const { t } = useTranslation();
+  return (
+    <Tappable onPress={onRetry} style={[style, styles.tile]}>
+      <Icon of={ImageOff} color="soft" />
+      <AppText role="alert" variant="caption" color="soft" centered>
+        {t('media.notLoaded')}
+      </AppText>
+      <AppText variant="label" color="accent">
+        {t('common.retry')}
+      </AppText>
+    </Tappable>
+  );
+}
+
+/** A sticker, or a photo's thumbnail that opens the viewer. */
+export default function Picture({ attachment }) {
+  const { t } = useTranslation();
+  const { onLongPress } = useBubble();
+  const isSticker = attachment.type === 'sticker';
+  const { image, hasFailed, retry } = usePicture(attachment, isSticker ? 'url' : 'thumbnailUrl');
+  const [isOpen, setIsOpen] = useState(false);
+  const frame = frameOf(attachment);
+  const alt = t(`message.kinds.${attachment.type}`);
+
+  if (hasFailed) return <BrokenPicture onRetry={retry} style={frame} />;
+  if (isSticker)
+    return <Image {...image} accessible alt={alt} contentFit="contain" style={frame} />;
+  return (
+    <>
+      <Tappable
+        aria-label={t('media.openPhoto')}
+        onPress={() => setIsOpen(true)}
+        onLongPress={onLongPress}
+        style={frame}
+      >
+        <Image {...image} alt={alt} style={StyleSheet.absoluteFill} />
+      </Tappable>
+      {isOpen ? (
+        <PhotoViewer
+          attachment={attachment}
+          thumbnail={image.source}
+          onClose={() => setIsOpen(false)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: {
+    width: PICTURE_WIDTH,
+    maxWidth: '100%',
+    overflow: 'hidden',
+    borderRadius: radius.search,
+    backgroundColor: colors.skeleton,
+  },
+  sticker: { width: 128, height: 128, borderRadius: radius.search },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.sm,
+    backgroundColor: colors.skeleton,
+  },
+});

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 
 const TICK_MS = 10_000;
 
@@ -22,4 +23,12 @@ export function timeLeft(t, total) {
   return total < CLOSING_MINUTES && minutes > 0
     ? t('replyWindow.bothLeft', { hours, minutes })
     : t('replyWindow.hoursLeft', { hours });
+}
+
+/** For an inbox row: "30 min left" while an unclosed chat is about to run out of time, else null. */
+export function useClosingSoon(conversation) {
+  const { t } = useTranslation();
+  const minutes = useMinutesLeft(conversation);
+  const isSoon = minutes > 0 && minutes <= CLOSING_MINUTES && conversation.status !== 'closed';
+  return isSoon ? timeLeft(t, minutes) : null;
 }

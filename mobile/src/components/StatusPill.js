@@ -1,9 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import Pill from './Pill';
 
-const TONES = { open: 'cyan', pending: 'orange', closed: 'grey' };
+export const statusTones = {
+  open: 'cyan',
+  pending: 'orange',
+  snoozed: 'orange',
+  closed: 'grey',
+  spam: 'rose',
+};
 
 export default function StatusPill({ status }) {
   const { t } = useTranslation();
-  return <Pill label={t(`inbox.statuses.${status}`)} tone={TONES[status]} />;
+  return <Pill label={t(`inbox.statuses.${status}`)} tone={statusTones[status]} />;
 }

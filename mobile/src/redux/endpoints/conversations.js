@@ -11,30 +11,47 @@ const intoSlice =
     return { data: kept(data) };
   };
 
-export const { useInboxInfiniteQuery, useConversationQuery, useMarkReadMutation } =
-  api.injectEndpoints({
-    endpoints: (build) => ({
-      inbox: build.infiniteQuery({
-        infiniteQueryOptions: byCursor,
-        providesTags: ['inSlice'],
-        queryFn: intoSlice(
-          ({ queryArg, pageParam }) => ({
-            url: '/conversations',
-            params: { ...queryArg, cursor: pageParam },
-          }),
-          (page) => page.items,
-          ({ items, nextCursor }) => ({ nextCursor, reaches: items.at(-1)?.lastMessageAt }),
-        ),
-      }),
-      conversation: build.query({
-        providesTags: ['inSlice'],
-        queryFn: intoSlice((id) => `/conversations/${id}`, Array.of),
-      }),
-      markRead: build.mutation({
-        queryFn: intoSlice(
-          ({ id, seq }) => ({ method: 'POST', url: `/conversations/${id}/read`, data: { seq } }),
-          Array.of,
-        ),
-      }),
+/** A call on the conversation `id` that answers with its row. */
+const onRow = (toRequest) => ({
+  queryFn: intoSlice(({ id, ...rest }) => {
+    const { path = '', ...request } = toRequest(rest);
+    return { ...request, url: `/conversations/${id}${path}` };
+  }, Array.of),
+});
+
+export const {
+  useInboxInfiniteQuery,
+  useConversationQuery,
+  useMarkReadMutation,
+  useMarkUnreadMutation,
+  useUpdateConversationMutation,
+  useSetLabelMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    inbox: build.infiniteQuery({
+      infiniteQueryOptions: byCursor,
+      providesTags: ['inSlice'],
+      queryFn: intoSlice(
+        ({ queryArg, pageParam }) => ({
+          url: '/conversations',
+          params: { ...queryArg, cursor: pageParam },
+        }),
+        (page) => page.items,
+        ({ items, nextCursor }) => ({ nextCursor, lastRow: items.at(-1) }),
+      ),
     }),
-  });
+    conversation: build.query({
+      providesTags: ['inSlice'],
+      queryFn: intoSlice((id) => `/conversations/${id}`, Array.of),
+    }),
+    markRead: build.mutation(onRow((data) => ({ method: 'POST', path: '/read', data }))),
+    markUnread: build.mutation(onRow(() => ({ method: 'POST', path: '/unread' }))),
+    updateConversation: build.mutation(onRow((data) => ({ method: 'PATCH', data }))),
+    setLabel: build.mutation(
+      onRow(({ labelId, isOn }) => ({
+        method: isOn ? 'PUT' : 'DELETE',
+        path: `/labels/${labelId}`,
+      })),
+    ),
+  }),
+});

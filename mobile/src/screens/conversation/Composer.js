@@ -1,61 +1,112 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { textProblem } from '../../../../rules/messages.js';
+import { mentionedIn, noteProblem } from '../../../../rules/notes.js';
 import Button from '../../components/Button';
+import GrowingInput from '../../components/GrowingInput';
 import InlineError from '../../components/InlineError';
-import { draftChanged, selectDraft } from '../../redux/drafts';
+import { useActiveAgents } from '../../hooks/useActiveAgents';
+import { currentSeenSeq } from '../../redux/heldReplies';
 import { sendMessage } from '../../redux/sendQueue';
 import { type } from '../../theme/fonts';
-import { colors, radius, space } from '../../theme/tokens';
+import { colors, radius, space, tones } from '../../theme/tokens';
+import ComposerTabs from './ComposerTabs';
+import Suggestions from './Suggestions';
+import { useAskOwner } from './useAskOwner';
+import { useDraft } from './useDraft';
+import { useSuggestions } from './useSuggestions';
 
-export default function Composer({ conversation: { id: conversationId, channel } }) {
+export default function Composer({ conversation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const text = useSelector((state) => selectDraft(state, conversationId));
-  const problem = textProblem(text, channel);
-  const setText = (next) => dispatch(draftChanged({ conversationId, text: next }));
+  const input = useRef(null);
+  const agents = useActiveAgents();
+  const draft = useDraft(conversation.id);
+  const suggestions = useSuggestions(draft, conversation.customer);
+  const { ask, question } = useAskOwner(conversation);
+  const { kind, text } = draft;
+  const isNote = kind === 'note';
+  const problem = isNote ? noteProblem(text) : textProblem(text, conversation.channel);
+
+  function fill(next) {
+    draft.setText(next);
+    input.current?.focus();
+  }
+
+  function queue(body) {
+    dispatch(sendMessage(conversation.id, body));
+    fill('');
+  }
 
   function send() {
-    dispatch(sendMessage(conversationId, { text }));
-    setText('');
+    if (problem) return;
+    if (isNote) return queue({ kind, text, mentions: mentionedIn(text, agents) });
+    const seenSeq = dispatch(currentSeenSeq(conversation.id));
+    ask(() => queue({ text, seenSeq }));
+  }
+
+  function onKey(key) {
+    if (suggestions.onKey(key)) return true;
+    if (key === 'Enter') send();
+    return key === 'Enter';
   }
 
   return (
     <View style={styles.bar}>
-      <InlineError error={problem?.code === 'text_too_long' && problem} />
-      <View style={styles.field}>
-        <TextInput
-          aria-label={t('composer.label')}
-          placeholder={t('composer.placeholder')}
+      {suggestions.items.length > 0 ? (
+        <Suggestions items={suggestions.items} at={suggestions.at} onPick={fill} />
+      ) : null}
+      <ComposerTabs conversationId={conversation.id} kind={kind} onChange={draft.setKind} />
+      <InlineError error={problem?.code !== 'text_required' && problem} style={styles.problem} />
+      <View style={[styles.field, isNote && styles.noteField]}>
+        <GrowingInput
+          ref={input}
+          aria-label={t(isNote ? 'composer.noteLabel' : 'composer.label')}
+          placeholder={t(isNote ? 'composer.notePlaceholder' : 'composer.placeholder')}
           placeholderTextColor={colors.muted}
-          multiline
           value={text}
-          onChangeText={setText}
+          onChangeText={draft.setText}
+          onKey={onKey}
           style={styles.input}
         />
         <Button
           compact
           kind={problem ? 'plain' : 'main'}
-          label={t('composer.send')}
+          label={t(isNote ? 'composer.addNote' : 'composer.send')}
           disabled={Boolean(problem)}
           onPress={send}
+          style={isNote && !problem && styles.noteButton}
         />
       </View>
+      {question}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: space.sm, padding: space.md, backgroundColor: colors.composer },
+  bar: { paddingHorizontal: space.md, paddingBottom: space.md, backgroundColor: colors.composer },
+  problem: { marginBottom: space.sm },
   field: {
     flexDirection: 'row',
     alignItems: 'flex-end',
-    gap: space.sm,
-    padding: 6,
-    paddingLeft: space.lg,
+    gap: space.xs,
+    padding: 5,
+    borderWidth: 1,
+    borderColor: colors.composerField,
     borderRadius: radius.bar,
     backgroundColor: colors.composerField,
   },
-  input: { ...type.message, flex: 1, maxHeight: 140, paddingVertical: 10, color: colors.text },
+  noteField: { borderColor: tones.note.border, backgroundColor: tones.note.fill },
+  noteButton: { backgroundColor: tones.note.text },
+  input: {
+    ...type.message,
+    flex: 1,
+    minWidth: 0,
+    maxHeight: 140,
+    paddingHorizontal: space.sm,
+    paddingVertical: 10,
+    color: colors.text,
+  },
 });

@@ -1,28 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
-import Header from '../../components/Header';
-import { useAgent } from '../../hooks/useAgent';
-import { colors } from '../../theme/tokens';
+import AppText from '../../components/AppText';
+import Avatar from '../../components/Avatar';
+import { Chip } from '../../components/Chips';
+import { BackButton } from '../../components/Header';
+import Icon from '../../components/Icon';
+import IconButton from '../../components/IconButton';
+import Tappable from '../../components/Tappable';
+import { useToastOnError } from '../../hooks/useToastOnError';
+import { selectIsOffline } from '../../redux/connection';
+import { useUpdateConversationMutation } from '../../redux/endpoints/conversations';
+import { currentSeenSeq } from '../../redux/heldReplies';
+import { selectMe } from '../../redux/session';
+import { colors, space } from '../../theme/tokens';
+import ConversationControls from './ConversationControls';
+import AssignSheet from './sheets/AssignSheet';
+import LabelsSheet from './sheets/LabelsSheet';
+import MoreSheet from './sheets/MoreSheet';
+import SnoozeSheet from './sheets/SnoozeSheet';
+import StatusSheet from './sheets/StatusSheet';
 
-export default function ConversationHeader({ conversation }) {
+const SHEETS = {
+  assign: AssignSheet,
+  status: StatusSheet,
+  snooze: SnoozeSheet,
+  labels: LabelsSheet,
+  more: MoreSheet,
+};
+
+function CustomerLink({ conversation: { customer, channel } }) {
   const { t } = useTranslation();
-  const assignee = useAgent(conversation?.assigneeId);
-  const owner = assignee
-    ? t('inbox.assignedTo', { name: assignee.displayName })
-    : t('inbox.views.unassigned');
+  const navigation = useNavigation();
+  return (
+    <Tappable
+      role="link"
+      aria-label={t('conversation.customerPage', { name: customer.name })}
+      onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
+      style={styles.customer}
+    >
+      <Avatar name={customer.name} channel={channel} size={40} />
+      <View style={styles.names}>
+        <View style={styles.name}>
+          <AppText role="heading" variant="heading" numberOfLines={1} style={styles.shrink}>
+            {customer.name}
+          </AppText>
+          <Icon of={ChevronRight} size={16} color="muted" />
+        </View>
+        <AppText variant="caption" color="muted" numberOfLines={1}>
+          {[channelLimits[channel].label, customer.phoneE164].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+    </Tappable>
+  );
+}
+
+function TakeButton({ conversation: { id }, disabled }) {
+  const { t } = useTranslation();
+  const me = useSelector(selectMe);
+  const toastOnError = useToastOnError();
+  const [update, { isLoading }] = useUpdateConversationMutation();
+  return (
+    <Chip
+      chosen
+      label={t('assign.take')}
+      disabled={disabled || isLoading}
+      onPress={() => toastOnError(update({ id, assigneeId: me.id, seenAssigneeId: null }))}
+    />
+  );
+}
+
+export default function ConversationHeader({ conversation, back, onLeave }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const isOffline = useSelector(selectIsOffline);
+  const [shown, setShown] = useState(null);
+  const ShownSheet = SHEETS[shown?.name];
+  // A sheet covers the newest messages, so what arrives behind it has not been seen.
+  const open = (name) =>
+    setShown({ name, seenSeq: shown?.seenSeq ?? dispatch(currentSeenSeq(conversation.id)) });
 
   return (
     <View style={styles.header}>
-      <Header
-        back
-        title={conversation?.customer.name}
-        subtitle={conversation && `${channelLimits[conversation.channel].label} · ${owner}`}
-      />
+      <View style={[styles.top, !back && styles.gutter]}>
+        {back ? <BackButton /> : null}
+        <CustomerLink conversation={conversation} />
+        {conversation.assigneeId ? null : (
+          <TakeButton conversation={conversation} disabled={isOffline} />
+        )}
+        <IconButton
+          icon={Ellipsis}
+          label={t('conversation.more')}
+          disabled={isOffline}
+          onPress={() => open('more')}
+        />
+      </View>
+      <ConversationControls conversation={conversation} disabled={isOffline} onOpen={open} />
+      {ShownSheet ? (
+        <ShownSheet
+          conversation={conversation}
+          seenSeq={shown.seenSeq}
+          onOpen={open}
+          onClose={() => setShown(null)}
+          onLeave={onLeave}
+        />
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { borderBottomWidth: 1, borderBottomColor: colors.border },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingTop: space.sm,
+  },
+  gutter: { paddingLeft: space.lg },
+  customer: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  names: { flex: 1, paddingRight: space.xs },
+  name: { flexDirection: 'row', alignItems: 'center' },
+  shrink: { flexShrink: 1 },
 });

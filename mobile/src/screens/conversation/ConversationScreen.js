@@ -1,35 +1,31 @@
-import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
-import AboveKeyboard from '../../components/AboveKeyboard';
-import InlineError from '../../components/InlineError';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
 import Screen from '../../components/Screen';
-import { selectConversation } from '../../redux/conversations';
-import { useConversationQuery } from '../../redux/endpoints/conversations';
-import { space } from '../../theme/tokens';
-import Composer from './Composer';
-import ConversationHeader from './ConversationHeader';
-import Timeline from './Timeline';
-import { useMarkRead } from './useMarkRead';
+import { useIsWide } from '../../hooks/useIsWide';
+import ConversationPane from './ConversationPane';
 
-export default function ConversationScreen({ route }) {
+export default function ConversationScreen({ route, navigation }) {
   const { conversationId } = route.params;
-  const conversation = useSelector((state) => selectConversation(state, conversationId));
-  const { error, refetch } = useConversationQuery(conversationId);
-  useMarkRead(conversation);
+  const isFocused = useIsFocused();
+  // Opened from a customer or an order, it stays a screen so that Back leads there.
+  const isOverTabs = useNavigationState(({ routes }) => routes[1]?.key === route.key);
+  const belongsBesideInbox = useIsWide() && isOverTabs && isFocused;
+
+  useEffect(() => {
+    if (belongsBesideInbox)
+      navigation.popTo('Tabs', { screen: 'Inbox', params: { conversationId } });
+  }, [belongsBesideInbox, navigation, conversationId]);
 
   return (
     <Screen>
-      <ConversationHeader conversation={conversation} />
-      {conversation ? (
-        <AboveKeyboard>
-          <Timeline conversationId={conversationId} customerName={conversation.customer.name} />
-          <Composer conversation={conversation} />
-        </AboveKeyboard>
-      ) : (
-        <InlineError error={error} onRetry={refetch} style={styles.error} />
+      {belongsBesideInbox ? null : (
+        <ConversationPane
+          key={conversationId}
+          back
+          conversationId={conversationId}
+          onLeave={navigation.goBack}
+        />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ error: { margin: space.lg } });

@@ -1,50 +1,72 @@
 import { FlashList } from '@shopify/flash-list';
-import { isSameDay } from 'date-fns/isSameDay';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import AppText from '../../components/AppText';
+import IconButton from '../../components/IconButton';
 import InlineError from '../../components/InlineError';
-import { dayName } from '../../i18n/dates';
-import { space } from '../../theme/tokens';
-import MessageRow from '../message/MessageRow';
+import { useIsOnScreen } from '../../hooks/useIsOnScreen';
+import { colors, radius, space } from '../../theme/tokens';
+import TimelineRow from './TimelineRow';
+import { useFollowEnd } from './useFollowEnd';
 import { useTimeline } from './useTimeline';
 
 const FROM_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
 
 // A queued message keeps its row when the server's copy replaces it.
 const keyOf = (message) => message.clientId ?? message.id;
+const kindOf = (message) => message.kind;
 
-export default function Timeline({ conversationId, customerName }) {
-  const { messages, isLoading, error, retry, loadOlder } = useTimeline(conversationId);
+/** The first message that was unread when the chat came on screen. It stays marked once read. */
+function useFirstUnread({ unreadCount, readSeq }, messages) {
+  const isOnScreen = useIsOnScreen();
+  const [readTo, setReadTo] = useState(unreadCount > 0 ? readSeq : Infinity);
+  if (!isOnScreen && unreadCount > 0 && readTo !== readSeq) setReadTo(readSeq);
+  return messages.find(({ direction, seq }) => direction === 'in' && seq > readTo);
+}
 
-  function renderMessage({ item, index }) {
-    const [previous, next] = [messages[index - 1], messages[index + 1]];
-    const endsRun = next?.direction !== item.direction;
-    return (
-      <View>
-        {previous && isSameDay(previous.createdAt, item.createdAt) ? null : (
-          <AppText variant="caption" face="semibold" color="muted" centered style={styles.day}>
-            {dayName(item.createdAt)}
-          </AppText>
-        )}
-        <MessageRow message={item} customerName={customerName} endsRun={endsRun} />
-      </View>
-    );
-  }
+export default function Timeline({ conversation }) {
+  const { t } = useTranslation();
+  const { messages, isLoading, error, retry, loadOlder } = useTimeline(conversation.id);
+  const { list, onResize, isAway, toEnd } = useFollowEnd(messages);
+  const firstUnread = useFirstUnread(conversation, messages);
 
-  if (isLoading) return <ActivityIndicator style={styles.fill} />;
+  const renderRow = ({ item, index }) => (
+    <TimelineRow
+      message={item}
+      previous={messages[index - 1]}
+      next={messages[index + 1]}
+      conversation={conversation}
+      isFirstUnread={item === firstUnread}
+    />
+  );
+
+  if (isLoading) return <ActivityIndicator aria-label={t('common.loading')} style={styles.fill} />;
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onLayout={onResize}>
       <InlineError error={error} onRetry={retry} style={styles.error} />
       <FlashList
+        {...list}
         data={messages}
-        renderItem={renderMessage}
+        renderItem={renderRow}
         keyExtractor={keyOf}
+        getItemType={kindOf}
         maintainVisibleContentPosition={FROM_THE_END}
         onStartReached={loadOlder}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
       />
+      {isAway ? (
+        <IconButton
+          icon={ArrowDown}
+          color="accent"
+          label={t('conversation.toNewest')}
+          onPress={toEnd}
+          style={styles.toEnd}
+        />
+      ) : null}
     </View>
   );
 }
@@ -52,5 +74,14 @@ export default function Timeline({ conversationId, customerName }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   error: { margin: space.sm },
-  day: { paddingVertical: space.md },
+  rows: { paddingBottom: space.sm },
+  toEnd: {
+    position: 'absolute',
+    right: space.lg,
+    bottom: space.md,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radius.full,
+    backgroundColor: colors.card,
+  },
 });

@@ -1,23 +1,26 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { readingClearsUnread } from '../../../../rules/conversations.js';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
-import { selectIsLive } from '../../redux/connection';
+import { selectIsOffline } from '../../redux/connection';
 import { useMarkReadMutation } from '../../redux/endpoints/conversations';
 import { selectMessages } from '../../redux/messages';
 import { selectMe } from '../../redux/session';
 
-/** Marks as read what has been on screen, when this agent's reading counts. */
+/** Marks as read what has been on screen, when this agent's reading counts. Returns a way to stop. */
 export function useMarkRead(conversation) {
   const [markRead] = useMarkReadMutation();
   const id = conversation?.id;
   const me = useSelector(selectMe);
-  const isLive = useSelector(selectIsLive);
+  const isOffline = useSelector(selectIsOffline);
+  const [hasStopped, setHasStopped] = useState(false);
   const seq = useSelector((state) => selectMessages(state, id).at(-1)?.seq);
   const isOnScreen = useIsOnScreen();
   const isDue =
     isOnScreen &&
-    isLive &&
+    !isOffline &&
+    !hasStopped &&
+    me &&
     conversation?.unreadCount > 0 &&
     seq > conversation.readSeq &&
     readingClearsUnread(me, conversation);
@@ -25,4 +28,6 @@ export function useMarkRead(conversation) {
   useEffect(() => {
     if (isDue) markRead({ id, seq });
   }, [isDue, id, seq, markRead]);
+
+  return () => setHasStopped(true);
 }

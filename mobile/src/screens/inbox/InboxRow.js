@@ -1,37 +1,59 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
+import { shelfOf } from '../../../../rules/conversations.js';
+import AgentAvatar from '../../components/AgentAvatar';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
+import CountBadge from '../../components/CountBadge';
 import StatusPill from '../../components/StatusPill';
 import Tappable from '../../components/Tappable';
 import { useAgent } from '../../hooks/useAgent';
+import { useLabels } from '../../hooks/useLabels';
 import { shortMoment } from '../../i18n/dates';
-import { colors, radius, space } from '../../theme/tokens';
+import { selectOnScreenConversationId } from '../../redux/presence';
+import { colors, space } from '../../theme/tokens';
+import Company from '../conversation/Company';
+import { useCompany } from '../conversation/useCompany';
+import { selectHasDraft } from '../conversation/useDraft';
+import RowLabels from './RowLabels';
+import Wait, { useWait } from './Wait';
 
-function InboxRow({ conversation }) {
+function InboxRow({ conversation, isChosen, onOpen }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { id, customer, channel, status, unreadCount, lastMessagePreview, lastMessageAt } =
-    conversation;
+  const { id, customer, channel, unreadCount, lastMessageAt } = conversation;
+  const preview = conversation.lastMessagePreview;
   const assignee = useAgent(conversation.assigneeId);
+  const labels = useLabels(conversation.labelIds);
+  const company = useCompany(id);
+  const wait = useWait(conversation.waitingSince);
+  // The open chat is left out, so that typing in it redraws no row.
+  const hasDraft = useSelector(
+    (state) => selectOnScreenConversationId(state) !== id && selectHasDraft(state, id),
+  );
+  const shelf = shelfOf(conversation);
   const isUnread = unreadCount > 0;
   const spoken = [
     customer.name,
     channelLimits[channel].label,
     isUnread && t('inbox.unread', { count: unreadCount }),
-    lastMessagePreview,
-    t(`inbox.statuses.${status}`),
+    preview,
+    hasDraft && t('inbox.draft'),
+    t(`inbox.statuses.${shelf}`),
     assignee ? t('inbox.assignedTo', { name: assignee.displayName }) : t('inbox.views.unassigned'),
+    wait,
+    company?.text,
+    ...labels.map(({ name }) => name),
   ];
 
   return (
     <Tappable
       aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('Conversation', { conversationId: id })}
-      style={styles.row}
+      aria-current={isChosen}
+      onPress={() => onOpen(id)}
+      style={[styles.row, isChosen && styles.chosen]}
     >
       <Avatar name={customer.name} channel={channel} />
       <View style={styles.texts}>
@@ -50,21 +72,29 @@ function InboxRow({ conversation }) {
           </AppText>
         </View>
         <View style={styles.line}>
+          {hasDraft ? (
+            <AppText variant="label" color="warning">
+              {t('inbox.draft')}
+            </AppText>
+          ) : null}
           <AppText
             variant="small"
             color={isUnread ? 'soft' : 'muted'}
             numberOfLines={1}
             style={styles.grow}
           >
-            {lastMessagePreview}
+            {preview}
           </AppText>
-          <StatusPill status={status} />
-          {assignee ? <Avatar name={assignee.displayName} size={22} /> : null}
-          {isUnread ? (
-            <AppText variant="tiny" face="bold" color="onAccent" centered style={styles.count}>
-              {unreadCount}
-            </AppText>
-          ) : null}
+          {isUnread ? <CountBadge count={unreadCount} /> : null}
+        </View>
+        <View style={[styles.line, styles.details]}>
+          <View style={[styles.line, styles.grow]}>
+            {company ? <Company company={company} /> : null}
+            {wait && !company ? <Wait text={wait} /> : null}
+            <RowLabels labels={labels} />
+          </View>
+          <StatusPill status={shelf} />
+          {assignee ? <AgentAvatar agent={assignee} size={20} /> : null}
         </View>
       </View>
     </Tappable>
@@ -78,20 +108,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    minHeight: 80,
-    paddingHorizontal: space.lg,
+    paddingLeft: space.md,
+    paddingRight: space.lg,
+    borderLeftWidth: space.xs,
+    borderLeftColor: 'transparent',
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  texts: { flex: 1, gap: 2, paddingVertical: space.md },
+  chosen: { borderLeftColor: colors.accent, backgroundColor: colors.wash },
+  texts: { flex: 1, paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  details: { minHeight: 20, marginTop: 3 },
   grow: { flex: 1 },
-  count: {
-    minWidth: 20,
-    overflow: 'hidden',
-    paddingHorizontal: 5,
-    paddingVertical: 1.5,
-    borderRadius: radius.full,
-    backgroundColor: colors.accent,
-  },
 });

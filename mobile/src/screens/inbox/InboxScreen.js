@@ -1,45 +1,56 @@
-import Inbox from 'lucide-react-native/icons/inbox';
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { views } from '../../../../rules/conversations.js';
-import { ChipBar, ChipChoice } from '../../components/Chips';
+import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
-import Header from '../../components/Header';
-import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
-import SearchBox from '../../components/SearchBox';
-import InboxRow from './InboxRow';
-import { useInbox } from './useInbox';
+import { useIsWide } from '../../hooks/useIsWide';
+import { colors } from '../../theme/tokens';
+import ConversationPane from '../conversation/ConversationPane';
+import InboxPane from './InboxPane';
 
-const renderRow = ({ item }) => <InboxRow conversation={item} />;
-
-export default function InboxScreen() {
+/** The list, and on a wide screen the Conversation that the address names beside it. */
+export default function InboxScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const [view, setView] = useState('all');
-  const [search, setSearch] = useState('');
-  const { rows, query } = useInbox(view, search);
-  const empty =
-    view === 'all' && !search
-      ? { title: t('inbox.empty'), hint: t('inbox.emptyHint') }
-      : { title: t('common.noResults') };
+  const isWide = useIsWide();
+  const isFocused = useIsFocused();
+  const chosenId = route.params?.conversationId;
+  const choose = useCallback(
+    (conversationId) => navigation.navigate(isWide ? 'Inbox' : 'Conversation', { conversationId }),
+    [navigation, isWide],
+  );
+
+  // After turning a tablet upright, or following a wide screen's address on a phone.
+  useEffect(() => {
+    if (isWide || !chosenId || !isFocused) return;
+    navigation.setParams({ conversationId: undefined });
+    choose(chosenId);
+  }, [isWide, chosenId, isFocused, navigation, choose]);
 
   return (
-    <Screen>
-      <Header title={t('tabs.Inbox')} />
-      <SearchBox label={t('inbox.search')} value={search} onChange={setSearch} />
-      <ChipBar>
-        <ChipChoice
-          options={views.map((value) => ({ value, label: t(`inbox.views.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
-      </ChipBar>
-      <PagedList
-        query={query}
-        data={rows}
-        renderItem={renderRow}
-        empty={<EmptyState icon={Inbox} {...empty} />}
-      />
+    <Screen wide={isWide}>
+      <View style={styles.panes}>
+        <View style={isWide ? styles.list : styles.fill}>
+          <InboxPane chosenId={chosenId} onOpen={choose} />
+        </View>
+        {isWide ? (
+          <View style={[styles.fill, !chosenId && styles.prompt]}>
+            {chosenId ? (
+              <ConversationPane key={chosenId} conversationId={chosenId} onLeave={() => choose()} />
+            ) : (
+              <EmptyState icon={MessagesSquare} title={t('inbox.choose')} />
+            )}
+          </View>
+        ) : null}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  list: { width: 380, borderRightWidth: 1, borderRightColor: colors.border },
+  prompt: { justifyContent: 'center' },
+});

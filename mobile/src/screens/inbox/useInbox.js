@@ -1,28 +1,53 @@
-import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
-import { isInView } from '../../../../rules/conversations.js';
-import { matchesSearch, searchTerms } from '../../../../rules/search.js';
+import { useEffect, useMemo } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 import { useSettled } from '../../hooks/useSettled';
+import { selectIsOffline } from '../../redux/connection';
 import { selectConversationsById } from '../../redux/conversations';
 import { useInboxInfiniteQuery } from '../../redux/endpoints/conversations';
+import { useLabelsQuery } from '../../redux/endpoints/teamwork';
+import { filtersChanged } from '../../redux/inboxFilters';
 import { selectMe } from '../../redux/session';
+import { inboxRows } from './inboxRows';
 
-const orderOf = (row) => row.lastMessageAt + row.id;
+const SCREENFUL = 15;
+
+/** Closed chats are hidden at first, but never from a search. */
+export const withSearch = (filters, q) => ({
+  ...filters,
+  q,
+  status: q && filters.status === 'active' ? undefined : filters.status,
+});
+
+function useDropDeletedLabel(labelId) {
+  const dispatch = useDispatch();
+  const isDeleted = useLabelsQuery().data?.every(({ id }) => id !== labelId);
+  useEffect(() => {
+    if (labelId && isDeleted) dispatch(filtersChanged({ labelId: undefined }));
+  }, [dispatch, labelId, isDeleted]);
+}
 
 /** The rows that match, from all that the device holds, as far down as the pages have reached. */
-export function useInbox(view, search) {
+export function useInbox(filters, search) {
   const me = useSelector(selectMe);
   const byId = useSelector(selectConversationsById);
-  const query = useInboxInfiniteQuery({ view, q: useSettled(search.trim()) });
-  const reaches = query.hasNextPage ? query.currentData?.pages.at(-1).reaches : null;
+  const isOffline = useSelector(selectIsOffline);
+  const settled = useSettled(search);
+  const query = useInboxInfiniteQuery(withSearch(filters, settled));
+  const { hasNextPage, isFetching, error, fetchNextPage } = query;
+  const isCut = hasNextPage && !isOffline && settled === search;
+  const lastRow = isCut ? query.currentData?.pages.at(-1).lastRow : undefined;
+  useDropDeletedLabel(filters.labelId);
 
-  const rows = useMemo(() => {
-    const terms = searchTerms(search);
-    return Object.values(byId)
-      .filter((row) => me && isInView(row, view, me) && row.lastMessageAt >= (reaches ?? ''))
-      .filter((row) => terms.length === 0 || matchesSearch(row.customer, terms))
-      .sort((a, b) => (orderOf(a) < orderOf(b) ? 1 : -1));
-  }, [byId, me, view, search, reaches]);
+  const rows = useMemo(
+    () => (me ? inboxRows(Object.values(byId), withSearch(filters, search), me, lastRow) : []),
+    [byId, filters, search, me, lastRow],
+  );
 
-  return { rows, query };
+  // Rows that leave the filter can leave too few to scroll for more.
+  const needsMore = isCut && rows.length < SCREENFUL && !isFetching && !error;
+  useEffect(() => {
+    if (needsMore) fetchNextPage();
+  }, [needsMore, fetchNextPage, lastRow]);
+
+  return { rows, query, isOffline };
 }

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Question from './Question';
+import Sheet from './Sheet';
+
+/** A sheet that asks before closing on what was typed in it. */
+export default function FormSheet({ isDirty, onClose, children, ...sheet }) {
+  const { t } = useTranslation();
+  const [isAsking, setIsAsking] = useState(false);
+
+  return (
+    <Sheet {...sheet} onClose={isDirty ? () => setIsAsking(true) : onClose}>
+      {children}
+      {isAsking ? (
+        <Question
+          danger
+          title={t('typed.discardTitle')}
+          confirmLabel={t('held.discard')}
+          cancelLabel={t('typed.keep')}
+          onConfirm={onClose}
+          onCancel={() => setIsAsking(false)}
+        />
+      ) : null}
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { useImperativeHandle, useLayoutEffect, useRef } from 'react';
+import { TextInput } from 'react-native';
+
+// Safari ends composing before the Enter that confirms it, and marks that key only by this code.
+const INPUT_METHOD_KEY = 229;
+
+/** A text box that grows with its text. `onKey(key)` returns true for a key that it has used. */
+export default function GrowingInput({ ref, onKey, ...input }) {
+  const box = useRef(null);
+  useImperativeHandle(ref, () => box.current, []);
+
+  function fit() {
+    const { style } = box.current;
+    style.height = 'auto';
+    // An empty box would otherwise grow to fit its placeholder.
+    if (input.value) style.height = `${box.current.scrollHeight}px`;
+  }
+  useLayoutEffect(fit, [input.value]);
+
+  function press(event) {
+    const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
+    if (shiftKey || isComposing || keyCode === INPUT_METHOD_KEY) return;
+    if (onKey(key)) event.preventDefault();
+  }
+
+  return <TextInput {...input} ref={box} multiline rows={1} onKeyPress={press} onLayout={fit} />;
+}

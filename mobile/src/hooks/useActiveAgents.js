@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+import { useAgentsQuery } from '../redux/endpoints/agents';
+
+/** The agents who can be given a chat or mentioned, by name. */
+export function useActiveAgents() {
+  const { data } = useAgentsQuery();
+  return useMemo(
+    () =>
+      (data ?? [])
+        .filter(({ disabled }) => !disabled)
+        .sort((a, b) => a.displayName.localeCompare(b.displayName)),
+    [data],
+  );
+}

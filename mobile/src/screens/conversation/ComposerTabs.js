@@ -1,0 +1,60 @@
+import Lock from 'lucide-react-native/icons/lock';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import Tappable from '../../components/Tappable';
+import { space, tones } from '../../theme/tokens';
+import Company from './Company';
+import { useCompany } from './useCompany';
+
+const KINDS = [
+  { kind: 'message', icon: MessageCircle, ink: tones.cyan.text },
+  { kind: 'note', icon: Lock, ink: tones.note.text },
+];
+
+/** Reply or Note, and beside them whoever else is in the chat. */
+export default function ComposerTabs({ conversationId, kind: chosen, onChange }) {
+  const { t } = useTranslation();
+  const company = useCompany(conversationId);
+
+  return (
+    <View style={styles.bar}>
+      <View role="radiogroup" aria-label={t('composer.kind')} style={styles.tabs}>
+        {KINDS.map(({ kind, icon, ink }) => (
+          <Tappable
+            key={kind}
+            role="radio"
+            aria-checked={kind === chosen}
+            onPress={() => onChange(kind)}
+          >
+            <View style={[styles.tab, kind === chosen && { borderBottomColor: ink }]}>
+              <Icon of={icon} size={14} color={kind === chosen ? ink : 'muted'} />
+              <AppText variant="label" color="muted" style={kind === chosen && { color: ink }}>
+                {t(`composer.kinds.${kind}`)}
+              </AppText>
+            </View>
+          </Tappable>
+        ))}
+      </View>
+      <View aria-live="polite" style={styles.company}>
+        {company ? <Company company={company} /> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.sm },
+  tabs: { flexDirection: 'row', gap: space.lg },
+  tab: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: 3,
+    borderBottomWidth: 2,
+    borderBottomColor: 'transparent',
+  },
+  company: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+});

@@ -1,0 +1,60 @@
+import { isSameDay } from 'date-fns/isSameDay';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import { dayName } from '../../i18n/dates';
+import { isHeld } from '../../redux/heldReplies';
+import { colors, space } from '../../theme/tokens';
+import MessageRow from '../message/MessageRow';
+import HeldReply from './HeldReply';
+import HistoryLine from './HistoryLine';
+import NoteRow from './NoteRow';
+
+function NewMessagesLine() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.unread}>
+      <View style={styles.rule} />
+      <AppText variant="caption" face="semibold" color="accent">
+        {t('conversation.newMessages')}
+      </AppText>
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+function TimelineRow({ isFirstUnread, ...row }) {
+  const { message, previous } = row;
+  return (
+    <View>
+      {previous && isSameDay(previous.createdAt, message.createdAt) ? null : (
+        <AppText variant="caption" face="semibold" color="muted" centered style={styles.day}>
+          {dayName(message.createdAt)}
+        </AppText>
+      )}
+      {isFirstUnread ? <NewMessagesLine /> : null}
+      {message.kind === 'activity' ? <HistoryLine line={message} /> : null}
+      {message.kind === 'note' ? <NoteRow note={message} /> : null}
+      {message.kind === 'message' ? (
+        <MessageRow {...row} customerName={row.conversation.customer.name} />
+      ) : null}
+      {isHeld(message.queued) ? <HeldReply entry={message.queued} /> : null}
+    </View>
+  );
+}
+
+export default memo(TimelineRow);
+
+const styles = StyleSheet.create({
+  day: { paddingVertical: space.md },
+  unread: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.md,
+  },
+  rule: { flex: 1, height: 1, backgroundColor: colors.accent, opacity: 0.4 },
+});

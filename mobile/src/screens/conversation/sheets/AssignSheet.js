@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { mayAssign, mayManageInbox } from '../../../../../rules/conversations.js';
+import { NOTE_LENGTH } from '../../../../../rules/notes.js';
+import AppText from '../../../components/AppText';
+import AssigneeChoices from '../../../components/AssigneeChoices';
+import Button from '../../../components/Button';
+import InlineError from '../../../components/InlineError';
+import FormSheet from '../../../components/FormSheet';
+import TextField from '../../../components/TextField';
+import { useUpdateConversationMutation } from '../../../redux/endpoints/conversations';
+import { selectMe } from '../../../redux/session';
+
+/** Taking and releasing are one tap. Giving the chat to a colleague first offers a note. */
+export default function AssignSheet({ conversation, onClose }) {
+  const { t } = useTranslation();
+  const me = useSelector(selectMe);
+  const { id, assigneeId: ownerId } = conversation;
+  const [update, { isLoading, error }] = useUpdateConversationMutation();
+  const [colleagueId, setColleagueId] = useState(null);
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { note: '' } });
+  const hasSay = mayManageInbox(me) || ownerId === me.id;
+
+  async function assign(assigneeId, note) {
+    const answer = await update({ id, assigneeId, seenAssigneeId: ownerId, note });
+    if (!answer.error) onClose();
+  }
+
+  const submit = (assigneeId) =>
+    handleSubmit(({ note }) => assign(assigneeId, note.trim() || undefined))();
+
+  function choose(assigneeId) {
+    if (assigneeId === ownerId) setColleagueId(null);
+    else if (assigneeId === null || assigneeId === me.id) submit(assigneeId);
+    else setColleagueId(assigneeId);
+  }
+
+  const footer = (
+    <>
+      <InlineError error={error} />
+      {hasSay ? null : (
+        <AppText variant="small" color="muted">
+          {t(ownerId ? 'assign.ownerOrLead' : 'assign.takeFirst')}
+        </AppText>
+      )}
+      {colleagueId ? (
+        <>
+          <TextField
+            multiline
+            control={control}
+            name="note"
+            label={t('assign.note')}
+            maxLength={NOTE_LENGTH}
+          />
+          <Button
+            compact
+            label={t(ownerId === me.id ? 'assign.handOff' : 'assign.title')}
+            busy={isLoading}
+            onPress={() => submit(colleagueId)}
+          />
+        </>
+      ) : null}
+    </>
+  );
+  return (
+    <FormSheet
+      title={t('assign.title')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
+      <AssigneeChoices
+        value={colleagueId ?? ownerId}
+        offers={(assigneeId) => assigneeId === ownerId || mayAssign(me, conversation, assigneeId)}
+        onChange={choose}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,41 @@
+import Tag from 'lucide-react-native/icons/tag';
+import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import Icon from '../../../components/Icon';
+import InlineError from '../../../components/InlineError';
+import { ChoiceRow } from '../../../components/Row';
+import Sheet from '../../../components/Sheet';
+import { useSetLabelMutation } from '../../../redux/endpoints/conversations';
+import { useLabelsQuery } from '../../../redux/endpoints/teamwork';
+import { tones } from '../../../theme/tokens';
+
+export default function LabelsSheet({ conversation: { id, labelIds }, onClose }) {
+  const { t } = useTranslation();
+  const { data: labels, error, refetch } = useLabelsQuery();
+  const [setLabel, saving] = useSetLabelMutation();
+
+  const footer = (
+    <>
+      <InlineError error={error ?? saving.error} onRetry={error && refetch} />
+      <Button compact kind="plain" label={t('labels.done')} onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={t('labels.title')} onClose={onClose} footer={footer}>
+      {labels?.length === 0 ? (
+        <EmptyState icon={Tag} title={t('labels.empty')} hint={t('labels.askLead')} />
+      ) : null}
+      {labels?.map(({ id: labelId, name, tone }) => (
+        <ChoiceRow
+          key={labelId}
+          role="checkbox"
+          leading={<Icon of={Tag} size={20} color={tones[tone].text} />}
+          label={name}
+          chosen={labelIds.includes(labelId)}
+          onPress={() => setLabel({ id, labelId, isOn: !labelIds.includes(labelId) })}
+        />
+      ))}
+    </Sheet>
+  );
+}

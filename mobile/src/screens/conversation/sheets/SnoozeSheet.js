@@ -1,0 +1,41 @@
+import { addDays } from 'date-fns/addDays';
+import { addHours } from 'date-fns/addHours';
+import { nextMonday } from 'date-fns/nextMonday';
+import { setHours } from 'date-fns/setHours';
+import { startOfDay } from 'date-fns/startOfDay';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Row from '../../../components/Row';
+import Sheet from '../../../components/Sheet';
+import { dateAndTime } from '../../../i18n/dates';
+import { useSheetUpdate } from './useSheetUpdate';
+
+const morningOf = (day) => setHours(startOfDay(day), 9);
+
+const timesFrom = (now) => ({
+  hour: addHours(now, 1),
+  later: addHours(now, 3),
+  tomorrow: morningOf(addDays(now, 1)),
+  nextWeek: morningOf(nextMonday(now)),
+});
+
+export default function SnoozeSheet(props) {
+  const { t } = useTranslation();
+  const update = useSheetUpdate(props);
+  const [times] = useState(() => timesFrom(new Date()));
+  const snoozeUntil = (time) => update({ snooze: { until: time?.toISOString() ?? null } });
+
+  return (
+    <Sheet title={t('snooze.title')} onClose={props.onClose}>
+      <Row label={t('snooze.untilReply')} onPress={() => snoozeUntil(null)} />
+      {Object.entries(times).map(([name, time]) => (
+        <Row
+          key={name}
+          label={t(`snooze.times.${name}`)}
+          detail={dateAndTime(time)}
+          onPress={() => snoozeUntil(time)}
+        />
+      ))}
+    </Sheet>
+  );
+}

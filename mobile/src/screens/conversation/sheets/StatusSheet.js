@@ -1,0 +1,44 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useTranslation } from 'react-i18next';
+import { shelfOf, statuses } from '../../../../../rules/conversations.js';
+import Row, { ChoiceRow } from '../../../components/Row';
+import Sheet from '../../../components/Sheet';
+import { dateAndTime } from '../../../i18n/dates';
+import { useSheetUpdate } from './useSheetUpdate';
+
+const ICONS = { open: CircleDot, pending: Hourglass, closed: CircleCheck };
+
+export default function StatusSheet(props) {
+  const { t } = useTranslation();
+  const { conversation, onOpen, onClose } = props;
+  const { snoozed, snoozedUntil } = conversation;
+  const update = useSheetUpdate(props);
+  const snoozeEnd = snoozedUntil
+    ? t('snooze.until', { time: dateAndTime(snoozedUntil) })
+    : t('snooze.untilReply');
+
+  return (
+    <Sheet title={t('status.title')} onClose={onClose}>
+      {statuses.map((status) => (
+        <ChoiceRow
+          key={status}
+          icon={ICONS[status]}
+          label={t(`inbox.statuses.${status}`)}
+          detail={t(`status.meanings.${status}`)}
+          chosen={shelfOf(conversation) === status}
+          onPress={() => update({ status })}
+        />
+      ))}
+      <Row
+        opens
+        icon={AlarmClock}
+        label={t(snoozed ? 'inbox.statuses.snoozed' : 'snooze.title')}
+        detail={snoozed ? snoozeEnd : t('snooze.meaning')}
+        onPress={() => onOpen('snooze')}
+      />
+    </Sheet>
+  );
+}

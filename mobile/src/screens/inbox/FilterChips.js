@@ -1,0 +1,66 @@
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { channelLimits } from '../../../../rules/channels.js';
+import { views } from '../../../../rules/conversations.js';
+import { ChipBar, ChipChoice } from '../../components/Chips';
+import MenuChip from '../../components/MenuChip';
+import { useAgent } from '../../hooks/useAgent';
+import { useLabels } from '../../hooks/useLabels';
+import { useInboxCountsQuery } from '../../redux/endpoints/teamwork';
+import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
+import { space } from '../../theme/tokens';
+
+/** Mine, Unassigned and All with their counts, then each other filter that is on, to take off. */
+export default function FilterChips({ filters, isCounted }) {
+  const { t, i18n } = useTranslation();
+  const dispatch = useDispatch();
+  const { view, status, channel, labelId, assigneeId, sort } = filters;
+  const { currentData: counts } = useInboxCountsQuery({ status, channel, labelId });
+  const countOf = (value) => (isCounted ? counts?.[value].toLocaleString(i18n.language) : null);
+  const options = views.map((value) => ({
+    value,
+    label: [t(`inbox.views.${value}`), countOf(value)].filter(Boolean).join(' '),
+  }));
+  const applied = Object.entries({
+    sort: sort !== FIRST_FILTERS.sort && t(`filters.sorts.${sort}`),
+    channel: channelLimits[channel]?.label,
+    labelId: useLabels([labelId])[0]?.name,
+    assigneeId: useAgent(assigneeId)?.displayName,
+  }).filter(([, label]) => label);
+
+  return (
+    <>
+      <ChipBar>
+        <ChipChoice
+          label={t('filters.view')}
+          options={options}
+          value={view}
+          onChange={(next) => dispatch(filtersChanged({ view: next }))}
+        />
+      </ChipBar>
+      <View style={styles.applied}>
+        {applied.map(([name, label]) => (
+          <MenuChip
+            key={name}
+            aria-label={t('filters.remove', { name: label })}
+            label={label}
+            tone="cyan"
+            ending={X}
+            onPress={() => dispatch(filtersChanged({ [name]: FIRST_FILTERS[name] }))}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  applied: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    paddingHorizontal: space.lg,
+  },
+});

@@ -1,0 +1,51 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import Moon from 'lucide-react-native/icons/moon';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import { useToastOnError } from '../../hooks/useToastOnError';
+import { useSetAwayMutation } from '../../redux/endpoints/teamwork';
+import { selectHeldElsewhere } from '../../redux/heldReplies';
+import { selectMe } from '../../redux/session';
+import { space } from '../../theme/tokens';
+import { useHeldText } from './useHeldReplyToast';
+
+/** What an agent must not forget: a reply that waits for their decision, and being away. */
+export default function InboxNotices({ onOpen }) {
+  const { t } = useTranslation();
+  const isAway = useSelector((state) => selectMe(state)?.away);
+  const held = useSelector((state) => selectHeldElsewhere(state)[0]);
+  const heldText = useHeldText(held);
+  const toastOnError = useToastOnError();
+  const [setAway, { isLoading }] = useSetAwayMutation();
+
+  return (
+    <>
+      {held ? (
+        <Banner icon={CirclePause} text={heldText} style={styles.notice}>
+          <Button
+            kind="link"
+            label={t('held.review')}
+            onPress={() => onOpen(held.conversationId)}
+          />
+        </Banner>
+      ) : null}
+      {isAway ? (
+        <Banner icon={Moon} tone="grey" text={t('teamwork.youAreAway')} style={styles.notice}>
+          <Button
+            kind="link"
+            label={t('teamwork.imBack')}
+            busy={isLoading}
+            onPress={() => toastOnError(setAway(false))}
+          />
+        </Banner>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.lg, marginBottom: space.sm },
+});

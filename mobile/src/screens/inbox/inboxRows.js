@@ -1,0 +1,38 @@
+import { assigneeShown, shelfOf, shelvesFor, waitRankOf } from '../../../../rules/conversations.js';
+import { searchableText, searchTerms } from '../../../../rules/search.js';
+
+/** Works `compute` out once per row, since thousands are gone through on every event. */
+function oncePerRow(compute) {
+  const known = new WeakMap();
+  return (row) => known.get(row) ?? known.set(row, compute(row)).get(row);
+}
+
+const textOf = oncePerRow(({ customer }) => searchableText(customer));
+const timeOf = oncePerRow(({ lastMessageAt }) => Date.parse(lastMessageAt));
+const rankOf = oncePerRow((row) =>
+  waitRankOf(row.waitingSince && Date.parse(row.waitingSince), timeOf(row)),
+);
+
+const byId = (a, b) => (a.id > b.id) - (a.id < b.id);
+const ORDERS = {
+  latest: (a, b) => timeOf(b) - timeOf(a) || byId(b, a),
+  waiting: (a, b) => rankOf(a) - rankOf(b) || byId(a, b),
+};
+
+/** What the server would list for `filters`, from the rows at hand, as far down as `lastRow`. */
+export function inboxRows(rows, filters, me, lastRow) {
+  const { channel, labelId, q, sort, status } = filters;
+  const assigneeId = assigneeShown(filters, me);
+  const shelves = shelvesFor(status);
+  const terms = searchTerms(q);
+  const order = ORDERS[sort];
+
+  const isShown = (row) =>
+    (!lastRow || order(row, lastRow) <= 0) &&
+    shelves.includes(shelfOf(row)) &&
+    (assigneeId === undefined || row.assigneeId === assigneeId) &&
+    (!channel || row.channel === channel) &&
+    (!labelId || row.labelIds.includes(labelId)) &&
+    terms.every((term) => textOf(row).includes(term));
+  return rows.filter(isShown).sort(order);
+}

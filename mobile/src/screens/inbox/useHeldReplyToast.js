@@ -1,0 +1,28 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { selectConversation } from '../../redux/conversations';
+import { selectHeldElsewhere, selectHeldReplies } from '../../redux/heldReplies';
+import { toastShown } from '../../redux/toast';
+
+export function useHeldText(entry) {
+  const { t } = useTranslation();
+  const name = useSelector(
+    (state) => selectConversation(state, entry?.conversationId)?.customer.name,
+  );
+  return t('held.notice', { name: name ?? t('held.aCustomer') });
+}
+
+/** Tells the sender, on whatever other screen they are, when a reply of theirs becomes held. */
+export function useHeldReplyToast() {
+  const dispatch = useDispatch();
+  const held = useSelector(selectHeldReplies, shallowEqual);
+  const newest = useSelector((state) => selectHeldElsewhere(state).at(-1));
+  const text = useHeldText(newest);
+  const known = useRef(held);
+
+  useEffect(() => {
+    if (newest && !known.current.includes(newest)) dispatch(toastShown(text));
+    known.current = held;
+  }, [dispatch, held, newest, text]);
+}

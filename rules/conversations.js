@@ -71,9 +71,6 @@ export function assigneeShown({ view, assigneeId }, agent) {
   return view === 'unassigned' ? null : assigneeId;
 }
 
-export const isInView = (conversation, view, agent) =>
-  view === 'all' || conversation.assigneeId === (view === 'mine' ? agent.id : null);
-
 /** The count is the team's, so only the assignee's reading clears it; others only look. */
 export const readingClearsUnread = (agent, conversation) =>
   conversation.assigneeId === null || conversation.assigneeId === agent.id;

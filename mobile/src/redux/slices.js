@@ -1,7 +1,9 @@
 import { connectionSlice } from './connection';
 import { conversationsSlice } from './conversations';
 import { draftsSlice } from './drafts';
+import { inboxFiltersSlice } from './inboxFilters';
 import { messagesSlice } from './messages';
+import { presenceSlice } from './presence';
 import { sendQueueSlice, withFileAddress } from './sendQueue';
 import { cacheWiped, sessionSlice, writingWiped } from './session';
 import { toastSlice } from './toast';
@@ -17,5 +19,7 @@ export const slices = [
   { slice: connectionSlice },
   { slice: conversationsSlice, wipedBy: cacheWiped },
   { slice: messagesSlice, wipedBy: cacheWiped },
+  { slice: inboxFiltersSlice, stored: true, wipedBy: writingWiped },
+  { slice: presenceSlice },
   { slice: toastSlice },
 ];

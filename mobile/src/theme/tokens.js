@@ -36,6 +36,7 @@ export const tones = {
   orange: { fill: '#4A211E', border: '#F97316', text: '#FDBA74' },
   grey: { fill: '#2C3341', border: '#556070', text: '#D0D7E3' },
   green: { fill: '#1E4030', border: '#31C48D', text: '#9BF3C5' },
+  note: { fill: '#2B2410', border: '#CA9A1B', text: '#FDE68A' },
   rose: { fill: '#3B1D24', border: '#FB7185', text: '#FDA4AF' },
 };
 

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import AboveKeyboard from '../../components/AboveKeyboard';
+import ChannelHealth from '../../components/ChannelHealth';
 import Header from '../../components/Header';
 import InlineError from '../../components/InlineError';
 import SkeletonRows from '../../components/SkeletonRows';
@@ -37,6 +38,7 @@ export default function ConversationPane({ conversationId, back, onLeave }) {
   return (
     <>
       <ConversationHeader conversation={conversation} back={back} onLeave={leave} />
+      <ChannelHealth accountId={conversation.accountId} />
       <AboveKeyboard>
         <Timeline conversation={conversation} />
         <Composer conversation={conversation} />

@@ -8,7 +8,7 @@ import { selectMe } from '../../redux/session';
 /** A queued message in the shape of a stored one, with the queue's entry as `queued`. */
 const asMessage = (entry, sentBy) => ({
   kind: 'message',
-  attachments: [],
+  attachments: entry.attachments,
   ...entry.body,
   clientId: entry.clientId,
   conversationId: entry.conversationId,

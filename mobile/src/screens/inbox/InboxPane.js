@@ -2,6 +2,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import ChannelHealth from '../../components/ChannelHealth';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import MenuChip from '../../components/MenuChip';
@@ -36,6 +37,7 @@ export default function InboxPane({ chosenId, onOpen }) {
           onPress={() => setSheet('filters')}
         />
       </Header>
+      <ChannelHealth />
       <SearchBox label={t('inbox.search')} value={typed} onChange={setTyped} />
       <FilterChips filters={filters} isCounted={!search} />
       <InboxNotices onOpen={onOpen} />

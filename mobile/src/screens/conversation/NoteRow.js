@@ -9,6 +9,7 @@ import { timeOfDay } from '../../i18n/dates';
 import { selectMe } from '../../redux/session';
 import { radius, space, tones } from '../../theme/tokens';
 import FailedSend from '../message/FailedSend';
+import LinkedText from '../message/LinkedText';
 
 /** A note spans the page, unlike any bubble, and says in words that the customer cannot see it. */
 export default function NoteRow({ note }) {
@@ -29,7 +30,7 @@ export default function NoteRow({ note }) {
           {t('notes.title')}
         </AppText>
       </View>
-      <AppText selectable>{note.text}</AppText>
+      <LinkedText selectable text={note.text} />
       <AppText variant="tiny" color="soft">
         {details.filter(Boolean).join(' · ')}
       </AppText>

@@ -37,7 +37,6 @@ export default function Timeline({ conversation }) {
       message={item}
       previous={messages[index - 1]}
       next={messages[index + 1]}
-      conversation={conversation}
       isFirstUnread={item === firstUnread}
     />
   );

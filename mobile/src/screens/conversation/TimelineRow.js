@@ -36,9 +36,7 @@ function TimelineRow({ isFirstUnread, ...row }) {
       {isFirstUnread ? <NewMessagesLine /> : null}
       {message.kind === 'activity' ? <HistoryLine line={message} /> : null}
       {message.kind === 'note' ? <NoteRow note={message} /> : null}
-      {message.kind === 'message' ? (
-        <MessageRow {...row} customerName={row.conversation.customer.name} />
-      ) : null}
+      {message.kind === 'message' ? <MessageRow {...row} /> : null}
       {isHeld(message.queued) ? <HeldReply entry={message.queued} /> : null}
     </View>
   );

@@ -18,13 +18,14 @@ import { colors, space } from '../../theme/tokens';
 import Company from '../conversation/Company';
 import { useCompany } from '../conversation/useCompany';
 import { selectHasDraft } from '../conversation/useDraft';
+import { previewOf } from '../message/kinds';
 import RowLabels from './RowLabels';
 import Wait, { useWait } from './Wait';
 
 function InboxRow({ conversation, isChosen, onOpen }) {
   const { t } = useTranslation();
   const { id, customer, channel, unreadCount, lastMessageAt } = conversation;
-  const preview = conversation.lastMessagePreview;
+  const preview = previewOf(t, conversation);
   const assignee = useAgent(conversation.assigneeId);
   const labels = useLabels(conversation.labelIds);
   const company = useCompany(id);

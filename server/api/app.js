@@ -6,12 +6,18 @@ import { closePromptly } from './closing.js';
 import { answerError } from './errors.js';
 import { guardRoutes } from './guard.js';
 import { acceptJson } from './input.js';
+import { limitRequestRate } from './requestRate.js';
 import { serveSocket } from './socket.js';
 import { serveWebApp } from './webApp.js';
 
+const SLOWEST_UPLOAD_MS = 15 * 60_000;
+
 /** The HTTP side. Each file of `routes/` exports a function of the app and the context. */
 export async function buildApp(context) {
-  const app = Fastify({ trustProxy: context.settings.trustProxy });
+  const app = Fastify({
+    trustProxy: context.settings.trustProxy,
+    requestTimeout: SLOWEST_UPLOAD_MS,
+  });
   app.setErrorHandler(answerError(context));
   app.setNotFoundHandler(() => {
     throw notFound();
@@ -20,6 +26,7 @@ export async function buildApp(context) {
   acceptJson(app);
   await app.register(cookie, { hook: false });
   guardRoutes(app, context);
+  await limitRequestRate(app, context);
 
   await serveSocket(app, context);
   for (const [, routes] of await importFolder(new URL('./routes/', import.meta.url))) {

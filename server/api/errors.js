@@ -12,5 +12,6 @@ export function asRefusal({ log }, error) {
 
 export const answerError = (context) => (error, _request, reply) => {
   const refusal = asRefusal(context, error);
+  if (refusal.details.retryAfter) reply.header('retry-after', refusal.details.retryAfter);
   return reply.code(refusal.status).send(refusal.toJSON());
 };

@@ -21,6 +21,7 @@ const environment = z.object({
   ACCESS_TOKEN_SECONDS: seconds.default(900),
   PLATFORM_TIMEOUT_SECONDS: seconds.default(20),
   HEARTBEAT_SECONDS: seconds.default(15),
+  REQUESTS_PER_MINUTE: z.coerce.number('must be a number').int().positive().default(6000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -49,6 +50,7 @@ export function readSettings(env = process.env) {
     accessTokenMs: data.ACCESS_TOKEN_SECONDS * 1000,
     platformTimeoutMs: data.PLATFORM_TIMEOUT_SECONDS * 1000,
     heartbeatMs: data.HEARTBEAT_SECONDS * 1000,
+    requestsPerMinute: data.REQUESTS_PER_MINUTE,
     logLevel: data.LOG_LEVEL,
   };
 }

@@ -28,6 +28,7 @@ export async function openDatabase(settings, log) {
     kysely,
     write,
     signals: engine.signals,
+    searchIndex: engine.searchIndex,
     close,
     dump: (use) => dump(kysely, engine, use),
     load: (contents, finish) => write('migrations', (db) => load(db, engine, contents, finish)),

@@ -40,6 +40,7 @@ export const appliedMigrations = async (db) =>
 function toolsFor(db, engine) {
   return {
     db,
+    searchIndex: engine.searchIndex,
     column: columnsFor(engine.types),
     async table(name, columns, refine = (table) => table) {
       await refine(createTable(db, name, columns)).execute();
@@ -73,9 +74,12 @@ export async function migrate(db, engine, upTo) {
       'This data was written by a newer release of Team Inbox; upgrade to open it',
     );
   }
-  for (const [name, { up }] of migrations) {
-    if (applied.includes(name) || upTo?.includes(name) === false) continue;
-    await up(tools);
+  const missing = (upTo?.toSorted() ?? [...migrations.keys()]).filter(
+    (name) => !applied.includes(name),
+  );
+  for (const name of missing) {
+    await migrations.get(name).up(tools);
     await db.insertInto('migrations').values({ name }).execute();
   }
+  if (missing.length > 0) await engine.afterMigrating?.(db);
 }

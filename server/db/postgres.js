@@ -3,6 +3,7 @@ import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../core/errors.js';
 import { postgresSignals } from './postgresSignals.js';
+import { postgresSearchIndex } from './searchIndex.js';
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -54,6 +55,7 @@ export async function openPostgres(connectionString, log) {
     types: { key: sql`text collate "C"`, integer: 'bigint' },
     laneOf: (lock) => lock,
     begin: beginHolding,
+    searchIndex: postgresSearchIndex,
     beginSnapshot: 'begin isolation level repeatable read, read only',
     batchesOf,
     // Any number of servers may share it.

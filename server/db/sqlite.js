@@ -4,6 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { SetupError } from '../core/errors.js';
+import { sqliteSearchIndex } from './searchIndex.js';
+import { fixQueryPlans } from './sqlitePlans.js';
 
 const BUSY_MS = 10_000;
 const CACHED_STATEMENTS = 1000;
@@ -76,6 +78,8 @@ export async function openSqlite(file) {
       publish: (topic, payload) => emitter.emit(topic, payload),
       subscribe: (topic, listener) => emitter.on(topic, listener),
     },
+    searchIndex: sqliteSearchIndex(database),
+    afterMigrating: fixQueryPlans,
     beginSnapshot: 'begin',
     batchesOf,
     claim() {

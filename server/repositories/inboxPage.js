@@ -48,7 +48,8 @@ function mergedPage({ db, orgId }, filters) {
 }
 
 /** A search is narrowed by its customers, and the unfiltered list has an index of its own. */
-function plainPage({ db, orgId }, filters) {
+async function plainPage(scope, filters) {
+  const { db, orgId } = scope;
   const { assigneeId, shelves, channel, labelId, q } = filters;
   const rows = selectRows(db.selectFrom('conversations')).where('conversations.orgId', '=', orgId);
   const hasLabel = db
@@ -57,7 +58,7 @@ function plainPage({ db, orgId }, filters) {
     .whereRef('labelled.id', '=', 'conversations.id')
     .where('labelId', '=', labelId);
 
-  const query = whereAssignee(whereCustomerMatches(rows, q), assigneeId)
+  const query = whereAssignee(await whereCustomerMatches(scope, rows, q), assigneeId)
     .$if(shelves.length < everyShelf.length, (all) => all.where('shelf', 'in', shelves))
     .$if(Boolean(channel), (all) => all.where('channel', '=', channel))
     .$if(Boolean(labelId), (all) => all.where((eb) => eb.exists(hasLabel)));

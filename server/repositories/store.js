@@ -27,7 +27,14 @@ const InstallationScope = await scopeOver('./installation/');
 export function createStore({ database, vault, clock }) {
   const across = (db) => new InstallationScope({ db, vault, now: clock() });
   const within = (db, orgId, signal) =>
-    new OrganizationScope({ db, vault, orgId, now: clock(), signal });
+    new OrganizationScope({
+      db,
+      vault,
+      orgId,
+      now: clock(),
+      signal,
+      searchIndex: database.searchIndex,
+    });
 
   return {
     /** One organization's repositories, for reading. */

@@ -29,8 +29,7 @@ const loginBody = signInForm.extend({
     .nullish(),
 });
 
-export default async function authRoutes(app, context) {
-  await app.register(rateLimit, { global: false });
+export default function authRoutes(app, context) {
   const countAttempt = app.createRateLimit({
     ...MISSES_PER_ADDRESS,
     keyGenerator: ({ ip }) => rateLimit.normalizeIP(ip),
@@ -75,9 +74,6 @@ export default async function authRoutes(app, context) {
 
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
-  });
-  app.addHook('onError', async (_request, reply, { details }) => {
-    if (details?.retryAfter) reply.header('retry-after', details.retryAfter);
   });
 
   app.post('/auth/login', { ...open, schema: { body: loginBody } }, async (request, reply) => {

@@ -7,16 +7,19 @@ async function servePlain() {
   return server;
 }
 
+const serveDemo = async () => (await import('../demo/serve.js')).serveDemo();
+
 async function serve({ demo }) {
-  const server = demo ? await (await import('../demo/serve.js')).serveDemo() : await servePlain();
+  const starting = demo ? serveDemo() : servePlain();
+  // A signal that comes during the start waits for it, and then stops the server in order.
+  let stopping = null;
+  const stop = () => starting.then((server) => server.stop()).then(() => process.exit(0));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+
+  await starting;
   const { hasWebBuild } = await import('../../api/webApp.js');
   if (!hasWebBuild())
     console.log('There is no web build, so /app/ is not served; make one with: npm run build');
-
-  let stopping = null;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
-  }
 }
 
 export default function serveCommand(program) {

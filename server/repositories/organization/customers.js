@@ -20,8 +20,8 @@ export default function customers(scope) {
     get: async (id) => (await byId(id)) ?? byId(survivorOf(id)),
     byPhone: (phoneE164) => all().where('phoneE164', '=', phoneE164).executeTakeFirst(),
 
-    page: ({ q, limit, cursor }) =>
-      pageOf(whereCustomerMatches(all(), q), {
+    page: async ({ q, limit, cursor }) =>
+      pageOf(await whereCustomerMatches(scope, all(), q), {
         by: { 'customers.searchText': String, 'customers.id': String },
         order: 'asc',
         limit,

@@ -1,0 +1,1 @@
+export const up = ({ db, searchIndex }) => searchIndex.create(db);

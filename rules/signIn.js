@@ -46,3 +46,18 @@ export const twoStepForm = z.object({ code: twoStepCode });
 export const passwordChange = z.object({ password, newPassword });
 
 export const profileForm = z.object({ displayName: personName });
+
+const ADDRESS = /^(?:(https?):\/\/)?([^\s/?#@\\:]+|\[[\da-f:]+\])(:\d{1,5})?(?:[/?#]\S*)?$/;
+
+/** A server's origin from its name, or from any address copied out of its web app. */
+export const serverAddress = ({ allowsHttp }) =>
+  z
+    .string('server_invalid')
+    .trim()
+    .toLowerCase()
+    .regex(ADDRESS, 'server_invalid')
+    .transform((text) => {
+      const [, scheme = 'https', host, port = ''] = ADDRESS.exec(text);
+      return `${scheme}://${host}${port}`;
+    })
+    .refine((origin) => allowsHttp || origin.startsWith('https:'), 'server_not_https');

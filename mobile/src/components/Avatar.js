@@ -1,4 +1,6 @@
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
+import { serverUrl } from '../device/serverUrl';
 import { colors, radius } from '../theme/tokens';
 import AppText from './AppText';
 import ChannelMark from './ChannelMark';
@@ -10,8 +12,8 @@ function initialsOf(name, most) {
   ).toUpperCase();
 }
 
-/** Initials in a circle, with the channel's badge when one is given. */
-export default function Avatar({ name, size = 52, channel, ring }) {
+/** Initials in a circle, under an agent's `photo` once it loads, with the channel's badge when one is given. */
+export default function Avatar({ name, photo, size = 52, channel, ring }) {
   return (
     <View aria-hidden style={[styles.circle, ring && styles.ring, { width: size, height: size }]}>
       <AppText
@@ -22,6 +24,9 @@ export default function Avatar({ name, size = 52, channel, ring }) {
       >
         {initialsOf(name, size < 30 ? 1 : 2)}
       </AppText>
+      {photo ? (
+        <Image source={serverUrl() + photo} recyclingKey={photo} alt="" style={styles.photo} />
+      ) : null}
       {channel ? (
         <View style={styles.badge}>
           <ChannelMark channel={channel} size={Math.max(16, size * 0.4)} />
@@ -38,6 +43,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.avatar,
   },
+  photo: { position: 'absolute', width: '100%', height: '100%', borderRadius: radius.full },
   ring: { borderWidth: 2, borderColor: colors.accent },
   badge: {
     position: 'absolute',

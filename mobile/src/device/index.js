@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
 import { onChanceOfNetwork } from './network';
 import { onOtherTabWrite } from './otherTabs';
-import { serverUrl } from './serverUrl';
+import { chooseServer, serverUrl } from './serverUrl';
 import { timings } from './timings';
 import { tokenStore } from './tokenStore';
 import { unsentFiles } from './unsentFiles';
@@ -20,6 +20,7 @@ export const device = {
   unsentFiles,
   tokenStore,
   serverUrl,
+  chooseServer,
   newId,
   openSocket: (url) => new WebSocket(url),
   onChanceOfNetwork,

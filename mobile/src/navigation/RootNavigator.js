@@ -1,11 +1,14 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectMe } from '../redux/session';
-import SignInScreen from '../screens/signIn/SignInScreen';
+import EntryScreen from '../screens/signIn/EntryScreen';
 import { navigationTheme } from '../theme/libraries';
 import { pushedScreens, tabScreens } from './screens';
 import Tabs from './Tabs';
+import { useSignInUpkeep } from './useSignInUpkeep';
+import { useWantedScreen } from './wantedScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -13,6 +16,8 @@ const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => 
 
 const linking = {
   prefixes: ['teaminbox://'],
+  // Links that arrive later are left to useWantedScreen, which can wait for a sign-in.
+  subscribe: () => () => {},
   config: {
     path: 'app',
     // Under a screen opened by its address lies the Inbox, for Back to lead to.
@@ -29,13 +34,21 @@ const idOf = ({ params }) => JSON.stringify(params);
 
 export default function RootNavigator({ onReady }) {
   const isSignedIn = useSelector((state) => selectMe(state) !== null);
+  const navigation = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useWantedScreen(navigation, linking.config, isReady && isSignedIn);
+  useSignInUpkeep();
 
   return (
     <NavigationContainer
+      ref={navigation}
       theme={navigationTheme}
       linking={linking}
       documentTitle={{ enabled: false }}
-      onReady={onReady}
+      onReady={() => {
+        setIsReady(true);
+        onReady?.();
+      }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {isSignedIn ? (
@@ -46,7 +59,7 @@ export default function RootNavigator({ onReady }) {
             ))}
           </>
         ) : (
-          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignIn" component={EntryScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -9,6 +9,7 @@ import ConversationScreen from '../screens/conversation/ConversationScreen';
 import InboxScreen from '../screens/inbox/InboxScreen';
 import OrdersScreen from '../screens/orders/OrdersScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import { accountScreens } from './accountScreens';
 import { recordScreens } from './recordScreens';
 
 export const tabScreens = [
@@ -23,4 +24,5 @@ export const tabScreens = [
 export const pushedScreens = [
   { name: 'Conversation', path: 'conversations/:conversationId', component: ConversationScreen },
   ...recordScreens,
+  ...accountScreens,
 ];

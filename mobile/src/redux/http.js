@@ -1,6 +1,7 @@
 import axios from 'axios';
 
 const TIMEOUT_MS = 15_000;
+const SIGNED_OUT = { status: 401, code: 'sign_in_required' };
 
 /** Every failure as `{status, code, message}`; status 0 means that the server did not answer. */
 function asProblem({ response }) {
@@ -16,8 +17,8 @@ function asProblem({ response }) {
 export function createHttp({ serverUrl, tokenStore }, onRefused) {
   const client = axios.create({ timeout: TIMEOUT_MS });
   const cookie = tokenStore.usesCookie;
-  let tokens = null;
-  let renewing = null;
+  // What is held of the present sign-in; null once it is over. A call belongs to the one it began in.
+  let current = {};
 
   async function send(config) {
     try {
@@ -27,52 +28,87 @@ export function createHttp({ serverUrl, tokenStore }, onRefused) {
     }
   }
 
-  async function obtain(url, data) {
-    const granted = await send({ method: 'POST', url, data: { ...data, cookie } });
-    tokens = { accessToken: granted.accessToken, refreshToken: granted.refreshToken };
-    await tokenStore.write(tokens);
-    return granted;
+  /** Waits for `work`, whose outcome is dropped if the sign-in has ended meanwhile. */
+  async function within(held, work) {
+    if (!held || held !== current) throw SIGNED_OUT;
+    const [{ status, value, reason }] = await Promise.allSettled([work()]);
+    if (held !== current) throw SIGNED_OUT;
+    if (status === 'fulfilled') return value;
+    if (reason.code === 'account_disabled') onRefused(reason.code);
+    throw reason;
   }
 
-  function leaveIfRefused(problem) {
-    if (problem.status === 401 || problem.code === 'account_disabled') onRefused(problem.code);
-    throw problem;
+  async function keep(held, { accessToken, refreshToken, agent }) {
+    Object.assign(held, { agentId: agent.id, tokens: { accessToken, refreshToken } });
+    await tokenStore.write(held.tokens);
+    return accessToken;
   }
 
-  /** A token newer than the refused one. All who ask at once share one refresh. */
-  async function renew(refusedToken) {
-    if (tokens && tokens.accessToken !== refusedToken) return tokens.accessToken;
-    renewing ??= obtain('/auth/refresh', { refreshToken: tokens?.refreshToken })
-      .catch(leaveIfRefused)
-      .finally(() => (renewing = null));
-    return (await renewing).accessToken;
+  async function refresh(held) {
+    try {
+      const data = { refreshToken: held.tokens?.refreshToken, cookie };
+      const granted = await within(held, () =>
+        send({ method: 'POST', url: '/auth/refresh', data }),
+      );
+      // Tabs share the cookie, and another of them may have signed in as somebody else.
+      if (granted.agent.id !== (held.agentId ?? granted.agent.id)) throw SIGNED_OUT;
+      return await keep(held, granted);
+    } catch (problem) {
+      // Only our server's own refusal signs out; a proxy's or a dead network's does not.
+      if (problem.code === SIGNED_OUT.code && held === current) onRefused(problem.code);
+      throw problem;
+    } finally {
+      held.renewing = null;
+    }
   }
 
-  async function accessToken() {
-    tokens ??= await tokenStore.read();
-    return tokens?.accessToken ?? renew();
+  /** A token other than the refused one. All who ask at once share one refresh. */
+  async function tokenOf(held, refusedToken) {
+    const stored = await within(held, async () => held.tokens ?? tokenStore.read());
+    held.tokens ??= stored;
+    if (held.tokens && held.tokens.accessToken !== refusedToken) return held.tokens.accessToken;
+    return (held.renewing ??= refresh(held));
   }
 
-  const sendWith = (token, config) =>
-    send({ ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } });
+  const sendWith = (held, token, config) =>
+    within(held, () =>
+      send({ ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } }),
+    );
 
   return {
-    accessToken,
-    renew,
-    signIn: (form) => obtain('/auth/login', form),
+    accessToken: () => tokenOf(current),
+    renew: (refusedToken) => tokenOf(current, refusedToken),
 
     async request(config) {
-      const token = await accessToken();
+      const held = current;
+      const token = await tokenOf(held);
       try {
-        return await sendWith(token, config);
+        return await sendWith(held, token, config);
       } catch (problem) {
-        if (problem.status !== 401) return leaveIfRefused(problem);
-        return sendWith(await renew(token), config).catch(leaveIfRefused);
+        if (problem.status !== 401) throw problem;
+        return sendWith(held, await tokenOf(held, token), config);
       }
     },
 
+    async signIn(baseURL, form) {
+      const data = { ...form, cookie };
+      const granted = await send({ baseURL, method: 'POST', url: '/auth/login', data });
+      // Some other site, or a hotspot's own page.
+      if (!granted?.accessToken) throw { status: 404, code: 'server_unknown' };
+      await keep((current = {}), granted);
+      return granted;
+    },
+
+    revoke: (baseURL, signOutKey) =>
+      send({ baseURL, method: 'POST', url: '/auth/revoke', data: { signOutKey } }),
+
+    /** Takes up the sign-in that another tab has made, through the cookie that they share. */
+    join(agentId) {
+      current = { agentId };
+    },
+
     forgetTokens() {
-      tokens = null;
+      current = null;
       return tokenStore.clear();
     },
   };

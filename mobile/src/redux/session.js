@@ -6,28 +6,79 @@ export const cacheWiped = createAction('device/cacheWiped');
 /** Clears what the agent wrote and has not sent: drafts and the send queue. */
 export const writingWiped = createAction('device/writingWiped');
 
+function takeAgent(state, agent) {
+  if (agent.id === state.agent?.id && isNewer(agent, state.agent)) state.agent = agent;
+}
+
+/**
+ * `agent` is set only while a sign-in opens the whole app; until then `nextStep` names what the
+ * server wants first. `signOut` is what ends the sign-in, and opens nothing.
+ */
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { agent: null, organization: null, lastAgentId: null, notice: null },
+  initialState: {
+    agent: null,
+    organization: null,
+    nextStep: null,
+    email: null,
+    lastAgentId: null,
+    notice: null,
+    deviceKey: null,
+    signOut: null,
+    unfinishedSignOuts: [],
+  },
   reducers: {
-    signedIn(state, { payload: { agent, organization } }) {
-      Object.assign(state, { agent, organization, lastAgentId: agent.id, notice: null });
+    signInGranted(state, { payload: { deviceKey, signOut } }) {
+      Object.assign(state, { deviceKey, signOut });
     },
-    /** The payload is the code of what Sign-in should say, if anything. */
+    signedIn(state, { payload: { agent, organization, nextStep = null } }) {
+      Object.assign(state, {
+        agent: nextStep ? null : agent,
+        organization,
+        nextStep,
+        email: agent.email,
+        lastAgentId: agent.id,
+        notice: null,
+      });
+    },
+    profileReceived(state, { payload: { organization, ...agent } }) {
+      takeAgent(state, agent);
+      if (organization) state.organization = organization;
+    },
+    /** The payload is the code of the server's refusal; without one, the agent chose to leave. */
     signInEnded(state, { payload: notice = null }) {
-      Object.assign(state, { agent: null, notice });
+      if (!notice && state.signOut) state.unfinishedSignOuts.push(state.signOut);
+      if (notice !== 'sign_in_required') state.email = null;
+      Object.assign(state, { agent: null, nextStep: null, signOut: null, notice });
+    },
+    signOutFinished(state, { payload: signOutKey }) {
+      state.unfinishedSignOuts = state.unfinishedSignOuts.filter(({ key }) => key !== signOutKey);
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(fromServer('agent.updated'), (state, { payload: agent }) => {
-      if (agent.id === state.agent?.id && isNewer(agent, state.agent)) state.agent = agent;
-    }),
+    builder
+      .addCase(fromServer('agent.updated'), (state, { payload }) => takeAgent(state, payload))
+      .addCase(fromServer('organization.updated'), (state, { payload }) => {
+        state.organization = payload;
+      }),
   selectors: {
     selectMe: (state) => state.agent,
     selectOrganization: (state) => state.organization,
+    selectNextStep: (state) => state.nextStep,
+    /** Of whoever is signed in, or whose sign-in has just expired. */
+    selectEmail: (state) => state.email,
     selectSignInNotice: (state) => state.notice,
+    selectUnfinishedSignOuts: (state) => state.unfinishedSignOuts,
   },
 });
 
-export const { signedIn, signInEnded } = sessionSlice.actions;
-export const { selectMe, selectOrganization, selectSignInNotice } = sessionSlice.selectors;
+export const { signInGranted, signedIn, profileReceived, signInEnded, signOutFinished } =
+  sessionSlice.actions;
+export const {
+  selectMe,
+  selectOrganization,
+  selectNextStep,
+  selectEmail,
+  selectSignInNotice,
+  selectUnfinishedSignOuts,
+} = sessionSlice.selectors;

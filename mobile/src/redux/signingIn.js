@@ -1,28 +1,101 @@
-import { cacheWiped, signedIn, signInEnded, writingWiped } from './session';
+import { deviceName } from '../device/deviceName';
+import { tellOtherTabs } from '../device/signInNews';
+import {
+  cacheWiped,
+  profileReceived,
+  selectMe,
+  selectUnfinishedSignOuts,
+  signedIn,
+  signInEnded,
+  signInGranted,
+  signOutFinished,
+  writingWiped,
+} from './session';
 
+const enter = (standing) => (dispatch, getState) => {
+  if (standing.agent.id !== getState().session.lastAgentId) dispatch(writingWiped());
+  if (standing.agent.id !== selectMe(getState())?.id) dispatch(cacheWiped());
+  dispatch(signedIn(standing));
+};
+
+/** Goes on from a server's answer that says how the agent now stands, in every tab. */
+export const proceed =
+  ({ agent, organization, nextStep }) =>
+  (dispatch, getState) => {
+    const standing = { agent, organization, nextStep };
+    dispatch(enter(standing));
+    tellOtherTabs({ standing, signOut: getState().session.signOut });
+  };
+
+/** The address for Sign-in's Server field, or null where the server cannot be chosen. */
+export const serverChoice =
+  () =>
+  (_dispatch, _getState, { device }) =>
+    device.chooseServer ? (device.serverUrl() ?? '') : null;
+
+/** Another `server` is adopted only once it has let the agent in, so a typing slip wipes nothing. */
 export const signIn =
-  (form) =>
-  async (dispatch, getState, { http }) => {
-    const granted = await http.signIn(form);
-    if (granted.agent.id !== getState().session.lastAgentId) dispatch(writingWiped());
-    dispatch(cacheWiped());
-    dispatch(signedIn({ agent: granted.agent, organization: granted.organization }));
+  ({ server, ...form }) =>
+  async (dispatch, getState, { device, http }) => {
+    const url = server ?? device.serverUrl();
+    const isMoving = url !== device.serverUrl();
+    const deviceKey = isMoving ? null : getState().session.deviceKey;
+    const granted = await http.signIn(url, { ...form, deviceKey, deviceName: deviceName() });
+    if (isMoving) {
+      device.chooseServer(url);
+      dispatch(writingWiped());
+    }
+    const signOut = { server: url, key: granted.signOutKey };
+    dispatch(signInGranted({ deviceKey: granted.deviceKey, signOut }));
+    dispatch(proceed(granted));
   };
 
 /** Returns to Sign-in. Only an expired sign-in keeps the drafts and the send queue. */
-export const leave =
+const leaveHere =
   (code) =>
   async (dispatch, _getState, { http }) => {
+    const forgetting = http.forgetTokens();
     dispatch(signInEnded(code));
     dispatch(cacheWiped());
     if (code !== 'sign_in_required') dispatch(writingWiped());
-    await http.forgetTokens();
+    await forgetting;
   };
 
-export const signOut =
+export const leave = (code) => (dispatch) => {
+  // Each tab finds out an expiry for itself, when its own refresh is refused.
+  if (code !== 'sign_in_required') tellOtherTabs({ code });
+  return dispatch(leaveHere(code));
+};
+
+/** Tells the servers of the sign-outs that they have not heard of yet. */
+export const finishSignOuts =
   () =>
-  async (dispatch, _getState, { http }) => {
-    // The device is cleared whether or not the server could be told.
-    await Promise.allSettled([http.request({ method: 'POST', url: '/auth/logout' })]);
-    await dispatch(leave());
+  (dispatch, getState, { http }) =>
+    Promise.allSettled(
+      selectUnfinishedSignOuts(getState()).map(async ({ server, key }) => {
+        await http.revoke(server, key);
+        dispatch(signOutFinished(key));
+      }),
+    );
+
+/** The device is cleared at once, whether or not the server can be told now. */
+export const signOut = () => (dispatch) =>
+  Promise.all([dispatch(leave()), dispatch(finishSignOuts())]);
+
+export const followOtherTab =
+  ({ standing, signOut, code }) =>
+  (dispatch, _getState, { http }) => {
+    if (!standing) return dispatch(leaveHere(code));
+    http.join(standing.agent.id);
+    dispatch(signInGranted({ deviceKey: null, signOut }));
+    return dispatch(enter(standing));
+  };
+
+/** Asks the server who we are. Tells whether the sign-in still stands, as it does when offline. */
+export const checkSignIn =
+  () =>
+  async (dispatch, getState, { http }) => {
+    const me = await http.request({ url: '/me' }).catch(() => null);
+    if (me) dispatch(profileReceived(me));
+    return selectMe(getState()) !== null;
   };

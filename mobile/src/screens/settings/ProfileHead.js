@@ -14,7 +14,7 @@ export default function ProfileHead() {
 
   return (
     <View style={styles.head}>
-      <Avatar name={me.displayName} size={96} ring />
+      <Avatar name={me.displayName} photo={me.avatarUrl} size={96} ring />
       <AppText variant="heading" centered style={styles.name}>
         {me.displayName}
       </AppText>

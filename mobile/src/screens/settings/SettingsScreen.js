@@ -4,6 +4,7 @@ import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { space } from '../../theme/tokens';
+import AccountCard from './AccountCard';
 import ProfileHead from './ProfileHead';
 import SignOutCard from './SignOutCard';
 
@@ -15,6 +16,7 @@ export default function SettingsScreen() {
       <Header title={t('tabs.Settings')} />
       <ScrollView contentContainerStyle={[styles.cards, { paddingBottom }]}>
         <ProfileHead />
+        <AccountCard />
         <SignOutCard />
       </ScrollView>
     </Screen>

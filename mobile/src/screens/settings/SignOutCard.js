@@ -1,16 +1,18 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import Card from '../../components/Card';
 import Question from '../../components/Question';
 import Row from '../../components/Row';
+import { selectQueue } from '../../redux/sendQueue';
 import { signOut } from '../../redux/signingIn';
 
 export default function SignOutCard() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [isAsking, setIsAsking] = useState(false);
+  const count = useSelector((state) => selectQueue(state).length);
 
   return (
     <Card>
@@ -19,6 +21,7 @@ export default function SignOutCard() {
         <Question
           danger
           title={t('account.signOutQuestion')}
+          text={count ? t('account.unsent', { count }) : t('account.signOutClears')}
           confirmLabel={t('account.signOut')}
           onConfirm={() => dispatch(signOut())}
           onCancel={() => setIsAsking(false)}

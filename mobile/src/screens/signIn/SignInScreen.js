@@ -1,101 +1,99 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Image } from 'expo-image';
-import Lock from 'lucide-react-native/icons/lock';
+import Clock from 'lucide-react-native/icons/clock';
 import Mail from 'lucide-react-native/icons/mail';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { signInForm } from '../../../../rules/signIn.js';
+import { serverAddress, signInForm } from '../../../../rules/signIn.js';
 import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import FormScreen from '../../components/FormScreen';
+import CredentialsForm from '../../components/CredentialsForm';
 import InlineError from '../../components/InlineError';
 import TextField from '../../components/TextField';
-import { selectOrganization, selectSignInNotice } from '../../redux/session';
-import { signIn } from '../../redux/signingIn';
-import { colors, space } from '../../theme/tokens';
+import { useAttempt } from '../../hooks/useAttempt';
+import { selectEmail, selectOrganization, selectSignInNotice } from '../../redux/session';
+import { serverChoice, signIn } from '../../redux/signingIn';
+import CodeStep from './CodeStep';
+import EntryPage from './EntryPage';
+import { PasswordField, VERBATIM } from './fields';
+import ServerField from './ServerField';
 
-const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
+const withServer = signInForm.extend({ server: serverAddress({ allowsHttp: __DEV__ }) });
+
+/** Why the agent finds themself here. */
+function Notice() {
+  const { t } = useTranslation();
+  const code = useSelector(selectSignInNotice);
+  if (code !== 'sign_in_required') return <InlineError error={code && { code }} />;
+  return <Banner tone="cyan" icon={Clock} text={t('signIn.expired')} />;
+}
 
 export default function SignInScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const notice = useSelector(selectSignInNotice);
+  const [server] = useState(() => dispatch(serverChoice()));
   const orgCode = useSelector(selectOrganization)?.code ?? '';
-  const [error, setError] = useState(notice && { code: notice });
-  const { control, handleSubmit, formState, setFocus } = useForm({
-    resolver: zodResolver(signInForm),
-    defaultValues: { orgCode, email: '', password: '' },
+  const email = useSelector(selectEmail) ?? '';
+  const [awaitingCode, setAwaitingCode] = useState(null);
+  const form = useForm({
+    resolver: zodResolver(server === null ? signInForm : withServer),
+    defaultValues: { server, orgCode, email, password: '' },
   });
-  const submit = handleSubmit((form) => dispatch(signIn(form)).catch(setError));
+  const { control, setFocus } = form;
 
+  const { submit, error, isBusy } = useAttempt(form, (credentials) =>
+    dispatch(signIn(credentials)).catch((problem) => {
+      if (problem.code !== 'two_step_required') throw problem;
+      setAwaitingCode(credentials);
+    }),
+  );
+
+  if (awaitingCode) {
+    return <CodeStep credentials={awaitingCode} onBack={() => setAwaitingCode(null)} />;
+  }
   return (
-    <FormScreen contentStyle={styles.form}>
-      <View style={styles.head}>
-        <View style={styles.tile}>
-          <Image source={require('../../../assets/mark.png')} alt="" style={styles.mark} />
-        </View>
-        <AppText role="heading" variant="display">
-          {t('common.appName')}
-        </AppText>
-        <AppText variant="small" color="muted" centered>
-          {t('signIn.subtitle')}
-        </AppText>
-      </View>
-      <TextField
-        {...VERBATIM}
-        control={control}
-        name="orgCode"
-        label={t('signIn.orgCode')}
-        icon={Store}
-        onSubmitEditing={() => setFocus('email')}
-      />
-      <TextField
-        {...VERBATIM}
-        control={control}
-        name="email"
-        label={t('signIn.email')}
-        icon={Mail}
-        inputMode="email"
-        autoComplete="username"
-        onSubmitEditing={() => setFocus('password')}
-      />
-      <TextField
-        {...VERBATIM}
-        control={control}
-        name="password"
-        label={t('signIn.password')}
-        icon={Lock}
-        secret
-        autoComplete="current-password"
-        onSubmitEditing={submit}
-      />
-      <InlineError error={error} />
-      <Button label={t('signIn.submit')} busy={formState.isSubmitting} onPress={submit} />
+    <EntryPage title={t('common.appName')} subtitle={t('signIn.subtitle')}>
+      {server === null ? null : <ServerField control={control} known={server} />}
+      <CredentialsForm onSubmit={submit}>
+        <TextField
+          {...VERBATIM}
+          control={control}
+          name="orgCode"
+          id="organization"
+          label={t('signIn.orgCode')}
+          icon={Store}
+          autoComplete="off"
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('email')}
+        />
+        <TextField
+          {...VERBATIM}
+          control={control}
+          name="email"
+          id="username"
+          label={t('signIn.email')}
+          icon={Mail}
+          inputMode="email"
+          autoComplete="username"
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <PasswordField
+          control={control}
+          id="password"
+          label={t('signIn.password')}
+          enterKeyHint="go"
+          onSubmitEditing={submit}
+        />
+        {error ? <InlineError error={error} /> : <Notice />}
+        <Button label={t('signIn.submit')} busy={isBusy} onPress={submit} />
+      </CredentialsForm>
       <AppText variant="small" color="muted" centered>
         {t('signIn.askAdministrator')}
       </AppText>
-    </FormScreen>
+    </EntryPage>
   );
 }
-
-const styles = StyleSheet.create({
-  form: {
-    justifyContent: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 440,
-    padding: space.xl,
-  },
-  head: { alignItems: 'center', marginBottom: space.sm },
-  tile: {
-    marginBottom: space.md,
-    padding: space.xl,
-    borderRadius: 28,
-    backgroundColor: colors.wash,
-  },
-  mark: { width: 48, height: 48 },
-});

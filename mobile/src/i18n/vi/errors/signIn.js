@@ -20,4 +20,8 @@ export default {
   two_step_not_on: 'Đăng nhập hai bước chưa được thiết lập',
   two_step_enforced: 'Tổ chức của bạn yêu cầu đăng nhập hai bước',
   photo_unreadable: 'Hãy chọn ảnh JPEG, PNG hoặc WebP',
+  password_mismatch: 'Hai mật khẩu không giống nhau',
+  server_invalid: 'Hãy nhập địa chỉ máy chủ, ví dụ inbox.example.com',
+  server_not_https: 'Địa chỉ phải bắt đầu bằng https://',
+  server_unknown: 'Không có máy chủ Team Inbox nào ở địa chỉ này',
 };

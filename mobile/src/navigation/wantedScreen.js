@@ -1,0 +1,50 @@
+import { CommonActions, getActionFromState, getStateFromPath } from '@react-navigation/native';
+import { useEffect, useSyncExternalStore } from 'react';
+import { Linking } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { checkSignIn } from '../redux/signingIn';
+
+// Outside React, because a tapped notification can arrive before any screen exists.
+const listeners = new Set();
+let wanted = null;
+
+function want(action) {
+  wanted = action;
+  for (const listener of listeners) listener();
+}
+
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Opens a screen over the Inbox: now, or once the agent has signed in. */
+export const openScreen = (name, params) =>
+  want(CommonActions.navigate(name, params, { pop: true }));
+
+function openAddress(url, config) {
+  const path = url?.replace(/^teaminbox:\/\/\/?|^https?:\/\/[^/]+\//, '').replace(/#.*/, '');
+  const state = path && getStateFromPath(path, config);
+  if (state && state.routes.at(-1).name !== 'SignIn') want(getActionFromState(state, config));
+}
+
+/**
+ * Opens what an address or a notification asked for. The wish is kept until the server has
+ * confirmed the sign-in, so one that turns out to have expired does not swallow it.
+ */
+export function useWantedScreen(navigation, config, isInside) {
+  const dispatch = useDispatch();
+  const action = useSyncExternalStore(subscribe, () => wanted);
+
+  useEffect(() => {
+    Linking.getInitialURL().then((url) => openAddress(url, config));
+    const links = Linking.addEventListener('url', ({ url }) => openAddress(url, config));
+    return () => links?.remove();
+  }, [config]);
+
+  useEffect(() => {
+    if (!action || !isInside) return;
+    navigation.dispatch(action);
+    dispatch(checkSignIn()).then((stands) => stands && wanted === action && want(null));
+  }, [action, isInside, navigation, dispatch]);
+}

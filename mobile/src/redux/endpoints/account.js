@@ -1,0 +1,31 @@
+import { api } from '../api';
+import { profileReceived } from '../session';
+
+/** Passwords, keys and codes go straight to the server and back, never through the store. */
+export const postSecret =
+  (url, data) =>
+  (_dispatch, _getState, { http }) =>
+    http.request({ method: 'POST', url, data });
+
+export const changeProfile =
+  (config) =>
+  async (dispatch, _getState, { http }) =>
+    dispatch(profileReceived(await http.request(config))).payload;
+
+// No event announces these, so they are fetched whenever their screen opens.
+const whileShown = { keepUnusedDataFor: 0 };
+
+export const { useDevicesQuery, useTwoStepQuery, useSignOutDeviceMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    devices: build.query({
+      ...whileShown,
+      query: () => '/me/devices',
+      transformResponse: ({ items }) => items,
+    }),
+    twoStep: build.query({ ...whileShown, query: () => '/me/two-step' }),
+    /** Without an id, every other device. */
+    signOutDevice: build.mutation({
+      query: (id) => ({ method: 'DELETE', url: id ? `/me/devices/${id}` : '/me/devices' }),
+    }),
+  }),
+});

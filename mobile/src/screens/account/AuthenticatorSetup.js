@@ -1,0 +1,69 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { twoStepForm } from '../../../../rules/signIn.js';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import InlineError from '../../components/InlineError';
+import OnlineButton from '../../components/OnlineButton';
+import { useAttempt } from '../../hooks/useAttempt';
+import { postSecret } from '../../redux/endpoints/account';
+import { toastShown } from '../../redux/toast';
+import { sizes, space } from '../../theme/tokens';
+import { CodeField } from '../signIn/fields';
+import CopyButton from './CopyButton';
+import QrCode from './QrCode';
+
+/** Hands `secret` to an authenticator app, and turns two-step on with the first code from it. */
+export default function AuthenticatorSetup({ secret: { key, uri }, onDone }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  // A phone cannot scan its own screen.
+  const isPhone = useWindowDimensions().width < sizes.wide;
+  const form = useForm({ resolver: zodResolver(twoStepForm), defaultValues: { code: '' } });
+  const { submit, error, isBusy } = useAttempt(form, async (values) =>
+    onDone(await dispatch(postSecret('/me/two-step', values))),
+  );
+  const openApp = () => Linking.openURL(uri).catch(() => dispatch(toastShown(t('twoStep.noApp'))));
+
+  return (
+    <>
+      <AppText color="soft">{t('twoStep.scan')}</AppText>
+      <Card style={styles.card}>
+        <QrCode text={uri} label={t('twoStep.qr')} />
+        <AppText selectable variant="name" centered style={styles.key}>
+          {key.match(/.{1,4}/g).join(' ')}
+        </AppText>
+        <View style={styles.actions}>
+          <CopyButton label={t('twoStep.copyKey')} text={key} />
+          {isPhone ? (
+            <Button
+              kind="link"
+              icon={ExternalLink}
+              label={t('twoStep.openApp')}
+              onPress={openApp}
+            />
+          ) : null}
+        </View>
+      </Card>
+      <AppText color="soft">{t('twoStep.enter')}</AppText>
+      <CodeField
+        control={form.control}
+        hint={t('account.signsOthersOut')}
+        onSubmitEditing={submit}
+      />
+      <InlineError error={error} />
+      <OnlineButton label={t('twoStep.turnOn')} busy={isBusy} onPress={submit} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', padding: space.sm, paddingTop: space.lg },
+  key: { maxWidth: 220, marginTop: space.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -1,0 +1,45 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { passwordForm } from '../../../../rules/signIn.js';
+import CredentialsForm from '../../components/CredentialsForm';
+import InlineError from '../../components/InlineError';
+import OnlineButton from '../../components/OnlineButton';
+import Sheet from '../../components/Sheet';
+import { useAttempt } from '../../hooks/useAttempt';
+import { postSecret } from '../../redux/endpoints/account';
+import { selectEmail } from '../../redux/session';
+import { space } from '../../theme/tokens';
+import { PasswordField } from '../signIn/fields';
+
+/** Asks for the password, posts it to `url` and hands the answer to `onDone`. */
+export default function PasswordSheet({ title, url, onDone, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const email = useSelector(selectEmail);
+  const form = useForm({ resolver: zodResolver(passwordForm), defaultValues: { password: '' } });
+  const { submit, error, isBusy } = useAttempt(form, async (values) =>
+    onDone(await dispatch(postSecret(url, values))),
+  );
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View style={styles.form}>
+        <CredentialsForm username={email} onSubmit={submit}>
+          <PasswordField
+            autoFocus
+            control={form.control}
+            label={t('twoStep.confirmPassword')}
+            onSubmitEditing={submit}
+          />
+          <InlineError error={error} />
+          <OnlineButton label={t('signIn.continue')} busy={isBusy} onPress={submit} />
+        </CredentialsForm>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ form: { gap: space.lg, padding: space.lg } });

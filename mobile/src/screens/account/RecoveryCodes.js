@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import { space } from '../../theme/tokens';
+import CopyButton from './CopyButton';
+
+export default function RecoveryCodes({ codes, onDone }) {
+  const { t } = useTranslation();
+  const text = codes.join('\n');
+  return (
+    <>
+      <AppText role="heading" aria-level={2} variant="heading">
+        {t('twoStep.codesTitle')}
+      </AppText>
+      <AppText color="soft">{t('twoStep.codesText')}</AppText>
+      <Card style={styles.card}>
+        <AppText selectable variant="message" centered style={styles.codes}>
+          {text}
+        </AppText>
+        <CopyButton label={t('twoStep.copyCodes')} text={text} />
+      </Card>
+      <Button label={t('twoStep.codesSaved')} onPress={onDone} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.sm, paddingTop: space.lg },
+  codes: { lineHeight: 30, letterSpacing: 1 },
+});

@@ -1,0 +1,92 @@
+import ListRestart from 'lucide-react-native/icons/list-restart';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ShieldOff from 'lucide-react-native/icons/shield-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Card from '../../components/Card';
+import EmptyState from '../../components/EmptyState';
+import FormScreen from '../../components/FormScreen';
+import Header from '../../components/Header';
+import InlineError from '../../components/InlineError';
+import OnlineButton from '../../components/OnlineButton';
+import Row from '../../components/Row';
+import SkeletonRows from '../../components/SkeletonRows';
+import { useTwoStepQuery } from '../../redux/endpoints/account';
+import AuthenticatorSetup from './AuthenticatorSetup';
+import PasswordSheet from './PasswordSheet';
+import RecoveryCodes from './RecoveryCodes';
+
+/** What takes the password first. */
+const ROUTES = {
+  setUp: '/me/two-step/key',
+  newCodes: '/me/two-step/recovery-codes',
+  turnOff: '/me/two-step/off',
+};
+
+function Standing({ isOn, isRequired, recoveryCodesLeft, onChoose }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <EmptyState
+        icon={isOn ? ShieldCheck : ShieldOff}
+        title={t(isOn ? 'twoStep.on' : 'twoStep.off')}
+        hint={t(isRequired ? 'twoStep.required' : 'twoStep.why')}
+      />
+      {isOn ? (
+        <Card>
+          <Row
+            opens
+            icon={ListRestart}
+            label={t('twoStep.newCodes')}
+            detail={t('twoStep.codesLeft', { left: recoveryCodesLeft })}
+            onPress={() => onChoose('newCodes')}
+          />
+          {isRequired ? null : (
+            <Row
+              danger
+              icon={ShieldOff}
+              label={t('twoStep.turnOff')}
+              onPress={() => onChoose('turnOff')}
+            />
+          )}
+        </Card>
+      ) : (
+        <OnlineButton label={t('twoStep.setUp')} onPress={() => onChoose('setUp')} />
+      )}
+    </>
+  );
+}
+
+export default function TwoStepScreen() {
+  const { t } = useTranslation();
+  const { data, error, isLoading, refetch } = useTwoStepQuery();
+  const [choice, setChoice] = useState(null);
+  // The server's last answer: a key to set up with, or recovery codes to save.
+  const [answer, setAnswer] = useState(null);
+
+  function show(next) {
+    setChoice(null);
+    setAnswer(next);
+    refetch();
+  }
+
+  return (
+    <FormScreen header={<Header back title={t('twoStep.title')} />}>
+      <InlineError error={error} onRetry={refetch} />
+      {isLoading ? <SkeletonRows count={2} /> : null}
+      {answer?.key ? <AuthenticatorSetup secret={answer} onDone={show} /> : null}
+      {answer?.recoveryCodes ? (
+        <RecoveryCodes codes={answer.recoveryCodes} onDone={() => setAnswer(null)} />
+      ) : null}
+      {data && !answer ? <Standing {...data} onChoose={setChoice} /> : null}
+      {choice ? (
+        <PasswordSheet
+          title={t(`twoStep.${choice}`)}
+          url={ROUTES[choice]}
+          onDone={show}
+          onClose={() => setChoice(null)}
+        />
+      ) : null}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { twoStepForm } from '../../../../rules/signIn.js';
+import Button from '../../components/Button';
+import CredentialsForm from '../../components/CredentialsForm';
+import InlineError from '../../components/InlineError';
+import { useAttempt } from '../../hooks/useAttempt';
+import { signIn } from '../../redux/signingIn';
+import EntryPage from './EntryPage';
+import { CodeField } from './fields';
+
+/** The second step, for `credentials` that the server has found right. */
+export default function CodeStep({ credentials, onBack }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [isRecovery, setIsRecovery] = useState(false);
+  const form = useForm({ resolver: zodResolver(twoStepForm), defaultValues: { code: '' } });
+  const { submit, error, isBusy } = useAttempt(form, ({ code }) =>
+    dispatch(signIn({ ...credentials, code })),
+  );
+
+  function switchKind() {
+    form.reset();
+    setIsRecovery(!isRecovery);
+  }
+
+  return (
+    <EntryPage
+      title={t('twoStep.title')}
+      subtitle={t(isRecovery ? 'twoStep.askRecovery' : 'twoStep.ask')}
+      onBack={onBack}
+    >
+      <CredentialsForm onSubmit={submit}>
+        <CodeField
+          key={isRecovery}
+          autoFocus
+          control={form.control}
+          isRecovery={isRecovery}
+          onSubmitEditing={submit}
+        />
+        <InlineError error={error} />
+        <Button label={t('signIn.continue')} busy={isBusy} onPress={submit} />
+      </CredentialsForm>
+      <Button
+        kind="link"
+        label={t(isRecovery ? 'twoStep.useApp' : 'twoStep.useRecovery')}
+        onPress={switchKind}
+      />
+    </EntryPage>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectNextStep } from '../../redux/session';
+import { proceed, signOut } from '../../redux/signingIn';
+import NewPasswordForm from '../account/NewPasswordForm';
+import EntryPage from './EntryPage';
+import RequiredTwoStep from './RequiredTwoStep';
+import SignInScreen from './SignInScreen';
+
+/** Sign-in, then whatever the server wants done before it opens the rest of the app. */
+export default function EntryScreen() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const nextStep = useSelector(selectNextStep);
+  const onDone = (standing) => dispatch(proceed(standing));
+  const onBack = () => dispatch(signOut());
+
+  if (!nextStep) return <SignInScreen />;
+  if (nextStep === 'twoStep') return <RequiredTwoStep onDone={onDone} onBack={onBack} />;
+  return (
+    <EntryPage title={t('signIn.replaceTitle')} subtitle={t('signIn.replaceText')} onBack={onBack}>
+      <NewPasswordForm isTemporary onDone={onDone} />
+    </EntryPage>
+  );
+}

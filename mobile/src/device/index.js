@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getRandomValues } from 'expo-crypto';
+import { clearCachedMedia } from './mediaFiles';
 import { onChanceOfNetwork } from './network';
 import { onOtherTabWrite } from './otherTabs';
 import { chooseServer, serverUrl } from './serverUrl';
@@ -18,6 +19,7 @@ export const device = {
   storage: AsyncStorage,
   onOtherTabWrite,
   unsentFiles,
+  clearCachedMedia,
   tokenStore,
   serverUrl,
   chooseServer,

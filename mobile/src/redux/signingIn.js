@@ -53,12 +53,12 @@ export const signIn =
 /** Returns to Sign-in. Only an expired sign-in keeps the drafts and the send queue. */
 const leaveHere =
   (code) =>
-  async (dispatch, _getState, { http }) => {
+  async (dispatch, _getState, { device, http }) => {
     const forgetting = http.forgetTokens();
     dispatch(signInEnded(code));
     dispatch(cacheWiped());
     if (code !== 'sign_in_required') dispatch(writingWiped());
-    await forgetting;
+    await Promise.allSettled([forgetting, device.clearCachedMedia()]);
   };
 
 export const leave = (code) => (dispatch) => {

@@ -34,6 +34,7 @@ export function newDevice(shop) {
         }),
       }),
     },
+    clearCachedMedia: jest.fn(),
     tokenStore: {
       usesCookie: false,
       read: async () => tokens,

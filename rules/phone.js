@@ -1,11 +1,16 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { asciiDigits } from './text.js';
 
 // Spaces, punctuation and the unseen marks that come with a pasted number. # and * are keys.
 const SEPARATORS = /(?![#*])[\s\p{P}\p{Cf}\u2212]/gu;
 
+// Where local numbers can be long, as in Indonesia, the library would add the code a second time.
+const lacksOnlyPlus = (compact, country) =>
+  country && /^\d{12}/.test(compact) && compact.startsWith(getCountryCallingCode(country));
+
 function read(compact, country) {
   const local = parsePhoneNumberFromString(compact, country);
+  if (lacksOnlyPlus(compact, country)) return `+${compact}`;
   if (!compact.startsWith('00')) return local?.number ?? compact;
 
   // People write 00 for + even where, as in Thailand, 008 is the way to dial abroad.

@@ -1,5 +1,8 @@
+import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { actAsCustomer } from './customer.js';
+import { Answer } from './faults.js';
+import { serveFiles } from './files.js';
 import { servePage } from './page.js';
 import { platforms } from './platforms/index.js';
 import { createWorld } from './world.js';
@@ -20,6 +23,17 @@ async function listen(app, port) {
 export async function startSimulator({ port = 0, stateFile, clock = () => Date.now() } = {}) {
   const world = createWorld({ stateFile, clock });
   const app = Fastify({ forceCloseConnections: true });
+  await app.register(multipart, {
+    attachFieldsToBody: 'keyValues',
+    limits: { fileSize: 101 * 1024 * 1024 },
+    async onFile(part) {
+      part.value = { bytes: await part.toBuffer(), name: part.filename, mimeType: part.mimetype };
+    },
+  });
+  app.setErrorHandler((error, _request, reply) =>
+    error instanceof Answer ? reply.code(error.status).send(error.body) : reply.send(error),
+  );
+  serveFiles(app, world);
   for (const serve of new Set(Object.values(platforms).map((platform) => platform.serve)))
     serve(app, world);
   servePage(app, world);

@@ -1,5 +1,7 @@
 import { EventEmitter } from 'node:events';
 import fs from 'node:fs';
+import { createFaults } from './faults.js';
+import { createFiles } from './files.js';
 import { platforms } from './platforms/index.js';
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
@@ -32,6 +34,8 @@ export function createWorld({ stateFile, clock }) {
     chats,
     changes,
     changed,
+    files: createFiles(stateFile && `${stateFile}.files`),
+    faults: createFaults(),
     now: clock,
     closed: closing.signal,
     close: () => closing.abort(),

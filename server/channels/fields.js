@@ -16,9 +16,6 @@ export const accountSettings = (shape) =>
       .optional(),
   });
 
-/** What a kind of message becomes when we have no better way to show it. */
-export const unsupported = { text: '', content: { type: 'unsupported' } };
-
 export const listOf = (value) => (Array.isArray(value) ? value : []);
 
 export const isSecretSetting = (name) => /token|secret/i.test(name);

@@ -14,7 +14,11 @@ import * as whatsapp from './whatsapp/index.js';
  * - `disconnect`, `poll`, `consentUrl`, `redeem` and `renew`, where the platform has them
  * - `handshake(settings, query)`, where the platform has one
  * - `isSigned(settings, {headers, body})`: checks a webhook's raw bytes
- * - `read(payload)`: neutral items, `{account, customer: {ids, address, name, phone}, externalId, at, text}`
- * - `send(line, {address, text, reference})`: gives `{externalId}` or throws as in outcomes.js
+ * - `read(payload)`: the neutral items of items.js
+ * - `send(line, {address, text, file, quotes, template, asksPhone, reference, silenceMs})`: sends one
+ *   message, and gives `{externalId}` or throws as in outcomes.js
+ * - `locate(line, file)`: where to download a file of an item from, for download.js
+ * - `nameOf(line, address)`, `replyWindowMs(settings)`, `listTemplates(line)` and
+ *   `templateMessage(template, values)`, where the platform needs them
  */
 export const channels = { messenger, telegram, tiktok, whatsapp };

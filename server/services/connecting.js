@@ -31,9 +31,6 @@ export async function callAccount(context, account, use, { signal } = {}) {
   }
 }
 
-/** What a channel is handed to call its platform for one account. */
-export const lineFor = openStoredLine;
-
 /** Checks an account's settings with its platform and subscribes the webhook. */
 export const connectAccount = (context, account) =>
   callAccount(context, account, (line) =>

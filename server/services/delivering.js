@@ -1,77 +1,123 @@
-import { errorText } from '../../rules/errors/index.js';
-import { channels } from '../channels/index.js';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { NotTaken, Refused } from '../channels/outcomes.js';
 import { conflict, found } from '../core/errors.js';
-import { lineFor } from './connecting.js';
+import { failed, heal, isInDoubt, markTaken, nextPart, NOT_FAILED, partsOf } from './attempts.js';
+import { callPlatform, longestCallMs } from './calling.js';
+import { applyEcho, applyReceipt } from './receipts.js';
 import { changeMessage } from './timeline.js';
 
 const BACK_OFF_MS = [1000, 4000, 16_000, 60_000];
+const LONGEST_WAIT_MS = 5 * 60_000;
 // Time to record the outcome after the platform's own timeout has passed.
 const LEASE_MARGIN_MS = 5000;
-
-const failed = (failureCode, failureReason) => ({ state: 'failed', failureCode, failureReason });
-const UNKNOWN = failed('outcome_unknown', errorText('outcome_unknown'));
-
-const settle = ({ store }, delivery, outcome) =>
-  store.change(delivery.orgId, async (change) => {
-    if (!(await change.deliveries.remove(delivery.id))) return;
-    await changeMessage(change, await change.messages.get(delivery.messageId), outcome);
-  });
+const RECORD_AGAIN_MS = [100, 500, 2000, 5000, 15_000];
 
 /** Takes the lease before the call, so that a crash in mid-call is never mistaken for no call. */
 const begin = ({ store, settings }, due) =>
-  store.change(due.orgId, async ({ deliveries, messages, conversations, channelAccounts }) => {
-    const delivery = await deliveries.lease(due, settings.platformTimeoutMs + LEASE_MARGIN_MS);
+  store.change(due.orgId, async ({ deliveries, messages, conversations, channelAccounts, now }) => {
+    const message = await messages.get(due.messageId);
+    const conversation = await conversations.get(due.conversationId);
+    const part = message ? nextPart(message, conversation.channel) : -1;
+    if (part === -1) return null;
+
+    const callMs = longestCallMs(settings, partsOf(message, conversation.channel)[part]);
+    const delivery = await deliveries.lease(due, callMs + LEASE_MARGIN_MS);
     return (
       delivery && {
         delivery,
-        message: await messages.get(delivery.messageId),
-        conversation: await conversations.get(delivery.conversationId),
-        account: await channelAccounts.get(delivery.accountId),
+        message,
+        conversation,
+        part,
+        startedAt: now,
+        account: await channelAccounts.get(due.accountId),
+        quoted: message.quoteId && (await messages.get(message.quoteId)),
       }
     );
   });
 
-function afterError(context, { delivery }, error) {
-  if (error instanceof Refused) return settle(context, delivery, failed('refused', error.message));
-  if (!(error instanceof NotTaken)) {
-    context.log.warn({ err: error, messageId: delivery.messageId }, 'a send has no known outcome');
-    return settle(context, delivery, UNKNOWN);
+async function applyHeld(change, { held, conversationId }) {
+  for (const item of held) {
+    const apply = item.kind === 'echo' ? applyEcho : applyReceipt;
+    await apply(change, await change.conversations.get(conversationId), item);
   }
+}
 
-  const waitMs = BACK_OFF_MS[delivery.tries - 1];
-  if (waitMs === undefined) {
-    const reason = errorText('platform_unreachable');
-    return settle(context, delivery, failed('platform_unreachable', reason));
+/** What came during the call may already settle the doubt, so the team is told only after that. */
+async function recordDoubt(change, ended, sentAt) {
+  const { messages, events } = change;
+  await messages.update({ id: ended.messageId }, { ...failed('outcome_unknown'), sentAt });
+  await applyHeld(change, ended);
+  const message = await messages.get(ended.messageId);
+  if (isInDoubt(message)) events.add('message.state', messages.view(message));
+}
+
+function tryLater(change, ended, message, { retryAfterMs }) {
+  const backOffMs = BACK_OFF_MS[ended.tries - 1];
+  return backOffMs === undefined || retryAfterMs > LONGEST_WAIT_MS
+    ? changeMessage(change, message, failed('platform_unreachable'))
+    : change.deliveries.resume(ended, { tries: ended.tries, afterMs: retryAfterMs ?? backOffMs });
+}
+
+/** An answer that comes after the call was given up for lost still counts, unless Retry was faster. */
+async function recordLate(change, { conversation, part, message: called }, { taken, error }) {
+  const message = await change.messages.get(called.id);
+  if (!isInDoubt(message) || message.attempt !== called.attempt) return;
+  if (taken) await heal(change, conversation, message, part, taken.externalId);
+  else if (error instanceof Refused)
+    await changeMessage(change, message, failed('refused', error.message));
+}
+
+async function record(change, call, outcome) {
+  const { taken, error } = outcome;
+  const ended = await change.deliveries.end(call.delivery);
+  if (!ended) return recordLate(change, call, outcome);
+
+  const message = await change.messages.get(ended.messageId);
+  if (taken) {
+    const { conversation, part, startedAt: sentAt } = call;
+    const { state } = await markTaken(change, conversation, message, part, { ...taken, sentAt });
+    if (state === 'sending') await change.deliveries.resume(ended, { tries: 0, afterMs: 0 });
+  } else if (error instanceof Refused) {
+    await changeMessage(change, message, failed('refused', error.message));
+  } else if (error instanceof NotTaken) {
+    await tryLater(change, ended, message, error);
+  } else {
+    return recordDoubt(change, ended, call.startedAt);
   }
-  return context.store.change(delivery.orgId, ({ deliveries }) =>
-    deliveries.postpone(delivery.id, error.retryAfterMs ?? waitMs),
-  );
+  await applyHeld(change, ended);
 }
 
 /** Makes one call to the platform. It is tried again only if it certainly did not take the message. */
 export async function deliver(context, due) {
-  const job = await begin(context, due);
-  if (!job) return;
+  const call = await begin(context, due);
+  if (!call) return;
 
-  const { delivery, message, conversation, account } = job;
-  const outgoing = {
-    address: JSON.parse(conversation.address),
-    text: message.text,
-    reference: delivery.id,
-  };
-  await channels[account.kind].send(lineFor(context, account), outgoing).then(
-    ({ externalId }) => settle(context, delivery, { state: 'sent', externalId }),
-    (error) => afterError(context, job, error),
+  const outcome = await callPlatform(context, call).then(
+    (taken) => ({ taken }),
+    (error) => ({ error }),
+  );
+  const { error: err } = outcome;
+  if (err && !(err instanceof Refused || err instanceof NotTaken))
+    context.log.warn({ err, messageId: due.messageId }, 'a send has no known outcome');
+
+  // What the platform answered cannot be asked for again, so one failed write must not lose it.
+  const store = () => context.store.change(due.orgId, (change) => record(change, call, outcome));
+  await RECORD_AGAIN_MS.reduce(
+    (stored, waitMs) => stored.catch(() => sleep(waitMs).then(store)),
+    store(),
   );
 }
 
-export const dueDeliveries = ({ store }, busyAccountIds) =>
-  store.installation().deliveries.due(busyAccountIds, 100);
+export const dueDeliveries = ({ store }, busyAccountIds, limit) =>
+  store.installation().deliveries.due(busyAccountIds, limit);
 
-export async function failAbandonedDeliveries(context) {
-  const abandoned = await context.store.installation().deliveries.abandoned(500);
-  await Promise.all(abandoned.map((delivery) => settle(context, delivery, UNKNOWN)));
+export async function failAbandonedDeliveries({ store }) {
+  const giveUp = (delivery) =>
+    store.change(delivery.orgId, async (change) => {
+      const ended = await change.deliveries.end(delivery);
+      if (ended) await recordDoubt(change, ended, ended.runAt);
+    });
+  await Promise.all((await store.installation().deliveries.abandoned(500)).map(giveUp));
 }
 
 /** Sends a failed message again, as the same message. A second tap while it goes changes nothing. */
@@ -83,7 +129,7 @@ export function retryMessage({ store }, agent, messageId) {
     if (message.state !== 'failed') throw conflict('not_failed');
 
     await deliveries.add(await conversations.get(message.conversationId), message.id);
-    const sending = { state: 'sending', failureCode: null, failureReason: null };
-    return messages.view(await changeMessage(change, message, sending));
+    const again = { ...NOT_FAILED, state: 'sending', attempt: message.attempt + 1 };
+    return messages.view(await changeMessage(change, message, again));
   });
 }

@@ -1,54 +1,80 @@
-import { channelLimits } from '../../rules/channels.js';
-import { NAME_LENGTH } from '../../rules/fields.js';
-import { codePoints } from '../../rules/text.js';
+import { channels } from '../channels/index.js';
+import { linkPhone } from './linking.js';
+import { looksUnnamed, nameCustomer, nameFor } from './naming.js';
+import { announce } from './records.js';
 
-const letters = new Intl.Segmenter();
+/** Ids that a person has left behind still lead to their chat, but are no longer in its address. */
+const isCurrent = (conversation, id) =>
+  Object.values(JSON.parse(conversation.address)).flat().includes(id);
 
-function shortened(name) {
-  let kept = '';
-  for (const { segment } of letters.segment(name.slice(0, NAME_LENGTH * 4))) {
-    if (codePoints(kept + segment) > NAME_LENGTH) break;
-    kept += segment;
-  }
-  return kept.trim();
-}
-
-function nameFor(kind, sender) {
-  const name = shortened((sender.name ?? '').normalize('NFC').trim());
-  if (name) return { name, namedBy: 'platform' };
-  return {
-    name: `${channelLimits[kind].label} customer ${sender.ids[0].slice(-4)}`,
-    namedBy: 'placeholder',
-  };
-}
-
-async function customerFor({ customers, events }, account, sender) {
-  const phoneE164 = sender.phone ?? null;
-  const known = phoneE164 && (await customers.byPhone(phoneE164));
+/** The conversation with a sender on an account, if there is one. */
+export async function findConversation({ conversations }, account, { ids: [surest, ...others] }) {
+  const known = await conversations.byIdentity(account.id, surest);
   if (known) return known;
+  for (const id of others) {
+    const found = await conversations.byIdentity(account.id, id);
+    // A number that its owner gave up, under a user id we never saw, is somebody else now.
+    if (found && isCurrent(found, id)) return found;
+  }
+  return undefined;
+}
 
-  const customer = await customers.add({
+async function addCustomer(change, account, sender) {
+  const customer = await change.customers.add({
     ...nameFor(account.kind, sender),
-    phoneE164,
+    phoneE164: sender.phone ?? null,
     source: account.kind,
   });
-  events.add('customer.updated', customers.view(customer));
+  announce(change, 'customer', customer);
   return customer;
 }
 
-/** The one lasting conversation with a sender on an account, made with their customer if new. */
-export async function conversationWith(change, account, sender) {
-  for (const externalId of sender.ids) {
-    const known = await change.conversations.byIdentity(account.id, externalId);
-    if (known) return known;
-  }
-
-  const customer = await customerFor(change, account, sender);
-  const conversation = await change.conversations.add({
-    account,
-    customer,
-    address: sender.address,
-  });
-  await change.identities.add(conversation, sender.ids);
+export async function addConversation(change, account, customer, { ids, address }) {
+  const conversation = await change.conversations.add({ account, customer, address });
+  await change.identities.claim(conversation, ids);
   return conversation;
+}
+
+/** Makes the one lasting conversation with a new sender, and their customer if that is new too. */
+export async function meetSender(change, account, sender) {
+  const known = sender.phone && (await change.customers.byPhone(sender.phone));
+  const customer = known || (await addCustomer(change, account, sender));
+  const conversation = await addConversation(change, account, customer, sender);
+  if (channels[account.kind].nameOf)
+    await change.lookups.add(conversation, 'name', { replacing: customer.name });
+  return conversation;
+}
+
+async function readdress(change, conversation, sender, address, formerPhone) {
+  await change.identities.add(conversation, sender.ids);
+  await change.conversations.update(conversation, { address: JSON.stringify(address) });
+  if (sender.phone) await linkPhone(change, conversation, sender.phone, formerPhone);
+}
+
+async function usesFormerIds({ conversations }, conversation, [surest]) {
+  if (isCurrent(conversation, surest)) return false;
+  return Boolean(await conversations.byIdentity(conversation.accountId, surest));
+}
+
+/** Keeps what a message newly tells of its sender. Gives the conversation as it then stands. */
+export async function learnAboutSender(change, conversation, sender, ownPhone) {
+  const stored = JSON.parse(conversation.address);
+  const news = Object.entries(sender.address).filter(([key, id]) => id && stored[key] !== id);
+  const isNamed = sender.name && looksUnnamed(conversation);
+  if (news.length === 0 && !isNamed && !ownPhone) return conversation;
+
+  if (isNamed) await nameCustomer(change, conversation.customerId, sender.name);
+  if (news.length > 0 && !(await usesFormerIds(change, conversation, sender.ids)))
+    await readdress(change, conversation, sender, { ...stored, ...Object.fromEntries(news) });
+  // Each step can merge the customer away, so the next starts from what is stored.
+  const latest = () => change.conversations.get(conversation.id);
+  if (ownPhone) await linkPhone(change, await latest(), ownPhone);
+  return latest();
+}
+
+/** Follows a customer to a new number or user id, in the same conversation. */
+export async function followNewIds(change, account, { customer: former, successor }) {
+  const conversation = await findConversation(change, account, former);
+  if (!conversation || !former.ids.some((id) => isCurrent(conversation, id))) return;
+  await readdress(change, conversation, successor, successor.address, former.phone);
 }

@@ -1,25 +1,51 @@
-import { channelLimits } from '../../rules/channels.js';
-import { conversationWith } from './identifying.js';
+import { amend, applyEarlyAmendments, fillPlaceholder } from './amending.js';
+import { findConversation, followNewIds, learnAboutSender, meetSender } from './identifying.js';
+import { incomingFields, timeOf, windowAfter } from './incoming.js';
+import { applyEcho, applyReceipt } from './receipts.js';
+import { changeConversation } from './timeline.js';
 import { appendFromCustomer } from './waiting.js';
 
-async function storeMessage(change, account, { customer, externalId, at, text, content }) {
-  const conversation = await conversationWith(change, account, customer);
-  if (await change.messages.byExternalId(conversation.id, externalId)) return;
+async function storeMessage(change, account, known, item) {
+  const repeated = known && (await change.messages.byExternalId(known.id, item.externalId));
+  if (repeated) return fillPlaceholder(change, known, repeated, item);
 
-  const createdAt = Math.min(at, change.now);
-  const { replyWindowMs } = channelLimits[account.kind];
-  const replyWindowEndsAt =
-    replyWindowMs && Math.max(createdAt + replyWindowMs, conversation.replyWindowEndsAt);
-  await appendFromCustomer(
-    change,
-    conversation,
-    { externalId, text, content, createdAt },
-    { replyWindowEndsAt },
-  );
+  const met = known ?? (await meetSender(change, account, item.customer));
+  const conversation = await learnAboutSender(change, met, item.customer, item.ownPhone);
+  const fields = await incomingFields(change, conversation, item);
+  if (item.kind === 'edit') fields.editedAt = fields.createdAt;
+  const window = windowAfter(account, conversation, fields.createdAt);
+  await appendFromCustomer(change, conversation, fields, window);
+  await applyEarlyAmendments(change, conversation, item.externalId);
+}
+
+async function storeReaction(change, account, conversation, item) {
+  await amend(change, conversation, item);
+  // Only Messenger says that a reaction opens the reply window.
+  if (account.kind === 'messenger' && item.emojis.length > 0)
+    await changeConversation(
+      change,
+      conversation,
+      windowAfter(account, conversation, timeOf(change, item)),
+    );
+}
+
+async function storeItem(change, account, item) {
+  if (item.kind === 'newIds') return followNewIds(change, account, item);
+  const known = await findConversation(change, account, item.customer);
+  // An edit from a stranger is all that we have of their first message.
+  const isFirstWord = !known && item.kind === 'edit' && !item.isEcho;
+  if (item.kind === 'message' || isFirstWord) return storeMessage(change, account, known, item);
+  if (item.kind === 'echo')
+    return applyEcho(change, known ?? (await meetSender(change, account, item.customer)), item);
+
+  if (!known) return;
+  if (item.kind === 'receipt') return applyReceipt(change, known, item);
+  if (item.kind === 'reaction') return storeReaction(change, account, known, item);
+  return amend(change, known, item);
 }
 
 /** Stores a channel's items in one transaction. One that was stored before changes nothing. */
 export const receive = ({ store }, account, items) =>
   store.change(account.orgId, async (change) => {
-    for (const item of items) await storeMessage(change, account, item);
+    for (const item of items) await storeItem(change, account, item);
   });

@@ -1,6 +1,7 @@
 import { conflict, found } from '../core/errors.js';
 import { appendNote } from './notes.js';
 import { composeOutgoing } from './outgoing.js';
+import { learnTemplate } from './templates.js';
 import { appendAnswer } from './waiting.js';
 
 /** Holds a reply that a colleague has overtaken since the last message its sender saw. */
@@ -14,27 +15,34 @@ async function checkNotAnswered({ messages }, agent, conversation, seenSeq) {
  * Stores a reply with its delivery and gives an unassigned chat to the replier. A `clientId` that
  * is already known gets the first result, so a device can resend as often as it needs to.
  */
-export function reply({ store }, agent, conversationId, input) {
-  return store.change(agent.orgId, async (change) => {
-    const { conversations, messages, deliveries } = change;
-    const conversation = found(await conversations.get(conversationId));
-    const known = await messages.byClientId(conversationId, input.clientId);
-    if (known) return { message: messages.view(known), isNew: false };
+export async function storeReply(change, agent, conversationId, input) {
+  const { conversations, messages, deliveries } = change;
+  const conversation = found(await conversations.get(conversationId));
+  const known = await messages.byClientId(conversationId, input.clientId);
+  if (known) return { message: messages.view(known), isNew: false };
 
-    if (input.kind === 'note') {
-      const { message } = await appendNote(change, conversation, agent, input);
-      return { message: messages.view(message), isNew: true };
-    }
-
-    await checkNotAnswered(change, agent, conversation, input.seenSeq);
-    const fields = await composeOutgoing(change, conversation, input);
-    const { message } = await appendAnswer(
-      change,
-      conversation,
-      { ...fields, clientId: input.clientId, sentBy: agent.id, state: 'sending' },
-      { assigneeId: conversation.assigneeId ?? agent.id },
-    );
-    await deliveries.add(conversation, message.id);
+  if (input.kind === 'note') {
+    const { message } = await appendNote(change, conversation, agent, input);
     return { message: messages.view(message), isNew: true };
-  });
+  }
+
+  await checkNotAnswered(change, agent, conversation, input.seenSeq);
+  const fields = await composeOutgoing(change, conversation, input);
+  const { message } = await appendAnswer(
+    change,
+    conversation,
+    { ...fields, clientId: input.clientId, sentBy: agent.id, state: 'sending' },
+    { assigneeId: conversation.assigneeId ?? agent.id },
+  );
+  await deliveries.add(conversation, message.id);
+  return { message: messages.view(message), isNew: true };
+}
+
+export async function reply(context, agent, conversationId, input) {
+  const { store } = context;
+  if (input.template) {
+    const { accountId } = found(await store.read(agent.orgId).conversations.get(conversationId));
+    await learnTemplate(context, agent, accountId, input.template);
+  }
+  return store.change(agent.orgId, (change) => storeReply(change, agent, conversationId, input));
 }

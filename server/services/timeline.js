@@ -2,12 +2,16 @@ import { PREVIEW_LENGTH } from '../../rules/messages.js';
 import { firstCodePoints } from '../../rules/text.js';
 import { fromJson } from '../repositories/rows.js';
 
+function typeOf({ text, attachments, content, referral, deletedAt }) {
+  if (deletedAt) return 'deleted';
+  const type = fromJson(attachments)?.[0]?.type ?? fromJson(content)?.type;
+  return type ?? (referral && !text ? 'referral' : null);
+}
+
 /** A stored message in brief, for its conversation's row and for whatever quotes it. */
-export const glimpseOf = ({ text, attachments, content, deletedAt }) => ({
-  text: firstCodePoints(text, PREVIEW_LENGTH),
-  type: deletedAt
-    ? 'deleted'
-    : (fromJson(attachments)?.[0]?.type ?? fromJson(content)?.type ?? null),
+export const glimpseOf = (message) => ({
+  text: firstCodePoints(message.text, PREVIEW_LENGTH),
+  type: typeOf(message),
 });
 
 export function previewOf(message) {

@@ -71,7 +71,7 @@ function checkToken(account, given, { appsecret_proof: proof }) {
     throw new GraphError(100, 'Invalid appsecret_proof provided in the API argument');
 }
 
-function answer(world, { method, params, headers, query, body }) {
+async function answer(world, { method, params, headers, query, body }) {
   const given = headers.authorization?.replace('Bearer ', '') ?? query.access_token;
   const account = [...world.accounts.values()].find(
     ({ kind, settings }) =>
@@ -81,12 +81,14 @@ function answer(world, { method, params, headers, query, body }) {
 
   const path = [params.id, params.edge].filter(Boolean).join('/');
   const endpoints = { ...subscriptionsOf(account), ...graphProducts[account.kind](account) };
-  const endpoint = endpoints[`${method} ${path}`];
-  if (!endpoint) {
+  // A file or a person is asked for by its own id.
+  const endpoint = endpoints[`${method} ${path}`] ?? endpoints[`${method} *`];
+  const result = await endpoint?.({ world, account, id: path, query, body: body ?? {} });
+  if (!result) {
     const message = `Unsupported ${method.toLowerCase()} request. Object with ID '${params.id}' does not exist`;
     throw new GraphError(100, message, { error_subcode: 33 });
   }
-  return endpoint({ world, account, query, body: body ?? {} });
+  return result;
 }
 
 export function serve(app, world) {

@@ -1,11 +1,10 @@
 import { accountMethods, botOf, botWithToken, ok, refusal } from '../accounts/telegram.js';
-import { digits } from '../ids.js';
+import { fits, sendFile } from '../files.js';
+import { takeSend } from '../sending.js';
+import { messageOf } from './telegramEvents.js';
 
 export { keepForPoll, newAccount } from '../accounts/telegram.js';
-
-export const newCustomer = () => ({ id: digits(10) });
-
-export const newMessageId = (chat) => chat.messages.length + 1;
+export * from './telegramEvents.js';
 
 export const sign = (account, payload) => ({
   body: JSON.stringify(payload),
@@ -14,28 +13,56 @@ export const sign = (account, payload) => ({
     : {},
 });
 
-const messageOf = (chat, from, { id, at, text }) => ({
-  message_id: id,
-  date: Math.floor(at / 1000),
-  from,
-  chat: { id: Number(chat.id), type: 'private', first_name: chat.name },
-  text,
-});
+const badRequest = (why) => refusal(400, `Bad Request: ${why}`);
+const BLOCKED = refusal(403, 'Forbidden: bot was blocked by the user');
+const SLOW_DOWN = refusal(429, 'Too Many Requests: retry after 1');
 
-export function messageEvent(account, chat, message) {
-  account.lastUpdateId = (account.lastUpdateId ?? 640_120_000) + 1;
-  const from = { id: Number(chat.id), is_bot: false, first_name: chat.name };
-  return { update_id: account.lastUpdateId, message: messageOf(chat, from, message) };
+export const faultAnswers = {
+  refusal: [403, BLOCKED],
+  throttle: [429, { ...SLOW_DOWN, parameters: { retry_after: 1 } }],
+};
+
+async function send({ world, account, body }, fields) {
+  const chat = world.findChat(account, ({ id }) => id === String(body.chat_id));
+  if (!chat) return badRequest('chat not found');
+  if (chat.hasBlocked) return BLOCKED;
+
+  // A multipart call carries its objects as JSON strings.
+  const { reply_parameters: given = {}, reply_markup: markup } = body;
+  const quote = typeof given === 'string' ? JSON.parse(given) : given;
+  const quoted = chat.messages.find(({ id }) => id === quote.message_id);
+  if (quote.message_id && !quoted && !quote.allow_sending_without_reply)
+    return badRequest('message to be replied not found');
+  const asksPhone = markup?.keyboard?.flat().some((button) => button.request_contact);
+  const message = await takeSend(world, chat, { ...fields, quoteId: quoted?.id, asksPhone });
+  return ok(messageOf(chat, botOf(account), message));
 }
 
+const sendingFile =
+  (field, type, ...limits) =>
+  (call) => {
+    const { [field]: given, caption = '' } = call.body;
+    const upload = typeof given === 'string' ? call.body[given.replace('attach://', '')] : given;
+    if (!fits(upload, ...limits)) return badRequest(`wrong ${field} file or size`);
+    if (caption.length > 1024) return badRequest('message caption is too long');
+    return send(call, { text: caption, file: call.world.files.add({ ...upload, type }) });
+  };
+
 const methods = {
-  sendMessage({ world, account, body: { chat_id: chatId, text } }) {
-    const chat = world.findChat(account, ({ id }) => id === String(chatId));
-    if (!chat) return refusal(400, 'Bad Request: chat not found');
-    if (chat.hasBlocked) return refusal(403, 'Forbidden: bot was blocked by the user');
-    if (!text?.trim()) return refusal(400, 'Bad Request: message text is empty');
-    if (text.length > 4096) return refusal(400, 'Bad Request: message is too long');
-    return ok(messageOf(chat, botOf(account), world.record(chat, 'business', { text })));
+  sendMessage(call) {
+    const { text } = call.body;
+    if (!text?.trim()) return badRequest('message text is empty');
+    return text.length > 4096 ? badRequest('message is too long') : send(call, { text });
+  },
+
+  sendPhoto: sendingFile('photo', 'photo', 10),
+  sendDocument: sendingFile('document', 'file', 50),
+
+  getFile({ world, account, body: { file_id: id } }) {
+    const file = world.files.get(id);
+    if (file?.accountId !== account.id) return badRequest('invalid file_id');
+    if (!fits(file, 20)) return badRequest('file is too big');
+    return ok({ file_id: id, file_size: file.size, file_path: `documents/${id}` });
   },
 };
 
@@ -52,4 +79,7 @@ export function serve(app, world) {
     const result = await answer(world, request);
     return reply.code(result.error_code ?? 200).send(result);
   });
+  app.get('/file/bot:token/documents/:id', ({ params }, reply) =>
+    sendFile(world, botWithToken(world, params.token) && world.files.get(params.id), reply),
+  );
 }

@@ -1,14 +1,13 @@
 import { createHmac } from 'node:crypto';
 import { businessWithToken, ok, path, refusal, serveAccounts } from '../accounts/tiktok.js';
-import { opaque } from '../ids.js';
+import { startStep } from '../faults.js';
+import { addressOf, fits, withoutBytes } from '../files.js';
+import { takeSend } from '../sending.js';
 
 export { newAccount } from '../accounts/tiktok.js';
+export * from './tiktokEvents.js';
 
 const WINDOW_MS = 48 * 3_600_000;
-
-export const newCustomer = () => ({ id: opaque(), conversationId: opaque() });
-
-export const newMessageId = opaque;
 
 export function sign({ settings }, payload) {
   const body = JSON.stringify(payload);
@@ -19,37 +18,60 @@ export function sign({ settings }, payload) {
   return { body, headers: { 'tiktok-signature': `t=${seconds},s=${signature}` } };
 }
 
-export const messageEvent = (account, chat, { id, at, text }) => ({
-  client_key: account.settings.appId,
-  event: 'im_receive_msg',
-  create_time: Math.floor(at / 1000),
-  user_openid: account.id,
-  content: JSON.stringify({
-    from: chat.name,
-    to: account.name,
-    unique_identifier: chat.id,
-    from_user: { id: chat.id, role: 'personal_account' },
-    to_user: { id: account.id, role: 'business_account' },
-    conversation_id: chat.conversationId,
-    message_id: id,
-    timestamp: at,
-    type: 'text',
-    text: { body: text },
-    message_tag: { source: 'APP' },
-  }),
-});
+const invalid = (name) => refusal(40002, `Param ${name} is invalid.`);
+const BLOCKED = refusal(40064, 'The message was blocked by the direct message rules.');
 
-function send({ world, account, body }) {
-  const text = body.text?.body;
-  const chat = world.findChat(account, ({ conversationId }) => conversationId === body.recipient);
-  if (body.recipient_type !== 'CONVERSATION' || !chat)
-    return refusal(40002, 'Param recipient is invalid.');
-  if (body.message_type !== 'TEXT' || !text || text.length > 6000)
-    return refusal(40002, 'Param text is invalid.');
-  if (chat.hasBlocked || world.sinceCustomerWrote(chat) > WINDOW_MS) {
-    return refusal(40064, 'The message was blocked by the direct message rules.');
+export const faultAnswers = {
+  refusal: [200, BLOCKED],
+  throttle: [200, refusal(40100, 'Requests made too frequently.')],
+};
+
+const chatAt = (world, account, id) =>
+  world.findChat(account, ({ conversationId }) => conversationId === id);
+
+function fieldsOf(world, account, body) {
+  const { message_type: type, text, image, referenced_message_info: quote } = body;
+  if (type === 'TEXT') {
+    const isGood = !image && text?.body && text.body.length <= 6000;
+    return isGood && { text: text.body, quoteId: quote?.referenced_message_id };
   }
-  return ok({ message: { message_id: world.record(chat, 'business', { text }).id } });
+  const file = type === 'IMAGE' && !text && !quote && world.files.get(image?.media_id);
+  return file?.accountId === account.id && { text: '', file: withoutBytes(file) };
+}
+
+async function send({ world, account, body }) {
+  const chat = chatAt(world, account, body.recipient);
+  if (body.recipient_type !== 'CONVERSATION' || !chat) return invalid('recipient');
+  const fields = fieldsOf(world, account, body);
+  if (!fields) return invalid('message_type');
+  if (chat.hasBlocked || world.sinceCustomerWrote(chat) > WINDOW_MS) return BLOCKED;
+  return ok({ message: { message_id: (await takeSend(world, chat, fields)).id } });
+}
+
+async function upload({ world, account, body: { media_type: type, file } }) {
+  if (type !== 'IMAGE' || !fits(file, 3, /^image\/(jpeg|png)$/))
+    return refusal(40908, 'The file type or size is not supported.');
+  await startStep(world, account.id, 'upload', faultAnswers);
+  return ok({ media_id: world.files.add({ ...file, type: 'photo', accountId: account.id }).id });
+}
+
+function download({ world, account, body }) {
+  const { messages = [] } = chatAt(world, account, body.conversation_id) ?? {};
+  const { file } = messages.find(({ id }) => id === body.message_id) ?? {};
+  const type = { photo: 'IMAGE', video: 'VIDEO' }[file?.type];
+  if (!type || file.id !== body.media_id || type !== body.media_type) return invalid('media_id');
+  return ok({ download_url: addressOf(account, file) });
+}
+
+async function listContent({ world, account, query }) {
+  const chat = chatAt(world, account, query.conversation_id);
+  if (!chat) return invalid('conversation_id');
+  await startStep(world, chat.id, 'profile', faultAnswers);
+  const participants = [
+    { id: account.id, role: 'BUSINESS_ACCOUNT', display_name: account.name },
+    { id: chat.id, role: 'PERSONAL_ACCOUNT', display_name: chat.name },
+  ];
+  return ok({ messages: [], participants });
 }
 
 export function serve(app, world) {
@@ -65,6 +87,9 @@ export function serve(app, world) {
 
   serveAccounts(app, world);
   app.post(path('business/message/send'), withToken(send));
+  app.post(path('business/message/media/upload'), withToken(upload));
+  app.post(path('business/message/media/download'), withToken(download));
+  app.get(path('business/message/content/list'), withToken(listContent));
   app.get(
     path('business/message/conversation/list'),
     withToken(() => ok({ conversations: [], has_more: false, cursor: 0 })),

@@ -1,7 +1,26 @@
+import { startStep } from '../faults.js';
+import { addressOf, fits, withoutBytes } from '../files.js';
 import { digits, token } from '../ids.js';
+import { takeSend } from '../sending.js';
 import { GraphError, graphProducts, subscribe } from './graph.js';
+import { userIdOf } from './whatsappEvents.js';
+import { listTemplates, renderTemplate } from './whatsappTemplates.js';
 
 export { enterCallback, serve, sign } from './graph.js';
+export * from './whatsappEvents.js';
+
+const WINDOW_MS = 24 * 3_600_000;
+const WINDOW_CLOSED = {
+  code: 131047,
+  details:
+    'Message failed to send because more than 24 hours have passed since the customer last replied to this number.',
+};
+const MEDIA = {
+  image: ['photo', 5, /^image\/(jpeg|png)$/],
+  video: ['video', 16, /^video\/(mp4|3gpp)$/],
+  audio: ['audio', 16, /^audio\/(aac|amr|mpeg|mp4|ogg)$/],
+  document: ['file', 100, /^(text\/plain|application\/(pdf|msword|vnd\.(ms-|openxml).+))$/],
+};
 
 export function newAccount() {
   const id = digits(15);
@@ -9,73 +28,86 @@ export function newAccount() {
   return { id, settings: { phoneNumberId: id, businessAccountId: digits(15), ...secrets } };
 }
 
-export const newCustomer = ({ phone }) => ({
-  id: `VN.${digits(16)}`,
-  waId: phone?.replace(/\D/g, '') || undefined,
-});
-
-export const newMessageId = () => `wamid.${token()}`;
-
-const envelope = ({ settings }, value) => ({
-  object: 'whatsapp_business_account',
-  entry: [
-    {
-      id: settings.businessAccountId,
-      changes: [
-        {
-          field: 'messages',
-          value: {
-            messaging_product: 'whatsapp',
-            metadata: {
-              display_phone_number: '842835550100',
-              phone_number_id: settings.phoneNumberId,
-            },
-            ...value,
-          },
-        },
-      ],
-    },
-  ],
-});
-
-export const messageEvent = (account, chat, { id, at, text }) =>
-  envelope(account, {
-    contacts: [{ profile: { name: chat.name }, wa_id: chat.waId, user_id: chat.id }],
-    messages: [
-      {
-        from: chat.waId,
-        from_user_id: chat.id,
-        id,
-        timestamp: String(Math.floor(at / 1000)),
-        type: 'text',
-        text: { body: text },
-      },
-    ],
-  });
-
-const refusal = (code, title, details) =>
-  new GraphError(code, `(#${code}) ${title}`, {
+const refusal = (code, details) =>
+  new GraphError(code, `(#${code}) Request failed`, {
     error_data: { messaging_product: 'whatsapp', details },
   });
 
-function send({ world, account, body }) {
-  const text = body.text?.body;
-  if (body.messaging_product !== 'whatsapp')
-    throw refusal(100, 'Invalid parameter', 'messaging_product is required');
-  if (!text || text.length > 4096)
-    throw refusal(100, 'Invalid parameter', 'text.body must be 1 to 4096 characters');
+function refuse(code, details) {
+  throw refusal(code, details);
+}
 
-  const chat = world.findChat(account, ({ id, waId }) =>
-    body.to ? body.to === `+${waId}` : body.recipient === id,
+export const faultAnswers = {
+  refusal: [400, refusal(131026, 'Message undeliverable.').body],
+  throttle: [400, refusal(130429, 'Cloud API message throughput has been reached.').body],
+};
+
+function checkLength(text, limit) {
+  if (!text || text.length > limit) refuse(100, `text must be 1 to ${limit} characters`);
+  return text;
+}
+
+function mediaIn(world, account, type, { id, caption, filename }) {
+  const [kind, ...limits] = MEDIA[type];
+  const file = world.files.get(id);
+  if (file?.accountId !== account.id || !fits(file, ...limits))
+    refuse(131053, `That media cannot be sent as ${type}`);
+  if (caption !== undefined) checkLength(caption, type === 'audio' ? 0 : 1024);
+  return { text: caption ?? '', file: { ...withoutBytes(file), type: kind, name: filename } };
+}
+
+function fieldsOf(world, account, { type, [type]: content = {} }) {
+  if (type === 'text') return { text: checkLength(content.body, 4096) };
+  if (type === 'template')
+    return { text: renderTemplate(account, content, refuse), template: content.name };
+  if (Object.hasOwn(MEDIA, type)) return mediaIn(world, account, type, content);
+  if (content.type !== 'request_contact_info' || content.action?.name !== content.type)
+    refuse(131051, 'Unsupported message type');
+  return { text: checkLength(content.body?.text, 1024), asksPhone: true };
+}
+
+function recipientOf(world, account, { to, recipient }) {
+  const known = world.findChat(account, (chat) =>
+    to ? to === `+${chat.waId}` : recipient === userIdOf(chat),
   );
-  if (!chat || chat.hasBlocked)
-    throw refusal(131026, 'Message undeliverable', 'Message undeliverable.');
+  const isNumber = /^\+\d{8,15}$/.test(to);
+  const chat = known ?? (isNumber && world.addChat(account.id, { name: to, phone: to }));
+  if (!chat || chat.hasBlocked) refuse(131026, 'Message undeliverable.');
+  return chat;
+}
 
-  const { id } = world.record(chat, 'business', { text });
+async function send({ world, account, body }) {
+  if (body.messaging_product !== 'whatsapp') refuse(100, 'messaging_product is required');
+  if (body.biz_opaque_callback_data?.length > 512) refuse(100, 'callback data is too long');
+  const fields = fieldsOf(world, account, body);
+  const chat = recipientOf(world, account, body);
+  // Outside the window the call succeeds all the same, and a failed status follows.
+  const isLate = !fields.template && world.sinceCustomerWrote(chat) > WINDOW_MS;
+
+  const { id } = await takeSend(world, chat, {
+    ...fields,
+    quoteId: body.context?.message_id,
+    reference: body.biz_opaque_callback_data,
+    failure: isLate ? WINDOW_CLOSED : undefined,
+  });
   const contact = body.to
     ? { input: body.to, wa_id: chat.waId }
-    : { input: body.recipient, user_id: chat.id };
+    : { input: body.recipient, user_id: userIdOf(chat) };
   return { messaging_product: 'whatsapp', contacts: [contact], messages: [{ id }] };
+}
+
+async function upload({ world, account, body: { messaging_product: product, type, file } }) {
+  const isTaken = Object.values(MEDIA).some(([, ...limits]) => fits(file, ...limits));
+  if (product !== 'whatsapp' || !isTaken || type !== file.mimeType)
+    refuse(100, 'Param file must be a file of a supported type and size');
+  await startStep(world, account.id, 'upload', faultAnswers);
+  return { id: world.files.add({ ...file, accountId: account.id }).id };
+}
+
+function describeMedia({ world, account, id }) {
+  const file = world.files.get(id);
+  if (file?.accountId !== account.id) return undefined;
+  return { id, url: addressOf(account, file), mime_type: file.mimeType, file_size: file.size };
 }
 
 graphProducts.whatsapp = ({ name, settings: { phoneNumberId, businessAccountId } }) => ({
@@ -85,5 +117,8 @@ graphProducts.whatsapp = ({ name, settings: { phoneNumberId, businessAccountId }
     display_phone_number: '+84 28 3555 0100',
   }),
   [`POST ${phoneNumberId}/messages`]: send,
+  [`POST ${phoneNumberId}/media`]: upload,
+  [`GET ${businessAccountId}/message_templates`]: listTemplates,
   [`POST ${businessAccountId}/subscribed_apps`]: subscribe,
+  'GET *': describeMedia,
 });

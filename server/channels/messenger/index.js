@@ -1,4 +1,5 @@
 export { handshake, isSigned } from '../meta/webhook.js';
 export * from './account.js';
+export * from './lookUp.js';
 export { read } from './read.js';
-export { send } from './send.js';
+export { replyWindowMs, send } from './send.js';

@@ -1,12 +1,36 @@
+import { channelLimits } from '../../../rules/channels.js';
+import { formWith } from '../uploads.js';
 import { call } from './account.js';
 
-export async function send(line, { address, text, reference }) {
+const STANDARD_WINDOW_MS = channelLimits.messenger.replyWindowMs;
+const HUMAN_AGENT_WINDOW_MS = 7 * STANDARD_WINDOW_MS;
+// So that a reply in the window's last moments does not arrive untagged just after it.
+const MARGIN_MS = 60_000;
+
+export const replyWindowMs = ({ humanAgent }) =>
+  humanAgent ? HUMAN_AGENT_WINDOW_MS : STANDARD_WINDOW_MS;
+
+const messagingType = ({ humanAgent }, silenceMs) =>
+  humanAgent && silenceMs > STANDARD_WINDOW_MS - MARGIN_MS
+    ? { messaging_type: 'MESSAGE_TAG', tag: 'HUMAN_AGENT' }
+    : { messaging_type: 'RESPONSE' };
+
+function messageOf({ text, file, asksPhone }) {
+  if (file)
+    return { attachment: { type: file.type === 'photo' ? 'image' : file.type, payload: {} } };
+  return { text, ...(asksPhone && { quick_replies: [{ content_type: 'user_phone_number' }] }) };
+}
+
+export async function send(line, outgoing) {
+  const { address, file, quotes, reference, silenceMs } = outgoing;
+  const fields = {
+    recipient: { id: address.psid },
+    ...messagingType(line.settings, silenceMs),
+    message: { ...messageOf(outgoing), metadata: reference },
+    reply_to: quotes && { mid: quotes },
+  };
   const answer = await call(line, `${line.settings.pageId}/messages`, {
-    body: {
-      recipient: { id: address.psid },
-      messaging_type: 'RESPONSE',
-      message: { text, metadata: reference },
-    },
+    body: file ? formWith('filedata', file, fields) : fields,
   });
   return { externalId: answer.message_id };
 }

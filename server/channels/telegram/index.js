@@ -1,3 +1,4 @@
 export * from './account.js';
+export * from './lookUp.js';
 export { read } from './read.js';
 export { send } from './send.js';

@@ -1,6 +1,27 @@
 import { callBot } from './bot.js';
 
-export async function send(line, { address, text }) {
-  const sent = await callBot(line, (api) => api.sendMessage(Number(address.chatId), text));
+const LONGEST_PHOTO_RATIO = 20;
+
+const PHONE_KEYBOARD = {
+  keyboard: [[{ text: 'Share my number', request_contact: true }]],
+  one_time_keyboard: true,
+  resize_keyboard: true,
+};
+
+const goesAsPhoto = ({ type, width, height }) =>
+  type === 'photo' && Math.max(width / height, height / width) <= LONGEST_PHOTO_RATIO;
+
+export async function send(line, { address, text, file, quotes, asksPhone }) {
+  const chatId = Number(address.chatId);
+  const options = {
+    reply_parameters: quotes && { message_id: Number(quotes), allow_sending_without_reply: true },
+    reply_markup: asksPhone ? PHONE_KEYBOARD : undefined,
+  };
+  const sent = await callBot(line, (api, { InputFile }) => {
+    if (!file) return api.sendMessage(chatId, text, options);
+    const upload = new InputFile(() => file.blob.stream(), file.name);
+    const method = goesAsPhoto(file) ? 'sendPhoto' : 'sendDocument';
+    return api[method](chatId, upload, { ...options, caption: text || undefined });
+  });
   return { externalId: String(sent.message_id) };
 }

@@ -1,13 +1,27 @@
+import { Refused } from '../outcomes.js';
+import { formWith, nothingWasSent } from '../uploads.js';
 import { call } from './api.js';
 
-export async function send(line, { address, text }) {
+async function contentOf(line, { text, file, quotes }) {
+  if (!file) {
+    const quote = quotes && { referenced_message_id: quotes };
+    return { message_type: 'TEXT', text: { body: text }, referenced_message_info: quote };
+  }
+  const { media_id: mediaId } = await call(line, 'business/message/media/upload', {
+    body: formWith('file', file, { business_id: line.settings.businessId, media_type: 'IMAGE' }),
+  }).catch(nothingWasSent);
+  return { message_type: 'IMAGE', image: { media_id: mediaId } };
+}
+
+export async function send(line, outgoing) {
+  const { conversationId } = outgoing.address;
+  if (!conversationId) throw new Refused('TikTok takes an answer to this only in its own app');
   const { message } = await call(line, 'business/message/send', {
     body: {
       business_id: line.settings.businessId,
       recipient_type: 'CONVERSATION',
-      recipient: address.conversationId,
-      message_type: 'TEXT',
-      text: { body: text },
+      recipient: conversationId,
+      ...(await contentOf(line, outgoing)),
     },
   });
   return { externalId: message.message_id };

@@ -1,34 +1,107 @@
-import { listOf, unsupported } from '../fields.js';
+import { listOf } from '../fields.js';
+import { eachOf, reader } from '../items.js';
+import { readBody } from './readBody.js';
 
-function senderOf(message, contacts) {
-  const isSender = (card) =>
-    (card.user_id && card.user_id === message.from_user_id) ||
-    (card.wa_id && card.wa_id === message.from);
-  const contact =
-    contacts.find(isSender) ?? (message.from || message.from_user_id ? {} : contacts[0]);
-  const userId = message.from_user_id ?? contact.user_id;
-  const waId = message.from ?? contact.wa_id;
+const FIELDS = ['messages', 'smb_message_echoes', 'standby'];
+
+const known = (userId, waId, name) => ({
+  ids: [...new Set([userId, waId])].filter(Boolean),
+  address: { userId: userId || undefined, waId: waId || undefined },
+  name,
+  phone: waId && `+${waId}`,
+});
+
+/** Either id can be missing from an item and present on its entry in `contacts`. */
+function customerOf(userId, waId, contacts) {
+  const fits = (card) => (userId && card?.user_id === userId) || (waId && card?.wa_id === waId);
+  const card = contacts.find(fits) ?? (userId || waId ? {} : contacts[0]);
+  const { name, username } = card.profile ?? {};
+  return known(userId || card.user_id, waId || card.wa_id, name || username);
+}
+
+const timeOf = ({ timestamp }) => timestamp * 1000;
+
+function readAmendment({ type, edit, revoke }) {
+  if (type === 'revoke') return { kind: 'deletion', externalId: revoke.original_message_id };
+  if (type !== 'edit') return null;
+  return { kind: 'edit', externalId: edit.original_message_id, ...readBody(edit.message) };
+}
+
+function readNewIds({ from, from_user_id: fromUserId, system }) {
+  const userId = system.user_id ?? system.new_user_id;
+  const waId = system.wa_id ?? system.new_wa_id;
+  if (!userId && !waId) return null;
+  const customer = known(system.previous_user_id ?? fromUserId, from);
+  return { kind: 'newIds', customer, successor: known(userId, waId) };
+}
+
+function referralOf({ referral, context }) {
+  if (referral)
+    return { source: referral.source_type, title: referral.headline, url: referral.source_url };
+  const product = context?.referred_product;
+  return product && { source: 'product', title: product.product_retailer_id };
+}
+
+const wholeMessage = (message) => ({
+  externalId: message.id,
+  quotes: message.context?.id,
+  ...readBody(message),
+});
+
+function readMessage(message, contacts) {
+  if (message.group_id) return null;
+  if (message.type === 'system') return readNewIds(message);
+  const base = {
+    customer: customerOf(message.from_user_id, message.from, contacts),
+    at: timeOf(message),
+  };
+  if (message.type === 'reaction') {
+    const { message_id: externalId, emoji } = message.reaction;
+    return { ...base, kind: 'reaction', externalId, emojis: emoji ? [emoji] : [] };
+  }
+  const amendment = readAmendment(message);
+  if (amendment) return { ...base, ...amendment };
+  return { ...base, kind: 'message', ...wholeMessage(message), referral: referralOf(message) };
+}
+
+/** What the shop typed in the WhatsApp Business app. Our own sends get statuses, never echoes. */
+function readEcho(echo, contacts) {
+  if (echo.group_id || echo.type === 'reaction') return null;
   return {
-    ids: [userId, waId].filter(Boolean),
-    address: { userId, waId },
-    name: contact.profile?.name,
-    phone: waId && `+${waId}`,
+    customer: customerOf(echo.to_user_id, echo.to, contacts),
+    at: timeOf(echo),
+    isEcho: true,
+    ...(readAmendment(echo) ?? { kind: 'echo', mayBeOurs: false, ...wholeMessage(echo) }),
   };
 }
 
-const readChange = ({ value }) =>
-  listOf(value.messages)
-    .filter((message) => !message.group_id)
-    .map((message) => ({
-      account: value.metadata.phone_number_id,
-      customer: senderOf(message, listOf(value.contacts)),
-      externalId: message.id,
-      at: Number(message.timestamp) * 1000,
-      ...(message.type === 'text' ? { text: message.text.body } : unsupported),
-    }));
+function readStatus(status, contacts) {
+  if (status.recipient_type === 'group') return null;
+  const [error] = listOf(status.errors);
+  return {
+    kind: 'receipt',
+    customer: customerOf(status.recipient_user_id, status.recipient_id, contacts),
+    at: timeOf(status),
+    status: status.status === 'played' ? 'read' : status.status,
+    externalId: status.id,
+    reference: status.biz_opaque_callback_data,
+    reason: error?.error_data?.details || error?.title,
+    code: error?.code,
+  };
+}
 
-export const read = (payload) =>
-  listOf(payload.entry)
-    .flatMap((entry) => listOf(entry.changes))
-    .filter((change) => change.field === 'messages')
-    .flatMap(readChange);
+function readChange({ field, value }) {
+  const account = value.metadata.phone_number_id;
+  if (!FIELDS.includes(field) || !account) return null;
+  const traffic = value.standby ?? value;
+  const contacts = listOf(traffic.contacts);
+  return [
+    ...eachOf(traffic.messages, (message) => readMessage(message, contacts)),
+    ...eachOf(traffic.message_echoes, (echo) => readEcho(echo, contacts)),
+    ...eachOf(traffic.statuses, (status) => readStatus(status, contacts)),
+  ].map((item) => ({ ...item, account }));
+}
+
+export const read = reader((payload) =>
+  eachOf(payload.entry, (entry) => eachOf(entry.changes, readChange)),
+);

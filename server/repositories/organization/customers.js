@@ -1,3 +1,4 @@
+import { phoneForms } from '../../../rules/phoneForms.js';
 import { searchableText } from '../../../rules/search.js';
 import { pageOf } from '../paging.js';
 import { isoTime, newId, updateVersioned } from '../rows.js';
@@ -18,7 +19,12 @@ export default function customers(scope) {
   return {
     /** The id of a customer who was merged leads to the survivor. */
     get: async (id) => (await byId(id)) ?? byId(survivorOf(id)),
-    byPhone: (phoneE164) => all().where('phoneE164', '=', phoneE164).executeTakeFirst(),
+    /** Whoever has the number, or else its other form where WhatsApp writes it differently. */
+    byPhone: (phoneE164) =>
+      all()
+        .where('phoneE164', 'in', phoneForms(phoneE164))
+        .orderBy((eb) => eb('phoneE164', '=', phoneE164), 'desc')
+        .executeTakeFirst(),
 
     page: async ({ q, limit, cursor }) =>
       pageOf(await whereCustomerMatches(scope, all(), q), {

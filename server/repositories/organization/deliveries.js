@@ -1,8 +1,11 @@
-import { newId } from '../rows.js';
+import { fromJson, newId, toJson } from '../rows.js';
+
+const heldIn = (delivery) => fromJson(delivery.held) ?? [];
 
 export default function deliveries({ db, orgId, now, signal }) {
   const update = (id, changes) =>
     db.updateTable('deliveries').set(changes).where('orgId', '=', orgId).where('id', '=', id);
+  const remove = () => db.deleteFrom('deliveries').where('orgId', '=', orgId);
 
   return {
     /** Queues one attempt at a message, behind whatever its conversation already has waiting. */
@@ -36,12 +39,43 @@ export default function deliveries({ db, orgId, now, signal }) {
         .returningAll()
         .executeTakeFirst(),
 
-    postpone: (id, forMs) => update(id, { leasedUntil: null, runAt: now + forMs }).execute(),
-
-    /** Tells whether the delivery was still there, so that only one outcome is recorded. */
-    async remove(id) {
-      const removed = db.deleteFrom('deliveries').where('orgId', '=', orgId).where('id', '=', id);
-      return (await removed.executeTakeFirst()).numDeletedRows > 0;
+    /** Keeps an item until the conversation's call in flight has ended. False when there is none. */
+    async hold(conversationId, item) {
+      const inFlight = await db
+        .selectFrom('deliveries')
+        .select(['id', 'held'])
+        .where('conversationId', '=', conversationId)
+        .where('leasedUntil', 'is not', null)
+        .executeTakeFirst();
+      if (!inFlight) return false;
+      await update(inFlight.id, { held: toJson([...heldIn(inFlight), item]) }).execute();
+      return true;
     },
+
+    /** Removes a leased delivery. Gives it with the items that it held, or nothing if the lease had ended. */
+    async end({ id, leasedUntil }) {
+      const ended = await remove()
+        .where('id', '=', id)
+        .where('leasedUntil', '=', leasedUntil)
+        .returningAll()
+        .executeTakeFirst();
+      return ended && { ...ended, held: heldIn(ended) };
+    },
+
+    /** Puts a delivery that has just ended back in its place in the queue. */
+    resume: (delivery, { tries, afterMs }) =>
+      db
+        .insertInto('deliveries')
+        .values({
+          ...delivery,
+          id: newId(),
+          tries,
+          runAt: now + afterMs,
+          leasedUntil: null,
+          held: null,
+        })
+        .execute(),
+
+    cancel: (messageId) => remove().where('messageId', '=', messageId).execute(),
   };
 }

@@ -40,8 +40,11 @@ async function addShop(installation, code, fields) {
     const known = new Set((await team.somchai.inbox('limit=100')).map(({ id }) => id));
     const writer = customer(kind, person);
     await writer.write(text);
+    // Messenger gives the name only afterwards.
+    const isNamed = (row) =>
+      !writer.chat.name || !row.customer.name.startsWith('Messenger customer');
     const row = await until(async () =>
-      (await team.somchai.inbox()).find(({ id }) => !known.has(id)),
+      (await team.somchai.inbox()).find((found) => !known.has(found.id) && isNamed(found)),
     );
     return { ...writer, id: row.id, customerId: row.customerId };
   }

@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import { clientId, id, idParameter as params } from '../../../rules/fields.js';
+import { templateChoice } from '../../../rules/templates.js';
+import { startConversation } from '../../services/starting.js';
+import { listTemplates } from '../../services/templates.js';
+
+const firstMessage = z.object({ accountId: id, clientId, template: templateChoice });
+
+export default function templateRoutes(app, context) {
+  app.get('/channels/:id/templates', { schema: { params } }, (request) =>
+    listTemplates(context, request.agent, request.params.id),
+  );
+
+  app.post(
+    '/customers/:id/conversations',
+    { schema: { params, body: firstMessage } },
+    async ({ agent, params: { id: customerId }, body }, reply) => {
+      const { conversation, isNew } = await startConversation(context, agent, customerId, body);
+      return reply.code(isNew ? 201 : 200).send(conversation);
+    },
+  );
+}

@@ -1,0 +1,85 @@
+import { unescape } from 'node:querystring';
+import { listOf } from '../fields.js';
+import { bodyOr, placeholder } from '../items.js';
+
+const FILES = new Map(
+  Object.entries({
+    image: 'photo',
+    sticker: 'sticker',
+    video: 'video',
+    audio: 'audio',
+    file: 'file',
+  }),
+);
+const LINKS = ['fallback', 'reel', 'ig_reel', 'post', 'ig_post'];
+
+/** A sticker has come as `image`, as `sticker`, and for a while as both at once. */
+function filesIn(attachments) {
+  const files = new Map();
+  for (const { type, payload } of attachments) {
+    const { url: source, sticker_id: stickerId } = payload;
+    const isPlainFile = type === 'file' && URL.canParse(source);
+    files.set(stickerId ?? source, {
+      type: stickerId ? 'sticker' : FILES.get(type),
+      source,
+      name: isPlainFile ? nameIn(source) : undefined,
+    });
+  }
+  return [...files.values()];
+}
+
+const nameIn = (url) => unescape(new URL(url).pathname.split('/').pop());
+
+function contentOf(attachment) {
+  const { title, url, coordinates } = { ...attachment, ...attachment.payload };
+  if (attachment.type === 'location' && coordinates)
+    return {
+      type: 'location',
+      latitude: coordinates.lat,
+      longitude: coordinates.long,
+      name: title,
+    };
+  if (LINKS.includes(attachment.type) && (url || title)) return { type: 'link', url, title };
+  return placeholder(attachment.type).content;
+}
+
+function quickReply(text, { payload }) {
+  // Messenger does not vouch for this number, so it is shown and links nothing.
+  const isPhone = /^\+\d{8,15}$/.test(payload);
+  const cards = [{ phones: [payload] }];
+  return { text, content: isPhone ? { type: 'contacts', cards } : { type: 'tap' } };
+}
+
+function readMessage({ text, attachments, quick_reply: tapped }) {
+  if (tapped) return quickReply(text, tapped);
+  const isFile = (attachment) => FILES.has(attachment?.type) && attachment.payload?.url;
+  const other = listOf(attachments).find((attachment) => attachment && !isFile(attachment));
+  return {
+    text,
+    files: filesIn(listOf(attachments).filter(isFile)),
+    content: other && contentOf(other),
+  };
+}
+
+export function readBody(message) {
+  const body = bodyOr(message.attachments?.[0]?.type, () => readMessage(message));
+  // The words of a message are kept even when what came with them cannot be read.
+  return typeof message.text === 'string' ? { ...body, text: message.text.toWellFormed() } : body;
+}
+
+export const readTap = ({ title, payload }) =>
+  bodyOr('postback', () => ({ text: title ?? payload, content: { type: 'tap' } }));
+
+export const readCart = ({ note, products }) =>
+  bodyOr('order', () => ({
+    text: note,
+    content: {
+      type: 'cart',
+      items: products.map((product) => ({
+        name: product.name ?? product.retailer_id,
+        qty: product.quantity,
+        unitPrice: product.unit_price,
+        currency: product.currency,
+      })),
+    },
+  }));

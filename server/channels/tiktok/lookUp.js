@@ -1,0 +1,36 @@
+import { call } from './api.js';
+
+// TikTok documents no list of hosts. These are the domains of its API and its content network.
+const domains = [
+  'tiktok.com',
+  'tiktokv.com',
+  'tiktokv.us',
+  'tiktokcdn.com',
+  'tiktokcdn-us.com',
+  'tiktokcdn-eu.com',
+  'ibyteimg.com',
+  'ibytedtos.com',
+];
+
+export async function locate(line, { type, source, address, externalId }) {
+  if (type === 'sticker') return { url: source, domains };
+  const { download_url: url } = await call(line, 'business/message/media/download', {
+    body: {
+      business_id: line.settings.businessId,
+      conversation_id: address.conversationId,
+      message_id: externalId,
+      media_id: source,
+      media_type: type === 'video' ? 'VIDEO' : 'IMAGE',
+    },
+  });
+  return { url, domains, headers: { 'x-user': line.settings.accessToken } };
+}
+
+/** Webhooks carry only the username. */
+export async function nameOf(line, { conversationId }) {
+  if (!conversationId) return undefined;
+  const { participants } = await call(line, 'business/message/content/list', {
+    query: { business_id: line.settings.businessId, conversation_id: conversationId },
+  });
+  return participants?.find(({ role }) => role === 'PERSONAL_ACCOUNT')?.display_name;
+}

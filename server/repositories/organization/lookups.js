@@ -1,0 +1,33 @@
+import { newId } from '../rows.js';
+
+export default function lookups({ db, orgId, now, vault, signal }) {
+  const update = (id, changes) =>
+    db.updateTable('lookups').set(changes).where('orgId', '=', orgId).where('id', '=', id);
+
+  return {
+    /** `details` are sealed, since a file's address lets anyone fetch it. */
+    async add({ id: conversationId, accountId }, kind, details) {
+      const sealedDetails = vault.seal(details);
+      await db
+        .insertInto('lookups')
+        .values({ id: newId(), orgId, conversationId, accountId, kind, sealedDetails, runAt: now })
+        .execute();
+      signal('lookups');
+    },
+
+    /** Counts a try and keeps other workers off for a while. Nothing when one got there first. */
+    async take({ id, tries }, forMs) {
+      const taken = await update(id, { tries: tries + 1, runAt: now + forMs })
+        .where('tries', '=', tries)
+        .where('runAt', '<=', now)
+        .returningAll()
+        .executeTakeFirst();
+      return taken && { ...taken, details: vault.open(taken.sealedDetails) };
+    },
+
+    postpone: (id, forMs) => update(id, { runAt: now + forMs }).execute(),
+
+    remove: (id) =>
+      db.deleteFrom('lookups').where('orgId', '=', orgId).where('id', '=', id).execute(),
+  };
+}

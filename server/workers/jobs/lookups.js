@@ -1,0 +1,22 @@
+import { setMaxListeners } from 'node:events';
+import { dueLookups, lookUp } from '../../services/lookingUp.js';
+import { workPerAccount } from '../perAccount.js';
+
+export default function lookups(context) {
+  const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
+  const fetching = workPerAccount(context, {
+    name: 'lookups',
+    everyMs: 500,
+    places: 4,
+    due: (busy, limit) => dueLookups(context, busy, limit),
+    work: (due) => lookUp(context, due, stopping.signal),
+  });
+
+  return {
+    stop() {
+      stopping.abort();
+      return fetching.stop();
+    },
+  };
+}

@@ -28,6 +28,8 @@ export const proofOf = (token, appSecret) => ({
 
 /** Advice for a refused check: about the app secret, the token, or else `otherwise`. */
 export const adviceFor = (tokenName, otherwise) => (error) => {
+  if (/require an appsecret_proof/i.test(error.message))
+    return 'Switch off "Require app secret" under App settings > Advanced';
   if (/appsecret_proof/i.test(error.message))
     return `appSecret is not the secret of the app that ${tokenName} was made for`;
   return error.problem === 'credentials' ? `${tokenName} is wrong, expired or revoked` : otherwise;

@@ -19,7 +19,9 @@ function isMended({ kind, settings, problem }, { insist, isWebhookUnseen }) {
   if (problem === 'credentials') return true;
   // Only a send shows that sending works, unless the administrator says it is mended.
   if (problem === 'restricted') return insist;
-  return channels[kind].isPolled?.(settings) ? insist : !isWebhookUnseen;
+  // Likewise, only a poll shows that polling works.
+  if (channels[kind].isPolled?.(settings)) return insist || problem === 'subscription';
+  return !isWebhookUnseen;
 }
 
 /**

@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { channels } from '../channels/index.js';
-import { NotTaken, Refused } from '../channels/outcomes.js';
+import { AccountRefused, NotTaken } from '../channels/outcomes.js';
 import { callAccount } from './connecting.js';
 import { explain, recordHealth } from './health.js';
 import { receive } from './receiving.js';
@@ -47,7 +47,7 @@ export async function pollAccount(context, latest, signal) {
   }
 
   async function afterFailedCall(error) {
-    const isLasting = !(error instanceof Refused) && failures >= BACK_OFF_MS.length;
+    const isLasting = !(error instanceof AccountRefused) && failures >= BACK_OFF_MS.length;
     if (isLasting && !signal.aborted && !latest().problem) {
       const problemDetail = explain(kind, error);
       await recordHealth(context, latest(), { problem: 'unreachable', problemDetail });

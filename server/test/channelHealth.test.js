@@ -45,7 +45,7 @@ test('channel check names a revoked token, and a new one mends it', async () => 
   const shop = await openPublicShop();
   shop.atPlatform('whatsapp').settings.accessToken = 'EAAthenewone';
 
-  const checked = await shop.channel('check');
+  const checked = await shop.channel('check', [], { env: { LOG_LEVEL: 'info' } });
   expect(checked.code).toBe(1);
   expect(checked.stderr).toMatch(/^error: WhatsApp "Lotus Tea": accessToken is wrong.*\n$/);
   expect(await problemsSeenBy(shop.mai)).toMatchObject([{ kind: 'whatsapp' }]);

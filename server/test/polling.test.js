@@ -191,3 +191,12 @@ test('removing an account ends its poll', async () => {
   await removeAccount(shop.server.context, await shop.stored(id), { check: true });
   await expect.poll(() => isCut).toBe(true);
 });
+
+test('a Bot API that keeps failing is reported, until it answers again', async () => {
+  let answer = { ok: false, error_code: 429, description: 'Slow', parameters: { retry_after: 0 } };
+  const { shop, begin } = await pollScripted(() => answer);
+  const id = await begin();
+  await expect.poll(() => shop.problemOf(id)).toBe('unreachable');
+  answer = { ok: true, result: [] };
+  await expect.poll(() => shop.problemOf(id)).toBeNull();
+});

@@ -26,7 +26,8 @@
       <h1>The shop's accounts</h1>
       <p>
         Revoke a token, then reply in the app: the whole team gets a banner. Accept the token again
-        and press Retry to clear it. <a href="./">Back to the chats</a>
+        and press Retry to clear it. A dropped webhook stops messages until the demo's next start.
+        <a href="./">Back to the chats</a>
       </p>
       <div id="accounts"></div>
     </main>

@@ -34,6 +34,8 @@ const list = async (context, code) =>
 async function checkAll(context, code, given) {
   const { checkAccounts } = await import('../../services/checking.js');
   const only = given && (await accountOf(context, code, given));
+  // The findings are printed below, so the log need not repeat them.
+  context.log.level = 'error';
   const checked = await checkAccounts(context, await orgIdOf(context, code), only);
   const ailing = checked.filter(({ problem }) => problem);
   if (ailing.length > 0) {

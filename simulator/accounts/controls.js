@@ -1,13 +1,9 @@
 // What can befall an account at its platform, for the page and for tests.
 import * as z from 'zod';
 import { channelLimits } from '../../rules/channels.js';
-import { endPoll, refusal } from './telegram.js';
 
 const EFFECTS = {
-  revoke(account) {
-    account.isRevoked = true;
-    endPoll(account, refusal(401, 'Unauthorized'));
-  },
+  revoke: (account) => (account.isRevoked = true),
   restore: (account) => (account.isRevoked = false),
   unsubscribe: (account) => Object.assign(account, { webhook: null, subscribedFields: null }),
   expire: (account) => (account.tokenEndsAt = 0),

@@ -32,15 +32,19 @@ export function keepForPoll(account, update) {
   endPoll(account);
 }
 
-export const endPoll = (account, answer) => openPolls.get(account)?.(answer);
+const endPoll = (account, answer) => openPolls.get(account)?.(answer);
 
-const nextNews = (account, seconds) =>
+const nextNews = (world, account, seconds) =>
   new Promise((resolve) => {
-    const timer = setTimeout(resolve, seconds * 1000).unref();
-    openPolls.set(account, (answer) => {
+    const timer = setTimeout(end, seconds * 1000).unref();
+    const endIfRevoked = () => account.isRevoked && end(refusal(401, 'Unauthorized'));
+    function end(answer) {
       clearTimeout(timer);
+      world.changes.off('change', endIfRevoked);
       resolve(answer);
-    });
+    }
+    world.changes.on('change', endIfRevoked);
+    openPolls.set(account, end);
   });
 
 const terminatedBy = (what) => refusal(409, `Conflict: terminated by ${what} request`);
@@ -71,12 +75,13 @@ export const accountMethods = {
     return ok(true);
   },
 
-  async getUpdates({ account, body: { offset = 0, timeout = 0, limit = 100 } }) {
+  async getUpdates({ world, account, body: { offset = 0, timeout = 0, limit = 100 } }) {
     if (account.webhook)
       return refusal(409, "Conflict: can't use getUpdates method while webhook is active");
     endPoll(account, terminatedBy('other getUpdates'));
     account.updates = (account.updates ?? []).filter((update) => update.update_id >= offset);
-    const ended = account.updates.length === 0 && (await nextNews(account, Math.min(timeout, 50)));
+    const ended =
+      account.updates.length === 0 && (await nextNews(world, account, Math.min(timeout, 50)));
     return ended || ok(account.updates.slice(0, limit));
   },
 };

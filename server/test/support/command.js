@@ -41,5 +41,5 @@ export async function serveProcess(storage, { args = [], env, through } = {}) {
     child.kill(signal);
     return (await exited)[0];
   }
-  return { url, output, stop };
+  return { url, output, stop, pid: child.pid };
 }

@@ -1,4 +1,4 @@
-import { parse } from '../core/errors.js';
+import { invalid, parse } from '../core/errors.js';
 
 /** Routes declare their input as zod schemas, and get it parsed. */
 export function acceptJson(app) {
@@ -14,5 +14,16 @@ export function acceptJson(app) {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+  // Others, such as axios in Node and curl, send the form type.
+  app.addContentTypeParser(
+    'application/x-www-form-urlencoded',
+    { parseAs: 'string' },
+    (_request, body, done) =>
+      done(
+        body === ''
+          ? null
+          : invalid('invalid_input', { problem: 'send the body as application/json' }),
+      ),
   );
 }

@@ -120,6 +120,15 @@ test('only the creator or a lead cancels, once, and the creator loses the points
   expect(await auditOf(shop, 'order.cancelled')).toEqual([{ agentId: somchai.id }]);
 });
 
+test('a cancellation needs no body, whichever content type a client sends with none', async () => {
+  const { mai, lina } = await shopWithLina();
+  const asForm = { 'content-type': 'application/x-www-form-urlencoded' };
+  const { body: order } = await postOrder(mai, lina.id);
+
+  expect((await mai.post(`/orders/${order.id}/cancel`, undefined, asForm)).status).toBe(200);
+  expect((await mai.post('/orders', {}, asForm)).body.message).toContain('application/json');
+});
+
 test('ties share a rank', async () => {
   const { mai, dara, somchai, lina } = await shopWithLina();
   await postOrder(somchai, lina.id, { unitPrice: 1 });

@@ -178,3 +178,19 @@ test('with the server away, lists can be searched, filtered and opened, and Save
   await shop.restart();
   await expect(button(mai, 'Save')).toBeEnabled();
 });
+
+test('a walk-in is written to first on WhatsApp, with a template', async ({ shop, phoneOf }) => {
+  await addWalkIn(shop.mai);
+  const mai = await phoneOf('mai');
+  await openCustomer(mai, 'Lina Tran');
+  await row(mai, 'Start a WhatsApp chat').click();
+  await row(mai, 'Follow up').click();
+  await field(mai, 'Customer name').fill('Lina');
+  await button(mai, 'Send template').click();
+
+  await expect(shown(mai, /^(Sent|Delivered|Read)$/)).toBeVisible();
+  await expect(shown(mai, /^Hi Lina, we are sorry we missed you/)).toBeVisible();
+  await button(mai, 'Back').click();
+  await expect(row(mai, 'WhatsApp')).toBeVisible();
+  await expect(row(mai, 'Start a WhatsApp chat')).toHaveCount(0);
+});

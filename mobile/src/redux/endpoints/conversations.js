@@ -2,7 +2,7 @@ import { api, byCursor } from '../api';
 import { conversationsReceived } from '../conversations';
 
 /** Rows go to their slice, where they live once; the query keeps only what `kept` returns. */
-const intoSlice =
+export const intoSlice =
   (toRequest, toRows, kept = () => null) =>
   async (argument, { dispatch }, _options, request) => {
     const { data, error } = await request(toRequest(argument));

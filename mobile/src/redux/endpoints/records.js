@@ -1,5 +1,5 @@
 import { api, byCursor } from '../api';
-import { conversationsReceived } from '../conversations';
+import { intoSlice } from './conversations';
 
 const listAt = (url, providesTags) => ({
   infiniteQueryOptions: byCursor,
@@ -19,11 +19,14 @@ const saveAt = (url, invalidatesTags) => ({
   invalidatesTags,
 });
 
+const chatsUrl = (customerId) => `/customers/${customerId}/conversations`;
+
 export const {
   useCustomersInfiniteQuery,
   useCustomerCountQuery,
   useCustomerQuery,
   useCustomerChatsQuery,
+  useStartChatMutation,
   useSaveCustomerMutation,
   useMergeCustomerMutation,
   useDeleteCustomerMutation,
@@ -45,12 +48,18 @@ export const {
     customer: build.query(oneAt('/customers', ['customer'])),
     customerChats: build.query({
       providesTags: ['inSlice'],
-      async queryFn(id, { dispatch }, _options, request) {
-        const { data, error } = await request(`/customers/${id}/conversations`);
-        if (error) return { error };
-        dispatch(conversationsReceived(data.items));
-        return { data: true };
-      },
+      queryFn: intoSlice(
+        chatsUrl,
+        ({ items }) => items,
+        () => true,
+      ),
+    }),
+    startChat: build.mutation({
+      queryFn: intoSlice(
+        ({ customerId, ...data }) => ({ method: 'POST', url: chatsUrl(customerId), data }),
+        Array.of,
+        ({ id }) => id,
+      ),
     }),
     saveCustomer: build.mutation(saveAt('/customers', ['customer'])),
     mergeCustomer: build.mutation({

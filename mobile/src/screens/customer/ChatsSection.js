@@ -7,6 +7,7 @@ import StatusPill from '../../components/StatusPill';
 import { shortMoment } from '../../i18n/dates';
 import { useCustomerChatsQuery } from '../../redux/endpoints/records';
 import Section from './Section';
+import StartChat from './StartChat';
 
 export default function ChatsSection({ customer, chats }) {
   const { t } = useTranslation();
@@ -14,7 +15,12 @@ export default function ChatsSection({ customer, chats }) {
   const query = useCustomerChatsQuery(customer.id, { refetchOnMountOrArgChange: true });
 
   return (
-    <Section title={t('customer.chats')} query={query} empty={t('customer.noChats')}>
+    <Section
+      title={t('customer.chats')}
+      query={query}
+      empty={t('customer.noChats')}
+      footer={<StartChat customer={customer} chats={chats} />}
+    >
       {chats.map(({ id, channel, status, lastMessageAt }) => (
         <Row
           key={id}

@@ -8,7 +8,7 @@ import InlineError from '../../components/InlineError';
 import { space } from '../../theme/tokens';
 
 /** One of the Customer page's lists: its rows, as children, and the state of their `query`. */
-export default function Section({ title, query, empty, addLabel, onAdd, children }) {
+export default function Section({ title, query, empty, addLabel, onAdd, footer, children }) {
   const { t } = useTranslation();
   const waiting = t(query.isError ? 'customer.notLoaded' : 'common.loading');
 
@@ -32,6 +32,7 @@ export default function Section({ title, query, empty, addLabel, onAdd, children
           onPress={() => query.fetchNextPage()}
         />
       ) : null}
+      {footer}
       <InlineError error={query.error} onRetry={query.refetch} />
     </Card>
   );

@@ -20,7 +20,12 @@ async function listen(app, port) {
  * The four platforms' side of the wire, on one loopback port. A server reaches it only through an
  * account's `apiBase`. With `stateFile`, its accounts and chats outlast a restart.
  */
-export async function startSimulator({ port = 0, stateFile, clock = () => Date.now() } = {}) {
+export async function startSimulator({
+  port = 0,
+  stateFile,
+  agents,
+  clock = () => Date.now(),
+} = {}) {
   const world = createWorld({ stateFile, clock });
   const app = Fastify({ forceCloseConnections: true });
   await app.register(multipart, {
@@ -36,7 +41,7 @@ export async function startSimulator({ port = 0, stateFile, clock = () => Date.n
   serveFiles(app, world);
   for (const serve of new Set(Object.values(platforms).map((platform) => platform.serve)))
     serve(app, world);
-  servePage(app, world);
+  servePage(app, world, agents);
   const url = await listen(app, port);
 
   return {

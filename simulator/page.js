@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import files from '@fastify/static';
 import * as z from 'zod';
 import { serveAccountControls } from './accounts/controls.js';
+import { serveAgentControls } from './agentControls.js';
 import { actAsCustomer } from './customer.js';
 import { isCallbackUrl } from './webhooks.js';
 
@@ -12,7 +13,7 @@ const newCustomer = z.object({
 });
 
 /** The page for writing as a customer, and the calls behind it. */
-export function servePage(app, world) {
+export function servePage(app, world, agents) {
   app.register(async (page) => {
     // A site that points its own name at this port must not get to read or write the chats.
     page.addHook('onRequest', async ({ host }, reply) => {
@@ -27,6 +28,7 @@ export function servePage(app, world) {
     });
 
     serveAccountControls(page, world);
+    serveAgentControls(page, agents);
 
     const customerOf = ({ chatId }) => actAsCustomer(world, world.chats.get(chatId));
 

@@ -4,9 +4,10 @@ import { dump, load } from './dump.js';
 import { migrate } from './migrate.js';
 import { createWriter } from './writer.js';
 
-async function openEngine({ databaseUrl, dataDir }, log) {
+async function openEngine({ databaseUrl, dataDir, isStandIn }, log) {
   if (databaseUrl) return (await import('./postgres.js')).openPostgres(databaseUrl, log);
-  return (await import('./sqlite.js')).openSqlite(join(dataDir, 'team-inbox.sqlite'));
+  const file = isStandIn ? ':memory:' : join(dataDir, 'team-inbox.sqlite');
+  return (await import('./sqlite.js')).openSqlite(file);
 }
 
 /** Opens and migrates the database. Nothing outside this folder knows which kind it is. */

@@ -3,6 +3,7 @@ import { isSupportedCountry } from 'libphonenumber-js/min';
 import * as z from 'zod';
 import { orgCode } from '../../rules/signIn.js';
 import { parse, SetupError } from '../core/errors.js';
+import { removeFile } from '../core/mediaFolder.js';
 import { endSignInsOf } from './signingIn.js';
 
 // Long enough for every running server to have read the event log.
@@ -81,7 +82,7 @@ export function changeOrganization({ store }, { id }, input) {
 }
 
 /** Deletes an organization with all it holds, after its connected devices are told to wipe. */
-export async function removeOrganization({ store }, row) {
+export async function removeOrganization({ store, settings }, row) {
   await store.change(row.id, async (change) => {
     for (const agent of await change.agents.list()) {
       await change.agents.update(agent, { disabledAt: change.now });
@@ -89,6 +90,11 @@ export async function removeOrganization({ store }, row) {
     }
   });
   await sleep(NOTICE_MS);
-  await store.change(row.id, ({ organization }) => organization.remove());
+  const fileIds = await store.change(row.id, async ({ organization, storedFiles }) => {
+    const ids = await storedFiles.ids();
+    await organization.remove();
+    return ids;
+  });
+  for (const id of fileIds) await removeFile(settings, id);
   return store.read(row.id).organization.view(row);
 }

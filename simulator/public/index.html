@@ -7,12 +7,14 @@
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="page.css" />
     <script type="module" src="page.js"></script>
+    <script type="module" src="agents.js"></script>
   </head>
   <body>
     <nav>
       <h1>Simulator</h1>
       <p>Write to the shop as a customer. Nothing leaves this machine.</p>
       <p><a href="accounts.html">Revoke a token or drop a webhook</a></p>
+      <details id="agents" hidden><summary>Expire a sign-in or disable an agent</summary></details>
       <form id="new-customer">
         <label
           >Channel

@@ -8,9 +8,10 @@ async function servePlain() {
 }
 
 const serveDemo = async () => (await import('../demo/serve.js')).serveDemo();
+const serveStandIn = async () => (await import('../demo/standIn.js')).serveStandIn();
 
-async function serve({ demo }) {
-  const starting = demo ? serveDemo() : servePlain();
+async function serve({ demo, standIn }) {
+  const starting = standIn ? serveStandIn() : demo ? serveDemo() : servePlain();
   // A signal that comes during the start waits for it, and then stops the server in order.
   let stopping = null;
   const stop = () => starting.then((server) => server.stop()).then(() => process.exit(0));
@@ -27,5 +28,6 @@ export default function serveCommand(program) {
     .command('serve')
     .description('Serve the API, the socket, the webhooks and the web app')
     .option('--demo', 'also run the simulator and a demo organization, kept in ./demo-data')
+    .option('--stand-in', 'the demo in memory, accepting any password; for this machine only')
     .action(serve);
 }

@@ -14,9 +14,9 @@ export default function FormSheet({ isDirty, onClose, children, ...sheet }) {
       {isAsking ? (
         <Question
           danger
-          title={t('typed.discardTitle')}
-          confirmLabel={t('held.discard')}
-          cancelLabel={t('typed.keep')}
+          title={t('editor.discardTitle')}
+          confirmLabel={t('editor.discard')}
+          cancelLabel={t('editor.keepEditing')}
           onConfirm={onClose}
           onCancel={() => setIsAsking(false)}
         />

@@ -1,26 +1,37 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
+import CountBadge from '../components/CountBadge';
 import Icon from '../components/Icon';
 import Tappable from '../components/Tappable';
+import { useInboxCountsQuery } from '../redux/endpoints/teamwork';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import { tabScreens } from './screens';
 
-export default function TabBar({ state, navigation, insets }) {
+/** Floats at the bottom of a phone, and is a rail down the side of a wide screen. */
+export default function TabBar({ state, navigation, insets, isRail }) {
   const { t } = useTranslation();
+  const unread = useInboxCountsQuery({ status: 'active' }).data?.unread;
+  const look = isRail
+    ? [styles.rail, { paddingTop: insets.top + space.sm, paddingLeft: insets.left }]
+    : [styles.bar, { paddingBottom: insets.bottom }];
+
   return (
-    <View style={styles.floor}>
-      <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View style={!isRail && styles.floor}>
+      <View role="tablist" style={look}>
         {tabScreens.map(({ name, icon }, index) => {
           const isCurrent = index === state.index;
           const ink = isCurrent ? 'accent' : 'muted';
+          const count = name === 'Inbox' && unread;
           return (
             <Tappable
               key={name}
               role="tab"
+              aria-label={t(`tabs.${name}`)}
+              accessibilityHint={count ? t('inbox.unread', { count }) : undefined}
               aria-selected={isCurrent}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
+              onPress={() => navigation.navigate(name, state.routes[index].params)}
+              style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
             >
               <Icon of={icon} size={23} color={ink} />
               <AppText
@@ -32,6 +43,7 @@ export default function TabBar({ state, navigation, insets }) {
               >
                 {t(`tabs.${name}`)}
               </AppText>
+              {count ? <CountBadge count={count} style={styles.badge} /> : null}
             </Tappable>
           );
         })}
@@ -59,5 +71,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.bar,
     backgroundColor: colors.tabBar,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, height: sizes.tabBar },
+  rail: { flex: 1, backgroundColor: colors.tabBar },
+  tab: { alignItems: 'center', gap: 2, height: sizes.tabBar },
+  barTab: { flex: 1 },
+  railTab: { width: 84 },
+  badge: { position: 'absolute', top: 5, left: '50%', marginLeft: 5 },
 });

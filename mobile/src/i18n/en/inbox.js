@@ -165,9 +165,7 @@ export const savedReplies = {
   deleteText: 'Nobody on the team will find it any more.',
 };
 
-export const typed = {
-  discardTitle: 'Discard what you typed?',
-  keep: 'Keep editing',
+export const entry = {
   delete: 'Delete',
   deleteTitle: 'Delete “{{name}}”?',
 };

@@ -165,9 +165,7 @@ export const savedReplies = {
   deleteText: 'Cả nhóm sẽ không tìm thấy câu này nữa.',
 };
 
-export const typed = {
-  discardTitle: 'Bỏ nội dung vừa nhập?',
-  keep: 'Sửa tiếp',
+export const entry = {
   delete: 'Xóa',
   deleteTitle: 'Xóa “{{name}}”?',
 };

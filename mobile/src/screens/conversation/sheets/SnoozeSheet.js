@@ -1,10 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { addHours } from 'date-fns/addHours';
+import { isFuture } from 'date-fns/isFuture';
 import { nextMonday } from 'date-fns/nextMonday';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Button from '../../../components/Button';
+import DatePicker from '../../../components/DatePicker';
+import InlineError from '../../../components/InlineError';
 import Row from '../../../components/Row';
 import Sheet from '../../../components/Sheet';
 import { dateAndTime } from '../../../i18n/dates';
@@ -23,10 +27,24 @@ export default function SnoozeSheet(props) {
   const { t } = useTranslation();
   const update = useSheetUpdate(props);
   const [times] = useState(() => timesFrom(new Date()));
+  // Undefined until another time is asked for, and null while its field is empty.
+  const [other, setOther] = useState(undefined);
   const snoozeUntil = (time) => update({ snooze: { until: time?.toISOString() ?? null } });
 
+  const footer = other !== undefined && (
+    <>
+      <DatePicker withTime label={t('snooze.other')} value={other} onChange={setOther} />
+      <InlineError error={!isFuture(other) && { code: 'snooze_in_past' }} />
+      <Button
+        compact
+        label={t('snooze.title')}
+        disabled={!isFuture(other)}
+        onPress={() => snoozeUntil(other)}
+      />
+    </>
+  );
   return (
-    <Sheet title={t('snooze.title')} onClose={props.onClose}>
+    <Sheet title={t('snooze.title')} onClose={props.onClose} footer={footer}>
       <Row label={t('snooze.untilReply')} onPress={() => snoozeUntil(null)} />
       {Object.entries(times).map(([name, time]) => (
         <Row
@@ -36,6 +54,7 @@ export default function SnoozeSheet(props) {
           onPress={() => snoozeUntil(time)}
         />
       ))}
+      <Row opens label={t('snooze.other')} onPress={() => setOther(other ?? times.tomorrow)} />
     </Sheet>
   );
 }

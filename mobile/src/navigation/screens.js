@@ -9,6 +9,8 @@ import ConversationScreen from '../screens/conversation/ConversationScreen';
 import InboxScreen from '../screens/inbox/InboxScreen';
 import OrdersScreen from '../screens/orders/OrdersScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import LabelsScreen from '../screens/teamwork/LabelsScreen';
+import SavedRepliesScreen from '../screens/teamwork/SavedRepliesScreen';
 import { accountScreens } from './accountScreens';
 import { recordScreens } from './recordScreens';
 
@@ -23,6 +25,8 @@ export const tabScreens = [
 /** Screens that open over the tabs. Each `path` is its address under /app/. */
 export const pushedScreens = [
   { name: 'Conversation', path: 'conversations/:conversationId', component: ConversationScreen },
+  { name: 'Labels', path: 'labels', component: LabelsScreen },
+  { name: 'SavedReplies', path: 'saved-replies', component: SavedRepliesScreen },
   ...recordScreens,
   ...accountScreens,
 ];

@@ -4,7 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
@@ -16,23 +16,11 @@ import Tappable from '../../components/Tappable';
 import { useToastOnError } from '../../hooks/useToastOnError';
 import { selectIsOffline } from '../../redux/connection';
 import { useUpdateConversationMutation } from '../../redux/endpoints/conversations';
-import { currentSeenSeq } from '../../redux/heldReplies';
 import { selectMe } from '../../redux/session';
 import { colors, space } from '../../theme/tokens';
 import ConversationControls from './ConversationControls';
 import AssignSheet from './sheets/AssignSheet';
-import LabelsSheet from './sheets/LabelsSheet';
-import MoreSheet from './sheets/MoreSheet';
-import SnoozeSheet from './sheets/SnoozeSheet';
-import StatusSheet from './sheets/StatusSheet';
-
-const SHEETS = {
-  assign: AssignSheet,
-  status: StatusSheet,
-  snooze: SnoozeSheet,
-  labels: LabelsSheet,
-  more: MoreSheet,
-};
+import ChoicesSheet from './sheets/ChoicesSheet';
 
 function CustomerLink({ conversation: { customer, channel } }) {
   const { t } = useTranslation();
@@ -77,13 +65,9 @@ function TakeButton({ conversation: { id }, disabled }) {
 
 export default function ConversationHeader({ conversation, back, onLeave }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
-  const [shown, setShown] = useState(null);
-  const ShownSheet = SHEETS[shown?.name];
-  // A sheet covers the newest messages, so what arrives behind it has not been seen.
-  const open = (name) =>
-    setShown({ name, seenSeq: shown?.seenSeq ?? dispatch(currentSeenSeq(conversation.id)) });
+  const [sheet, open] = useState(null);
+  const close = () => open(null);
 
   return (
     <View style={styles.header}>
@@ -101,12 +85,13 @@ export default function ConversationHeader({ conversation, back, onLeave }) {
         />
       </View>
       <ConversationControls conversation={conversation} disabled={isOffline} onOpen={open} />
-      {ShownSheet ? (
-        <ShownSheet
+      {sheet === 'assign' ? <AssignSheet conversation={conversation} onClose={close} /> : null}
+      {sheet && sheet !== 'assign' ? (
+        <ChoicesSheet
+          step={sheet}
           conversation={conversation}
-          seenSeq={shown.seenSeq}
           onOpen={open}
-          onClose={() => setShown(null)}
+          onClose={close}
           onLeave={onLeave}
         />
       ) : null}

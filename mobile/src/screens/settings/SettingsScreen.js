@@ -4,6 +4,7 @@ import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { space } from '../../theme/tokens';
+import InboxCard from '../teamwork/InboxCard';
 import AccountCard from './AccountCard';
 import ProfileHead from './ProfileHead';
 import SignOutCard from './SignOutCard';
@@ -16,6 +17,7 @@ export default function SettingsScreen() {
       <Header title={t('tabs.Settings')} />
       <ScrollView contentContainerStyle={[styles.cards, { paddingBottom }]}>
         <ProfileHead />
+        <InboxCard />
         <AccountCard />
         <SignOutCard />
       </ScrollView>

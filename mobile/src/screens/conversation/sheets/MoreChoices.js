@@ -4,16 +4,12 @@ import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import Row from '../../../components/Row';
-import Sheet from '../../../components/Sheet';
 import { useToastOnError } from '../../../hooks/useToastOnError';
 import { useMarkUnreadMutation } from '../../../redux/endpoints/conversations';
-import { useSheetUpdate } from './useSheetUpdate';
 
-export default function MoreSheet(props) {
+export default function MoreChoices({ conversation, onOpen, onChange, onClose, onLeave }) {
   const { t } = useTranslation();
-  const { conversation, onOpen, onClose, onLeave } = props;
   const { id, spam } = conversation;
-  const update = useSheetUpdate(props);
   const toastOnError = useToastOnError();
   const [markUnread] = useMarkUnreadMutation();
 
@@ -25,7 +21,7 @@ export default function MoreSheet(props) {
   }
 
   return (
-    <Sheet title={conversation.customer.name} onClose={onClose}>
+    <>
       <Row opens icon={Tag} label={t('labels.title')} onPress={() => onOpen('labels')} />
       <Row opens icon={AlarmClock} label={t('snooze.title')} onPress={() => onOpen('snooze')} />
       <Row icon={MessageSquareDot} label={t('conversation.markUnread')} onPress={leaveUnread} />
@@ -34,8 +30,8 @@ export default function MoreSheet(props) {
         danger={!spam}
         label={t(spam ? 'conversation.notSpam' : 'conversation.markSpam')}
         detail={spam ? null : t('conversation.spamMeaning')}
-        onPress={() => update({ spam: !spam })}
+        onPress={() => onChange({ spam: !spam })}
       />
-    </Sheet>
+    </>
   );
 }

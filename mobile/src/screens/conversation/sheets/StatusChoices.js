@@ -5,23 +5,19 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { shelfOf, statuses } from '../../../../../rules/conversations.js';
 import Row, { ChoiceRow } from '../../../components/Row';
-import Sheet from '../../../components/Sheet';
 import { dateAndTime } from '../../../i18n/dates';
-import { useSheetUpdate } from './useSheetUpdate';
 
 const ICONS = { open: CircleDot, pending: Hourglass, closed: CircleCheck };
 
-export default function StatusSheet(props) {
+export default function StatusChoices({ conversation, onOpen, onChange }) {
   const { t } = useTranslation();
-  const { conversation, onOpen, onClose } = props;
   const { snoozed, snoozedUntil } = conversation;
-  const update = useSheetUpdate(props);
   const snoozeEnd = snoozedUntil
     ? t('snooze.until', { time: dateAndTime(snoozedUntil) })
     : t('snooze.untilReply');
 
   return (
-    <Sheet title={t('status.title')} onClose={onClose}>
+    <>
       {statuses.map((status) => (
         <ChoiceRow
           key={status}
@@ -29,7 +25,7 @@ export default function StatusSheet(props) {
           label={t(`inbox.statuses.${status}`)}
           detail={t(`status.meanings.${status}`)}
           chosen={shelfOf(conversation) === status}
-          onPress={() => update({ status })}
+          onPress={() => onChange({ status })}
         />
       ))}
       <Row
@@ -39,6 +35,6 @@ export default function StatusSheet(props) {
         detail={snoozed ? snoozeEnd : t('snooze.meaning')}
         onPress={() => onOpen('snooze')}
       />
-    </Sheet>
+    </>
   );
 }

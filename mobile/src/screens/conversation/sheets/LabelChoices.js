@@ -1,28 +1,28 @@
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Icon from '../../../components/Icon';
 import InlineError from '../../../components/InlineError';
 import { ChoiceRow } from '../../../components/Row';
-import Sheet from '../../../components/Sheet';
 import { useSetLabelMutation } from '../../../redux/endpoints/conversations';
 import { useLabelsQuery } from '../../../redux/endpoints/teamwork';
-import { tones } from '../../../theme/tokens';
+import { space, tones } from '../../../theme/tokens';
 
-export default function LabelsSheet({ conversation: { id, labelIds }, onClose }) {
+export default function LabelChoices({ conversation: { id, labelIds }, onClose }) {
   const { t } = useTranslation();
   const { data: labels, error, refetch } = useLabelsQuery();
   const [setLabel, saving] = useSetLabelMutation();
 
   const footer = (
-    <>
+    <View style={styles.footer}>
       <InlineError error={error ?? saving.error} onRetry={error && refetch} />
       <Button compact kind="plain" label={t('labels.done')} onPress={onClose} />
-    </>
+    </View>
   );
   return (
-    <Sheet title={t('labels.title')} onClose={onClose} footer={footer}>
+    <>
       {labels?.length === 0 ? (
         <EmptyState icon={Tag} title={t('labels.empty')} hint={t('labels.askLead')} />
       ) : null}
@@ -36,6 +36,11 @@ export default function LabelsSheet({ conversation: { id, labelIds }, onClose })
           onPress={() => setLabel({ id, labelId, isOn: !labelIds.includes(labelId) })}
         />
       ))}
-    </Sheet>
+      {footer}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+});

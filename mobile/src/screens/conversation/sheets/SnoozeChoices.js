@@ -6,13 +6,13 @@ import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import DatePicker from '../../../components/DatePicker';
 import InlineError from '../../../components/InlineError';
 import Row from '../../../components/Row';
-import Sheet from '../../../components/Sheet';
 import { dateAndTime } from '../../../i18n/dates';
-import { useSheetUpdate } from './useSheetUpdate';
+import { space } from '../../../theme/tokens';
 
 const morningOf = (day) => setHours(startOfDay(day), 9);
 
@@ -23,16 +23,15 @@ const timesFrom = (now) => ({
   nextWeek: morningOf(nextMonday(now)),
 });
 
-export default function SnoozeSheet(props) {
+export default function SnoozeChoices({ onChange }) {
   const { t } = useTranslation();
-  const update = useSheetUpdate(props);
   const [times] = useState(() => timesFrom(new Date()));
   // Undefined until another time is asked for, and null while its field is empty.
   const [other, setOther] = useState(undefined);
-  const snoozeUntil = (time) => update({ snooze: { until: time?.toISOString() ?? null } });
+  const snoozeUntil = (time) => onChange({ snooze: { until: time?.toISOString() ?? null } });
 
   const footer = other !== undefined && (
-    <>
+    <View style={styles.footer}>
       <DatePicker withTime label={t('snooze.other')} value={other} onChange={setOther} />
       <InlineError error={!isFuture(other) && { code: 'snooze_in_past' }} />
       <Button
@@ -41,10 +40,10 @@ export default function SnoozeSheet(props) {
         disabled={!isFuture(other)}
         onPress={() => snoozeUntil(other)}
       />
-    </>
+    </View>
   );
   return (
-    <Sheet title={t('snooze.title')} onClose={props.onClose} footer={footer}>
+    <>
       <Row label={t('snooze.untilReply')} onPress={() => snoozeUntil(null)} />
       {Object.entries(times).map(([name, time]) => (
         <Row
@@ -55,6 +54,11 @@ export default function SnoozeSheet(props) {
         />
       ))}
       <Row opens label={t('snooze.other')} onPress={() => setOther(other ?? times.tomorrow)} />
-    </Sheet>
+      {footer}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
+});

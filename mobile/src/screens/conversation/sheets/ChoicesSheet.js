@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import Sheet from '../../../components/Sheet';
+import { useToastOnError } from '../../../hooks/useToastOnError';
+import { useUpdateConversationMutation } from '../../../redux/endpoints/conversations';
+import { currentSeenSeq } from '../../../redux/heldReplies';
+import LabelChoices from './LabelChoices';
+import MoreChoices from './MoreChoices';
+import SnoozeChoices from './SnoozeChoices';
+import StatusChoices from './StatusChoices';
+
+const STEPS = {
+  status: { title: 'status.title', Choices: StatusChoices },
+  snooze: { title: 'snooze.title', Choices: SnoozeChoices },
+  labels: { title: 'labels.title', Choices: LabelChoices },
+  more: { title: 'conversation.more', Choices: MoreChoices },
+};
+
+/** One sheet for steps that lead to each other, since iOS cannot swap one modal for another. */
+export default function ChoicesSheet({ step, ...props }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const toastOnError = useToastOnError();
+  const [update] = useUpdateConversationMutation();
+  const { conversation, onClose } = props;
+  const { title, Choices } = STEPS[step];
+  // The sheet covers the newest messages, so what arrives behind it has not been seen.
+  const [seenSeq] = useState(() => dispatch(currentSeenSeq(conversation.id)));
+
+  // A refusal is told over the chat, where its cause shows.
+  function change(changes) {
+    toastOnError(update({ id: conversation.id, seenSeq, ...changes }));
+    onClose();
+  }
+
+  return (
+    <Sheet title={t(title)} onClose={onClose}>
+      <Choices {...props} onChange={change} />
+    </Sheet>
+  );
+}

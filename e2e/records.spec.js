@@ -1,5 +1,13 @@
 import { addWalkIn, boardOf, listOf, postOrder } from '../server/test/support/records.js';
-import { addCustomer, button, field, fillItem, openCustomer, row } from './records.js';
+import {
+  addCustomer,
+  button,
+  expectOnBoard,
+  field,
+  fillItem,
+  openCustomer,
+  row,
+} from './records.js';
 import { expect, openTab, shown, test } from './support.js';
 
 /** The server gets the next `times` POSTs to `path`, but their answers never arrive. */
@@ -193,4 +201,20 @@ test('a walk-in is written to first on WhatsApp, with a template', async ({ shop
   await button(mai, 'Back').click();
   await expect(row(mai, 'WhatsApp')).toBeVisible();
   await expect(row(mai, 'Start a WhatsApp chat')).toHaveCount(0);
+});
+
+test('a phone set to London sees the shop’s month', async ({ shop, phoneOf }) => {
+  const { id } = await addWalkIn(shop.mai);
+  for (const [time, unitPrice] of [
+    ['2099-01-31T16:00:00Z', 150.5],
+    ['2099-01-31T17:00:00Z', 10],
+  ]) {
+    shop.passTime(Date.parse(time) - shop.now());
+    await postOrder(await shop.signIn('mai'), id, { unitPrice });
+  }
+  const dara = await phoneOf('dara', { timezoneId: 'Europe/London' });
+
+  await expectOnBoard(dara, 'Mai', '+20');
+  await dara.getByRole('radio', { name: 'All time' }).click();
+  await expectOnBoard(dara, 'Mai', '+321');
 });

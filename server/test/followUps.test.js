@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { disableAgent } from '../services/agentAccess.js';
 import { openShop } from './support/index.js';
 import { addWalkIn, listOf } from './support/records.js';
 
@@ -54,4 +55,18 @@ test('a task’s reminder follows its due time, and there is none when it is don
   expect(await titlesOf('done=true')).toEqual(['Called']);
   expect(await edit({ done: false })).toMatchObject({ doneAt: null, remindAt: later });
   expect(await titlesOf(`assigneeId=${dara.id}`)).toEqual(['Called']);
+});
+
+test('a task may stay with a disabled agent, but cannot be given to one', async () => {
+  const { mai, dara, server, organization } = await openShop();
+  const { id: customerId } = await addWalkIn(mai);
+  const fields = { customerId, title: 'Call', dueAt: '2099-01-01T08:00:00Z', assigneeId: dara.id };
+  const { body: task } = await mai.post('/tasks', fields);
+  await disableAgent(server.context, organization, dara.email);
+
+  expect((await mai.patch(`/tasks/${task.id}`, fields)).status).toBe(200);
+  expect((await mai.post('/tasks', fields)).body).toMatchObject({
+    code: 'owner_disabled',
+    field: 'assigneeId',
+  });
 });

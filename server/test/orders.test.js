@@ -1,13 +1,10 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { openShop } from './support/index.js';
 import { addWalkIn, auditOf, boardOf, listOf, postOrder } from './support/records.js';
 
-// Sign-ins must outlast the jumps of the clock.
-const LONG_TOKENS = { env: { ACCESS_TOKEN_SECONDS: '86400' } };
-
-async function shopWithLina(options) {
-  const shop = await openShop(options);
+async function shopWithLina() {
+  const shop = await openShop();
   return { ...shop, shop, lina: await addWalkIn(shop.mai) };
 }
 
@@ -138,14 +135,13 @@ test('ties share a rank', async () => {
 });
 
 test('the month turns at midnight in the shop’s zone, and a later cancellation counts when made', async () => {
-  const { shop, lina } = await shopWithLina(LONG_TOKENS);
-  const setClock = (time) => shop.passTime(Date.parse(time) - shop.now());
-  setClock('2099-01-31T16:00:00Z');
-  const mai = await shop.signIn('mai');
+  onTestFinished(() => vi.useRealTimers());
+  vi.setSystemTime('2027-01-31T16:59:59Z');
+  const { mai, lina } = await shopWithLina();
 
   const { body: january } = await postOrder(mai, lina.id);
   expect(await boardOf(mai)).toEqual(['1 Mai 301']);
-  setClock('2099-01-31T17:00:00Z');
+  vi.setSystemTime('2027-01-31T17:00:00Z');
   expect(await boardOf(mai)).toEqual([]);
 
   await postOrder(mai, lina.id, { unitPrice: 10 });

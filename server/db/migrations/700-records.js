@@ -70,6 +70,7 @@ export async function up({ table, index, addColumn, column }) {
   await index('ordersByTime', 'orders', ['orgId', 'createdAt', 'id']);
   await index('ordersByStatus', 'orders', ['orgId', 'status', 'createdAt', 'id']);
   await index('ordersBySource', 'orders', ['orgId', 'source', 'createdAt', 'id']);
+  await index('ordersByBoth', 'orders', ['orgId', 'status', 'source', 'createdAt', 'id']);
   await index('ordersByCustomer', 'orders', ['customerId', 'orgId', 'createdAt', 'id']);
 
   await table('pointEntries', {

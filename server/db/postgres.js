@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../core/errors.js';
+import { statementNames } from './compiledOnce.js';
 import { postgresSignals } from './postgresSignals.js';
 import { postgresSearchIndex } from './searchIndex.js';
 
@@ -14,7 +15,8 @@ const storable = (value) => (typeof value === 'string' ? value.replaceAll('\0', 
 
 class Client extends pg.Client {
   query(text, values, ...rest) {
-    return super.query(text, Array.isArray(values) ? values.map(storable) : values, ...rest);
+    if (!Array.isArray(values)) return super.query(text, values, ...rest);
+    return super.query({ text, name: statementNames.get(text) }, values.map(storable), ...rest);
   }
 }
 

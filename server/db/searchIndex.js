@@ -50,7 +50,7 @@ export function sqliteSearchIndex(database) {
     async candidates(db, orgId, terms, most) {
       const matching = sql`from searchIndex where searchIndex match ${asTokens(orgId, piecesOfTerms(terms))}`;
       const { rows } =
-        await sql`select count(*) as count from (select 1 ${matching} limit ${most + 1})`.execute(
+        await sql`select count(*) as count from (select 1 ${matching} limit ${sql.lit(most + 1)})`.execute(
           db,
         );
       return rows[0].count > most ? null : sql`(select id ${matching})`;
@@ -78,7 +78,9 @@ export const postgresSearchIndex = {
       (piece) => orgId.slice(-6) + piece.replaceAll('\0', '\ufffd'),
     );
     const { rows } = await sql`select id from customers
-      where search_pieces("orgId", "searchText") @> ${pieces} limit ${most + 1}`.execute(db);
+      where search_pieces("orgId", "searchText") @> ${pieces} limit ${sql.lit(most + 1)}`.execute(
+      db,
+    );
     return rows.length > most ? null : sql`(select unnest(${rows.map(({ id }) => id)}::text[]))`;
   },
 };

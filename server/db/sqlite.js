@@ -65,6 +65,9 @@ export async function openSqlite(file) {
   // A reopened WAL database comes up as NORMAL, which can lose commits in a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Savepoints journal to memory, and the pause to fold the log back comes every 16 MB, not 4.
+  database.pragma('temp_store = MEMORY');
+  database.pragma('wal_autocheckpoint = 4000');
   const emitter = new EventEmitter();
   let lock = null;
 

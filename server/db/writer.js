@@ -13,12 +13,10 @@ async function attemptAlone(connection, { work }) {
 async function attemptAmongOthers(connection, { work }) {
   await run(connection, 'savepoint change');
   try {
-    const value = await work(connection);
-    await run(connection, 'release change');
-    return { value };
+    // The commit releases the savepoints, which spares a round trip for each.
+    return { value: await work(connection) };
   } catch (error) {
     await run(connection, 'rollback to change');
-    await run(connection, 'release change');
     return { failed: true, error };
   }
 }

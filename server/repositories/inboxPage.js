@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { channelKinds } from '../../rules/channels.js';
 import { shelves as everyShelf } from '../../rules/conversations.js';
-import { pageOf, rowsOfPage } from './paging.js';
+import { compiledOnce } from '../db/compiledOnce.js';
+import { asPage, pageOf, rowsOfPage, startOf } from './paging.js';
 import { whereCustomerMatches } from './searching.js';
 
 const SORTS = {
@@ -25,26 +26,35 @@ export const selectRows = (query) =>
     .select(['customers.name as customerName', 'customers.phoneE164 as customerPhone']);
 
 /** Reads a page's worth of each shelf and channel straight off an index, and merges those runs. */
-function mergedPage({ db, orgId }, filters) {
-  const { assigneeId, shelves, channel, labelId } = filters;
+const mergedRuns = compiledOnce((db, { orgId, labelId, agentId, afterValue, afterId }, shape) => {
+  const { isUnassigned, shelves, channel } = shape;
   const table = labelId ? 'labelled' : 'conversations';
-  const paging = pagingOf(table, filters);
-  const places = whereAssignee(db.selectFrom(table), assigneeId)
+  const paging = pagingOf(table, shape);
+  const places = whereAssignee(db.selectFrom(table), isUnassigned ? null : agentId)
     .select(Object.keys(paging.by))
     .where(labelId ? 'labelId' : 'orgId', '=', labelId ?? orgId);
 
   const runs = shelves.flatMap((shelf) =>
     (channel ? [channel] : channelKinds).map((kind) => {
       const run = places.where('shelf', '=', shelf).where('channel', '=', kind);
-      return sql`select * from ${rowsOfPage(run, paging)} as run`;
+      return sql`select * from ${rowsOfPage(run, paging, afterId && [afterValue, afterId])} as run`;
     }),
   );
-  const merged = { ...pagingOf('place', filters), cursor: undefined };
+  const merged = pagingOf('place', shape);
   const everyRun = db.selectFrom(sql`(${sql.join(runs, sql` union all `)})`.as('place'));
   const rows = db
     .selectFrom(rowsOfPage(everyRun.selectAll(), merged).as('place'))
     .innerJoin('conversations', 'conversations.id', 'place.id');
-  return pageOf(selectRows(rows), merged);
+  return rowsOfPage(selectRows(rows), merged);
+});
+
+async function mergedPage({ db, orgId }, filters) {
+  const { assigneeId, labelId, shelves, channel, sort, limit } = filters;
+  const paging = pagingOf('place', filters);
+  const [afterValue, afterId] = startOf(paging);
+  const values = { orgId, labelId, agentId: assigneeId ?? undefined, afterValue, afterId };
+  const shape = { isUnassigned: assigneeId === null, shelves, channel, sort, limit };
+  return asPage(await mergedRuns(db, values, shape), paging);
 }
 
 /** A search is narrowed by its customers, and the unfiltered list has an index of its own. */

@@ -15,25 +15,26 @@ function decode(cursor, keys) {
   throw invalid('invalid_cursor');
 }
 
+/** The sort values that a page starts after; none for the first page. */
+export const startOf = ({ by, cursor }) => (cursor ? decode(cursor, Object.entries(by)) : []);
+
 /** Narrows a query to the rows of one page and one more, which tells whether another follows. */
-export function rowsOfPage(query, { by, order = 'desc', limit, cursor }) {
-  const keys = Object.entries(by);
-  let page = keys.reduce((sorted, [column]) => sorted.orderBy(column, order), query);
-  if (cursor) {
-    const columns = sql.join(keys.map(([column]) => sql.ref(column)));
+export function rowsOfPage(query, { by, order = 'desc', limit }, start = []) {
+  const columns = Object.keys(by);
+  let page = columns.reduce((sorted, column) => sorted.orderBy(column, order), query);
+  if (start.length > 0) {
     const beyond = order === 'desc' ? '<' : '>';
-    page = page.where(sql`(${columns})`, beyond, sql`(${sql.join(decode(cursor, keys))})`);
+    page = page.where(
+      sql`(${sql.join(columns.map((column) => sql.ref(column)))})`,
+      beyond,
+      sql`(${sql.join(start)})`,
+    );
   }
-  return page.limit(limit + 1);
+  // SQLite plans a statement again each time that a bound limit is set.
+  return page.limit(sql.lit(limit + 1));
 }
 
-/**
- * One page by keyset, which neither skips nor repeats while rows are added. `by` maps the sort
- * columns, which together must be unique, to `Number` or `String`.
- */
-export async function pageOf(query, paging) {
-  const { by, limit } = paging;
-  const rows = await rowsOfPage(query, paging).execute();
+export function asPage(rows, { by, limit }) {
   const last = rows.length > limit && rows[limit - 1];
   return {
     items: rows.slice(0, limit),
@@ -42,5 +43,12 @@ export async function pageOf(query, paging) {
       : null,
   };
 }
+
+/**
+ * One page by keyset, which neither skips nor repeats while rows are added. `by` maps the sort
+ * columns, which together must be unique, to `Number` or `String`.
+ */
+export const pageOf = async (query, paging) =>
+  asPage(await rowsOfPage(query, paging, startOf(paging)).execute(), paging);
 
 export const viewPage = (page, view) => ({ ...page, items: page.items.map(view) });

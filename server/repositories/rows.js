@@ -1,4 +1,5 @@
 import { v7 } from 'uuid';
+import { firstCompiledOnce } from '../db/compiledOnce.js';
 
 /** Ids rise with time, so new rows land at the end of their index. */
 export const newId = () => v7();
@@ -9,14 +10,35 @@ export const toJson = (value) => (value === null ? null : JSON.stringify(value))
 
 export const fromJson = (text) => (text === null ? null : JSON.parse(text));
 
-/** Writes `changes` to a row with a `version`, raises it, and returns the row as it now stands. */
-export async function updateVersioned({ db, orgId }, table, row, changes) {
-  const { version } = await db
+const insert = firstCompiledOnce((db, row, table) =>
+  db.insertInto(table).values(row).returningAll(),
+);
+
+const select = firstCompiledOnce((db, columns, table) =>
+  db
+    .selectFrom(table)
+    .selectAll()
+    .where((eb) => eb.and(columns)),
+);
+
+const update = firstCompiledOnce((db, { orgId, id, ...changes }, table) =>
+  db
     .updateTable(table)
     .set((eb) => ({ ...changes, version: eb('version', '+', 1) }))
     .where('orgId', '=', orgId)
-    .where('id', '=', row.id)
-    .returning('version')
-    .executeTakeFirstOrThrow();
+    .where('id', '=', id)
+    .returning('version'),
+);
+
+/** Adds a row to the organization and returns it whole. */
+export const insertRow = ({ db, orgId }, table, row) => insert(db, { ...row, orgId }, table);
+
+/** The organization's row with these values in a unique key. A missing value matches nothing. */
+export const rowWhere = async ({ db, orgId }, table, columns) =>
+  Object.values(columns).includes(undefined) ? undefined : select(db, { orgId, ...columns }, table);
+
+/** Writes `changes` to a row with a `version`, raises it, and returns the row as it now stands. */
+export async function updateVersioned({ db, orgId }, table, row, changes) {
+  const { version } = await update(db, { ...changes, orgId, id: row.id }, table);
   return { ...row, ...changes, version };
 }

@@ -1,4 +1,9 @@
+import { firstCompiledOnce } from '../../db/compiledOnce.js';
 import { unsealAccount } from '../organization/channelAccounts.js';
+
+const byAddress = firstCompiledOnce((db, { kind, id }) =>
+  db.selectFrom('channelAccounts').selectAll().where('kind', '=', kind).where('id', '=', id),
+);
 
 export default function channelAccounts({ db, vault, now }) {
   const all = () => db.selectFrom('channelAccounts').selectAll();
@@ -8,7 +13,7 @@ export default function channelAccounts({ db, vault, now }) {
 
   return {
     /** Removed accounts too. */
-    get: (kind, id) => first(all().where('kind', '=', kind).where('id', '=', id)),
+    get: async (kind, id) => unsealAccount(vault, await byAddress(db, { kind, id })),
     byExternalId: (kind, externalId) => first(inUse(kind).where('externalId', '=', externalId)),
     inUse: (kind) => each(inUse(kind)),
 

@@ -1,35 +1,43 @@
+import { firstCompiledOnce } from '../../db/compiledOnce.js';
+
 const PER_SWEEP = 2000;
 
+const withAgents = (db) =>
+  db.selectFrom('signIns').innerJoin('agents', 'agents.id', 'signIns.agentId');
+
+const agentsSignedIn = (db) =>
+  withAgents(db)
+    .innerJoin('organizations', 'organizations.id', 'agents.orgId')
+    .selectAll('agents')
+    .select([
+      'organizations.requireTwoStep',
+      'signIns.id as signInId',
+      'signIns.endedAt',
+      'signIns.expiresAt as signInExpiresAt',
+    ]);
+
+const byToken = firstCompiledOnce((db, { hash, kind }) =>
+  agentsSignedIn(db)
+    .innerJoin('tokens', 'tokens.signInId', 'signIns.id')
+    .select(['tokens.expiresAt as tokenExpiresAt', 'tokens.generation'])
+    .where('tokens.hash', '=', hash)
+    .where('tokens.kind', '=', kind),
+);
+
+const bySignIn = firstCompiledOnce((db, { signInId }) =>
+  agentsSignedIn(db).where('signIns.id', '=', signInId),
+);
+
 export default function tokens({ db, now }) {
-  const withAgents = () =>
-    db.selectFrom('signIns').innerJoin('agents', 'agents.id', 'signIns.agentId');
-
-  const agentsSignedIn = () =>
-    withAgents()
-      .innerJoin('organizations', 'organizations.id', 'agents.orgId')
-      .selectAll('agents')
-      .select([
-        'organizations.requireTwoStep',
-        'signIns.id as signInId',
-        'signIns.endedAt',
-        'signIns.expiresAt as signInExpiresAt',
-      ]);
-
   // A disabled agent's rows stay, so that their phone is told and wiped however late it calls.
-  const ofActiveAgents = () => withAgents().where('agents.disabledAt', 'is', null).limit(PER_SWEEP);
+  const ofActiveAgents = () =>
+    withAgents(db).where('agents.disabledAt', 'is', null).limit(PER_SWEEP);
 
   return {
     /** The agent who holds a token, with the state of the token and of its sign-in. */
-    holder: (hash, kind) =>
-      agentsSignedIn()
-        .innerJoin('tokens', 'tokens.signInId', 'signIns.id')
-        .select(['tokens.expiresAt as tokenExpiresAt', 'tokens.generation'])
-        .where('tokens.hash', '=', hash)
-        .where('tokens.kind', '=', kind)
-        .executeTakeFirst(),
+    holder: (hash, kind) => byToken(db, { hash, kind }),
 
-    holderOfSignIn: (signInId) =>
-      agentsSignedIn().where('signIns.id', '=', signInId).executeTakeFirst(),
+    holderOfSignIn: (signInId) => bySignIn(db, { signInId }),
 
     /** Sign-ins that have run out and are not yet marked as ended. */
     lapsedSignIns: () =>

@@ -1,6 +1,7 @@
 import { shelfOf, waitRankOf } from '../../../rules/conversations.js';
+import { firstCompiledOnce } from '../../db/compiledOnce.js';
 import { inboxPage, selectRows } from '../inboxPage.js';
-import { isoTime, newId, updateVersioned } from '../rows.js';
+import { insertRow, isoTime, newId, updateVersioned } from '../rows.js';
 import { labelIdsOf } from './labelled.js';
 
 export const withCustomer = (conversation, customer) => ({
@@ -16,42 +17,45 @@ const placeOf = (conversation) => ({
   waitRank: waitRankOf(conversation.waitingSince, conversation.lastMessageAt),
 });
 
+const rowsOf = (db, orgId) =>
+  selectRows(db.selectFrom('conversations')).where('conversations.orgId', '=', orgId);
+
+const byId = firstCompiledOnce((db, { orgId, id }) =>
+  rowsOf(db, orgId).where('conversations.id', '=', id),
+);
+
+const byIdentity = firstCompiledOnce((db, { orgId, accountId, externalId }) =>
+  rowsOf(db, orgId)
+    .innerJoin('identities', 'identities.conversationId', 'conversations.id')
+    .where('identities.accountId', '=', accountId)
+    .where('identities.externalId', '=', externalId),
+);
+
 export default function conversations(scope) {
   const { db, orgId, now } = scope;
-  const all = () =>
-    selectRows(db.selectFrom('conversations')).where('conversations.orgId', '=', orgId);
+  const all = () => rowsOf(db, orgId);
 
   return {
-    get: (id) => all().where('conversations.id', '=', id).executeTakeFirst(),
+    get: (id) => byId(db, { orgId, id }),
 
     ofCustomer: (customerId) => all().where('customerId', '=', customerId).execute(),
 
-    byIdentity: (accountId, externalId) =>
-      all()
-        .innerJoin('identities', 'identities.conversationId', 'conversations.id')
-        .where('identities.accountId', '=', accountId)
-        .where('identities.externalId', '=', externalId)
-        .executeTakeFirst(),
+    byIdentity: (accountId, externalId) => byIdentity(db, { orgId, accountId, externalId }),
 
     page: (filters) => inboxPage(scope, filters),
 
     async add({ account, customer, address }) {
-      const conversation = await db
-        .insertInto('conversations')
-        .values({
-          id: newId(),
-          orgId,
-          customerId: customer.id,
-          accountId: account.id,
-          channel: account.kind,
-          address: JSON.stringify(address),
-          status: 'open',
-          lastMessageAt: now,
-          ...placeOf({ status: 'open', lastMessageAt: now }),
-          version: 0,
-        })
-        .returningAll()
-        .executeTakeFirst();
+      const conversation = await insertRow(scope, 'conversations', {
+        id: newId(),
+        customerId: customer.id,
+        accountId: account.id,
+        channel: account.kind,
+        address: JSON.stringify(address),
+        status: 'open',
+        lastMessageAt: now,
+        ...placeOf({ status: 'open', lastMessageAt: now }),
+        version: 0,
+      });
       await scope.inboxCounts.follow(null, conversation);
       return withCustomer(conversation, customer);
     },
@@ -59,12 +63,11 @@ export default function conversations(scope) {
     /** `conversation` must be the row as it stands, since the counts move from it. */
     async update(conversation, changes) {
       // Writing a column rewrites its indexes, even with the same value.
-      const place = Object.entries(placeOf({ ...conversation, ...changes })).filter(
-        ([name, value]) => value !== conversation[name],
-      );
+      const { assigneeId = conversation.assigneeId, ...rest } = changes;
+      const indexed = Object.entries({ assigneeId, ...placeOf({ ...conversation, ...changes }) });
       const changed = await updateVersioned(scope, 'conversations', conversation, {
-        ...changes,
-        ...Object.fromEntries(place),
+        ...rest,
+        ...Object.fromEntries(indexed.filter(([name, value]) => value !== conversation[name])),
       });
       await scope.inboxCounts.follow(conversation, changed);
       await scope.labelled.follow(conversation, changed);

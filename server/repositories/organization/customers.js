@@ -1,7 +1,7 @@
 import { phoneForms } from '../../../rules/phoneForms.js';
 import { searchableText } from '../../../rules/search.js';
 import { pageOf } from '../paging.js';
-import { isoTime, newId, updateVersioned } from '../rows.js';
+import { insertRow, isoTime, newId, updateVersioned } from '../rows.js';
 import { whereCustomerMatches } from '../searching.js';
 
 export default function customers(scope) {
@@ -36,19 +36,14 @@ export default function customers(scope) {
 
     async add(customer) {
       await addToCount(1);
-      return db
-        .insertInto('customers')
-        .values({
-          ...customer,
-          id: newId(),
-          orgId,
-          searchText: searchableText(customer),
-          createdAt: now,
-          updatedAt: now,
-          version: 1,
-        })
-        .returningAll()
-        .executeTakeFirst();
+      return insertRow(scope, 'customers', {
+        ...customer,
+        id: newId(),
+        searchText: searchableText(customer),
+        createdAt: now,
+        updatedAt: now,
+        version: 1,
+      });
     },
 
     update: (customer, changes) =>

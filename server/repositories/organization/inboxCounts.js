@@ -1,7 +1,19 @@
+import { compiledOnce } from '../../db/compiledOnce.js';
 import { labelIdsOf } from './labelled.js';
 
 const PLACE = ['orgId', 'labelId', 'assigneeId', 'shelf', 'channel'];
 const NONE = '';
+
+const added = (name) => (eb) => eb(`inboxCounts.${name}`, '+', eb.ref(`excluded.${name}`));
+
+const addToPlace = compiledOnce((db, row) =>
+  db
+    .insertInto('inboxCounts')
+    .values(row)
+    .onConflict((conflict) =>
+      conflict.columns(PLACE).doUpdateSet({ total: added('total'), unread: added('unread') }),
+    ),
+);
 
 /** Running totals, kept with each change so that counting never reads the conversations. */
 export default function inboxCounts({ db, orgId }) {
@@ -24,16 +36,7 @@ export default function inboxCounts({ db, orgId }) {
   return {
     /** Follows a conversation that was added or changed. Most changes need no query. */
     async follow(before, after) {
-      const rows = differences(before, after);
-      if (rows.length === 0) return;
-      const added = (name) => (eb) => eb(`inboxCounts.${name}`, '+', eb.ref(`excluded.${name}`));
-      await db
-        .insertInto('inboxCounts')
-        .values(rows)
-        .onConflict((conflict) =>
-          conflict.columns(PLACE).doUpdateSet({ total: added('total'), unread: added('unread') }),
-        )
-        .execute();
+      for (const row of differences(before, after)) await addToPlace(db, row);
     },
 
     /** How many chats each assignee has on `shelves`, and how many of those are unread. */

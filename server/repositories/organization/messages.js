@@ -1,6 +1,6 @@
 import { viewAttachment } from '../mediaLinks.js';
 import { pageOf } from '../paging.js';
-import { fromJson, isoTime, newId, toJson, updateVersioned } from '../rows.js';
+import { fromJson, insertRow, isoTime, newId, rowWhere, toJson, updateVersioned } from '../rows.js';
 
 export default function messages(scope) {
   const { db, orgId, now } = scope;
@@ -8,13 +8,13 @@ export default function messages(scope) {
   const within = (conversationId) => all().where('conversationId', '=', conversationId);
 
   return {
-    get: (id) => all().where('id', '=', id).executeTakeFirst(),
+    get: (id) => rowWhere(scope, 'messages', { id }),
 
     byClientId: (conversationId, clientId) =>
-      within(conversationId).where('clientId', '=', clientId).executeTakeFirst(),
+      rowWhere(scope, 'messages', { conversationId, clientId }),
 
     byExternalId: (conversationId, externalId) =>
-      within(conversationId).where('externalId', '=', externalId).executeTakeFirst(),
+      rowWhere(scope, 'messages', { conversationId, externalId }),
 
     byCaptionId: (conversationId, externalId) =>
       within(conversationId).where('captionExternalId', '=', externalId).executeTakeFirst(),
@@ -75,20 +75,15 @@ export default function messages(scope) {
         .executeTakeFirst(),
 
     add: ({ content = null, attachments = null, ...message }) =>
-      db
-        .insertInto('messages')
-        .values({
-          id: newId(),
-          orgId,
-          kind: 'message',
-          createdAt: now,
-          version: 1,
-          ...message,
-          content: toJson(content),
-          attachments: toJson(attachments),
-        })
-        .returningAll()
-        .executeTakeFirst(),
+      insertRow(scope, 'messages', {
+        id: newId(),
+        kind: 'message',
+        createdAt: now,
+        version: 1,
+        ...message,
+        content: toJson(content),
+        attachments: toJson(attachments),
+      }),
 
     update: (message, changes) => updateVersioned(scope, 'messages', message, changes),
 

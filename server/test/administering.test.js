@@ -3,6 +3,8 @@ import { expect, test } from 'vitest';
 import { mediaRoot } from '../core/mediaFolder.js';
 import { command } from './support/command.js';
 import { openShop, openStorage } from './support/index.js';
+import { stock } from './support/specimens.js';
+import { rowsOf } from './support/surface.js';
 import { turnOnTwoStep } from './support/twoStep.js';
 
 async function administeredShop() {
@@ -108,13 +110,8 @@ test('removing an organization leaves none of its rows or files, and all of its 
   const { mai, organization, server, json } = shop;
   const neighbour = await shop.addShop('orchid');
   await neighbour.chat('telegram');
-  const { id, customerId } = await shop.chat('whatsapp', { name: 'Lina', phone: '+84901234567' });
-  await mai.settled((await mai.reply(id, 'Hello')).body);
-  await mai.post('/orders', { customerId, items: [{ name: 'Tea', qty: 1, unitPrice: 5 }] });
-  const body = new FormData();
-  body.set('file', new Blob(['Price list']), 'prices.txt');
-  const headers = { authorization: `Bearer ${mai.accessToken}` };
-  await fetch(`${shop.url}/media`, { method: 'POST', headers, body });
+  const { conversation } = await stock(shop.url, shop, 'Lina');
+  await mai.settled((await mai.reply(conversation, 'Hello')).body);
   const files = () =>
     readdirSync(mediaRoot(server.context.settings), {
       recursive: true,
@@ -126,14 +123,7 @@ test('removing an organization leaves none of its rows or files, and all of its 
   await json('org remove lotus --confirm lotus');
   expect([4401, 4403]).toContain(await socket.closed);
   expect(files()).toEqual([]);
-  const { db } = server.context.store.installation();
-  for (const { name, columns } of await db.introspection.getTables()) {
-    if (!columns.some((column) => column.name === 'orgId')) continue;
-    expect(
-      await db.selectFrom(name).selectAll().where('orgId', '=', organization.id).execute(),
-      name,
-    ).toEqual([]);
-  }
+  expect(Object.values(await rowsOf(shop, organization)).flat()).toEqual([]);
   expect(await neighbour.mai.inbox()).toHaveLength(1);
 });
 

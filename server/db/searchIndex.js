@@ -38,8 +38,7 @@ export function sqliteSearchIndex(database) {
   return {
     create: (db) =>
       run(db, [
-        'drop table if exists searchIndex',
-        `create virtual table searchIndex using fts5 (pieces, id unindexed, content = '',
+        `create virtual table if not exists searchIndex using fts5 (pieces, id unindexed, content = '',
           contentless_delete = 1, contentless_unindexed = 1, detail = none, tokenize = ascii)`,
         `create trigger indexNewCustomer after insert on customers begin ${ADD} end`,
         `create trigger unindexCustomer after delete on customers begin ${REMOVE} end`,

@@ -1,3 +1,4 @@
+import { AccountRefused } from '../channels/outcomes.js';
 import { applyEarlyAmendments } from './amending.js';
 import {
   failed,
@@ -8,6 +9,7 @@ import {
   partsOf,
   readReference,
 } from './attempts.js';
+import { changeAccount, problemOf } from './health.js';
 import { findMessage, incomingFields, timeOf } from './incoming.js';
 import { changeMessage } from './timeline.js';
 import { appendAnswer } from './waiting.js';
@@ -46,11 +48,14 @@ async function markPart(change, conversation, message, part, item) {
   }
   // With several devices WhatsApp can report both. What arrived must not be offered for Retry.
   if ((isLast && message.deliveredAt) || !message.sentBy) return;
+  const reason = item.reason ?? 'The platform gave no reason';
   await change.deliveries.cancel(message.id);
-  await changeMessage(change, message, {
-    ...failed('refused', item.reason ?? 'The platform gave no reason'),
-    [ID_OF_PART[part]]: null,
-  });
+  await changeMessage(change, message, { ...failed('refused', reason), [ID_OF_PART[part]]: null });
+  if (item.blamesAccount) {
+    const account = await change.channelAccounts.get(conversation.accountId);
+    const refusal = new AccountRefused('restricted', reason);
+    await changeAccount(change, account, problemOf(account.kind, refusal));
+  }
 }
 
 /**

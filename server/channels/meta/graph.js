@@ -11,7 +11,7 @@ const BARRED = new Set([3, 10, 368, 131005, 131031, 131037, 131042, 131045, 1310
 // Permission codes with these subcodes are about one chat: its window, or its customer.
 const ABOUT_ONE_CHAT = new Set([2018278, 2534022, 2018065, 2018108, 1545041]);
 
-const isBarred = ({ code, subcode }) =>
+export const isBarred = ({ code, subcode }) =>
   (BARRED.has(code) || (code >= 200 && code <= 299)) && !ABOUT_ONE_CHAT.has(subcode);
 
 function graphFault(error, isSend) {

@@ -1,5 +1,6 @@
 import { listOf } from '../fields.js';
 import { eachOf, reader } from '../items.js';
+import { isBarred } from '../meta/graph.js';
 import { readBody } from './readBody.js';
 
 const FIELDS = ['messages', 'smb_message_echoes', 'standby'];
@@ -86,7 +87,7 @@ function readStatus(status, contacts) {
     externalId: status.id,
     reference: status.biz_opaque_callback_data,
     reason: error?.error_data?.details || error?.title,
-    code: error?.code,
+    blamesAccount: isBarred({ code: error?.code }),
   };
 }
 

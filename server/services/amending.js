@@ -75,9 +75,10 @@ export async function applyEarlyAmendments(change, { id, earlyAmendments }, exte
   const waiting = fromJson(earlyAmendments) ?? [];
   const due = waiting.filter((item) => item.externalId === externalId);
   if (due.length === 0) return;
+  const latest = () => change.conversations.get(id);
   const others = toJson(waiting.filter((item) => !due.includes(item)));
-  await change.conversations.update({ id }, { earlyAmendments: others });
-  for (const item of due) await amend(change, await change.conversations.get(id), item);
+  await change.conversations.update(await latest(), { earlyAmendments: others });
+  for (const item of due) await amend(change, await latest(), item);
 }
 
 /** WhatsApp can follow "content unavailable" with a readable copy under the same id. */

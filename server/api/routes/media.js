@@ -29,6 +29,12 @@ function headersFor({ mimeType, name }) {
   };
 }
 
+/** A player that asks past the end of a file needs HTTP's own answer, not one of our refusals. */
+function passRangeError(error, _request, reply) {
+  if (error.statusCode !== 416) throw error;
+  return reply.code(416).headers(error.headers).send();
+}
+
 export default async function mediaRoutes(app, context) {
   // One byte over, so that a file which is too large is refused and never cut short.
   await app.register(multipart, { limits: { files: 1, parts: 10, fileSize: LARGEST_FILE + 1 } });
@@ -49,7 +55,7 @@ export default async function mediaRoutes(app, context) {
     return reply.code(201).send(await uploadMedia(context, request.agent, upload));
   });
 
-  const signed = { ...open, schema: { params, querystring: link } };
+  const signed = { ...open, schema: { params, querystring: link }, errorHandler: passRangeError };
 
   app.get('/media/:id', signed, async (request, reply) => {
     const file = await linkedFile(context, request.params.id, request.query);

@@ -19,7 +19,8 @@ export async function send(line, { address, text, file, quotes, asksPhone }) {
   };
   const sent = await callBot(line, (api, { InputFile }) => {
     if (!file) return api.sendMessage(chatId, text, options);
-    const upload = new InputFile(() => file.blob.stream(), file.name);
+    // grammy writes the name into its header bare, where a space or semicolon would break it.
+    const upload = new InputFile(() => file.blob.stream(), `"${file.name.replaceAll('"', "'")}"`);
     const method = goesAsPhoto(file) ? 'sendPhoto' : 'sendDocument';
     return api[method](chatId, upload, { ...options, caption: text || undefined });
   });

@@ -262,7 +262,11 @@ test.each(['messenger', 'tiktok'])('reading on %s marks what was sent until then
   await answered(mai, lina, 'Three');
 
   await tell(lina, readUpTo, 'read');
-  expect((await said(mai, lina)).slice(1).map(({ readAt }) => readAt)).toEqual([SOME_TIME, SOME_TIME, null]);
+  expect((await said(mai, lina)).slice(1).map(({ readAt }) => readAt)).toEqual([
+    SOME_TIME,
+    SOME_TIME,
+    null,
+  ]);
 
   lina.next('send', { after: (sent) => tell(lina, sent, 'read') });
   expect(await answered(mai, lina, 'Read at once')).toMatchObject({ readAt: SOME_TIME });

@@ -4,7 +4,8 @@ import { answered, gate, hurrying, latestIn, said, valueIn } from '../support/me
 
 const LINA = { name: 'Lina T.', phone: '+84901234567' };
 
-const addWalkIn = (agent, name, phone) => agent.post('/customers', { name, phone, source: 'walk_in' });
+const addWalkIn = (agent, name, phone) =>
+  agent.post('/customers', { name, phone, source: 'walk_in' });
 const customersOf = async (agent) => (await agent.get('/customers')).body.items;
 const customerIn = async (agent, chat) => (await agent.conversation(chat.id)).customer;
 
@@ -49,18 +50,24 @@ test.each([
   ['+5511987654321', '+551187654321'],
   ['+525512345678', '+5215512345678'],
   ['+541123456789', '+5491123456789'],
-])('%s is the same customer as WhatsApp’s %s, whichever comes first', async (typed, fromWhatsApp) => {
-  const shop = await openShop();
-  const { body: walkIn } = await addWalkIn(shop.mai, 'Ana', typed);
-  const ana = await shop.chat('whatsapp', { name: 'A.', phone: fromWhatsApp });
-  expect(ana.customerId).toBe(walkIn.id);
-  await answered(shop.mai, ana, 'Olá');
-  expect(ana.replies()).toEqual(['Olá']);
+])(
+  '%s is the same customer as WhatsApp’s %s, whichever comes first',
+  async (typed, fromWhatsApp) => {
+    const shop = await openShop();
+    const { body: walkIn } = await addWalkIn(shop.mai, 'Ana', typed);
+    const ana = await shop.chat('whatsapp', { name: 'A.', phone: fromWhatsApp });
+    expect(ana.customerId).toBe(walkIn.id);
+    await answered(shop.mai, ana, 'Olá');
+    expect(ana.replies()).toEqual(['Olá']);
 
-  const other = await shop.addShop('jasmine');
-  const { customerId } = await other.chat('whatsapp', { name: 'A.', phone: fromWhatsApp });
-  expect((await addWalkIn(other.mai, 'Ana', typed)).body).toMatchObject({ id: customerId, existing: true });
-});
+    const other = await shop.addShop('jasmine');
+    const { customerId } = await other.chat('whatsapp', { name: 'A.', phone: fromWhatsApp });
+    expect((await addWalkIn(other.mai, 'Ana', typed)).body).toMatchObject({
+      id: customerId,
+      existing: true,
+    });
+  },
+);
 
 test('a WhatsApp sender stays one chat while the number appears, disappears and comes alone', async () => {
   const { mai, chat } = await openShop();
@@ -73,7 +80,10 @@ test('a WhatsApp sender stays one chat while the number appears, disappears and 
   }
   const byNumberOnly = lina.compose('Old shape');
   Object.assign(valueIn(byNumberOnly), { contacts: [] });
-  Object.assign(valueIn(byNumberOnly).messages[0], { from: '84901234567', from_user_id: undefined });
+  Object.assign(valueIn(byNumberOnly).messages[0], {
+    from: '84901234567',
+    from_user_id: undefined,
+  });
   await lina.post(byNumberOnly);
 
   expect(await mai.inbox()).toMatchObject([{ id: lina.id, customerId: walkIn.id, unreadCount: 4 }]);
@@ -90,7 +100,10 @@ test('a new number keeps the chat and the replies, and whoever gets the old one 
   await lina.write('New number');
   const stranger = await chat('whatsapp', { name: 'Bao', phone: LINA.phone });
 
-  expect(await customerIn(mai, lina)).toMatchObject({ id: lina.customerId, phoneE164: '+84907654321' });
+  expect(await customerIn(mai, lina)).toMatchObject({
+    id: lina.customerId,
+    phoneE164: '+84907654321',
+  });
   expect(await said(mai, lina)).toHaveLength(3);
   expect(stranger.customerId).not.toBe(lina.customerId);
   await answered(mai, lina, 'Noted');
@@ -135,12 +148,17 @@ test('Messenger can be asked for a number, which is shown and links nothing; Tik
   const [bopha, linh] = [await chat('messenger'), await chat('tiktok')];
 
   await answered(mai, bopha, '', { askPhone: true });
-  expect(bopha.latest()).toMatchObject({ asksPhone: true, text: 'Could you share your phone number?' });
+  expect(bopha.latest()).toMatchObject({
+    asksPhone: true,
+    text: 'Could you share your phone number?',
+  });
   await bopha.sharePhone(LINA.phone);
 
   expect((await latestIn(mai, bopha)).content.cards).toMatchObject([{ phones: [LINA.phone] }]);
   expect((await customerIn(mai, bopha)).phoneE164).toBeNull();
-  expect((await mai.reply(linh.id, 'Hi', { askPhone: true })).body.code).toBe('phone_request_refused');
+  expect((await mai.reply(linh.id, 'Hi', { askPhone: true })).body.code).toBe(
+    'phone_request_refused',
+  );
 });
 
 test('a profile with only a name gives that name, and a failed lookup keeps the placeholder', async () => {

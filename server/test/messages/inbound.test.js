@@ -18,11 +18,18 @@ const shownAs = {
   photo: { attachments: [{ type: 'photo' }] },
   sticker: { attachments: [{ type: 'sticker' }] },
   location: { content: { type: 'location', latitude: place.latitude, name: place.name } },
-  contact: { content: { type: 'contacts', cards: [{ name: 'Chị Hoa', phones: ['+84905550188'] }] } },
-  cart: { content: { type: 'cart', items: [{ qty: 2, unitPrice: '12.50' }, { unitPrice: '39.00' }] } },
+  contact: {
+    content: { type: 'contacts', cards: [{ name: 'Chị Hoa', phones: ['+84905550188'] }] },
+  },
+  cart: {
+    content: { type: 'cart', items: [{ qty: 2, unitPrice: '12.50' }, { unitPrice: '39.00' }] },
+  },
   link: { content: { type: 'link', url: 'https://example.com/cold-brew' } },
   tap: { text: 'Track my order', content: { type: 'tap' } },
-  referral: { text: 'Is this still on offer?', referral: { source: 'ad', title: 'Tết gift boxes' } },
+  referral: {
+    text: 'Is this still on offer?',
+    referral: { source: 'ad', title: 'Tết gift boxes' },
+  },
   unknown: { content: { type: 'unsupported', what: 'poll' } },
 };
 
@@ -144,7 +151,12 @@ test.each(channelKinds)('quotes work both ways on %s', async (kind) => {
   const question = await latestIn(mai, lina);
 
   const reply = await answered(mai, lina, 'Size M', { quoteId: question.id });
-  expect(reply.quote).toEqual({ id: question.id, direction: 'in', text: 'Which size?', type: null });
+  expect(reply.quote).toEqual({
+    id: question.id,
+    direction: 'in',
+    text: 'Which size?',
+    type: null,
+  });
   expect(lina.latest().quoteId).toBe(asked.id);
 
   await lina.write({ text: 'This one', quoteId: lina.latest().id });

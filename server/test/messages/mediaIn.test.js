@@ -26,35 +26,49 @@ const settledFile = (shop, chat) =>
     return file.state !== 'copying' && file;
   });
 
-test.each(channelKinds)('a photo on %s is first a loading tile and then the picture', async (kind) => {
-  const shop = await openShop();
-  const lina = await shop.chat(kind);
-  const socket = await shop.mai.socket();
-  const slow = gate();
-  lina.next('download', { before: slow.wait });
+test.each(channelKinds)(
+  'a photo on %s is first a loading tile and then the picture',
+  async (kind) => {
+    const shop = await openShop();
+    const lina = await shop.chat(kind);
+    const socket = await shop.mai.socket();
+    const slow = gate();
+    lina.next('download', { before: slow.wait });
 
-  expect(await lina.write({ file: photo })).toBe(200);
-  const { data: stored } = await socket.frame('message.new');
-  expect(stored).toMatchObject({ attachmentUrl: null, attachments: [{ state: 'copying', url: null }] });
-  slow.open();
+    expect(await lina.write({ file: photo })).toBe(200);
+    const { data: stored } = await socket.frame('message.new');
+    expect(stored).toMatchObject({
+      attachmentUrl: null,
+      attachments: [{ state: 'copying', url: null }],
+    });
+    slow.open();
 
-  const { data: copied } = await socket.frame('message.state');
-  const [file] = copied.attachments;
-  expect(file).toMatchObject({ state: 'ready', mimeType: 'image/jpeg', width: 1200, height: 900 });
-  expect((await fetchFile(shop, copied.attachmentUrl)).bytes.equals(photo.bytes)).toBe(true);
-  expect((await fetchFile(shop, file.thumbnailUrl)).headers['content-type']).toBe('image/webp');
-});
+    const { data: copied } = await socket.frame('message.state');
+    const [file] = copied.attachments;
+    expect(file).toMatchObject({
+      state: 'ready',
+      mimeType: 'image/jpeg',
+      width: 1200,
+      height: 900,
+    });
+    expect((await fetchFile(shop, copied.attachmentUrl)).bytes.equals(photo.bytes)).toBe(true);
+    expect((await fetchFile(shop, file.thumbnailUrl)).headers['content-type']).toBe('image/webp');
+  },
+);
 
-test.each(['messenger', 'telegram', 'whatsapp'])('a document on %s keeps its name', async (kind) => {
-  const shop = await openShop();
-  const file = await copiedFile(shop.mai, await shop.chat(kind, undefined, { file: pdf }));
+test.each(['messenger', 'telegram', 'whatsapp'])(
+  'a document on %s keeps its name',
+  async (kind) => {
+    const shop = await openShop();
+    const file = await copiedFile(shop.mai, await shop.chat(kind, undefined, { file: pdf }));
 
-  expect(file).toMatchObject({ type: 'file', name: pdf.name, thumbnailUrl: null });
-  expect((await fetchFile(shop, file.url)).headers).toMatchObject({
-    'content-type': 'application/pdf',
-    'content-disposition': `attachment; filename*=UTF-8''${encodeURIComponent(pdf.name)}`,
-  });
-});
+    expect(file).toMatchObject({ type: 'file', name: pdf.name, thumbnailUrl: null });
+    expect((await fetchFile(shop, file.url)).headers).toMatchObject({
+      'content-type': 'application/pdf',
+      'content-disposition': `attachment; filename*=UTF-8''${encodeURIComponent(pdf.name)}`,
+    });
+  },
+);
 
 test('a voice note is served in byte ranges, which players need to seek', async () => {
   const shop = await openShop();
@@ -74,20 +88,23 @@ test.each([
   ['file', 'image/svg+xml', '<svg xmlns="http://www.w3.org/2000/svg" onload="alert(1)"/>'],
   ['photo', 'image/svg+xml', '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'],
   ['file', 'image/png', '<?xml version="1.0"?><html xmlns="http://www.w3.org/1999/xhtml"/>'],
-])('a %s sent as %s that could run as a page is only ever a download', async (type, mimeType, page) => {
-  const shop = await openShop();
-  const written = { file: { type, mimeType, name: '../../page.html', bytes: Buffer.from(page) } };
-  const file = await copiedFile(shop.mai, await shop.chat('whatsapp', undefined, written));
+])(
+  'a %s sent as %s that could run as a page is only ever a download',
+  async (type, mimeType, page) => {
+    const shop = await openShop();
+    const written = { file: { type, mimeType, name: '../../page.html', bytes: Buffer.from(page) } };
+    const file = await copiedFile(shop.mai, await shop.chat('whatsapp', undefined, written));
 
-  expect(file).toMatchObject({ type: 'file', thumbnailUrl: null });
-  expect(file.name ?? '').not.toContain('/');
-  expect((await fetchFile(shop, file.url)).headers).toMatchObject({
-    'content-type': 'application/octet-stream',
-    'content-disposition': expect.stringMatching(/^attachment/),
-    'content-security-policy': expect.stringContaining('sandbox'),
-    'x-content-type-options': 'nosniff',
-  });
-});
+    expect(file).toMatchObject({ type: 'file', thumbnailUrl: null });
+    expect(file.name ?? '').not.toContain('/');
+    expect((await fetchFile(shop, file.url)).headers).toMatchObject({
+      'content-type': 'application/octet-stream',
+      'content-disposition': expect.stringMatching(/^attachment/),
+      'content-security-policy': expect.stringContaining('sandbox'),
+      'x-content-type-options': 'nosniff',
+    });
+  },
+);
 
 test('an address is good for its own file and a short time, and only its organization renews it', async () => {
   const shop = await openLastingShop();
@@ -140,7 +157,9 @@ test('a file over the cap is not stored', async () => {
   const { mai, chat } = await openShop();
   const file = { ...pdf, bytes: Buffer.alloc(LARGEST_FILE + 1) };
 
-  expect((await copiedFile(mai, await chat('messenger', undefined, { file }))).state).toBe('failed');
+  expect((await copiedFile(mai, await chat('messenger', undefined, { file }))).state).toBe(
+    'failed',
+  );
 });
 
 test("a redirect is followed on the platform's host and nowhere else", async () => {

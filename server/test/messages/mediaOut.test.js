@@ -7,7 +7,15 @@ import { picture } from '../../../simulator/samples.js';
 import { pathOf } from '../../core/mediaFolder.js';
 import { removeDiscardedMedia } from '../../services/media.js';
 import { openShop } from '../support/index.js';
-import { answered, HOUR, openLastingShop, pdf, reloaded, said, upload } from '../support/messages.js';
+import {
+  answered,
+  HOUR,
+  openLastingShop,
+  pdf,
+  reloaded,
+  said,
+  upload,
+} from '../support/messages.js';
 
 const photo = await picture();
 
@@ -25,18 +33,21 @@ const APART = [
   [undefined, 'The blue one'],
 ];
 
-test.each(channelKinds)('a photo and its caption on %s arrive once and stay one message', async (kind) => {
-  const shop = await openShop();
-  const lina = await shop.chat(kind);
-  lina.next('send', { webhooksFirst: true, times: 2 });
+test.each(channelKinds)(
+  'a photo and its caption on %s arrive once and stay one message',
+  async (kind) => {
+    const shop = await openShop();
+    const lina = await shop.chat(kind);
+    lina.next('send', { webhooksFirst: true, times: 2 });
 
-  await sendFile(shop, lina, photo, 'The blue one');
+    await sendFile(shop, lina, photo, 'The blue one');
 
-  expect(partsGot(lina)).toEqual(channelLimits[kind].captionLength ? TOGETHER : APART);
-  expect((await said(shop.mai, lina)).slice(1)).toMatchObject([
-    { state: 'sent', text: 'The blue one', attachments: [{ type: 'photo', state: 'ready' }] },
-  ]);
-});
+    expect(partsGot(lina)).toEqual(channelLimits[kind].captionLength ? TOGETHER : APART);
+    expect((await said(shop.mai, lina)).slice(1)).toMatchObject([
+      { state: 'sent', text: 'The blue one', attachments: [{ type: 'photo', state: 'ready' }] },
+    ]);
+  },
+);
 
 test.each(['telegram', 'whatsapp'])('a caption too long for %s follows its photo', async (kind) => {
   const shop = await openShop();
@@ -74,14 +85,17 @@ test('when a photo in doubt turns out to have arrived, its caption follows', asy
   expect(partsGot(lina)).toEqual(APART);
 });
 
-test.each(['tiktok', 'whatsapp'])('an upload to %s that breaks is simply made again', async (kind) => {
-  const shop = await openShop();
-  const lina = await shop.chat(kind);
-  shop.simulator.world.faults.add(lina.chat.accountId, 'upload', { answer: 'crash' });
+test.each(['tiktok', 'whatsapp'])(
+  'an upload to %s that breaks is simply made again',
+  async (kind) => {
+    const shop = await openShop();
+    const lina = await shop.chat(kind);
+    shop.simulator.world.faults.add(lina.chat.accountId, 'upload', { answer: 'crash' });
 
-  expect((await sendFile(shop, lina, photo)).state).toBe('sent');
-  expect(partsGot(lina)).toEqual([['photo', '']]);
-});
+    expect((await sendFile(shop, lina, photo)).state).toBe('sent');
+    expect(partsGot(lina)).toEqual([['photo', '']]);
+  },
+);
 
 test("a large photo is scaled to the channel's limit, upright and without the camera's notes", async () => {
   const shop = await openShop();
@@ -110,15 +124,18 @@ test('a WebP photo goes to WhatsApp as JPEG, and one that fits goes untouched', 
   expect(bytesGot(shop, lina).equals(photo.bytes)).toBe(true);
 });
 
-test.each(['messenger', 'telegram', 'whatsapp'])('a document reaches %s by its name', async (kind) => {
-  const shop = await openShop();
-  const lina = await shop.chat(kind);
+test.each(['messenger', 'telegram', 'whatsapp'])(
+  'a document reaches %s by its name',
+  async (kind) => {
+    const shop = await openShop();
+    const lina = await shop.chat(kind);
 
-  await sendFile(shop, lina, pdf);
+    await sendFile(shop, lina, pdf);
 
-  expect(lina.latest().file).toMatchObject({ type: 'file', name: pdf.name });
-  expect(bytesGot(shop, lina)).toEqual(pdf.bytes);
-});
+    expect(lina.latest().file).toMatchObject({ type: 'file', name: pdf.name });
+    expect(bytesGot(shop, lina)).toEqual(pdf.bytes);
+  },
+);
 
 test('a file that the channel does not take, or that is not ours, is refused with the cause', async () => {
   const shop = await openShop();
@@ -142,7 +159,9 @@ test('an upload that is missing, empty, damaged or too large is refused with the
   expect((await shop.anyone.post('/media')).status).toBe(401);
   expect((await shop.mai.post('/media', {})).body.code).toBe('file_required');
   expect(await refusalOf({ ...pdf, bytes: '' })).toBe('file_empty');
-  expect(await refusalOf({ ...photo, bytes: photo.bytes.subarray(0, 40) })).toBe('photo_unreadable');
+  expect(await refusalOf({ ...photo, bytes: photo.bytes.subarray(0, 40) })).toBe(
+    'photo_unreadable',
+  );
   expect(await refusalOf({ ...pdf, bytes: Buffer.alloc(LARGEST_FILE + 1) })).toBe('file_too_large');
 });
 

@@ -6,9 +6,12 @@ import { answered, HOUR, openLastingShop, reloaded, said } from '../support/mess
 const ORDER_READY = { name: 'order_ready', language: 'en', values: { 1: 'Lina', 2: '#17' } };
 
 const hoursLeft = async ({ mai, now }, chat) =>
-  Math.round((10 * (Date.parse((await mai.conversation(chat.id)).replyWindowEndsAt) - now())) / HOUR) / 10;
+  Math.round(
+    (10 * (Date.parse((await mai.conversation(chat.id)).replyWindowEndsAt) - now())) / HOUR,
+  ) / 10;
 
-const failureOf = (agent, message) => until(async () => (await reloaded(agent, message)).failureReason);
+const failureOf = (agent, message) =>
+  until(async () => (await reloaded(agent, message)).failureReason);
 
 async function enableHumanAgent({ server, accounts: { messenger } }) {
   await server.context.store.change(messenger.orgId, ({ channelAccounts }) =>
@@ -50,7 +53,9 @@ test('a message that was held up on its way does not lengthen or shorten the win
   await lina.post(older);
 
   expect(await hoursLeft(shop, lina)).toBe(47);
-  expect((await shop.mai.conversation((await shop.chat('telegram')).id)).replyWindowEndsAt).toBeNull();
+  expect(
+    (await shop.mai.conversation((await shop.chat('telegram')).id)).replyWindowEndsAt,
+  ).toBeNull();
 });
 
 test("Messenger refuses a late reply with its own reason, until the customer's reaction", async () => {
@@ -58,7 +63,9 @@ test("Messenger refuses a late reply with its own reason, until the customer's r
   const lina = await shop.chat('messenger');
   shop.passTime(25 * HOUR);
 
-  expect((await answered(shop.mai, lina, 'Hello?')).failureReason).toContain('outside of allowed window');
+  expect((await answered(shop.mai, lina, 'Hello?')).failureReason).toContain(
+    'outside of allowed window',
+  );
 
   await lina.react(lina.latest(), '👍');
   expect(await hoursLeft(shop, lina)).toBe(24);
@@ -84,7 +91,8 @@ test('the list holds the approved templates that words can complete, from every 
   const shop = await openShop();
   const { mai, accounts } = shop;
   const listOf = ({ id }, agent = mai) => agent.get(`/channels/${id}/templates`);
-  shop.simulator.world.accounts.get(accounts.whatsapp.externalId).templates = usualTemplates.toReversed();
+  shop.simulator.world.accounts.get(accounts.whatsapp.externalId).templates =
+    usualTemplates.toReversed();
 
   const { items } = (await listOf(accounts.whatsapp)).body;
 
@@ -101,7 +109,8 @@ test('the list holds the approved templates that words can complete, from every 
 test('named, header and button fields reach their places, with line breaks made spaces', async () => {
   const { mai, chat } = await openShop();
   const lina = await chat('whatsapp');
-  const send = (name, values) => answered(mai, lina, '', { template: { name, language: 'en', values } });
+  const send = (name, values) =>
+    answered(mai, lina, '', { template: { name, language: 'en', values } });
 
   await send('follow_up', { customer_name: ' Lina\n\tTran {{1}} $&' });
   const shipped = await send('shipped', { header_1: '#17', 1: 'Friday', button1_1: 'VN123' });
@@ -138,7 +147,12 @@ test('a template starts a chat with a walk-in, once, and the answer arrives in t
   const { status, body: row } = await start();
   expect({ status, row }).toMatchObject({
     status: 201,
-    row: { customerId: id, assigneeId: mai.id, lastMessageType: 'template', replyWindowEndsAt: null },
+    row: {
+      customerId: id,
+      assigneeId: mai.id,
+      lastMessageType: 'template',
+      replyWindowEndsAt: null,
+    },
   });
   expect(await start()).toMatchObject({ status: 200, body: { id: row.id } });
   await mai.settled((await said(mai, row))[0]);

@@ -42,7 +42,8 @@ export function mentionedIn(text, agents) {
 /** The agents who fit the unfinished mention at the end of a draft. */
 export function agentsToMention(draft, agents) {
   const typed = MENTION_BEGUN.exec(draft)?.[2];
-  if (typed === undefined) return [];
+  const isFinished = agents.some(({ displayName }) => typed === `${displayName} `);
+  if (typed === undefined || isFinished) return [];
   return agents.filter(({ displayName }) => ` ${fold(displayName)}`.includes(` ${fold(typed)}`));
 }
 

@@ -41,7 +41,7 @@ export const filters = {
 export const conversation = {
   customerPage: 'Customer page of {{name}}',
   newOrder: 'New order',
-  more: 'More actions',
+  more: 'Conversation options',
   newMessages: 'New messages',
   toNewest: 'Go to the newest',
   markUnread: 'Mark unread',

@@ -41,7 +41,7 @@ export const filters = {
 export const conversation = {
   customerPage: 'Trang khách hàng của {{name}}',
   newOrder: 'Tạo đơn',
-  more: 'Thao tác khác',
+  more: 'Tùy chọn cuộc trò chuyện',
   newMessages: 'Tin nhắn mới',
   toNewest: 'Đến tin mới nhất',
   markUnread: 'Đánh dấu chưa đọc',

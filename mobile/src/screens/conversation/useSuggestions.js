@@ -1,14 +1,17 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 import { agentsToMention, finishMention } from '../../../../rules/notes.js';
 import { fillSavedReply, savedRepliesFor } from '../../../../rules/savedReplies.js';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
 import { useSavedRepliesQuery } from '../../redux/endpoints/teamwork';
+import { selectMe } from '../../redux/session';
 
 const MOST = 20;
 
 /** Saved replies after `/`, or in a note colleagues after `@`. Each has the `text` it leads to. */
 export function useSuggestions({ kind, text, setText }, customer) {
-  const agents = useActiveAgents();
+  const me = useSelector(selectMe);
+  const colleagues = useActiveAgents().filter(({ id }) => id !== me?.id);
   const { data: replies = [] } = useSavedRepliesQuery();
   // A place in the list, or null once dismissed, which lasts until the text changes.
   const [moved, setMoved] = useState({ text: null, at: 0 });
@@ -16,7 +19,7 @@ export function useSuggestions({ kind, text, setText }, customer) {
 
   const found =
     kind === 'note'
-      ? agentsToMention(text, agents).map((agent) => ({
+      ? agentsToMention(text, colleagues).map((agent) => ({
           id: agent.id,
           agent,
           label: agent.displayName,

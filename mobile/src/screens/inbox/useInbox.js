@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { inboxRows } from '../../../../rules/inboxRows.js';
 import { useSettled } from '../../hooks/useSettled';
 import { selectIsOffline } from '../../redux/connection';
 import { selectConversationsById } from '../../redux/conversations';
@@ -7,7 +8,6 @@ import { useInboxInfiniteQuery } from '../../redux/endpoints/conversations';
 import { useLabelsQuery } from '../../redux/endpoints/teamwork';
 import { filtersChanged } from '../../redux/inboxFilters';
 import { selectMe } from '../../redux/session';
-import { inboxRows } from './inboxRows';
 
 const SCREENFUL = 15;
 

@@ -1,5 +1,5 @@
-import { assigneeShown, shelfOf, shelvesFor, waitRankOf } from '../../../../rules/conversations.js';
-import { searchableText, searchTerms } from '../../../../rules/search.js';
+import { assigneeShown, shelfOf, shelvesFor, waitRankOf } from './conversations.js';
+import { searchableText, searchTerms } from './search.js';
 
 /** Works `compute` out once per row, since thousands are gone through on every event. */
 function oncePerRow(compute) {

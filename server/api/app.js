@@ -13,7 +13,7 @@ import { serveWebApp } from './webApp.js';
 const SLOWEST_UPLOAD_MS = 15 * 60_000;
 
 /** The HTTP side. Each file of `routes/` exports a function of the app and the context. */
-export async function buildApp(context) {
+export async function buildApp(context, { beforeRoutes } = {}) {
   const app = Fastify({
     trustProxy: context.settings.trustProxy,
     requestTimeout: SLOWEST_UPLOAD_MS,
@@ -27,6 +27,7 @@ export async function buildApp(context) {
   await app.register(cookie, { hook: false });
   guardRoutes(app, context);
   await limitRequestRate(app, context);
+  await beforeRoutes?.(app);
 
   await serveSocket(app, context);
   for (const [, routes] of await importFolder(new URL('./routes/', import.meta.url))) {

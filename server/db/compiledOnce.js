@@ -21,11 +21,12 @@ export function compiledOnce(build) {
   return async (db, values, shape) => {
     const { adapter } = db.getExecutor();
     const shapes = byDatabase.get(adapter) ?? byDatabase.set(adapter, new Map()).get(adapter);
-    const names = Object.keys(values).filter((name) => values[name] !== undefined);
-    const key = `${names} ${JSON.stringify(shape)}`;
+    let key = typeof shape === 'object' ? JSON.stringify(shape) : String(shape);
+    for (const name in values) if (values[name] !== undefined) key += ` ${name}`;
 
     if (!shapes.has(key)) {
       if (shapes.size === MOST_SHAPES) shapes.clear();
+      const names = Object.keys(values).filter((name) => values[name] !== undefined);
       const slots = Object.fromEntries(names.map((name) => [name, new Slot(name)]));
       const compiled = build(db, slots, shape).compile();
       shapes.set(key, compiled);
@@ -34,11 +35,9 @@ export function compiledOnce(build) {
       }
     }
 
-    const compiled = shapes.get(key);
-    const parameters = compiled.parameters.map((value) =>
-      value instanceof Slot ? values[value.name] : value,
-    );
-    return (await db.executeQuery({ ...compiled, parameters })).rows;
+    const { query, sql, parameters: slotted, queryId } = shapes.get(key);
+    const parameters = slotted.map((value) => (value instanceof Slot ? values[value.name] : value));
+    return (await db.executeQuery({ query, sql, parameters, queryId })).rows;
   };
 }
 

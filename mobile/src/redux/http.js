@@ -44,11 +44,13 @@ export function createHttp({ serverUrl, tokenStore }, onRefused) {
     return accessToken;
   }
 
-  async function refresh(held) {
+  async function refresh(held, wasJustRefused) {
+    const data = { refreshToken: held.tokens?.refreshToken, cookie };
+    const ask = () => within(held, () => send({ method: 'POST', url: '/auth/refresh', data }));
     try {
-      const data = { refreshToken: held.tokens?.refreshToken, cookie };
-      const granted = await within(held, () =>
-        send({ method: 'POST', url: '/auth/refresh', data }),
+      // The server was there a moment ago, so silence is likely a lost answer, and it is safe to repeat.
+      const granted = await ask().catch((problem) =>
+        wasJustRefused && problem.status === 0 ? ask() : Promise.reject(problem),
       );
       // Tabs share the cookie, and another of them may have signed in as somebody else.
       if (granted.agent.id !== (held.agentId ?? granted.agent.id)) throw SIGNED_OUT;
@@ -67,7 +69,7 @@ export function createHttp({ serverUrl, tokenStore }, onRefused) {
     const stored = await within(held, async () => held.tokens ?? tokenStore.read());
     held.tokens ??= stored;
     if (held.tokens && held.tokens.accessToken !== refusedToken) return held.tokens.accessToken;
-    return (held.renewing ??= refresh(held));
+    return (held.renewing ??= refresh(held, Boolean(refusedToken)));
   }
 
   const sendWith = (held, token, config) =>

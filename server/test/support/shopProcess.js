@@ -1,8 +1,11 @@
 // A shop for the app's tests, which cannot load the server's modules into Jest.
 import { runInThisContext } from 'node:vm';
+import { command } from './command.js';
 import { startShop } from './shop.js';
 
 const shop = await startShop();
+shop.administer = async (line) =>
+  (await command(shop.storage, [...line.split(' '), '--json'])).json;
 shop.chats = {};
 shop.keepChat = async (details) => {
   const chat = await shop.chat(...details);

@@ -21,14 +21,16 @@ export class Answer extends Error {
 export function createFaults() {
   const scripts = new Map();
   const scriptOf = (id, step) => scripts.get(`${step} ${id}`) ?? [];
+  const peek = (id, step) => scriptOf(id, step).find(({ times }) => times > 0);
 
   return {
+    peek,
     add: (id, step, fault) =>
       scripts.set(`${step} ${id}`, [...scriptOf(id, step), { times: 1, ...fault }]),
     clear: (id, step) => scripts.delete(`${step} ${id}`),
 
     next(id, step) {
-      const fault = scriptOf(id, step).find(({ times }) => times > 0);
+      const fault = peek(id, step);
       if (fault) fault.times -= 1;
       return fault ?? {};
     },

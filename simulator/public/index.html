@@ -31,10 +31,24 @@
     <main hidden>
       <header>
         <h2></h2>
+        <label
+          >The shop's replies are
+          <select id="treatment">
+            <option value="deliver">delivered</option>
+            <option value="refuse">refused</option>
+            <option value="throttle">held back by a rate limit</option>
+            <option value="lose">taken without an answer</option>
+          </select></label
+        >
+        <button id="read">Mark as read</button>
         <label><input id="block" type="checkbox" /> Block the shop</label>
       </header>
       <ol id="messages" aria-label="Messages"></ol>
       <p id="notice" role="alert"></p>
+      <div id="extras">
+        <span id="samples"></span>
+        <label>Your own file <input id="attach" type="file" /></label>
+      </div>
       <form id="write">
         <input
           name="text"
@@ -44,6 +58,7 @@
           required
         />
         <button>Send</button>
+        <button id="outside">Answer as the shop's owner</button>
       </form>
     </main>
   </body>

@@ -98,15 +98,78 @@ header {
   align-self: flex-start;
   background: #fff;
 }
+#messages li > :is(img, video, audio, a, small) {
+  display: block;
+  max-width: 100%;
+  color: inherit;
+}
+#messages .photo,
+#messages video {
+  width: 240px;
+  height: 180px;
+  margin: 6px 0;
+  border-radius: 8px;
+  object-fit: cover;
+}
+#messages .sticker {
+  width: 96px;
+  height: 96px;
+}
+#messages :is(small, blockquote, menu) {
+  font-size: 13px;
+}
+#messages blockquote {
+  margin: 0 0 4px;
+  padding-left: 8px;
+  border-left: 3px solid;
+}
+#messages menu {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0 12px;
+  margin: 0;
+  padding: 0;
+}
+#messages button {
+  min-height: 28px;
+  padding: 0;
+  color: inherit;
+  background: none;
+  border: 0;
+  text-decoration: underline;
+  cursor: pointer;
+}
+#extras {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 6px;
+  align-items: center;
+  margin-bottom: 8px;
+}
+#samples {
+  display: contents;
+}
+#attach {
+  max-width: 220px;
+  min-height: 0;
+  border: 0;
+  background: none;
+}
+#outside {
+  color: #0b6a7d;
+  background: #fff;
+  border: 1px solid;
+}
 #notice {
   color: #a3161f;
 }
 #write {
   display: flex;
+  flex-wrap: wrap;
   gap: 8px;
 }
 #write input {
-  flex: 1;
+  flex: 1 1 200px;
   min-width: 0;
 }
 @media (width < 700px) {

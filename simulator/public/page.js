@@ -1,3 +1,5 @@
+import { bubbleOf, element } from './bubbles.js';
+
 const LABELS = {
   messenger: 'Messenger',
   telegram: 'Telegram',
@@ -5,27 +7,82 @@ const LABELS = {
   whatsapp: 'WhatsApp',
 };
 
+const SAMPLES = {
+  photo: 'Photo',
+  sticker: 'Sticker',
+  voice: 'Voice',
+  location: 'Location',
+  contact: 'Contact card',
+  cart: 'Cart',
+  link: 'Link',
+  tap: 'Button tap',
+  referral: 'From an ad',
+  unknown: 'Unknown kind',
+};
+
 const find = (selector) => document.querySelector(selector);
-const element = (tag, properties) => Object.assign(document.createElement(tag), properties);
+const box = find('#write input');
 
 let chatId = null;
 let shown = '';
+// The message that the next text quotes or edits, as `{name, messageId}`.
+let aim = null;
 
 async function call(path, body) {
-  const headers = { 'content-type': 'application/json' };
-  const answer = await fetch(
-    `page/${path}`,
-    body && { method: 'POST', headers, body: JSON.stringify(body) },
-  );
+  const isJson = body && !(body instanceof FormData);
+  const asJson = isJson && {
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(body),
+  };
+  const answer = await fetch(`page/${path}`, body && { method: 'POST', body, ...asJson });
   return answer.json();
 }
 
+async function act(name, fields) {
+  const body = fields instanceof FormData ? fields : { chatId, ...fields };
+  const { status, message = 'The server did not take it. The platform will try again.' } =
+    await call(`chat/${name}`, body);
+  find('#notice').textContent = status === 200 ? '' : message;
+  await refresh();
+}
+
+function aimAt(next, placeholder = 'Write as this customer') {
+  aim = next;
+  box.placeholder = placeholder;
+  box.focus();
+}
+
+function actOn(name, { id: messageId, text }) {
+  if (name === 'quote')
+    return aimAt({ name: 'write', messageId }, 'Your answer to that (Esc cancels)');
+  if (name !== 'edit') return act(name, { messageId });
+  box.value = text;
+  aimAt({ name, messageId }, 'The new text (Esc cancels)');
+}
+
+function drawChat(chat, account) {
+  const can = (name) => account.can.includes(name);
+  find('#block').checked = Boolean(chat.hasBlocked);
+  find('#treatment').value = chat.treatment;
+  find('#outside').hidden = !can('echoEvent');
+  find('#attach').accept = can('file') ? '' : 'image/jpeg,image/png,video/mp4';
+  find('#samples').replaceChildren(
+    ...Object.entries(SAMPLES)
+      .filter(([name]) => can(name))
+      .map(([name, label]) => element('button', { onclick: () => act('sample', { name }) }, label)),
+  );
+  find('#messages').replaceChildren(
+    ...chat.messages.map((message) => bubbleOf(message, chat, can, actOn)),
+  );
+  find('#messages').lastChild?.scrollIntoView();
+}
+
 function draw({ accounts, chats }) {
-  const titleOf = (chat) =>
-    `${chat.name} · ${LABELS[accounts.find(({ id }) => id === chat.accountId).kind]}`;
-  if (find('select').length !== accounts.length) {
-    find('select').replaceChildren(...accounts.map(({ id, kind }) => new Option(LABELS[kind], id)));
-  }
+  const accountOf = (chat) => accounts.find(({ id }) => id === chat.accountId);
+  const titleOf = (chat) => `${chat.name} · ${LABELS[accountOf(chat).kind]}`;
+  const channels = find('#new-customer select');
+  if (channels.length !== accounts.length)
+    channels.replaceChildren(...accounts.map(({ id, kind }) => new Option(LABELS[kind], id)));
   find('#chats').replaceChildren(
     ...chats.toReversed().map((chat) =>
       element('button', {
@@ -40,11 +97,7 @@ function draw({ accounts, chats }) {
   find('main').hidden = !chat;
   if (!chat) return;
   find('h2').textContent = titleOf(chat);
-  find('#block').checked = Boolean(chat.hasBlocked);
-  find('#messages').replaceChildren(
-    ...chat.messages.map(({ from, text }) => element('li', { className: from, textContent: text })),
-  );
-  find('#messages').lastChild?.scrollIntoView();
+  drawChat(chat, accountOf(chat));
 }
 
 async function refresh() {
@@ -54,35 +107,43 @@ async function refresh() {
   shown = latest;
 }
 
-function choose(id) {
+async function choose(id) {
   chatId = id;
-  return refresh();
+  await refresh();
+  aimAt(null);
 }
 
-function onSubmit(selector, act) {
+function onSubmit(selector, handle) {
   find(selector).addEventListener('submit', (event) => {
     event.preventDefault();
     const fields = Object.fromEntries(new FormData(event.target));
     event.target.querySelectorAll('input').forEach((input) => (input.value = ''));
-    act(fields);
+    handle(fields, event.submitter);
   });
 }
 
-onSubmit('#new-customer', async (fields) => {
-  await choose((await call('chats', fields)).id);
-  find('#write input').focus();
+const onChange = (selector, handle) =>
+  find(selector).addEventListener('change', ({ target }) => handle(target));
+
+onSubmit('#new-customer', async (fields) => choose((await call('chats', fields)).id));
+
+onSubmit('#write', ({ text }, button) => {
+  const name = button?.id === 'outside' ? 'answerOutside' : (aim?.name ?? 'write');
+  act(name, { text, messageId: aim?.messageId });
+  aimAt(null);
 });
 
-onSubmit('#write', async ({ text }) => {
-  const { status } = await call('messages', { chatId, text });
-  find('#notice').textContent =
-    status === 200 ? '' : 'The server did not take it. The platform will try again.';
-  await refresh();
+onChange('#block', ({ checked }) => act('block', { isBlocking: checked }));
+onChange('#treatment', ({ value }) => act('treat', { treatment: value }));
+onChange('#attach', (input) => {
+  const form = new FormData();
+  form.set('chatId', chatId);
+  form.set('file', input.files[0]);
+  input.value = '';
+  act('attach', form);
 });
-
-find('#block').addEventListener('change', ({ target }) =>
-  call('block', { chatId, isBlocking: target.checked }),
-);
+find('#read').addEventListener('click', () => act('read'));
+box.addEventListener('keydown', ({ key }) => key === 'Escape' && aimAt(null));
 
 refresh();
 setInterval(

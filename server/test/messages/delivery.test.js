@@ -8,7 +8,7 @@ import {
   answered,
   channelsWith,
   gate,
-  openLastingShop,
+  LASTING,
   reloaded,
   said,
   valueIn,
@@ -74,7 +74,7 @@ test.each(channelKinds)('a throttled reply on %s goes later, once, still first',
 });
 
 test('a platform that never takes the reply fails it within minutes, and Retry sends it', async () => {
-  const shop = await openLastingShop();
+  const shop = await openShop(LASTING);
   const lina = await shop.chat('messenger');
   lina.next('send', { answer: 'throttle', times: 5 });
   const { body: message } = await shop.mai.reply(lina.id, 'Hello?');

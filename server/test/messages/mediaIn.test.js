@@ -13,7 +13,7 @@ import {
   HOUR,
   hurrying,
   latestIn,
-  openLastingShop,
+  LASTING,
   pdf,
   reloaded,
 } from '../support/messages.js';
@@ -107,7 +107,7 @@ test.each([
 );
 
 test('an address is good for its own file and a short time, and only its organization renews it', async () => {
-  const shop = await openLastingShop();
+  const shop = await openShop(LASTING);
   const [lina, niran] = [
     await shop.chat('telegram', undefined, { file: photo }),
     await shop.chat('telegram', undefined, { file: pdf }),
@@ -127,7 +127,7 @@ test('an address is good for its own file and a short time, and only its organiz
 });
 
 test('a copy is tried again after errors, and given up when the file stays away', async () => {
-  const shop = await openLastingShop();
+  const shop = await openShop(LASTING);
   const lina = await shop.chat('whatsapp');
 
   lina.next('download', { answer: 'crash', times: 2 });

@@ -7,15 +7,7 @@ import { picture } from '../../../simulator/samples.js';
 import { pathOf } from '../../core/mediaFolder.js';
 import { removeDiscardedMedia } from '../../services/media.js';
 import { openShop } from '../support/index.js';
-import {
-  answered,
-  HOUR,
-  openLastingShop,
-  pdf,
-  reloaded,
-  said,
-  upload,
-} from '../support/messages.js';
+import { answered, HOUR, LASTING, pdf, reloaded, said, upload } from '../support/messages.js';
 
 const photo = await picture();
 
@@ -166,7 +158,7 @@ test('an upload that is missing, empty, damaged or too large is refused with the
 });
 
 test('an upload that is never sent is removed after a week, and a sent one stays', async () => {
-  const shop = await openLastingShop();
+  const shop = await openShop(LASTING);
   const { context } = shop.server;
   const { body: forgotten } = await upload(shop, photo);
   const { attachments } = await sendFile(shop, await shop.chat('telegram'), photo);

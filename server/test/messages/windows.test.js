@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { usualTemplates } from '../../../simulator/platforms/whatsappTemplates.js';
 import { openShop, until } from '../support/index.js';
-import { answered, HOUR, openLastingShop, reloaded, said } from '../support/messages.js';
+import { answered, HOUR, LASTING, reloaded, said } from '../support/messages.js';
 
 const ORDER_READY = { name: 'order_ready', language: 'en', values: { 1: 'Lina', 2: '#17' } };
 
@@ -20,7 +20,7 @@ async function enableHumanAgent({ server, accounts: { messenger } }) {
 }
 
 test("WhatsApp's window closes a day after the customer's last message, and then only a template goes", async () => {
-  const shop = await openLastingShop();
+  const shop = await openShop(LASTING);
   const { mai } = shop;
   const lina = await shop.chat('whatsapp');
 
@@ -43,7 +43,7 @@ test("WhatsApp's window closes a day after the customer's last message, and then
 });
 
 test('a message that was held up on its way does not lengthen or shorten the window', async () => {
-  const shop = await openLastingShop();
+  const shop = await openShop(LASTING);
   const lina = await shop.chat('tiktok');
   const older = lina.compose('Held up');
   shop.passTime(5 * HOUR);
@@ -59,7 +59,7 @@ test('a message that was held up on its way does not lengthen or shorten the win
 });
 
 test("Messenger refuses a late reply with its own reason, until the customer's reaction", async () => {
-  const shop = await openLastingShop();
+  const shop = await openShop(LASTING);
   const lina = await shop.chat('messenger');
   shop.passTime(25 * HOUR);
 
@@ -72,7 +72,7 @@ test("Messenger refuses a late reply with its own reason, until the customer's r
 });
 
 test('the human-agent tag gives seven days, and is used only once the first has passed', async () => {
-  const shop = await openLastingShop();
+  const shop = await openShop(LASTING);
   const { mai, simulator, accounts } = shop;
   await enableHumanAgent(shop);
   const lina = await shop.chat('messenger');

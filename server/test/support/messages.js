@@ -1,12 +1,11 @@
 import { channelKinds } from '../../../rules/channels.js';
 import { platforms } from '../../../simulator/platforms/index.js';
-import { openShop } from './index.js';
 import { until } from './waiting.js';
 
 export const HOUR = 3_600_000;
 
-/** A shop whose agents stay signed in however much time passes. */
-export const openLastingShop = () => openShop({ env: { ACCESS_TOKEN_SECONDS: '100000000' } });
+/** Options for a shop whose agents stay signed in however much time passes. */
+export const LASTING = { env: { ACCESS_TOKEN_SECONDS: '100000000' } };
 
 /** The channels on which the simulator has this kind of message, or this event. */
 export const channelsWith = (name) =>

@@ -43,6 +43,8 @@ export async function startSimulator({
     serve(app, world);
   servePage(app, world, agents);
   const url = await listen(app, port);
+  // Files are handed out at this address, which may not be the last run's.
+  for (const { settings } of world.accounts.values()) settings.apiBase = url;
 
   return {
     url,

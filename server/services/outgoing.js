@@ -2,7 +2,7 @@ import { channelLimits, fileProblem } from '../../rules/channels.js';
 import { textProblem } from '../../rules/messages.js';
 import { fillTemplate } from '../../rules/templates.js';
 import { channels } from '../channels/index.js';
-import { invalid } from '../core/errors.js';
+import { invalid, Refusal } from '../core/errors.js';
 import { quoteOf } from './timeline.js';
 
 function refuseIf(problem) {
@@ -11,7 +11,7 @@ function refuseIf(problem) {
 
 async function withFile({ media }, { channel }, { mediaId, text }) {
   const { orgId, uploadedBy, discardAt, ...file } = (await media.get(mediaId)) ?? {};
-  if (!uploadedBy) throw invalid('file_missing');
+  if (!uploadedBy) throw new Refusal(404, 'file_missing');
   refuseIf(fileProblem(file, channel) ?? textProblem(text, channel, true));
   await media.discardAt([mediaId], null);
   return { text: text.trim() === '' ? '' : text, attachments: [file] };
@@ -59,7 +59,8 @@ function bodyOf(change, conversation, input) {
 
 async function quoting({ messages }, conversation, quoteId) {
   const quoted = await messages.get(quoteId);
-  if (quoted?.conversationId !== conversation.id || quoted.kind !== 'message')
+  if (!quoted) throw new Refusal(404, 'quote_missing');
+  if (quoted.conversationId !== conversation.id || quoted.kind !== 'message')
     throw invalid('quote_missing');
   return quoteOf(quoted);
 }

@@ -1,8 +1,4 @@
-export const element = (tag, properties, ...children) => {
-  const made = Object.assign(document.createElement(tag), properties);
-  made.append(...children.filter(Boolean));
-  return made;
-};
+import { element } from './parts.js';
 
 function fileOf({ id, type, name }) {
   const src = `page/files/${id}`;

@@ -175,12 +175,14 @@ header {
 @media (width < 700px) {
   body {
     flex-direction: column;
+    height: auto;
   }
   nav {
     width: auto;
-    max-height: 45%;
+    max-height: 45dvh;
   }
-  main {
-    min-height: 0;
+  #messages {
+    flex: none;
+    height: 50dvh;
   }
 }

@@ -1,4 +1,5 @@
-import { bubbleOf, element } from './bubbles.js';
+import { bubbleOf } from './bubbles.js';
+import { call, element } from './parts.js';
 
 const LABELS = {
   messenger: 'Messenger',
@@ -27,16 +28,6 @@ let chatId = null;
 let shown = '';
 // The message that the next text quotes or edits, as `{name, messageId}`.
 let aim = null;
-
-async function call(path, body) {
-  const isJson = body && !(body instanceof FormData);
-  const asJson = isJson && {
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify(body),
-  };
-  const answer = await fetch(`page/${path}`, body && { method: 'POST', body, ...asJson });
-  return answer.json();
-}
 
 async function act(name, fields) {
   const body = fields instanceof FormData ? fields : { chatId, ...fields };

@@ -1,7 +1,12 @@
-export const element = (tag, properties) => Object.assign(document.createElement(tag), properties);
+export function element(tag, properties, ...children) {
+  const made = Object.assign(document.createElement(tag), properties);
+  made.append(...children.filter(Boolean));
+  return made;
+}
 
-/** Reads from the simulator, or with a `body` asks it to act. */
+/** Reads from the simulator, or with a JSON or form `body` asks it to act. */
 export async function call(path, body) {
-  const post = { method: 'POST', headers: { 'content-type': 'application/json' } };
-  return (await fetch(`page/${path}`, body && { ...post, body: JSON.stringify(body) })).json();
+  const headers = { 'content-type': 'application/json' };
+  const sent = body instanceof FormData ? { body } : { headers, body: JSON.stringify(body) };
+  return (await fetch(`page/${path}`, body && { method: 'POST', ...sent })).json();
 }

@@ -19,7 +19,9 @@ export const optionalParameter = (schema) =>
   z.preprocess((value) => (value === '' ? undefined : value), schema.optional());
 
 export const pageQuery = z.object({
-  limit: optionalParameter(z.coerce.number().int().min(1).max(100).default(30)),
+  limit: optionalParameter(z.coerce.number().int().min(1).max(100))
+    .default(30)
+    .transform((n) => n ?? 30),
   cursor: optionalParameter(z.string().max(1000)),
 });
 

@@ -14,14 +14,16 @@ export const personName = z
   .min(1, 'name_required')
   .refine((name) => codePoints(name) <= NAME_LENGTH, 'name_too_long');
 
+const unlessBlank = (value) => (value === '' ? undefined : value);
+
 /** A query parameter that may be left out or left blank. */
-export const optionalParameter = (schema) =>
-  z.preprocess((value) => (value === '' ? undefined : value), schema.optional());
+export const optionalParameter = (schema) => z.preprocess(unlessBlank, schema.optional());
+
+export const pageLimit = (usual) =>
+  z.preprocess(unlessBlank, z.coerce.number().int().min(1).max(100).default(usual));
 
 export const pageQuery = z.object({
-  limit: optionalParameter(z.coerce.number().int().min(1).max(100))
-    .default(30)
-    .transform((n) => n ?? 30),
+  limit: pageLimit(30),
   cursor: optionalParameter(z.string().max(1000)),
 });
 

@@ -1,11 +1,11 @@
 import * as z from 'zod';
-import { optionalParameter } from '../../../rules/fields.js';
+import { optionalParameter, pageLimit } from '../../../rules/fields.js';
 import { eventCount, eventPage, latestCursor } from '../../services/eventLog.js';
 
 const querystring = z.object({
   since: eventCount.default(0),
   maxEvents: optionalParameter(eventCount),
-  limit: optionalParameter(z.coerce.number().int().min(1).max(100)).transform((n) => n ?? 100),
+  limit: pageLimit(100),
 });
 
 export default function eventRoutes(app, context) {

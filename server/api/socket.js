@@ -5,6 +5,8 @@ import { open } from './guard.js';
 import { attendSocket } from './socketClient.js';
 import { createSeats, FRAME_BYTES } from './socketLimits.js';
 
+const CLOSING_MS = 250;
+
 /**
  * Each file of `frames/` exports a function of the context that returns `handlers` by frame type,
  * each `{schema, handle(client, data)}`, and may add `onReady(client)`, `onClose(client)` and `stop()`.
@@ -20,6 +22,11 @@ export async function serveSocket(app, context) {
   app.get('/socket', { ...open, websocket: true, schema: { hide: true } }, (socket, request) =>
     attendSocket(socket, request.raw.socket, shared),
   );
+  // A dead socket never answers the close, and would hold the server up for half a minute.
+  app.addHook('preClose', async () => {
+    const cutAll = () => app.websocketServer.clients.forEach((socket) => socket.terminate());
+    setTimeout(cutAll, CLOSING_MS).unref();
+  });
   app.addHook('onClose', async () => {
     feed.stop();
     await Promise.all(features.map((feature) => feature.stop?.()));

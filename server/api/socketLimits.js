@@ -18,7 +18,7 @@ export function createAllowance() {
     const now = performance.now();
     left = Math.min(FRAMES_AT_ONCE, left + ((now - countedAt) * FRAMES_A_SECOND) / 1000);
     countedAt = now;
-    if (left < 1) throw new Refusal(429, 'too_many_frames', { retryAfterMs: 1000 });
+    if (left < 1) throw new Refusal(429, 'too_many_frames', { retryAfter: 1 });
     left -= 1;
   };
 }

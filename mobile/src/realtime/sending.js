@@ -61,7 +61,10 @@ export function drainQueue({ dispatch, getState }, { device, http, link, listene
         dispatch(frameAction({ type: 'error', data: { ...problem, code, clientId } }));
         return;
       }
-      const waitMs = Math.max(problem.retryAfterMs ?? 0, backOffMs(device.timings, failures));
+      const waitMs = Math.max(
+        (problem.retryAfter ?? 0) * 1000,
+        backOffMs(device.timings, failures),
+      );
       turn.timer = setTimeout(() => tryAgain(turn), waitMs);
       link.noteOutcome(problem);
     });

@@ -2,22 +2,30 @@ import { createSlice, original } from '@reduxjs/toolkit';
 import { fromServer, isNewer } from './serverFrames';
 
 const NONE = [];
+const MOST_UNPLACED = 100;
 
 function merge(state, messages) {
   if (messages.length === 0) return;
   const [{ conversationId }] = messages;
-  const held = original(state).byConversation[conversationId] ?? NONE;
+  const { byConversation, unplaced } = original(state);
+  const held = byConversation[conversationId] ?? NONE;
   const bySeq = new Map(held.map((message) => [message.seq, message]));
   const fresh = messages.filter((message) => isNewer(message, bySeq.get(message.seq)));
   if (fresh.length === 0) return;
-  for (const message of fresh) bySeq.set(message.seq, message);
+  for (const message of fresh) {
+    const changed = unplaced.findLast(({ id }) => id === message.id);
+    bySeq.set(message.seq, changed && isNewer(changed, message) ? changed : message);
+  }
   state.byConversation[conversationId] = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
 }
 
-/** Each conversation's messages in `seq` order. A jump in `seq` means that some are not loaded. */
+/**
+ * Each conversation's messages in `seq` order. A jump in `seq` means that some are not loaded.
+ * `unplaced` are the latest changes to messages that are not loaded, whose page may be on its way.
+ */
 export const messagesSlice = createSlice({
   name: 'messages',
-  initialState: { byConversation: {} },
+  initialState: { byConversation: {}, unplaced: [] },
   reducers: {
     /** The payload is messages of one conversation. */
     messagesReceived: (state, { payload }) => merge(state, payload),
@@ -27,9 +35,9 @@ export const messagesSlice = createSlice({
       .addCase(fromServer('message.new'), (state, { payload }) => merge(state, [payload]))
       .addCase(fromServer('message.ack'), (state, { payload }) => merge(state, [payload.message]))
       .addCase(fromServer('message.state'), (state, { payload }) => {
-        const isOlderThanLoaded =
-          payload.seq < state.byConversation[payload.conversationId]?.[0].seq;
-        if (!isOlderThanLoaded) merge(state, [payload]);
+        const { byConversation, unplaced } = original(state);
+        if (payload.seq >= byConversation[payload.conversationId]?.[0].seq) merge(state, [payload]);
+        else state.unplaced = [...unplaced, payload].slice(-MOST_UNPLACED);
       }),
   selectors: {
     selectMessages: (state, conversationId) => state.byConversation[conversationId] ?? NONE,

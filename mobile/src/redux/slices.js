@@ -2,15 +2,19 @@ import { connectionSlice } from './connection';
 import { conversationsSlice } from './conversations';
 import { draftsSlice } from './drafts';
 import { inboxFiltersSlice } from './inboxFilters';
+import { languageSlice } from './language';
 import { messagesSlice } from './messages';
 import { presenceSlice } from './presence';
+import { quotingSlice } from './quoting';
+import { savedQueriesSlice } from './savedQueries';
 import { sendQueueSlice, withFileAddress } from './sendQueue';
 import { cacheWiped, sessionSlice, writingWiped } from './session';
 import { toastSlice } from './toast';
 
 /**
  * Every slice, with the action that it is `wipedBy` and how it outlasts a restart: `stored` whole
- * under its own key, or with a key for each entry of its field `records`.
+ * under its own key, or with a key for each entry of its field `records`. What comes from the
+ * server is kept by `storage/cache.js`.
  */
 export const slices = [
   { slice: sessionSlice, stored: true },
@@ -19,7 +23,10 @@ export const slices = [
   { slice: connectionSlice },
   { slice: conversationsSlice, wipedBy: cacheWiped },
   { slice: messagesSlice, wipedBy: cacheWiped },
+  { slice: savedQueriesSlice, wipedBy: cacheWiped },
   { slice: inboxFiltersSlice, stored: true, wipedBy: writingWiped },
+  { slice: quotingSlice, stored: true, wipedBy: writingWiped },
   { slice: presenceSlice },
+  { slice: languageSlice, stored: true },
   { slice: toastSlice },
 ];

@@ -5,9 +5,12 @@ import { keepQueriesLive } from '../realtime/liveQueries';
 import { drainQueue } from '../realtime/sending';
 import { api } from './api';
 import { createHttp } from './http';
-import { selectMe } from './session';
+import { followLanguage } from './language';
+import { saveQueries } from './savedQueries';
+import { cacheWiped, selectMe } from './session';
 import { leave } from './signingIn';
 import { slices } from './slices';
+import { createCache } from './storage/cache';
 import { storeRecords, withRecord } from './storage/records';
 
 function reducerOf(entry, storage) {
@@ -24,11 +27,14 @@ function reducerOf(entry, storage) {
 export function createAppStore(device) {
   const extra = { device, http: createHttp(device, (code) => store.dispatch(leave(code))) };
   const listeners = (extra.listeners = createListenerMiddleware({ extra }));
+  const cache = createCache(device);
   const store = configureStore({
-    reducer: combineReducers({
-      ...Object.fromEntries(slices.map((entry) => reducerOf(entry, device.storage))),
-      [api.reducerPath]: api.reducer,
-    }),
+    reducer: cache.around(
+      combineReducers({
+        ...Object.fromEntries(slices.map((entry) => reducerOf(entry, device.storage))),
+        [api.reducerPath]: api.reducer,
+      }),
+    ),
     middleware: (defaults) =>
       defaults({ thunk: { extraArgument: extra }, serializableCheck: false, immutableCheck: false })
         .prepend(listeners.middleware)
@@ -40,12 +46,20 @@ export function createAppStore(device) {
   const link = (extra.link = createLink(store, extra));
   const queries = keepQueriesLive(store, extra);
   const sender = drainQueue(store, extra);
+  saveQueries(store, extra);
+  followLanguage(listeners);
 
   let persistor;
   const ready = new Promise((resolve) => {
     persistor = persistStore(store, { manualPersist: true }, resolve);
-  }).then(link.start);
+  }).then(() => {
+    if (cache.isForeignTo(selectMe(store.getState()))) store.dispatch(cacheWiped());
+    cache.start();
+    link.start();
+  });
   stored.load().finally(persistor.persist);
+
+  const save = () => Promise.all([stored.flush(), persistor.flush(), cache.flush()]);
 
   return {
     store,
@@ -53,6 +67,8 @@ export function createAppStore(device) {
     /** Resolves once storage has been read. */
     ready,
     startListening: listeners.startListening,
+    /** Writes now whatever is waiting to be stored. */
+    save,
 
     /** For work with no screen: catches up, sends the queue and saves. Tells if the server answered. */
     async sync() {
@@ -61,13 +77,13 @@ export function createAppStore(device) {
       if (!selectMe(store.getState())) return false;
       const problem = await link.poll().catch((error) => error);
       if (!problem) await sender.flush();
-      await Promise.all([stored.flush(), persistor.flush()]);
+      await save();
       return !problem;
     },
 
     stop() {
       listeners.clearListeners();
-      for (const part of [link, sender, queries, stored]) part.stop();
+      for (const part of [link, sender, queries, stored, cache]) part.stop();
       store.dispatch(api.util.resetApiState());
     },
   };

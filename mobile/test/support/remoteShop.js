@@ -7,10 +7,14 @@ import path from 'node:path';
  * `fn(shop, ...values)` there, on the shop of server/test/support; `fn` travels as text, so it sees
  * nothing of the test's and cannot be `async`.
  */
-export async function openRemoteShop() {
-  const child = fork(path.join(__dirname, '../../../server/test/support/shopProcess.js'), {
-    execArgv: [],
-  });
+export async function openRemoteShop(options = {}) {
+  const child = fork(
+    path.join(__dirname, '../../../server/test/support/shopProcess.js'),
+    [JSON.stringify(options)],
+    {
+      execArgv: [],
+    },
+  );
   const [{ url }] = await once(child, 'message');
   const waiting = new Map();
   child.on('message', ({ id, value, error }) =>

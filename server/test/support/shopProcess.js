@@ -3,7 +3,7 @@ import { runInThisContext } from 'node:vm';
 import { command } from './command.js';
 import { startShop } from './shop.js';
 
-const shop = await startShop();
+const shop = await startShop(JSON.parse(process.argv[2]));
 shop.administer = async (line) =>
   (await command(shop.storage, [...line.split(' '), '--json'])).json;
 shop.chats = {};

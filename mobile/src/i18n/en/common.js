@@ -24,6 +24,8 @@ export const tabs = {
 };
 
 export const deviceErrors = {
+  storage_full: 'This device’s storage is full. Keep the app open until your replies are sent.',
+  file_gone: 'The file is no longer on this device. Discard this and attach it again.',
   unreachable: 'Could not reach the server. Check your connection.',
   camera_denied: 'Allow the camera for Team Inbox in your phone’s settings, then try again.',
   file_not_picked: 'That could not be attached. Try again, or choose another.',

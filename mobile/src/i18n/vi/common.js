@@ -24,6 +24,8 @@ export const tabs = {
 };
 
 export const deviceErrors = {
+  storage_full: 'Bộ nhớ thiết bị đã đầy. Hãy để ứng dụng mở cho đến khi tin nhắn được gửi.',
+  file_gone: 'Tệp không còn trên thiết bị này. Hãy bỏ tin nhắn này và đính kèm lại.',
   unreachable: 'Không kết nối được máy chủ. Hãy kiểm tra mạng.',
   camera_denied: 'Hãy cho phép Team Inbox dùng máy ảnh trong cài đặt điện thoại rồi thử lại.',
   file_not_picked: 'Không đính kèm được. Hãy thử lại hoặc chọn mục khác.',

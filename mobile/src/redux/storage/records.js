@@ -1,8 +1,9 @@
 import { createAction } from '@reduxjs/toolkit';
+import i18next from 'i18next';
+import { toastShown } from '../toast';
 
 /** Storage holds `value` for this record, or nothing if it is null. */
 const recordRead = createAction('device/recordRead');
-export const storageFailed = createAction('device/storageFailed');
 
 const keyOf = (name, id) => `${name}/${id}`;
 
@@ -32,7 +33,7 @@ export function storeRecords(kinds, { dispatch }, { device, listeners }) {
     (value === undefined
       ? storage.removeItem(key)
       : storage.setItem(key, JSON.stringify(value))
-    ).catch(() => dispatch(storageFailed()));
+    ).catch(() => dispatch(toastShown(i18next.t('deviceErrors.storage_full'))));
 
   async function read(key) {
     const [name, id] = key.split('/');

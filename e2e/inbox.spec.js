@@ -105,6 +105,8 @@ test('the box, Send and the last message stay in sight above a keyboard', async 
 
   await button(mai, 'Send').click();
   await expect.poll(() => heightOf(box)).toBe(44);
+  await lina.write('Line 21');
+  await expect(shown(mai, 'Line 21')).toBeInViewport({ ratio: 1 });
 });
 
 test('older messages load without a jump, and sending returns to the newest', async ({

@@ -7,8 +7,8 @@ import InlineError from './InlineError';
 import SkeletonRows from './SkeletonRows';
 
 const idOf = (item) => item.id;
-// New rows go on top, and must show there instead of pushing the view down.
-const FOLLOW_TOP = { autoscrollToTopThreshold: 40 };
+// Holding the rows in view would hide a new one that arrives above them.
+const FOLLOW_TOP = { disabled: true };
 
 /** A tab's list over an RTK `query`: skeletons, `empty`, endless paging, pull to refresh and retry. */
 export default function PagedList({ query, empty, ...list }) {

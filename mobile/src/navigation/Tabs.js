@@ -7,8 +7,21 @@ import TabBar from './TabBar';
 
 const Tab = createBottomTabNavigator();
 
+/** The router records a change of tab only. A change of the chat beside the Inbox is a step too. */
+const recordingChats = (router) => ({
+  getStateForAction(state, action, options) {
+    const next = router.getStateForAction(state, action, options);
+    if (action.type !== 'NAVIGATE' || next?.index !== state.index) return next;
+    const chatOf = ({ routes, index }) => routes[index].params?.conversationId;
+    const isStep = chatOf(next) !== chatOf(state);
+    return isStep ? { ...next, history: [...state.history, next.history.at(-1)] } : next;
+  },
+});
+
 // A browser's Back retraces each tab and chat; a phone's leads to the Inbox.
-const BACK = Platform.OS === 'web' ? 'fullHistory' : 'firstRoute';
+const BACK = Platform.select({
+  web: { backBehavior: 'fullHistory', UNSTABLE_router: recordingChats },
+});
 
 export default function Tabs() {
   const isWide = useIsWide();
@@ -16,7 +29,7 @@ export default function Tabs() {
 
   return (
     <Tab.Navigator
-      backBehavior={BACK}
+      {...BACK}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
       tabBar={(props) => <TabBar {...props} isRail={isWide} />}
     >

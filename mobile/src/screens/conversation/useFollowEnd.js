@@ -6,6 +6,7 @@ const NEAR = 120;
 export function useFollowEnd(messages) {
   const ref = useRef(null);
   const isAtEnd = useRef(true);
+  const offset = useRef(0);
   const [isAway, setIsAway] = useState(false);
   const toEnd = () => ref.current?.scrollToEnd({ animated: false });
 
@@ -17,7 +18,9 @@ export function useFollowEnd(messages) {
 
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    isAtEnd.current = below < NEAR;
+    // Only scrolling up leaves the end; a list that has just shrunk reports a gap below too.
+    if (below < NEAR || contentOffset.y < offset.current) isAtEnd.current = below < NEAR;
+    offset.current = contentOffset.y;
     setIsAway(below > layoutMeasurement.height / 2);
   }
 

@@ -57,8 +57,8 @@ export default function ChannelHealth({ accountId }) {
 
 const styles = StyleSheet.create({
   // Many at once must leave room for the conversations.
-  list: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
-  notices: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.xs },
+  list: { flexGrow: 0, flexShrink: 0, maxHeight: '30%', marginVertical: space.sm },
+  notices: { gap: space.xs, paddingHorizontal: space.lg },
   notice: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -13,6 +13,12 @@ export async function fillSignIn(page, { orgCode, email, password }) {
 export const inboxRow = (page, customerName) =>
   page.getByRole('button', { name: new RegExp(`^${customerName},`) });
 
+export async function openChat(page, customerName) {
+  await inboxRow(page, customerName).click();
+  await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  return page;
+}
+
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
 /** Text on the screen in front; the screens under it stay in the page, hidden. */

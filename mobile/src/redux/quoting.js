@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { sendMessage } from './sendQueue';
 
 /** For each conversation, the `{id, direction, text, type}` of the message being answered. */
 export const quotingSlice = createSlice({
@@ -17,3 +18,13 @@ export const quotingSlice = createSlice({
 
 export const { quoteChosen, quoteDropped } = quotingSlice.actions;
 export const { selectQuote } = quotingSlice.selectors;
+
+/** Queues a reply, with the quote that is waiting for one. A template cannot carry a quote. */
+export const sendReply = (conversationId, body, file) => async (dispatch, getState) => {
+  const quote = body.template ? undefined : selectQuote(getState(), conversationId);
+  const queuing = dispatch(sendMessage(conversationId, { ...body, quoteId: quote?.id }, file));
+  // Only a file can fail to be queued, and its next try needs the quote still.
+  if (file) await queuing;
+  if (quote) dispatch(quoteDropped(conversationId));
+  return queuing;
+};

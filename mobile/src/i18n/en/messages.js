@@ -13,8 +13,12 @@ export const message = {
   replyingTo: 'Replying to {{name}}',
   replyingToTeam: 'Replying to the team',
   earlier: 'An earlier message',
-  fromAd: 'Came from an ad',
-  fromLink: 'Came from a link',
+  origins: {
+    ad: 'Came from an ad',
+    post: 'Came from a post',
+    product: 'About a product',
+    link: 'Came from a link',
+  },
   items_one: '{{count}} item',
   items_other: '{{count}} items',
   openInMaps: 'Open in maps',
@@ -82,8 +86,6 @@ export const attach = {
   sendRequest: 'Send request',
   template: 'Send a template',
   length: '{{length, number}} / {{limit, number}}',
-  discardQuestion: 'Discard what you typed?',
-  keepWriting: 'Keep writing',
 };
 
 export const templates = {

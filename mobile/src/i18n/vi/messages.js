@@ -13,8 +13,12 @@ export const message = {
   replyingTo: 'Trả lời {{name}}',
   replyingToTeam: 'Trả lời cửa hàng',
   earlier: 'Một tin nhắn trước đó',
-  fromAd: 'Đến từ quảng cáo',
-  fromLink: 'Đến từ liên kết',
+  origins: {
+    ad: 'Đến từ quảng cáo',
+    post: 'Đến từ bài viết',
+    product: 'Hỏi về sản phẩm',
+    link: 'Đến từ liên kết',
+  },
   items_other: '{{count}} sản phẩm',
   openInMaps: 'Mở bản đồ',
   call: 'Gọi',
@@ -81,8 +85,6 @@ export const attach = {
   sendRequest: 'Gửi yêu cầu',
   template: 'Gửi tin nhắn mẫu',
   length: '{{length, number}} / {{limit, number}}',
-  discardQuestion: 'Bỏ nội dung đã nhập?',
-  keepWriting: 'Viết tiếp',
 };
 
 export const templates = {

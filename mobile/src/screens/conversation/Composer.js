@@ -1,4 +1,5 @@
-import { useRef } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -6,12 +7,17 @@ import { textProblem } from '../../../../rules/messages.js';
 import { mentionedIn, noteProblem } from '../../../../rules/notes.js';
 import Button from '../../components/Button';
 import GrowingInput from '../../components/GrowingInput';
+import IconButton from '../../components/IconButton';
 import InlineError from '../../components/InlineError';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
 import { currentSeenSeq } from '../../redux/heldReplies';
+import { sendReply } from '../../redux/quoting';
 import { sendMessage } from '../../redux/sendQueue';
 import { type } from '../../theme/fonts';
 import { colors, radius, space, tones } from '../../theme/tokens';
+import AttachSheet from '../message/compose/AttachSheet';
+import ReplyExtras, { useQuoteChosen } from '../message/compose/ReplyExtras';
+import WindowNotice from '../message/compose/WindowNotice';
 import ComposerTabs from './ComposerTabs';
 import Suggestions from './Suggestions';
 import { useAskOwner } from './useAskOwner';
@@ -26,6 +32,7 @@ export default function Composer({ conversation }) {
   const draft = useDraft(conversation.id);
   const suggestions = useSuggestions(draft, conversation.customer);
   const { ask, question } = useAskOwner(conversation);
+  const [attachStep, setAttachStep] = useState(null);
   const { kind, text } = draft;
   const isNote = kind === 'note';
   const problem = isNote ? noteProblem(text) : textProblem(text, conversation.channel);
@@ -35,16 +42,22 @@ export default function Composer({ conversation }) {
     input.current?.focus();
   }
 
-  function queue(body) {
-    dispatch(sendMessage(conversation.id, body));
-    fill('');
+  useQuoteChosen(conversation.id, () => {
+    draft.setKind('message');
+    input.current?.focus();
+  });
+
+  /** Everything for the customer goes this way. `onQueuing` gets the promise of its being queued. */
+  function reply(body, file, onQueuing) {
+    const seenSeq = dispatch(currentSeenSeq(conversation.id));
+    ask(() => onQueuing(dispatch(sendReply(conversation.id, { ...body, seenSeq }, file))));
   }
 
   function send() {
     if (problem) return;
-    if (isNote) return queue({ kind, text, mentions: mentionedIn(text, agents) });
-    const seenSeq = dispatch(currentSeenSeq(conversation.id));
-    ask(() => queue({ text, seenSeq }));
+    if (!isNote) return reply({ text }, undefined, () => fill(''));
+    dispatch(sendMessage(conversation.id, { kind, text, mentions: mentionedIn(text, agents) }));
+    fill('');
   }
 
   function onKey(key) {
@@ -58,9 +71,20 @@ export default function Composer({ conversation }) {
       {suggestions.items.length > 0 ? (
         <Suggestions items={suggestions.items} at={suggestions.at} onPick={fill} />
       ) : null}
+      <WindowNotice conversation={conversation} onTemplates={() => setAttachStep('template')} />
       <ComposerTabs conversationId={conversation.id} kind={kind} onChange={draft.setKind} />
+      {isNote ? null : <ReplyExtras conversation={conversation} text={text} />}
       <InlineError error={problem?.code !== 'text_required' && problem} style={styles.problem} />
       <View style={[styles.field, isNote && styles.noteField]}>
+        {isNote ? null : (
+          <IconButton
+            icon={Plus}
+            color="accent"
+            label={t('attach.choices')}
+            onPress={() => setAttachStep('choices')}
+            style={styles.attach}
+          />
+        )}
         <GrowingInput
           ref={input}
           aria-label={t(isNote ? 'composer.noteLabel' : 'composer.label')}
@@ -80,7 +104,18 @@ export default function Composer({ conversation }) {
           style={isNote && !problem && styles.noteButton}
         />
       </View>
-      {question}
+      {attachStep ? (
+        <AttachSheet
+          conversation={conversation}
+          firstStep={attachStep}
+          reply={reply}
+          onClose={() => setAttachStep(null)}
+        >
+          {question}
+        </AttachSheet>
+      ) : (
+        question
+      )}
     </View>
   );
 }
@@ -98,6 +133,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.bar,
     backgroundColor: colors.composerField,
   },
+  attach: { marginRight: -space.md },
   noteField: { borderColor: tones.note.border, backgroundColor: tones.note.fill },
   noteButton: { backgroundColor: tones.note.text },
   input: {

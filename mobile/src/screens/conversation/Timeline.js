@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -32,11 +32,21 @@ export default function Timeline({ conversation }) {
   const { list, onResize, isAway, toEnd } = useFollowEnd(messages);
   const firstUnread = useFirstUnread(conversation, messages);
 
+  const { ref } = list;
+  const jumpTo = useCallback(
+    (id) => {
+      const index = messages.findIndex((message) => message.id === id);
+      ref.current.scrollToIndex({ index, animated: true });
+    },
+    [ref, messages],
+  );
+
   const renderRow = ({ item, index }) => (
     <TimelineRow
       message={item}
       previous={messages[index - 1]}
       next={messages[index + 1]}
+      onJump={item.quote || item.quoteId ? jumpTo : undefined}
       isFirstUnread={item === firstUnread}
     />
   );

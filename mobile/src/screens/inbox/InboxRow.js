@@ -8,6 +8,7 @@ import AgentAvatar from '../../components/AgentAvatar';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import CountBadge from '../../components/CountBadge';
+import Pill from '../../components/Pill';
 import StatusPill from '../../components/StatusPill';
 import Tappable from '../../components/Tappable';
 import { useAgent } from '../../hooks/useAgent';
@@ -18,6 +19,7 @@ import { colors, space } from '../../theme/tokens';
 import Company from '../conversation/Company';
 import { useCompany } from '../conversation/useCompany';
 import { selectHasDraft } from '../conversation/useDraft';
+import { useClosingSoon } from '../message/compose/replyWindow';
 import { previewOf } from '../message/kinds';
 import RowLabels from './RowLabels';
 import Wait, { useWait } from './Wait';
@@ -30,6 +32,7 @@ function InboxRow({ conversation, isChosen, onOpen }) {
   const labels = useLabels(conversation.labelIds);
   const company = useCompany(id);
   const wait = useWait(conversation.waitingSince);
+  const closing = useClosingSoon(conversation);
   // The open chat is left out, so that typing in it redraws no row.
   const hasDraft = useSelector(
     (state) => selectOnScreenConversationId(state) !== id && selectHasDraft(state, id),
@@ -45,6 +48,7 @@ function InboxRow({ conversation, isChosen, onOpen }) {
     t(`inbox.statuses.${shelf}`),
     assignee ? t('inbox.assignedTo', { name: assignee.displayName }) : t('inbox.views.unassigned'),
     wait,
+    closing,
     company?.text,
     ...labels.map(({ name }) => name),
   ];
@@ -91,7 +95,8 @@ function InboxRow({ conversation, isChosen, onOpen }) {
         <View style={[styles.line, styles.details]}>
           <View style={[styles.line, styles.grow]}>
             {company ? <Company company={company} /> : null}
-            {wait && !company ? <Wait text={wait} /> : null}
+            {closing ? <Pill label={closing} tone="rose" /> : null}
+            {wait && !company && !closing ? <Wait text={wait} /> : null}
             <RowLabels labels={labels} />
           </View>
           <StatusPill status={shelf} />

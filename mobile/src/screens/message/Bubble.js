@@ -1,7 +1,8 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import Tappable from '../../components/Tappable';
 import { selectMessages } from '../../redux/messages';
 import { radius, space } from '../../theme/tokens';
 import { BubbleContext, looks } from './bubbleContext';
@@ -21,20 +22,28 @@ function contentOf({ content, template, askPhone }) {
   return askPhone ? { type: 'phoneRequest' } : content;
 }
 
-function Parts({ message, customerName, look, onLongPress }) {
+function Parts({ message, customerName, look, onLongPress, onJump }) {
   const { t } = useTranslation();
-  const { text, attachments, referral, quoteId, conversationId } = message;
+  const { text, attachments, referral, conversationId } = message;
+  const quoteId = message.quote?.id ?? message.quoteId;
   const quoted = useSelector(
     (state) => quoteId && selectMessages(state, conversationId).find(({ id }) => id === quoteId),
   );
   const quote = message.quote ?? (quoted && asQuote(quoted));
   const content = contentOf(message);
+  // A quote leads to its message when that is loaded.
+  const QuoteFrame = quoted ? Tappable : View;
+  const jump = quoted && { onPress: () => onJump(quoteId), onLongPress };
 
   if (message.deletedAt) return <Remark icon={Ban} text={t('message.deleted')} />;
   return (
     <>
       {referral ? <Referral referral={referral} /> : null}
-      {quote ? <Quote quote={quote} customerName={customerName} style={styles.quote} /> : null}
+      {quote ? (
+        <QuoteFrame {...jump} style={styles.quote}>
+          <Quote quote={quote} customerName={customerName} />
+        </QuoteFrame>
+      ) : null}
       {attachments.map((attachment, at) => (
         // The list reuses rows, and a picture's or player's state must not pass to another message.
         <Attachment key={`${message.clientId ?? message.id}.${at}`} attachment={attachment} />
@@ -55,7 +64,7 @@ function Parts({ message, customerName, look, onLongPress }) {
 }
 
 /** Everything that a message holds, on its side's colour. */
-export default function Bubble({ message, customerName, startsRun, onLongPress }) {
+export default function Bubble({ message, customerName, startsRun, onLongPress, onJump }) {
   const { direction, attachments, text, quote, deletedAt } = message;
   const look = looks[direction];
   const [{ type, state } = {}] = deletedAt ? [] : attachments;
@@ -75,7 +84,7 @@ export default function Bubble({ message, customerName, startsRun, onLongPress }
           type === 'photo' && styles.asWideAsPicture,
         ]}
       >
-        <Parts {...{ message, customerName, look, onLongPress }} />
+        <Parts {...{ message, customerName, look, onLongPress, onJump }} />
       </Pressable>
     </BubbleContext>
   );

@@ -104,7 +104,7 @@ function SharedLink({ content: { url, title } }) {
 /** The ad or link that brought the customer here. */
 export function Referral({ referral: { source, title, url } }) {
   const { t } = useTranslation();
-  const origin = t(/^ads?$/i.test(source) ? 'message.fromAd' : 'message.fromLink');
+  const origin = t([`message.origins.${source}`, 'message.origins.link']);
   return <LinkCard icon={Megaphone} title={origin} detail={title || url} url={url} />;
 }
 

@@ -27,7 +27,7 @@ function Reactions({ emojis }) {
 }
 
 /** One message. `previous` and `next` are its neighbours, which tell where its run starts and ends. */
-function MessageRow({ message, previous, next }) {
+function MessageRow({ message, previous, next, onJump }) {
   const { t } = useTranslation();
   const customerName = useSelector(
     (state) => selectConversation(state, message.conversationId)?.customer.name ?? '',
@@ -55,6 +55,7 @@ function MessageRow({ message, previous, next }) {
           customerName={customerName}
           startsRun={!isSameRun(previous, message)}
           onLongPress={showActions}
+          onJump={onJump}
         />
         <View style={styles.beside}>
           {showActions ? (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { channelLimits } from '../../../../../rules/channels.js';
 import AppText from '../../../components/AppText';
+import { space } from '../../../theme/tokens';
 
 const SHOWN_FROM = 0.8;
 
@@ -18,4 +19,4 @@ export default function LengthCounter({ text: { length }, channel }) {
   );
 }
 
-const styles = StyleSheet.create({ counter: { textAlign: 'right' } });
+const styles = StyleSheet.create({ counter: { paddingHorizontal: space.sm, textAlign: 'right' } });

@@ -19,13 +19,22 @@ export default function WindowNotice({ conversation, onTemplates }) {
   // A WhatsApp chat that the shop started has no window until the customer answers.
   if (channel === 'whatsapp' && !minutes)
     return (
-      <Banner text={t(minutes === null ? 'replyWindow.notOpened' : 'replyWindow.templatesOnly')}>
+      <Banner
+        style={styles.notice}
+        text={t(minutes === null ? 'replyWindow.notOpened' : 'replyWindow.templatesOnly')}
+      >
         <Button kind="link" label={t('replyWindow.templates')} onPress={onTemplates} />
       </Banner>
     );
   if (minutes === null) return null;
   if (minutes === 0)
-    return <Banner icon={Hourglass} text={t('replyWindow.closed', { channel: label })} />;
+    return (
+      <Banner
+        style={styles.notice}
+        icon={Hourglass}
+        text={t('replyWindow.closed', { channel: label })}
+      />
+    );
 
   const ink = minutes <= CLOSING_MINUTES ? 'warning' : 'muted';
   return (
@@ -42,7 +51,9 @@ export default function WindowNotice({ conversation, onTemplates }) {
 }
 
 const styles = StyleSheet.create({
+  notice: { marginTop: space.sm },
   line: {
+    marginTop: space.xs,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -14,6 +14,7 @@ export default function WordsForm({
   hasFile,
   initialText = '',
   sendLabel,
+  busy,
   error,
   onSend,
   children,
@@ -33,7 +34,7 @@ export default function WordsForm({
       <Button
         label={sendLabel}
         disabled={Boolean(problem)}
-        busy={formState.isSubmitting}
+        busy={busy || formState.isSubmitting}
         onPress={handleSubmit(() => onSend(text))}
       />
     </View>

@@ -1,7 +1,5 @@
 import { createContext, use, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import Question from '../../../components/Question';
-import Sheet from '../../../components/Sheet';
+import FormSheet from '../../../components/FormSheet';
 
 const Typing = createContext();
 
@@ -15,24 +13,11 @@ export function useKeepTyped(hasTyped) {
 }
 
 /** A sheet whose steps replace one another, since iOS cannot swap one modal for another at once. */
-export default function WritingSheet({ title, onClose, children }) {
-  const { t } = useTranslation();
+export default function WritingSheet({ children, ...sheet }) {
   const [hasTyped, setHasTyped] = useState(false);
-  const [isAsking, setIsAsking] = useState(false);
-
   return (
-    <Sheet title={title} onClose={hasTyped ? () => setIsAsking(true) : onClose}>
+    <FormSheet {...sheet} isDirty={hasTyped}>
       <Typing value={setHasTyped}>{children}</Typing>
-      {isAsking ? (
-        <Question
-          danger
-          title={t('attach.discardQuestion')}
-          confirmLabel={t('message.discard')}
-          cancelLabel={t('attach.keepWriting')}
-          onConfirm={onClose}
-          onCancel={() => setIsAsking(false)}
-        />
-      ) : null}
-    </Sheet>
+    </FormSheet>
   );
 }

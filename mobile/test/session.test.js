@@ -124,3 +124,14 @@ test("Mai's offline sign-out clears the phone at once, and is finished while Dar
   expect([await maisDevices(), select(selectUnfinishedSignOuts)]).toEqual([1, []]);
   expect((await getMe()).displayName).toBe('Dara');
 });
+
+test('a sign-out is in storage at once, so closing the app cannot undo it', async () => {
+  const { device, dispatch } = await maisPhone();
+  const storedAgent = async () =>
+    JSON.parse(JSON.parse(await device.storage.getItem('persist:session')).agent);
+  expect(await storedAgent()).toMatchObject({ displayName: 'Mai' });
+
+  const leaving = dispatch(signOut());
+  expect(await storedAgent()).toBeNull();
+  await leaving;
+});

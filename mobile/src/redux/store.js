@@ -58,6 +58,11 @@ export function createAppStore(device) {
     link.start();
   });
   stored.load().finally(persistor.persist);
+  // At once, or closing the app just after signing out would leave it signed in.
+  listeners.startListening({
+    predicate: (_action, state, before) => state.session !== before.session,
+    effect: () => persistor.flush(),
+  });
 
   const save = () => Promise.all([stored.flush(), persistor.flush(), cache.flush()]);
 

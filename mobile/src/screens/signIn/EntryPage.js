@@ -12,7 +12,7 @@ export default function EntryPage({ title, subtitle, onBack, children }) {
   return (
     <FormScreen contentStyle={styles.form}>
       <View style={styles.head}>
-        <View style={styles.tile}>
+        <View aria-hidden style={styles.tile}>
           <Image source={require('../../../assets/mark.png')} alt="" style={styles.mark} />
         </View>
         <AppText role="heading" variant="display" centered>

@@ -1,5 +1,5 @@
 import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { FLUSH, persistReducer, persistStore } from 'redux-persist';
 import { createLink } from '../realtime/link';
 import { keepQueriesLive } from '../realtime/liveQueries';
 import { drainQueue } from '../realtime/sending';
@@ -60,7 +60,7 @@ export function createAppStore(device) {
   stored.load().finally(persistor.persist);
   // At once, or closing the app just after signing out would leave it signed in.
   listeners.startListening({
-    predicate: (_action, state, before) => state.session !== before.session,
+    predicate: ({ type }, state, before) => type !== FLUSH && state.session !== before.session,
     effect: () => persistor.flush(),
   });
 

@@ -70,8 +70,9 @@ async function linkByCode(change, chat, chatName, digits) {
 
 const chatIdOf = (item) => item.customer.address.chatId;
 
-/** Tells whether the chat is linked afterwards. */
+/** Answers a message, and tells whether its chat is then linked. Edits and reactions are dropped. */
 async function answerAgent(change, account, item) {
+  if (item.kind !== 'message') return false;
   const chat = { accountId: account.id, chatId: chatIdOf(item) };
   const digits = digitsOfCodeIn(item);
   const linked =

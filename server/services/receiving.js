@@ -1,3 +1,4 @@
+import { withoutAgentMessages } from './alertLinking.js';
 import { amend, applyEarlyAmendments, fillPlaceholder } from './amending.js';
 import { findConversation, followNewIds, learnAboutSender, meetSender } from './identifying.js';
 import { incomingFields, timeOf, windowAfter } from './incoming.js';
@@ -45,7 +46,9 @@ async function storeItem(change, account, item) {
 }
 
 /** Stores a channel's items in one transaction. One that was stored before changes nothing. */
-export const receive = ({ store }, account, items) =>
-  store.change(account.orgId, async (change) => {
-    for (const item of items) await storeItem(change, account, item);
+export async function receive(context, account, items) {
+  const fromCustomers = await withoutAgentMessages(context, account, items);
+  await context.store.change(account.orgId, async (change) => {
+    for (const item of fromCustomers) await storeItem(change, account, item);
   });
+}

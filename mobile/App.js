@@ -4,6 +4,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { app } from './src/app';
 import Providers from './src/navigation/Providers';
 import RootNavigator from './src/navigation/RootNavigator';
+import FirstSignIn from './src/screens/notifications/FirstSignIn';
 import { fontFiles } from './src/theme/fonts';
 
 SplashScreen.preventAutoHideAsync();
@@ -16,6 +17,7 @@ export default function App() {
     <PersistGate persistor={app.persistor}>
       <Providers store={app.store}>
         <RootNavigator onReady={SplashScreen.hide} />
+        <FirstSignIn />
       </Providers>
     </PersistGate>
   );

@@ -1,5 +1,17 @@
 const PAGE = '#020406';
 
+const APP_ID = process.env.APP_ID ?? 'app.teaminbox';
+
+// Asked for, not assumed: it takes a paid Apple account and two files on the server's domain.
+function linkedHost() {
+  if (!process.env.APP_LINKS) return undefined;
+  const server = process.env.EXPO_PUBLIC_SERVER_URL;
+  if (!server?.startsWith('https://'))
+    throw new Error('APP_LINKS needs an https:// address in EXPO_PUBLIC_SERVER_URL');
+  return new URL(server).hostname;
+}
+const host = linkedHost();
+
 module.exports = {
   name: 'Team Inbox',
   slug: 'team-inbox',
@@ -8,18 +20,40 @@ module.exports = {
   icon: './assets/icon.png',
   userInterfaceStyle: 'dark',
   backgroundColor: PAGE,
-  ios: { bundleIdentifier: 'app.teaminbox', supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: host && [`applinks:${host}`],
+  },
   android: {
-    package: 'app.teaminbox',
+    package: APP_ID,
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: PAGE },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PAGE,
+    },
+    // The template and Notifee ask for these, and the app uses neither.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_FULL_SCREEN_INTENT',
+    ],
+    intentFilters: host && [
+      {
+        action: 'VIEW',
+        autoVerify: true,
+        category: ['BROWSABLE', 'DEFAULT'],
+        data: [{ scheme: 'https', host, pathPrefix: '/app/' }],
+      },
+    ],
   },
   web: { output: 'single', favicon: './assets/mark.png' },
   experiments: { baseUrl: '/app' },
   plugins: [
-    'expo-secure-store',
-    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'vi'] }],
+    'expo-background-task',
+    ['./plugins/withNotifee', { icon: './assets/status-icon.png' }],
     // Recordings are played in the open app, and never made.
     [
       'expo-audio',

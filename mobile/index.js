@@ -1,4 +1,8 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { app } from './src/app';
+import { startPush } from './src/push';
 
+// Before any screen, since the system also starts the app for a notification or a catch-up alone.
+startPush(app);
 registerRootComponent(App);

@@ -1,23 +1,26 @@
-// Draws the app's icon, splash image and favicon.
+// Draws the app's icon, splash image, favicon and notification icons.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
 const [PAGE, ACCENT] = ['#020406', '#17CBE8'];
 
 // A speech bubble holding one dot for each channel.
-const mark = `
-  <path fill="${ACCENT}" d="M36 20h28a20 20 0 0 1 20 20v14a20 20 0 0 1-20 20H42L25 85a3 3 0 0 1-5-3l2-14a20 20 0 0 1-6-14V40a20 20 0 0 1 20-20z"/>
-  ${[32, 44, 56, 68].map((x) => `<circle cx="${x}" cy="47" r="4.2" fill="${PAGE}"/>`).join('')}`;
+const markIn = (ink) => `
+  <mask id="mark"><path fill="#fff" d="M36 20h28a20 20 0 0 1 20 20v14a20 20 0 0 1-20 20H42L25 85a3 3 0 0 1-5-3l2-14a20 20 0 0 1-6-14V40a20 20 0 0 1 20-20z"/>
+  ${[32, 44, 56, 68].map((x) => `<circle cx="${x}" cy="47" r="4.2"/>`).join('')}</mask>
+  <rect width="100" height="100" fill="${ink}" mask="url(#mark)"/>`;
 
-async function draw(name, size, { scale, ground = 'none' }) {
+async function draw(name, size, { scale, ground = 'none', ink = ACCENT }) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="${size}" height="${size}">
     <rect width="100" height="100" fill="${ground}"/>
-    <g transform="translate(50 50) scale(${scale}) translate(-50 -51)">${mark}</g></svg>`;
+    <g transform="translate(50 50) scale(${scale}) translate(-50 -51)">${markIn(ink)}</g></svg>`;
   await sharp(Buffer.from(svg)).toFile(
-    fileURLToPath(new URL(`../mobile/assets/${name}.png`, import.meta.url)),
+    fileURLToPath(new URL(`../mobile/${name}.png`, import.meta.url)),
   );
 }
 
-await draw('icon', 1024, { scale: 0.9, ground: PAGE });
-await draw('adaptive-icon', 1024, { scale: 0.62 });
-await draw('mark', 384, { scale: 1.4 });
+await draw('assets/icon', 1024, { scale: 0.9, ground: PAGE });
+await draw('assets/adaptive-icon', 1024, { scale: 0.62 });
+await draw('assets/mark', 384, { scale: 1.4 });
+await draw('assets/status-icon', 96, { scale: 1.3, ink: '#fff' });
+await draw('public/notification-icon', 192, { scale: 0.9, ground: PAGE });

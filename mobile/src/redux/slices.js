@@ -5,6 +5,7 @@ import { inboxFiltersSlice } from './inboxFilters';
 import { languageSlice } from './language';
 import { messagesSlice } from './messages';
 import { presenceSlice } from './presence';
+import { pushDeviceSlice } from './pushDevice';
 import { quotingSlice } from './quoting';
 import { savedQueriesSlice } from './savedQueries';
 import { sendQueueSlice, withFileAddress } from './sendQueue';
@@ -28,5 +29,6 @@ export const slices = [
   { slice: quotingSlice, stored: true, wipedBy: writingWiped },
   { slice: presenceSlice },
   { slice: languageSlice, stored: true },
+  { slice: pushDeviceSlice, stored: true },
   { slice: toastSlice },
 ];

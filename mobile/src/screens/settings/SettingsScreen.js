@@ -5,7 +5,9 @@ import Screen from '../../components/Screen';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { space } from '../../theme/tokens';
 import InboxCard from '../teamwork/InboxCard';
+import NotificationCards from '../notifications/NotificationCards';
 import AccountCard from './AccountCard';
+import LanguageCard from './LanguageCard';
 import ProfileHead from './ProfileHead';
 import SignOutCard from './SignOutCard';
 
@@ -18,7 +20,9 @@ export default function SettingsScreen() {
       <ScrollView contentContainerStyle={[styles.cards, { paddingBottom }]}>
         <ProfileHead />
         <InboxCard />
+        <NotificationCards />
         <AccountCard />
+        <LanguageCard />
         <SignOutCard />
       </ScrollView>
     </Screen>

@@ -1,0 +1,75 @@
+export const push = {
+  newMessage: 'Tin nhắn mới',
+  assigned: 'Đã giao cho bạn',
+  mentioned: 'Bạn được nhắc đến trong một ghi chú',
+  mentionedIn: 'Ghi chú: {{text}}',
+  summary_one: '{{count}} cuộc trò chuyện đang chờ bạn',
+  summary_other: '{{count}} cuộc trò chuyện đang chờ bạn',
+  taskDue: 'Một công việc đã đến hạn',
+  followUp: 'Liên hệ lại với {{name}}',
+  reply: 'Trả lời',
+  replyHint: 'Trả lời khách',
+  send: 'Gửi',
+  unsent: 'Câu trả lời của bạn chưa được gửi',
+  unsentOffline: 'Tin sẽ được gửi khi ứng dụng kết nối lại với máy chủ.',
+  channels: { chats: 'Cuộc trò chuyện', reminders: 'Nhắc việc' },
+
+  title: 'Thông báo',
+  everywhere: 'Trên mọi thiết bị của bạn',
+  needsConnection: 'Cần có kết nối để thay đổi',
+  switches: {
+    pushEnabled: 'Nhận thông báo',
+    mine: 'Tin nhắn của khách tôi phụ trách',
+    unassigned: 'Tin nhắn chưa ai nhận',
+    assigned: 'Cuộc trò chuyện được giao cho tôi',
+    mention: 'Khi được nhắc đến',
+    reminder: 'Nhắc việc',
+    hideText: 'Ẩn nội dung tin nhắn',
+  },
+
+  allow: 'Cho phép',
+  notNow: 'Để sau',
+  openSettings: 'Mở cài đặt',
+  permission: {
+    unasked: 'Nhận thông báo khi khách nhắn tin.',
+    denied: 'Điện thoại này đang chặn thông báo. Ứng dụng vẫn cập nhật khi đang mở.',
+    deniedInBrowser:
+      'Trình duyệt này đang chặn thông báo. Hãy cho phép trong phần cài đặt trang, cạnh thanh địa chỉ. Ứng dụng vẫn cập nhật khi đang mở.',
+    unsupported:
+      'Trình duyệt này không thể hiện thông báo ở đây. Ứng dụng vẫn cập nhật khi đang mở.',
+  },
+
+  whenClosed: 'Khi ứng dụng đã đóng',
+  stay: {
+    title: 'Giữ kết nối',
+    detail: 'Tin nhắn đến ngay. Tốn thêm một chút pin.',
+    question: 'Giữ kết nối?',
+    explanation:
+      'Team Inbox tiếp tục chạy nền để bạn nhận tin của khách ngay lập tức. Ứng dụng hiện một thông báo im lặng và tốn thêm một chút pin.',
+    accept: 'Bật',
+    running: 'Đang chờ tin của khách',
+  },
+  obstacles: {
+    battery: 'Tối ưu hóa pin',
+    batteryDetail: 'Hãy tắt cho Team Inbox, nếu không Android có thể ngắt kết nối.',
+    maker: 'Giới hạn chạy nền',
+    makerDetail: 'Máy này có giới hạn riêng. Hãy cho Team Inbox tự khởi động và chạy nền.',
+    alarms: 'Nhắc việc đúng giờ',
+    alarmsDetail: 'Hãy cho phép chuông báo và lời nhắc, nếu không lời nhắc có thể đến muộn.',
+  },
+  telegram: {
+    title: 'Cảnh báo qua Telegram',
+    detail: 'Nhận tin trên Telegram của bạn khi bạn lỡ thông báo',
+    explanation:
+      'Khi bạn lỡ một thông báo, bot của cửa hàng sẽ nhắn vào Telegram của bạn. Cảnh báo không trích lời khách và tạm dừng khi bạn vắng mặt.',
+    open: 'Mở Telegram',
+    orSend: 'Mở Telegram rồi nhấn Start, hoặc gửi mã này cho @{{bot}}:',
+    worksUntil: 'Dùng được một lần, đến {{time}}',
+    newCode: 'Lấy mã mới',
+    linkedTo: 'Đã liên kết với {{name}}',
+    done: 'Xong',
+    unlink: 'Hủy liên kết',
+    unlinkQuestion: 'Hủy liên kết Telegram?',
+    unlinkText: 'Cảnh báo sẽ không được gửi đến Telegram của bạn nữa.',
+  },
+};

@@ -1,0 +1,130 @@
+import { AppState } from 'react-native';
+import { openScreen } from '../navigation/wantedScreen';
+import { api } from '../redux/api';
+import { selectConversationsById } from '../redux/conversations';
+import { acknowledge } from '../redux/endpoints/notifications';
+import { selectOnScreenConversationId } from '../redux/presence';
+import { deviceIdOf, selectPushDevice } from '../redux/pushDevice';
+import { fromServer } from '../redux/serverFrames';
+import { selectMe } from '../redux/session';
+import { background } from './background';
+import { createChatNotifier } from './chats';
+import { oneAtATime } from './oneAtATime';
+import { pushGateway as gateway } from './pushGateway';
+import { createReminders } from './reminders';
+import { createReplies } from './replies';
+
+/** Turns the store's events into notifications, with or without a screen. Returns how to stop. */
+export function startPush(app) {
+  const { dispatch, getState } = app.store;
+  const chats = createChatNotifier(app.store, gateway);
+  const reminders = createReminders(app.store, gateway);
+  const replies = createReplies(app, gateway);
+  const me = () => selectMe(getState());
+  let registeredFor;
+
+  async function followSignIn() {
+    const agentId = me()?.id ?? null;
+    if (agentId === registeredFor) return;
+    // An app that starts signed in keeps what it had shown and scheduled.
+    if (registeredFor || !agentId) await gateway.unregister();
+    registeredFor = agentId;
+    if (agentId) {
+      await gateway.register(dispatch(deviceIdOf));
+      await chats.resume();
+    }
+    await background.setCatchingUp(agentId !== null);
+  }
+
+  /** Spares the agent a Telegram alert for what they have just been shown. */
+  async function tellServer(seen) {
+    if (me()?.hasTelegramAlerts && (await gateway.isAttended())) await dispatch(acknowledge(seen));
+  }
+
+  let cursor;
+  const acknowledgeChats = oneAtATime(() => tellServer({ cursor }));
+
+  const update = oneAtATime(async () => {
+    await app.ready;
+    await followSignIn();
+    const latest = await chats.update();
+    if (latest) {
+      cursor = latest;
+      acknowledgeChats();
+    }
+    const { staysConnected } = selectPushDevice(getState());
+    await background.setStayingConnected(Boolean(me()?.pushEnabled && staysConnected));
+  });
+
+  async function updateAll() {
+    await update();
+    await reminders.refresh();
+  }
+
+  const onFrame = (type, effect) =>
+    app.startListening({
+      predicate: (action) => action.type === fromServer(type) && me() !== null,
+      effect: ({ payload, meta }) => effect(payload, meta),
+    });
+
+  const onChange = (select, effect) =>
+    app.startListening({
+      predicate: (_action, state, before) => select(state) !== select(before),
+      effect: () => effect(select(getState())),
+    });
+
+  background.onCatchUp(async () => {
+    const isReached = await app.sync();
+    await updateAll();
+    if (cursor) await acknowledgeChats();
+    return isReached;
+  });
+
+  // The agent may have come back from the system's settings, or after the service was stopped.
+  const inFront = AppState.addEventListener('change', (state) => state === 'active' && update());
+
+  const endings = [
+    () => inFront.remove(),
+    onFrame('message.new', (message, meta) => {
+      chats.noteMessage(message, meta);
+      update();
+    }),
+    onFrame('ready', () => {
+      chats.endCatchUp();
+      updateAll();
+    }),
+    onFrame('message.state', replies.noteState),
+    onFrame('task.updated', reminders.noteTask),
+    onFrame('task.deleted', reminders.noteTask),
+
+    onChange(
+      (state) => selectMe(state)?.id,
+      () => [chats, reminders].forEach((part) => part.reset()),
+    ),
+    onChange(selectMe, updateAll),
+    onChange(selectConversationsById, update),
+    onChange(selectPushDevice, update),
+    onChange(selectOnScreenConversationId, (id) => {
+      gateway.setOnScreen(id);
+      update();
+    }),
+
+    gateway.onOpen(({ data: { target } }) => {
+      openScreen(target.screen, target.params);
+      // The chat may be on screen already, behind a socket that has silently died.
+      dispatch(api.util.invalidateTags(['inSlice']));
+    }),
+    gateway.onReply(async (notification, text) => {
+      await update();
+      await replies.send(notification, text);
+    }),
+    gateway.onReceive(async ({ data: { task } }) => {
+      if (!task) return;
+      await app.ready;
+      await Promise.all([tellServer({ task }), updateAll()]);
+    }),
+  ];
+
+  update();
+  return () => endings.forEach((end) => end());
+}

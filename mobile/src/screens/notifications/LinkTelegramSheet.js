@@ -1,0 +1,78 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Send from 'lucide-react-native/icons/send';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import InlineError from '../../components/InlineError';
+import Sheet from '../../components/Sheet';
+import { timeOfDay } from '../../i18n/dates';
+import { useAlertCodeMutation } from '../../redux/endpoints/notifications';
+import { colors, radius, space } from '../../theme/tokens';
+
+function Code({ offer, onRenew }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <AppText variant="small" color="muted">
+        {t('push.telegram.orSend', { bot: offer.bot })}
+      </AppText>
+      <AppText selectable centered variant="title" style={styles.code}>
+        {offer.code}
+      </AppText>
+      <View style={styles.expiry}>
+        <AppText variant="caption" color="muted" style={styles.until}>
+          {t('push.telegram.worksUntil', { time: timeOfDay(offer.expiresAt) })}
+        </AppText>
+        <Button kind="link" label={t('push.telegram.newCode')} onPress={onRenew} />
+      </View>
+    </>
+  );
+}
+
+/** Shows a one-time code, and says so by itself once the bot has had it. */
+export default function LinkTelegramSheet({ linkedTo, onClose }) {
+  const { t, i18n } = useTranslation();
+  const [getCode, { data: offer, error, isLoading }] = useAlertCodeMutation();
+  const renew = () => getCode(i18n.language);
+  useEffect(() => void getCode(i18n.language), [getCode, i18n.language]);
+
+  const action = linkedTo ? (
+    <Button label={t('push.telegram.done')} onPress={onClose} />
+  ) : (
+    <Button
+      icon={Send}
+      label={t('push.telegram.open')}
+      busy={isLoading}
+      disabled={!offer}
+      onPress={() => Linking.openURL(offer.url)}
+    />
+  );
+
+  return (
+    <Sheet title={t('push.telegram.title')} onClose={onClose} footer={action}>
+      <View style={styles.body}>
+        <AppText color="soft">{t('push.telegram.explanation')}</AppText>
+        {linkedTo ? (
+          <Banner
+            tone="green"
+            icon={CircleCheck}
+            text={t('push.telegram.linkedTo', { name: linkedTo })}
+          />
+        ) : (
+          offer && <Code offer={offer} onRenew={renew} />
+        )}
+        <InlineError error={error} onRetry={renew} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: space.md, paddingHorizontal: space.lg },
+  code: { padding: space.md, borderRadius: radius.field, backgroundColor: colors.page },
+  expiry: { flexDirection: 'row', alignItems: 'center', marginTop: -space.sm },
+  until: { flex: 1 },
+});

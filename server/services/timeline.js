@@ -9,7 +9,7 @@ function typeOf({ text, attachments, content, referral, deletedAt }) {
 }
 
 /** A stored message in brief, for its conversation's row and for whatever quotes it. */
-export const glimpseOf = (message) => ({
+const glimpseOf = (message) => ({
   text: firstCodePoints(message.text, PREVIEW_LENGTH),
   type: typeOf(message),
 });

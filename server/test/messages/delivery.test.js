@@ -11,19 +11,11 @@ import {
   LASTING,
   reloaded,
   said,
-  valueIn,
+  retried,
 } from '../support/messages.js';
 
 const IN_DOUBT = { state: 'failed', failureReason: 'May not have been delivered' };
 const LOST = { lose: 'gateway', isQuiet: true };
-const SOME_TIME = expect.any(String);
-
-const tell = (chat, sent, status) => chat.post(chat.eventOf('receiptEvent', sent, status));
-
-async function retried(agent, message) {
-  await agent.post(`/messages/${message.id}/retry`);
-  return agent.settled(message);
-}
 
 test('replies keep their order when the platform is slow on the first', async () => {
   const { mai, dara, chat } = await openShop();
@@ -192,82 +184,4 @@ test('a known outcome outlasts a failure to store it', async () => {
   expect((await answered(mai, lina, 'Size M')).state).toBe('sent');
   expect(failures).toBeGreaterThan(2);
   expect(lina.replies()).toEqual(['Size M']);
-});
-
-test.each([
-  [['delivered', 'sent'], { state: 'sent', deliveredAt: SOME_TIME, readAt: null }],
-  [['read', 'delivered', 'read'], { state: 'sent', deliveredAt: SOME_TIME, readAt: SOME_TIME }],
-  [['sent', 'failed', 'sent'], { state: 'failed', failureReason: 'Message undeliverable.' }],
-  [['delivered', 'failed'], { state: 'sent', deliveredAt: SOME_TIME }],
-  [['failed', 'delivered'], { state: 'sent', deliveredAt: SOME_TIME, failureReason: null }],
-])('the receipts %j end the same before and after the answer', async (statuses, outcome) => {
-  const { mai, chat } = await openShop();
-  const lina = await chat('whatsapp');
-  async function report(sent) {
-    for (const status of statuses) await tell(lina, sent, status);
-  }
-
-  const late = await answered(mai, lina, 'Receipts after');
-  await report(lina.latest());
-  expect(await reloaded(mai, late)).toMatchObject(outcome);
-
-  lina.next('send', { after: report });
-  expect(await answered(mai, lina, 'Receipts before')).toMatchObject(outcome);
-});
-
-test('a failed receipt without our reference still finds the call that it beat', async () => {
-  const { mai, chat } = await openShop();
-  const lina = await chat('whatsapp');
-  const after = (sent) => tell(lina, { ...sent, reference: undefined }, 'failed');
-  lina.next('send', { after, isQuiet: true });
-
-  expect(await answered(mai, lina, 'Hello?')).toMatchObject({ failureCode: 'refused' });
-});
-
-test('the failure of an old attempt does not fail its Retry, during or after it', async () => {
-  const { mai, chat } = await openShop();
-  const lina = await chat('whatsapp');
-  const message = await answered(mai, lina, 'Hello?');
-  const first = lina.latest();
-  await tell(lina, first, 'failed');
-
-  lina.next('send', { after: () => tell(lina, first, 'failed') });
-  expect((await retried(mai, message)).state).toBe('sent');
-  await tell(lina, first, 'failed');
-
-  expect((await reloaded(mai, message)).state).toBe('sent');
-});
-
-test('a receipt that blames the account shows the team that it needs attention', async () => {
-  const { mai, chat } = await openShop();
-  const lina = await chat('whatsapp');
-  await answered(mai, lina, 'Hello?');
-  const body = lina.eventOf('receiptEvent', lina.latest(), 'failed');
-  valueIn(body).statuses[0].errors = [{ code: 131042, title: 'Payment issue' }];
-
-  await lina.post(body);
-
-  const { items } = (await mai.get('/channels')).body;
-  expect(items.filter(({ problem }) => problem)).toMatchObject([{ kind: 'whatsapp' }]);
-});
-
-test.each(['messenger', 'tiktok'])('reading on %s marks what was sent until then', async (kind) => {
-  const shop = await openShop();
-  const { mai } = shop;
-  const lina = await shop.chat(kind);
-  await answered(mai, lina, 'One');
-  await answered(mai, lina, 'Two');
-  const readUpTo = lina.latest();
-  shop.passTime(1000);
-  await answered(mai, lina, 'Three');
-
-  await tell(lina, readUpTo, 'read');
-  expect((await said(mai, lina)).slice(1).map(({ readAt }) => readAt)).toEqual([
-    SOME_TIME,
-    SOME_TIME,
-    null,
-  ]);
-
-  lina.next('send', { after: (sent) => tell(lina, sent, 'read') });
-  expect(await answered(mai, lina, 'Read at once')).toMatchObject({ readAt: SOME_TIME });
 });

@@ -74,3 +74,8 @@ export const pdf = {
   mimeType: 'application/pdf',
   bytes: Buffer.from('%PDF-1.4\n1 0 obj<<>>endobj\ntrailer<<>>\n%%EOF\n'),
 };
+
+export async function retried(agent, message) {
+  await agent.post(`/messages/${message.id}/retry`);
+  return agent.settled(message);
+}

@@ -23,6 +23,14 @@ async function referencedPart({ messages }, conversation, { reference }) {
   return isOpen ? { message, part } : {};
 }
 
+/** WhatsApp can report on a first message under another number than the one that was dialled. */
+export async function referencedConversation({ messages, conversations }, account, { reference }) {
+  const { messageId } = readReference(reference) ?? {};
+  const message = messageId && (await messages.get(messageId));
+  const conversation = message && (await conversations.get(message.conversationId));
+  return conversation?.accountId === account.id ? conversation : undefined;
+}
+
 /** Reading implies delivery, and neither mark is ever moved or taken back. */
 async function markReached(change, message, item) {
   const at = timeOf(change, item);

@@ -2,7 +2,7 @@ import { withoutAgentMessages } from './alertLinking.js';
 import { amend, applyEarlyAmendments, fillPlaceholder } from './amending.js';
 import { findConversation, followNewIds, learnAboutSender, meetSender } from './identifying.js';
 import { incomingFields, timeOf, windowAfter } from './incoming.js';
-import { applyEcho, applyReceipt } from './receipts.js';
+import { applyEcho, applyReceipt, referencedConversation } from './receipts.js';
 import { changeConversation } from './timeline.js';
 import { appendFromCustomer } from './waiting.js';
 
@@ -39,10 +39,11 @@ async function storeItem(change, account, item) {
   if (item.kind === 'echo')
     return applyEcho(change, known ?? (await meetSender(change, account, item.customer)), item);
 
-  if (!known) return;
-  if (item.kind === 'receipt') return applyReceipt(change, known, item);
-  if (item.kind === 'reaction') return storeReaction(change, account, known, item);
-  return amend(change, known, item);
+  const conversation = known ?? (await referencedConversation(change, account, item));
+  if (!conversation) return;
+  if (item.kind === 'receipt') return applyReceipt(change, conversation, item);
+  if (item.kind === 'reaction') return storeReaction(change, account, conversation, item);
+  return amend(change, conversation, item);
 }
 
 /** Stores a channel's items in one transaction. One that was stored before changes nothing. */

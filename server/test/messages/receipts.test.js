@@ -36,6 +36,17 @@ test('a failed receipt without our reference still finds the call that it beat',
   expect(await answered(mai, lina, 'Hello?')).toMatchObject({ failureCode: 'refused' });
 });
 
+test('a receipt under a number that we do not know is matched by our reference', async () => {
+  const { mai, chat } = await openShop();
+  const lina = await chat('whatsapp');
+  const message = await answered(mai, lina, 'Hello?');
+  Object.assign(lina.chat, { userId: 'VN.1', waId: '84905550000' });
+
+  await tell(lina, lina.latest(), 'delivered');
+
+  expect((await reloaded(mai, message)).deliveredAt).toEqual(SOME_TIME);
+});
+
 test('the failure of an old attempt does not fail its Retry, during or after it', async () => {
   const { mai, chat } = await openShop();
   const lina = await chat('whatsapp');

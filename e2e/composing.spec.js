@@ -65,7 +65,7 @@ test('each channel offers only what it takes, and says why a file cannot go', as
   shop,
   phoneOf,
 }) => {
-  await shop.chat('whatsapp', { name: 'Lina' });
+  await shop.chat('whatsapp', { name: 'Lina', phone: '+84901234567' });
   await shop.chat('tiktok', { name: 'Bopha' });
   const mai = await openChat(await phoneOf('mai'), 'Lina');
   const sheet = mai.getByRole('dialog');
@@ -206,7 +206,7 @@ test("WhatsApp's window counts down, then offers templates without blocking a re
   await button(mai, 'Templates').click();
   await button(mai, /^Order ready · en/).click();
   await mai.getByLabel('Field 1').fill(' Lina ');
-  await expect(shown(mai, 'Hello Lina, your order {{2}} is ready for pickup.')).toBeVisible();
+  await expect(shown(mai, 'Hello Lina, your order [Field 2] is ready for pickup.')).toBeVisible();
   await button(mai, 'Send template').click();
   await expect(shown(mai, 'Fill in every field of the template')).toBeVisible();
   await mai.getByLabel('Field 2').fill('$& 17');

@@ -95,6 +95,8 @@ export const templates = {
   offline: 'Templates need a connection',
   preview: 'Preview of {{name}} · {{language}}',
   field: 'Field {{field}}',
+  heading: 'Heading',
+  buttonLink: 'End of link {{button}}',
   send: 'Send template',
   another: 'Choose another template',
 };

@@ -94,6 +94,8 @@ export const templates = {
   offline: 'Cần có kết nối để tải mẫu',
   preview: 'Xem trước {{name}} · {{language}}',
   field: 'Ô {{field}}',
+  heading: 'Tiêu đề',
+  buttonLink: 'Đuôi liên kết {{button}}',
   send: 'Gửi mẫu',
   another: 'Chọn mẫu khác',
 };

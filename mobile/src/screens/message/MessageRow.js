@@ -38,6 +38,11 @@ function MessageRow({ message, previous, next, onJump }) {
   const endsRun = !isSameRun(message, next);
   const showActions = hasActions(message) ? () => setActingOn(message) : undefined;
 
+  function hideActions() {
+    setActingOn(null);
+    setIsPointedAt(false);
+  }
+
   return (
     <View
       onPointerEnter={() => setIsPointedAt(true)}
@@ -79,7 +84,7 @@ function MessageRow({ message, previous, next, onJump }) {
           isMarked={isOut && (endsRun || needsOwnMark(message, next))}
         />
       </View>
-      {actingOn ? <MessageActions message={actingOn} onClose={() => setActingOn(null)} /> : null}
+      {actingOn ? <MessageActions message={actingOn} onClose={hideActions} /> : null}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export default function FileDraft({ file, channel, ...form }) {
         {isPhoto ? (
           <Image
             accessible
-            alt={file.name}
+            accessibilityLabel={file.name}
             source={{ uri: file.uri }}
             contentFit="contain"
             style={styles.photo}

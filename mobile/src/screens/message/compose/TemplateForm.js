@@ -10,14 +10,11 @@ import Field from '../../../components/Field';
 import InlineError from '../../../components/InlineError';
 import TextField from '../../../components/TextField';
 import { colors, radius, space } from '../../../theme/tokens';
+import { fieldLabel, inWords, withBlanks } from './templateWords';
 import { useKeepTyped } from './WritingSheet';
 
 // The form holds a list: fields are often named 1 and 2, which it would take for positions anyway.
 const resolver = zodResolver(z.object({ values: z.array(templateValue) }));
-
-/** `order_ready` as "Order ready". */
-export const inWords = (name) =>
-  name.replace(/_+/g, ' ').replace(/^./, (first) => first.toUpperCase());
 
 /** A template's fields, under the message as the customer will get it. */
 export default function TemplateForm({ template, busy, error, onSend, onBack }) {
@@ -41,7 +38,7 @@ export default function TemplateForm({ template, busy, error, onSend, onBack }) 
       <Field label={t('templates.preview', { name: inWords(name), language })}>
         <View style={styles.preview}>
           <AppText variant="message" color="onAccent">
-            {fillTemplate(text, byField(cleaned))}
+            {withBlanks(t, template, cleaned)}
           </AppText>
         </View>
       </Field>
@@ -50,7 +47,7 @@ export default function TemplateForm({ template, busy, error, onSend, onBack }) 
           key={field}
           control={control}
           name={`values.${at}`}
-          label={/^\d+$/.test(field) ? t('templates.field', { field }) : inWords(field)}
+          label={fieldLabel(t, field)}
         />
       ))}
       <InlineError error={error} />

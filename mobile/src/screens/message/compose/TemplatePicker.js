@@ -13,7 +13,8 @@ import SkeletonRows from '../../../components/SkeletonRows';
 import { selectIsOffline } from '../../../redux/connection';
 import { useTemplatesQuery } from '../../../redux/endpoints/templates';
 import { space } from '../../../theme/tokens';
-import TemplateForm, { inWords } from './TemplateForm';
+import TemplateForm from './TemplateForm';
+import { inWords, withBlanks } from './templateWords';
 import WritingSheet from './WritingSheet';
 
 const FEW = 6;
@@ -43,13 +44,14 @@ function TemplateList({ accountId, onChoose }) {
       ) : null}
       {found.length === 0 ? nothing(t('common.noResults')) : null}
       {found.map((template) => {
-        const start = firstCodePoints(template.text, SHOWN_LENGTH);
+        const text = withBlanks(t, template).replace(/\s+/g, ' ');
+        const start = firstCodePoints(text, SHOWN_LENGTH);
         return (
           <Row
             key={keyOf(template)}
             opens
             label={keyOf(template)}
-            detail={start === template.text ? start : `${start}…`}
+            detail={start === text ? start : `${start}…`}
             onPress={() => onChoose(template)}
           />
         );

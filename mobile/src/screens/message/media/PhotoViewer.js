@@ -21,7 +21,7 @@ export default function PhotoViewer({ attachment, thumbnail, onClose }) {
         <Image
           {...(hasFailed ? { source: thumbnail } : image)}
           accessible
-          alt={t('media.fullPhoto')}
+          accessibilityLabel={t('media.fullPhoto')}
           placeholder={thumbnail}
           placeholderContentFit="contain"
           contentFit="contain"

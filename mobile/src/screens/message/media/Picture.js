@@ -33,7 +33,11 @@ export function LoadingTile({ attachment }) {
 function BrokenPicture({ onRetry, style }) {
   const { t } = useTranslation();
   return (
-    <Tappable onPress={onRetry} style={[style, styles.tile]}>
+    <Tappable
+      aria-label={`${t('media.notLoaded')}. ${t('common.retry')}`}
+      onPress={onRetry}
+      style={[style, styles.tile]}
+    >
       <Icon of={ImageOff} color="soft" />
       <AppText role="alert" variant="caption" color="soft" centered>
         {t('media.notLoaded')}
@@ -57,7 +61,9 @@ export default function Picture({ attachment }) {
 
   if (hasFailed) return <BrokenPicture onRetry={retry} style={frame} />;
   if (isSticker)
-    return <Image {...image} accessible alt={alt} contentFit="contain" style={frame} />;
+    return (
+      <Image {...image} accessible accessibilityLabel={alt} contentFit="contain" style={frame} />
+    );
   return (
     <>
       <Tappable
@@ -66,7 +72,7 @@ export default function Picture({ attachment }) {
         onLongPress={onLongPress}
         style={frame}
       >
-        <Image {...image} alt={alt} style={StyleSheet.absoluteFill} />
+        <Image {...image} accessibilityLabel={alt} style={StyleSheet.absoluteFill} />
       </Tappable>
       {isOpen ? (
         <PhotoViewer

@@ -39,7 +39,8 @@ export function attendSocket(socket, wire, { context, feed, features, handlers, 
   let waiting = 0;
 
   function write(frame) {
-    if (socket.bufferedAmount > UNSENT_BYTES) socket.terminate();
+    // A catch-up needs no such guard: it waits for each page to leave.
+    if (isReady && socket.bufferedAmount > UNSENT_BYTES) socket.terminate();
     else socket.send(frame, AS_TEXT);
   }
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { channelKinds } from '../../../rules/channels.js';
-import { picture, place } from '../../../simulator/samples.js';
+import { picture, place, samples } from '../../../simulator/samples.js';
 import { openShop } from '../support/index.js';
 import { answered, channelsWith, latestIn, said, valueIn } from '../support/messages.js';
 

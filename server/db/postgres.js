@@ -37,7 +37,9 @@ async function* batchesOf(db, table, size) {
 
 export async function openPostgres(connectionString, log) {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
-  const pool = new pg.Pool({ ...config, Client, types });
+  // Compiling a query takes longer than any of ours runs.
+  const onConnect = (client) => client.query('set jit = off');
+  const pool = new pg.Pool({ ...config, Client, types, onConnect });
   const dropped = (err) => log.warn({ err }, 'a database connection dropped');
   pool.on('error', dropped);
   // The pool listens only to idle clients, and an unheard error would end the process.

@@ -9,6 +9,7 @@ export function postgresSignals({ config, pool, log }) {
   const emitter = new EventEmitter();
   const self = randomUUID();
   const missed = (err) => log.debug({ err }, 'a signal was lost');
+  const outgoing = new Set();
   let listener = null;
   let timer = null;
 
@@ -27,11 +28,22 @@ export function postgresSignals({ config, pool, log }) {
       .catch(missed);
   }
 
+  function sendOutgoing() {
+    const texts = [...outgoing];
+    outgoing.clear();
+    pool
+      .query("select pg_notify('team_inbox', text) from unnest($1::text[]) text", [texts])
+      .catch(missed);
+  }
+
   return {
     publish(topic, payload) {
       emitter.emit(topic, payload);
       const text = JSON.stringify({ from: self, topic, payload });
-      pool.query("select pg_notify('team_inbox', $1)", [text]).catch(missed);
+      if (outgoing.size === 0) setImmediate(sendOutgoing);
+      // The changes of one commit mostly say the same thing, and the last word on it must be last.
+      outgoing.delete(text);
+      outgoing.add(text);
     },
     subscribe(topic, handler) {
       if (!listener) listen();

@@ -6,15 +6,15 @@ const MOST_PER_COMMIT = 48;
 
 const run = (connection, text) => connection.executeQuery(CompiledQuery.raw(text));
 
-async function attemptAlone(connection, { work }) {
-  return { value: await work(connection) };
+async function attemptAlone(_connection, work) {
+  return { value: await work() };
 }
 
-async function attemptAmongOthers(connection, { work }) {
+async function attemptAmongOthers(connection, work) {
   await run(connection, 'savepoint change');
   try {
     // The commit releases the savepoints, which spares a round trip for each.
-    return { value: await work(connection) };
+    return { value: await work() };
   } catch (error) {
     await run(connection, 'rollback to change');
     return { failed: true, error };
@@ -24,6 +24,8 @@ async function attemptAmongOthers(connection, { work }) {
 /**
  * Returns `write(lock, work)`, which runs `work` in a transaction that holds `lock` and resolves
  * once it is on disk. Writes that arrive together share one commit; each still fails alone.
+ * As its last step, `work(db, beforeCommit)` may call `beforeCommit(finish, items)`: then
+ * `finish(db, items)` runs once, for the items of all the writes in the commit.
  */
 export function createWriter(kysely, engine) {
   const lanes = new Map();
@@ -34,7 +36,12 @@ export function createWriter(kysely, engine) {
       try {
         await run(connection, engine.begin(lane));
         const outcomes = [];
-        for (const job of jobs) outcomes.push(await attempt(connection, job));
+        const gathered = new Map();
+        const beforeCommit = (finish, items) =>
+          gathered.set(finish, (gathered.get(finish) ?? []).concat(items));
+        for (const { work } of jobs)
+          outcomes.push(await attempt(connection, () => work(connection, beforeCommit)));
+        for (const [finish, items] of gathered) await finish(connection, items);
         await run(connection, 'commit');
         return outcomes;
       } catch (error) {

@@ -3,7 +3,7 @@ import { channelKinds } from '../../rules/channels.js';
 import { shelves as everyShelf } from '../../rules/conversations.js';
 import { compiledOnce } from '../db/compiledOnce.js';
 import { asPage, pageOf, rowsOfPage, startOf } from './paging.js';
-import { whereCustomerMatches } from './searching.js';
+import { searchPage } from './searching.js';
 
 const SORTS = {
   latest: { column: 'lastMessageAt', order: 'desc' },
@@ -57,29 +57,48 @@ async function mergedPage({ db, orgId }, filters) {
   return asPage(await mergedRuns(db, values, shape), paging);
 }
 
-/** A search is narrowed by its customers, and the unfiltered list has an index of its own. */
-async function plainPage(scope, filters) {
-  const { db, orgId } = scope;
+// Filtering on an expression keeps the planner on the one index that a search can read in order.
+const unindexed = (column) => sql`coalesce(${sql.ref(column)}, '')`;
+
+function searchedPage(scope, filters) {
+  const { db } = scope;
   const { assigneeId, shelves, channel, labelId, q } = filters;
-  const rows = selectRows(db.selectFrom('conversations')).where('conversations.orgId', '=', orgId);
   const hasLabel = db
     .selectFrom('labelled')
     .select('labelled.id')
     .whereRef('labelled.id', '=', 'conversations.id')
     .where('labelId', '=', labelId);
+  const narrow = (ids) =>
+    ids
+      .$if(assigneeId !== undefined, (all) =>
+        all.where(unindexed('assigneeId'), '=', assigneeId ?? ''),
+      )
+      .$if(shelves.length < everyShelf.length, (all) =>
+        all.where(unindexed('shelf'), 'in', shelves),
+      )
+      .$if(Boolean(channel), (all) => all.where('channel', '=', channel))
+      .$if(Boolean(labelId), (all) => all.where((eb) => eb.exists(hasLabel)));
 
-  const query = whereAssignee(await whereCustomerMatches(scope, rows, q), assigneeId)
-    .$if(shelves.length < everyShelf.length, (all) => all.where('shelf', 'in', shelves))
-    .$if(Boolean(channel), (all) => all.where('channel', '=', channel))
-    .$if(Boolean(labelId), (all) => all.where((eb) => eb.exists(hasLabel)));
-  return pageOf(query, pagingOf('conversations', filters));
+  const rows = selectRows(db.selectFrom('conversations'));
+  return searchPage(
+    scope,
+    { table: 'conversations', rows, narrow },
+    q,
+    pagingOf('conversations', filters),
+  );
+}
+
+function wholePage({ db, orgId }, filters) {
+  const rows = selectRows(db.selectFrom('conversations')).where('conversations.orgId', '=', orgId);
+  return pageOf(rows, pagingOf('conversations', filters));
 }
 
 /** `assigneeId` null means unassigned, and undefined anyone. `labelId` must be the organization's. */
 export function inboxPage(scope, { shelves = everyShelf, ...rest }) {
   const { assigneeId, channel, labelId, sort, q } = rest;
+  const filters = { ...rest, shelves };
+  if (q?.trim()) return searchedPage(scope, filters);
   const isNarrowed =
     shelves.length < everyShelf.length || assigneeId !== undefined || channel || labelId;
-  const read = !q?.trim() && (isNarrowed || sort === 'waiting') ? mergedPage : plainPage;
-  return read(scope, { ...rest, shelves });
+  return (isNarrowed || sort === 'waiting' ? mergedPage : wholePage)(scope, filters);
 }

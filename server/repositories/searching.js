@@ -1,20 +1,33 @@
 import { sql } from 'kysely';
 import { searchTerms } from '../../rules/search.js';
+import { pageOf, rowsOfPage, startOf } from './paging.js';
 
-// With more candidates than this, reading a list in order fills a page sooner than sorting them.
-const MOST_CANDIDATES = 800;
+// With more candidates than this, reading down the list's index fills a page sooner than sorting.
+const MOST_CANDIDATES = { customers: 800, conversations: 250 };
 
 const containing = (term) => `%${term.replace(/[!%_]/g, '!$&')}%`;
 
-/** Narrows a query that includes `customers` to those that match what an agent typed. */
-export async function whereCustomerMatches({ db, orgId, searchIndex }, query, typed) {
-  const terms = searchTerms(typed ?? '');
-  if (terms.length === 0) return query;
-
-  const candidates = await searchIndex.candidates(db, orgId, terms, MOST_CANDIDATES);
-  return terms.reduce(
-    (narrowed, term) =>
-      narrowed.where(sql`${sql.ref('customers.searchText')} like ${containing(term)} escape '!'`),
-    candidates ? query.where('customers.id', 'in', candidates) : query,
+/**
+ * A page of `rows` whose customer matches what an agent typed. The ids are found first, from an
+ * index of `table` that holds `searchText` and whatever `narrow` filters by, so that a row which
+ * does not match is never read.
+ */
+export async function searchPage(
+  { db, orgId, searchIndex },
+  { table, rows, narrow = (ids) => ids },
+  typed,
+  paging,
+) {
+  const terms = searchTerms(typed);
+  const candidates =
+    terms.length > 0 && (await searchIndex.candidates(db, orgId, terms, MOST_CANDIDATES[table]));
+  const ids = terms.reduce(
+    (query, term) => query.where(sql`${sql.ref('searchText')} like ${containing(term)} escape '!'`),
+    narrow(db.selectFrom(table).select('id').where('orgId', '=', orgId)).$if(
+      Boolean(candidates),
+      (query) => query.where(table === 'customers' ? 'id' : 'customerId', 'in', candidates),
+    ),
   );
+  const found = rows.where(`${table}.id`, 'in', rowsOfPage(ids, paging, startOf(paging)));
+  return pageOf(found, { ...paging, cursor: undefined });
 }

@@ -1,4 +1,5 @@
 import { importFolder } from '../core/modules.js';
+import { appendEvents } from './organization/events.js';
 
 /** A class whose instances build each repository of a folder, under its file's name, on first use. */
 async function scopeOver(folder) {
@@ -46,10 +47,13 @@ export function createStore({ database, vault, clock }) {
      */
     async change(orgId, work) {
       const signals = [];
-      const result = await database.write(orgId, async (db) => {
+      const result = await database.write(orgId, async (db, beforeCommit) => {
         const scope = within(db, orgId, (...signal) => signals.push(signal));
         const value = await work(scope);
-        await scope.events.flush();
+        if (scope.events.pending.length > 0) {
+          beforeCommit(appendEvents, scope.events.pending);
+          signals.push(['events', orgId]);
+        }
         return value;
       });
       for (const signal of signals) database.signals.publish(...signal);

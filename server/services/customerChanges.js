@@ -6,6 +6,7 @@ async function pointConversationsAt(change, fromId, customer) {
   for (const conversation of await change.conversations.ofCustomer(fromId)) {
     await changeConversation(change, withCustomer(conversation, customer), {
       customerId: customer.id,
+      searchText: customer.searchText,
     });
   }
 }

@@ -18,7 +18,6 @@ export async function up({ table, index, column }) {
     replyWindowEndsAt: column.optionalInteger,
     version: column.integer,
   });
-  await index('conversationsByTime', 'conversations', ['orgId', 'lastMessageAt', 'id']);
   await index('conversationsByAssignee', 'conversations', [
     'orgId',
     'assigneeId',

@@ -48,6 +48,7 @@ export default function conversations(scope) {
       const conversation = await insertRow(scope, 'conversations', {
         id: newId(),
         customerId: customer.id,
+        searchText: customer.searchText,
         accountId: account.id,
         channel: account.kind,
         address: JSON.stringify(address),

@@ -1,8 +1,7 @@
 import { phoneForms } from '../../../rules/phoneForms.js';
 import { searchableText } from '../../../rules/search.js';
-import { pageOf } from '../paging.js';
 import { insertRow, isoTime, newId, updateVersioned } from '../rows.js';
-import { whereCustomerMatches } from '../searching.js';
+import { searchPage } from '../searching.js';
 
 export default function customers(scope) {
   const { db, orgId, now } = scope;
@@ -26,8 +25,8 @@ export default function customers(scope) {
         .orderBy((eb) => eb('phoneE164', '=', phoneE164), 'desc')
         .executeTakeFirst(),
 
-    page: async ({ q, limit, cursor }) =>
-      pageOf(await whereCustomerMatches(scope, all(), q), {
+    page: ({ q = '', limit, cursor }) =>
+      searchPage(scope, { table: 'customers', rows: db.selectFrom('customers').selectAll() }, q, {
         by: { 'customers.searchText': String, 'customers.id': String },
         order: 'asc',
         limit,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { compiledOnce, firstCompiledOnce } from '../../db/compiledOnce.js';
 
-const MOST_PER_INSERT = 8;
+const MOST_PER_INSERT = 16;
 
 const advanceCursor = firstCompiledOnce((db, { orgId, count }) =>
   db
@@ -34,29 +34,33 @@ const eventsAfter = compiledOnce((db, { orgId, cursor }, limit) =>
     .limit(sql.lit(limit)),
 );
 
-export default function events({ db, orgId, now, signal }) {
+/** Appends the events of every change in one commit, each with its `orgId`, in their order. */
+export async function appendEvents(db, events) {
+  for (const orgId of new Set(events.map((event) => event.orgId))) {
+    const pending = events.filter((event) => event.orgId === orgId);
+    const { cursor: last } = await advanceCursor(db, { orgId, count: pending.length });
+    while (pending.length > 0) {
+      const first = last - pending.length + 1;
+      const slice = pending.splice(0, MOST_PER_INSERT);
+      const values = { orgId, createdAt: slice.at(-1).createdAt };
+      slice.forEach((event, at) => {
+        for (const name of ['type', 'data', 'onlyFor']) values[name + at] = event[name];
+        values[`cursor${at}`] = first + at;
+      });
+      await insertEvents(db, values, slice.length);
+    }
+  }
+}
+
+export default function events({ db, orgId, now }) {
   const pending = [];
 
   return {
+    pending,
+
     /** Appends an event with this change. `onlyFor` keeps it to one agent's devices. */
     add(type, data = {}, { onlyFor = null } = {}) {
-      pending.push({ type, data: JSON.stringify(data), onlyFor });
-    },
-
-    async flush() {
-      if (pending.length === 0) return;
-      const { cursor: last } = await advanceCursor(db, { orgId, count: pending.length });
-      while (pending.length > 0) {
-        const first = last - pending.length + 1;
-        const slice = pending.splice(0, MOST_PER_INSERT);
-        const values = { orgId, createdAt: now };
-        slice.forEach((event, at) => {
-          for (const name in event) values[name + at] = event[name];
-          values[`cursor${at}`] = first + at;
-        });
-        await insertEvents(db, values, slice.length);
-      }
-      signal('events', orgId);
+      pending.push({ orgId, type, data: JSON.stringify(data), onlyFor, createdAt: now });
     },
 
     oldest: (limit) =>

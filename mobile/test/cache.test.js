@@ -6,6 +6,7 @@ import {
   selectConversationsById,
 } from '../src/redux/conversations';
 import '../src/redux/endpoints/agents';
+import '../src/redux/endpoints/media';
 import '../src/redux/endpoints/records';
 import { messagesReceived, selectMessages } from '../src/redux/messages';
 import { selectMe } from '../src/redux/session';
@@ -151,6 +152,21 @@ test('any list outlasts a restart, an event and a failed refresh, and loads agai
   await eventually(() =>
     expect(shown('orders', {}).data.pages).toEqual([server.answers['/orders']]),
   );
+});
+
+test('searches, short-lived addresses and deleted records are not kept', async () => {
+  const { server, mai, ask } = await openPhone();
+  server.answers['/customers'] = { items: [], nextCursor: null };
+  server.answers['/messages/m1'] = { attachments: [] };
+  server.answers['/orders/o1'] = { id: 'o1' };
+  const order = ask('order', 'o1');
+  await Promise.all([order, ask('customers', { q: 'li' }), ask('freshAttachments', 'm1')]);
+  const saved = () => mai.select((state) => state.savedQueries.answers.map(({ key }) => key));
+  expect(saved()).toEqual(['order("o1")']);
+
+  delete server.answers['/orders/o1'];
+  await order.refetch();
+  expect(saved()).toEqual([]);
 });
 
 test('a long catch-up draws and refetches a few times, not once per event', async () => {

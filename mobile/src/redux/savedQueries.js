@@ -33,18 +33,27 @@ function asAnswer(key, data, saved) {
   return isSame ? saved : { key, data: kept, savedAt: Date.now() };
 }
 
-/** Saves every query's answer but a search's, and shows it while that query next loads or fails. */
+/** Not a search, nor an endpoint that has asked RTK Query to keep nothing. */
+function isWorthSaving({ endpointName, originalArgs }) {
+  let keptFor;
+  const read = (definition) => (keptFor = definition.keepUnusedDataFor);
+  api.enhanceEndpoints({ endpoints: { [endpointName]: read } });
+  return keptFor !== 0 && !originalArgs?.q;
+}
+
+/** Saves each query's answer, and shows it while that query next loads or fails. */
 export function saveQueries({ dispatch, getState }, { listeners: { startListening } }) {
   startListening({
     predicate: (_action, state, before) => state.api.queries !== before.api.queries,
     effect() {
       const state = getState();
       const [inUse, gone] = [[], []];
-      for (const [key, { data, error, originalArgs }] of Object.entries(state.api.queries)) {
+      for (const [key, query] of Object.entries(state.api.queries)) {
+        const { data, error } = query;
         const saved = selectSaved(state, key);
         const isGone = error?.status === 403 || error?.status === 404;
         if (isGone && saved) gone.push(key);
-        if (!isGone && data && !originalArgs?.q) inUse.push(asAnswer(key, data, saved));
+        if (!isGone && data && isWorthSaving(query)) inUse.push(asAnswer(key, data, saved));
       }
       const isNews = (answer) => answer !== selectSaved(state, answer.key);
       if (gone.length > 0 || inUse.some(isNews)) dispatch(answersSaved({ inUse, gone }));

@@ -26,7 +26,7 @@ export const slices = [
   { slice: messagesSlice, wipedBy: cacheWiped },
   { slice: savedQueriesSlice, wipedBy: cacheWiped },
   { slice: inboxFiltersSlice, stored: true, wipedBy: writingWiped },
-  { slice: quotingSlice, stored: true, wipedBy: writingWiped },
+  { slice: quotingSlice, records: 'byConversation', wipedBy: writingWiped },
   { slice: presenceSlice },
   { slice: languageSlice, stored: true },
   { slice: pushDeviceSlice, stored: true },

@@ -96,7 +96,7 @@ test('a message is quoted by keyboard or long press, and only the next reply car
 }) => {
   const lina = await shop.chat('telegram', undefined, 'Is the kettle in stock?');
   const asked = lina.latest();
-  const mai = await openChat(await phoneOf('mai'), 'Lina Tran');
+  const mai = await openChat(await phoneOf('mai', { hasTouch: true }), 'Lina Tran');
 
   await button(mai, 'More actions').press('Enter');
   await button(mai, 'Quote in reply').press('Enter');
@@ -104,10 +104,13 @@ test('a message is quoted by keyboard or long press, and only the next reply car
   await button(mai, 'Remove quote').click();
   await expect(shown(mai, 'Replying to Lina Tran')).toHaveCount(0);
 
-  await shown(mai, 'Is the kettle in stock?').hover();
-  await mai.mouse.down();
+  const { x, y } = await shown(mai, 'Is the kettle in stock?').boundingBox();
+  const screen = await mai.context().newCDPSession(mai);
+  const touch = (type, ...touchPoints) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x: x + 20, y: y + 10 });
   await expect(button(mai, 'Quote in reply')).toBeVisible();
-  await mai.mouse.up();
+  await touch('touchEnd');
   await button(mai, 'Quote in reply').click();
   await sendReply(mai, 'Yes');
   await sendReply(mai, 'Anything else?');

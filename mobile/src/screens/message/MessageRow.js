@@ -49,7 +49,11 @@ function MessageRow({ message, previous, next, onJump }) {
       onPointerLeave={() => setIsPointedAt(false)}
       style={[styles.row, endsRun && styles.last]}
     >
-      <View style={[styles.line, isOut && styles.lineOut]}>
+      <View
+        // A browser would turn the lifted finger into a click, which closes the sheet just opened.
+        onTouchEnd={(event) => actingOn && event.cancelable && event.preventDefault()}
+        style={[styles.line, isOut && styles.lineOut]}
+      >
         {isOut ? null : (
           <View style={styles.avatar}>
             {endsRun ? <Avatar name={customerName} size={AVATAR} /> : null}

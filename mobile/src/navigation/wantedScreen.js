@@ -24,7 +24,8 @@ export const openScreen = (name, params) =>
 
 function openAddress(url, config) {
   const path = url?.replace(/^teaminbox:\/\/\/?|^https?:\/\/[^/]+\//, '').replace(/#.*/, '');
-  const state = path && getStateFromPath(path, config);
+  // The address bar is given this path again, and would read one without its slash as relative.
+  const state = path && getStateFromPath(`/${path}`, config);
   if (state && state.routes.at(-1).name !== 'SignIn') want(getActionFromState(state, config));
 }
 

@@ -1,12 +1,12 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useLazyMessagePageQuery, useMessagePageQuery } from '../../redux/endpoints/messages';
 import { selectMessages } from '../../redux/messages';
 import { selectQueue } from '../../redux/sendQueue';
-import { selectMe } from '../../redux/session';
 
 /** A queued message in the shape of a stored one, with the queue's entry as `queued`. */
-const asMessage = (entry, sentBy) => ({
+const asMessage = weakMapMemoize((entry) => ({
   kind: 'message',
   attachments: entry.attachments,
   ...entry.body,
@@ -15,13 +15,12 @@ const asMessage = (entry, sentBy) => ({
   createdAt: entry.createdAt,
   direction: 'out',
   state: entry.problem ? 'failed' : 'sending',
-  sentBy,
+  sentBy: entry.agentId,
   queued: entry,
-});
+}));
 
 /** A conversation's messages with the queued ones last. Fetches the newest page and any gap. */
 export function useTimeline(conversationId) {
-  const myId = useSelector((state) => selectMe(state)?.id);
   const stored = useSelector((state) => selectMessages(state, conversationId));
   const queued = useSelector(
     (state) => selectQueue(state).filter((entry) => entry.conversationId === conversationId),
@@ -44,8 +43,8 @@ export function useTimeline(conversationId) {
 
   return {
     messages: useMemo(
-      () => [...stored, ...queued.map((entry) => asMessage(entry, myId))],
-      [stored, queued, myId],
+      () => [...stored, ...queued.map((entry) => asMessage(entry))],
+      [stored, queued],
     ),
     isLoading: newest.isLoading && stored.length === 0,
     error: newest.error ?? older.error,

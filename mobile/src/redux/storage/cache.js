@@ -71,7 +71,8 @@ export function createCache({ storage, timings, newId, onOtherTabWrite }) {
   }
 
   async function setItem(_key, state) {
-    unsaved = state;
+    // redux-persist goes on changing this object, a slice at a time; only now is it all of one moment.
+    unsaved = { ...state };
     if (!isStarted) return;
     if (selectMe(state)) timer ??= setTimeout(flush, timings.cacheMs);
     else await flush();

@@ -1,4 +1,5 @@
 import { addWalkIn, listOf, postOrder } from '../server/test/support/records.js';
+import { ALLOWED, notificationsOf, sendToBackground, tapNotification } from './notifications.js';
 import {
   addCustomer,
   button,
@@ -166,6 +167,25 @@ test('9. a message written offline shows as sending, then is sent once', async (
   expect(niran.replies()).toEqual(['Two boxes left']);
   const stored = await shop.mai.messages(niran.id);
   expect(stored.filter(({ text }) => text === 'Two boxes left')).toHaveLength(1);
+});
+
+test('10. in the background, a WhatsApp message in my chat is pushed, and a tap opens it', async ({
+  shop,
+  phoneOf,
+}) => {
+  const lina = await shop.chat('whatsapp');
+  await shop.mai.reply(lina.id, 'Hello Lina');
+  const mai = await phoneOf('mai', ALLOWED);
+  await expect(inboxRow(mai, 'Lina Tran')).toBeVisible();
+  await sendToBackground(mai);
+
+  await lina.write('Còn size M không?');
+  await expect.poll(notificationsOf(mai)).toEqual(['Lina Tran · WhatsApp: Còn size M không?']);
+  await tapNotification(mai);
+
+  await expect(mai).toHaveURL(new RegExp(`/conversations/${lina.id}$`));
+  await expect(shown(mai, 'Còn size M không?')).toBeVisible();
+  expect(await notificationsOf(mai)()).toEqual([]);
 });
 
 test('11. an order made in a conversation is Chat and linked to it', async ({ shop, phoneOf }) => {

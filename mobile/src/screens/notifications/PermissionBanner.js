@@ -2,6 +2,8 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Row from '../../components/Row';
 import { pushGateway } from '../../push/pushGateway';
 import { useFromSystem } from './useFromSystem';
 
@@ -12,19 +14,22 @@ export default function PermissionBanner() {
   if (permission === null || permission === 'granted') return null;
 
   const { askPermission, openSettings } = pushGateway;
-  const state = permission === 'denied' && !openSettings ? 'deniedInBrowser' : permission;
-  const action = {
-    unasked: { label: t('push.allow'), onPress: () => askPermission().then(readAgain) },
-    denied: { label: t('push.openSettings'), onPress: () => openSettings() },
-  }[state];
+  if (permission === 'unasked') {
+    return (
+      <Card>
+        <Row icon={BellOff} label={t('push.permission.unasked')}>
+          <Button compact label={t('push.allow')} onPress={() => askPermission().then(readAgain)} />
+        </Row>
+      </Card>
+    );
+  }
 
+  const reason = permission === 'denied' && !openSettings ? 'deniedInBrowser' : permission;
   return (
-    <Banner
-      icon={BellOff}
-      tone={state === 'unasked' ? 'cyan' : 'orange'}
-      text={t(`push.permission.${state}`)}
-    >
-      {action ? <Button kind="link" {...action} /> : null}
+    <Banner icon={BellOff} text={t(`push.permission.${reason}`)}>
+      {openSettings ? (
+        <Button kind="link" label={t('push.openSettings')} onPress={() => openSettings()} />
+      ) : null}
     </Banner>
   );
 }

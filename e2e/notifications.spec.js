@@ -1,0 +1,118 @@
+import {
+  ALLOWED,
+  notificationsOf,
+  sendToBackground,
+  tapNotification,
+  workerOf,
+} from './notifications.js';
+import { expect, inboxRow, openTab, shown, test } from './support.js';
+
+async function linaOf(shop) {
+  const lina = await shop.chat('whatsapp');
+  await shop.mai.reply(lina.id, 'Hello Lina');
+  return lina;
+}
+
+test('two tabs show one notification, and none for a chat that either has on screen', async ({
+  shop,
+  phoneOf,
+}) => {
+  const lina = await linaOf(shop);
+  const first = await phoneOf('mai', ALLOWED);
+  const second = await first.context().newPage();
+  await second.goto(shop.url);
+  await expect(inboxRow(second, 'Lina Tran')).toBeVisible();
+  const posted = [];
+  await first.context().exposeFunction('notePosted', (body) => posted.push(body));
+  for (const page of [first, second]) {
+    await page.evaluate(() => {
+      const { prototype } = ServiceWorkerRegistration;
+      const { showNotification } = prototype;
+      prototype.showNotification = function (title, options) {
+        window.notePosted(options.body);
+        return showNotification.call(this, title, options);
+      };
+    });
+  }
+
+  await lina.write('Any oolong?');
+  await expect.poll(notificationsOf(first)).toEqual(['Lina Tran · WhatsApp: Any oolong?']);
+  await inboxRow(second, 'Lina Tran').click();
+  await expect.poll(notificationsOf(first)).toEqual([]);
+  await lina.write('Or jasmine?');
+  await expect(inboxRow(first, 'Lina Tran')).toContainText('Or jasmine?');
+  await shop.chat('telegram', { name: 'Niran' }, 'Sawasdee');
+
+  await expect.poll(notificationsOf(first)).toEqual(['Niran · Telegram: Sawasdee']);
+  expect(posted).toEqual(['Any oolong?', 'Sawasdee']);
+});
+
+test('a reminder shows at its time, and a tap opens the customer', async ({ shop, phoneOf }) => {
+  const { customerId } = await linaOf(shop);
+  const dueAt = new Date(shop.now() + 600_000).toISOString();
+  await shop.somchai.post('/tasks', {
+    customerId,
+    title: 'Call back',
+    dueAt,
+    assigneeId: shop.mai.id,
+  });
+  const mai = await phoneOf('mai', ALLOWED);
+  await mai.clock.install();
+  await mai.reload();
+
+  await expect(async () => {
+    await mai.clock.fastForward(60_000);
+    expect(await notificationsOf(mai)()).toEqual(['Call back: Follow up with Lina Tran']);
+  }).toPass({ intervals: [500] });
+  await tapNotification(mai);
+  await expect(mai).toHaveURL(new RegExp(`/customers/${customerId}$`));
+});
+
+test('permission is asked on a tap, and a refusal is explained while the app still updates', async ({
+  shop,
+  phoneOf,
+}) => {
+  const mai = await phoneOf('mai');
+  await mai.addInitScript(() => {
+    let permission = 'default';
+    Object.defineProperty(Notification, 'permission', { get: () => permission });
+    Notification.requestPermission = async () => (permission = 'denied');
+  });
+  await mai.reload();
+  await openTab(mai, 'Settings');
+  await mai.getByRole('button', { name: 'Allow' }).click();
+  await expect(mai.getByText(/Notifications are blocked in this browser/)).toBeVisible();
+
+  await openTab(mai, 'Inbox');
+  await shop.chat('telegram', { name: 'Niran' });
+  await expect(inboxRow(mai, 'Niran')).toBeVisible();
+  expect(workerOf(mai)).toBeUndefined();
+});
+
+test('a tab in the background does not hold back a Telegram alert, and unlinking stops them', async ({
+  shop,
+  phoneOf,
+}) => {
+  const lina = await linaOf(shop);
+  const mai = await phoneOf('mai', ALLOWED);
+  await openTab(mai, 'Settings');
+  await mai.getByRole('button', { name: /^Telegram alerts/ }).click();
+  const telegram = shop.customer('telegram', { name: 'Mai N' });
+  await telegram.write(await mai.getByText(/^ALERTS-/).textContent());
+  await mai.getByRole('button', { name: 'Done' }).click();
+  await expect(shown(mai, 'Linked to Mai N')).toBeVisible();
+
+  const acknowledged = mai.waitForResponse('**/me/notifications/seen');
+  await shop.chat('messenger');
+  await acknowledged;
+  await sendToBackground(mai);
+  await lina.write('Hello?');
+  await expect.poll(notificationsOf(mai)).toHaveLength(2);
+  shop.passTime(15_000);
+  await telegram.untilReply('A customer is waiting for you on WhatsApp.');
+  expect(telegram.replies()).toHaveLength(2);
+
+  await mai.getByRole('button', { name: /^Telegram alerts/ }).click();
+  await mai.getByRole('button', { name: 'Unlink' }).click();
+  await expect(mai.getByText(/^Be told on your own Telegram/)).toBeVisible();
+});

@@ -151,6 +151,27 @@ describe('alerts', () => {
     ]);
   });
 
+  test("a lead moving all of a colleague's chats gives one alert", async () => {
+    const { shop } = await shopWithMaiLinked();
+    await shop.mai.reply((await shop.chat('tiktok')).id, 'Hi');
+    const dara = await link(shop, shop.dara);
+    await shop.somchai.post(`/agents/${shop.mai.id}/reassign`, { assigneeId: shop.dara.id });
+    await pass(shop, MINUTE);
+    expect(dara.alerts()).toEqual(["A colleague's chats were moved to you."]);
+  });
+
+  test.each([
+    ['is tried again after a rate limit', { answer: 'throttle' }],
+    ['is not repeated when its answer is lost', { lose: 'gateway' }],
+  ])('an alert %s', async (_name, fault) => {
+    const { shop, lina, telegram } = await shopWithMaiLinked();
+    telegram.next('send', fault);
+    await lina.write('Hello?');
+    await pass(shop, MINUTE);
+    await pass(shop, MINUTE);
+    expect(telegram.alerts()).toHaveLength(1);
+  });
+
   test('workers that run at once send an alert once', async () => {
     const { shop, lina, telegram } = await shopWithMaiLinked();
     await lina.write('Hello?');

@@ -1,0 +1,40 @@
+import { agentClient, httpClient } from './clients.js';
+import { PASSWORD } from './shop.js';
+
+export const RELEASES = new URL('../releases/', import.meta.url);
+export const LEAD = { orgCode: 'demo', email: 'somchai@demo.example', password: PASSWORD };
+
+const LISTS = [
+  'conversations',
+  'customers',
+  'deals',
+  'tasks',
+  'orders',
+  'point-entries',
+  'labels',
+  'saved-replies',
+  'agents',
+];
+const SIGNED_AFRESH = new Set(['url', 'thumbnailUrl', 'attachmentUrl', 'expiresAt']);
+
+/** Everything that the demo's lead can read, with the size of each file in place of its address. */
+export async function readEverything(url) {
+  const lead = agentClient(() => url, (await httpClient(() => url).post('/auth/login', LEAD)).body);
+  const read = async (path) => (await lead.get(path)).body;
+  const answers = {
+    board: await read('/board?period=all'),
+    counts: await read('/conversations/counts'),
+    search: await read('/customers?q=hong'),
+  };
+  for (const list of LISTS) answers[list] = await read(`/${list}?limit=100`);
+
+  answers.messages = [];
+  for (const { id } of answers.conversations.items)
+    answers.messages.push(...(await lead.messages(id)));
+  for (const attachment of answers.messages.flatMap((message) => message.attachments)) {
+    attachment.bytesServed = (await (await fetch(url + attachment.url)).arrayBuffer()).byteLength;
+  }
+  return JSON.parse(
+    JSON.stringify(answers, (name, value) => (SIGNED_AFRESH.has(name) ? undefined : value)),
+  );
+}

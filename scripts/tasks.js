@@ -8,8 +8,7 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
 
 const QUIET_EXPO = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
-export const changedAt = (path) =>
-  statSync(join(root, path), { throwIfNoEntry: false })?.mtimeMs ?? 0;
+const changedAt = (path) => statSync(join(root, path), { throwIfNoEntry: false })?.mtimeMs ?? 0;
 
 /** Runs a shell command from the project's root or `folder`, and exits if it fails. */
 export function run(command, { folder = '.', env, stdio = 'inherit' } = {}) {

@@ -37,9 +37,13 @@ export const showMoney = (value, currency, language) =>
 /** A stored amount as the text to edit. */
 export const asTyped = (value, currency) => (hasDecimals(currency) ? value : Big(value).toFixed());
 
+// Keyboards have no ₫. A mark comes before any that is part of it.
+const DONG_MARKS = ['vnđ', 'đồng', 'dong', 'đ', 'd'];
+
 function withoutCurrency(text, currency) {
   const symbol = showMoney(0, currency, 'en').replace(/[\d\s.]/g, '');
-  const marks = [currency, symbol, symbol === '₫' ? 'đ' : symbol].map((mark) => mark.toLowerCase());
+  const written = currency === 'VND' ? DONG_MARKS : [];
+  const marks = [currency, symbol, ...written].map((mark) => mark.toLowerCase());
   const mark = marks.find((each) => text.startsWith(each) || text.endsWith(each));
   return mark ? text.replace(mark, '').trim() : text;
 }

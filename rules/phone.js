@@ -5,8 +5,11 @@ import { asciiDigits } from './text.js';
 const SEPARATORS = /(?![#*])[\s\p{P}\p{Cf}\u2212]/gu;
 
 // Where local numbers can be long, as in Indonesia, the library would add the code a second time.
+// In Brazil, eleven digits that start with 55 are a mobile number of area 55.
 const lacksOnlyPlus = (compact, country) =>
-  country && /^\d{12}/.test(compact) && compact.startsWith(getCountryCallingCode(country));
+  country &&
+  compact.length >= (country === 'BR' ? 12 : 11) &&
+  compact.startsWith(getCountryCallingCode(country));
 
 function read(compact, country) {
   const local = parsePhoneNumberFromString(compact, country);

@@ -23,6 +23,9 @@ test.each([
   ['150.000', 'VND', '150000'],
   ['150,000', 'VND', '150000'],
   ['1.500.000đ', 'VND', '1500000'],
+  ['150.000 VNĐ', 'VND', '150000'],
+  ['150.000 đồng', 'VND', '150000'],
+  ['150000d', 'VND', '150000'],
   ['150.000 ₫', 'VND', '150000'],
 ])('%s in %s is %s', (typed, currency, value) => {
   expect(readAmount(typed, currency)).toEqual({ value });

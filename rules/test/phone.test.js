@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import { getCountries, getExampleNumber } from 'libphonenumber-js/min';
+import examples from 'libphonenumber-js/mobile/examples';
 import { expect, test } from 'vitest';
 import { normalisePhone } from '../phone.js';
 
@@ -35,6 +37,10 @@ test.each([
   ['849012345', 'VN', '+84849012345'],
   ['+66 081 234 5678', 'VN', '+66812345678'],
   ['6281234567890', 'ID', '+6281234567890'],
+  ['62 812 345 678', 'ID', '+62812345678'],
+  ['62 21 765 4321', 'ID', '+62217654321'],
+  ['0622 1234567', 'ID', '+626221234567'],
+  ['622 1234567', 'ID', '+626221234567'],
   ['4915123456789', 'DE', '+4915123456789'],
   ['91234 56789', 'IN', '+919123456789'],
   ['55 99123 4567', 'BR', '+5555991234567'],
@@ -58,6 +64,16 @@ test.each([
   '0000000000',
 ])('"%s" is not a phone number', (typed) => {
   expect(normalisePhone(typed, 'VN')).toBeNull();
+});
+
+test('every country’s mobile number reads the same at home, with or without its code', () => {
+  for (const country of getCountries()) {
+    const example = getExampleNumber(country, examples);
+    const { number, nationalNumber } = example;
+    if (number.length <= 8) continue;
+    for (const typed of [number.slice(1), nationalNumber, example.formatNational()])
+      expect(normalisePhone(typed, country), `${typed} in ${country}`).toBe(number);
+  }
 });
 
 test('a mobile number is the same whatever its prefix, separators and script', () => {

@@ -7,12 +7,22 @@ export const id = z.string().min(1).max(64);
 
 export const clientId = z.string().min(1).max(64);
 
-export const personName = z
-  .string('name_required')
-  .trim()
-  .normalize('NFC')
-  .min(1, 'name_required')
-  .refine((name) => codePoints(name) <= NAME_LENGTH, 'name_too_long');
+// The space bar of a Khmer keyboard types a zero-width space, which `trim` leaves.
+const VISIBLE = /[^\s\p{Cc}\p{Cf}]/u;
+
+const requiredText = (longest, whenEmpty, whenLong) =>
+  z
+    .string(whenEmpty)
+    .trim()
+    .normalize('NFC')
+    .min(1, { error: whenEmpty, abort: true })
+    .refine((text) => VISIBLE.test(text), whenEmpty)
+    .refine((text) => codePoints(text) <= longest, whenLong);
+
+export const personName = requiredText(NAME_LENGTH, 'name_required', 'name_too_long');
+
+/** A deal's or task's title, or the name of an order's item. */
+export const shortText = (whenEmpty) => requiredText(200, whenEmpty, 'title_too_long');
 
 const unlessBlank = (value) => (value === '' ? undefined : value);
 

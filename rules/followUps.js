@@ -1,18 +1,8 @@
 import * as z from 'zod';
-import { clientId, id, optionalParameter, pageQuery } from './fields.js';
+import { clientId, id, optionalParameter, pageQuery, shortText } from './fields.js';
 import { amount, typedMoney } from './money.js';
-import { codePoints } from './text.js';
 
 export const stages = ['new', 'negotiating', 'won', 'lost'];
-
-/** A deal's or task's title, or the name of an order's item. */
-export const shortText = (whenEmpty) =>
-  z
-    .string(whenEmpty)
-    .trim()
-    .normalize('NFC')
-    .min(1, whenEmpty)
-    .refine((text) => codePoints(text) <= 200, 'title_too_long');
 
 const title = shortText('title_required');
 const forCustomer = { customerId: id, clientId: clientId.nullish() };

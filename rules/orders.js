@@ -1,7 +1,6 @@
 import Big from 'big.js';
 import * as z from 'zod';
-import { clientId, id, optionalParameter, pageQuery } from './fields.js';
-import { shortText } from './followUps.js';
+import { clientId, id, optionalParameter, pageQuery, shortText } from './fields.js';
 import { fitsLimit, typedMoney, unitPrice } from './money.js';
 import { asciiDigits, codePoints } from './text.js';
 
@@ -43,6 +42,7 @@ const orderWith = (quantityAndPrice) =>
       .string()
       .trim()
       .refine((note) => codePoints(note) <= 500, 'delivery_note_too_long')
+      .transform((note) => note || null)
       .nullish(),
   });
 

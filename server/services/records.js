@@ -9,7 +9,8 @@ export async function getRecord({ store }, agent, kind, id) {
 }
 
 export async function listRecords({ store }, agent, kind, query) {
-  const { customers, [kind]: records } = store.read(agent.orgId);
+  const { agents, customers, [kind]: records } = store.read(agent.orgId);
+  if (query.assigneeId) found(await agents.get(query.assigneeId));
   const ofCustomer = query.customerId && {
     customerId: found(await customers.get(query.customerId)).id,
   };

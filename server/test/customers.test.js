@@ -177,3 +177,14 @@ test('another organization sees and changes none of these records', async () => 
   ]);
   expect(answers.map(({ status }) => status)).toEqual(answers.map(() => 404));
 });
+
+test('a name or title of nothing but unseen characters counts as empty', async () => {
+  const { mai } = await openShop();
+  const unseen = '\u200b \u200b';
+  const { id } = await addWalkIn(mai, { name: 'សុខា\u200bចាន់' });
+
+  expect(await addWalkIn(mai, { name: unseen })).toMatchObject({ code: 'name_required' });
+  const deal = await mai.post('/deals', { customerId: id, title: unseen, amount: 1 });
+  expect(deal.body.code).toBe('title_required');
+  expect(await namesOf(mai)).toEqual(['សុខា\u200bចាន់']);
+});

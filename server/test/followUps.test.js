@@ -70,3 +70,9 @@ test('a task may stay with a disabled agent, but cannot be given to one', async 
     field: 'assigneeId',
   });
 });
+
+test('asking for the tasks of another organization’s agent is 404', async () => {
+  const shop = await openShop();
+  const { dara } = await shop.addShop('other');
+  expect((await shop.mai.get(`/tasks?assigneeId=${dara.id}`)).status).toBe(404);
+});

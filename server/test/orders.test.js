@@ -185,3 +185,9 @@ test('after any saves and cancellations, all-time points are those of the active
   );
   expect(new Set([...orders.values()].map(({ status }) => status)).size).toBe(2);
 });
+
+test('an order without a delivery note has null for it', async () => {
+  const { mai, lina } = await shopWithLina();
+  for (const deliveryNote of [undefined, null, ' '])
+    expect((await postOrder(mai, lina.id, { deliveryNote })).body.deliveryNote).toBeNull();
+});

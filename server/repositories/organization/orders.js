@@ -8,7 +8,7 @@ const view = (order) => ({
   items: JSON.parse(order.items),
   total: fromCents(order.totalCents),
   points: order.points,
-  deliveryNote: order.deliveryNote,
+  deliveryNote: order.deliveryNote || null,
   status: order.status,
   createdBy: order.createdBy,
   cancelledAt: isoTime(order.cancelledAt),

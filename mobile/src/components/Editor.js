@@ -10,13 +10,14 @@ export default function Editor({ title, subtitle, saving, summary, children }) {
   const { t } = useTranslation();
   const { submit, error, isBusy, hasUnsaved } = saving;
   const mayPass = error?.status === 0 || error?.status >= 500;
+  const customerGone = error?.status === 404 && { message: t('editor.customerGone') };
 
   return (
     <FormScreen
       header={<Header back title={title} subtitle={subtitle} />}
       footer={
         <>
-          <InlineError error={error} onRetry={mayPass ? submit : undefined} />
+          <InlineError error={customerGone || error} onRetry={mayPass ? submit : undefined} />
           {summary}
           <OnlineButton label={t('common.save')} busy={isBusy} onPress={() => submit()} />
         </>

@@ -3,6 +3,7 @@ export const editor = {
   needsConnection: 'This needs a connection.',
   savedEarlier: 'Your first attempt was saved, without the changes you made after it.',
   gone: 'This record no longer exists',
+  customerGone: 'This customer has been deleted, so this cannot be saved.',
   discardTitle: 'Discard your changes?',
   discardText: 'What you typed has not been saved.',
   discard: 'Discard',

@@ -3,6 +3,7 @@ export const editor = {
   needsConnection: 'Việc này cần kết nối mạng.',
   savedEarlier: 'Lần lưu đầu đã thành công, nhưng không gồm các thay đổi sau đó.',
   gone: 'Mục này không còn nữa',
+  customerGone: 'Khách hàng này đã bị xóa nên không lưu được.',
   discardTitle: 'Bỏ các thay đổi?',
   discardText: 'Nội dung bạn nhập chưa được lưu.',
   discard: 'Bỏ',

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import ListCard from '../../components/ListCard';
-import Row from '../../components/Row';
 import { useAgent } from '../../hooks/useAgent';
 import { useMoney } from '../../hooks/useMoney';
 import { selectMe } from '../../redux/session';
@@ -18,32 +17,56 @@ export default function BoardRow({ standing: { agentId, displayName, points, ran
 
   return (
     <ListCard highlighted={isMine}>
-      <Row
+      <View
         accessible
         role="group"
         aria-label={t('board.standing', { rank, name: displayName, points: shown })}
-        label={displayName}
-        detail={isMine ? t('board.you') : null}
-        leading={
-          <>
-            <AppText
-              variant="heading"
-              color={rank === 1 ? 'accent' : 'muted'}
-              centered
-              style={styles.rank}
-            >
-              {rank}
-            </AppText>
-            <Avatar name={displayName} photo={photo} size={42} ring={rank === 1} />
-          </>
-        }
+        style={styles.row}
       >
-        <AppText variant="title" color={points > 0 ? 'accent' : 'soft'}>
-          {shown}
+        <AppText
+          variant="heading"
+          color={rank === 1 ? 'accent' : 'muted'}
+          centered
+          style={styles.rank}
+        >
+          {rank}
         </AppText>
-      </Row>
+        <Avatar name={displayName} photo={photo} size={42} ring={rank === 1} />
+        <View style={styles.standing}>
+          <View style={styles.who}>
+            <AppText>{displayName}</AppText>
+            {isMine ? (
+              <AppText variant="caption" color="muted">
+                {t('board.you')}
+              </AppText>
+            ) : null}
+          </View>
+          <AppText variant="title" color={points > 0 ? 'accent' : 'soft'} style={styles.points}>
+            {shown}
+          </AppText>
+        </View>
+      </View>
     </ListCard>
   );
 }
 
-const styles = StyleSheet.create({ rank: { minWidth: space.xl } });
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  rank: { minWidth: space.xl },
+  // Points in dong run to ten digits; they drop to a line of their own rather than crush the name.
+  standing: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md,
+  },
+  who: { flexShrink: 1 },
+  points: { marginLeft: 'auto' },
+});

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -54,14 +55,15 @@ function CustomerEditor({ customer, onSaved }) {
 
   const holder = saving.error?.code === 'phone_taken' && saving.error;
   const offersMerge = holder && me && mayMerge(me, customer);
-  const askLead = holder && {
-    code: 'ask_lead',
-    message: t('customer.askLead', { name: holder.name }),
-  };
-  const error = offersMerge ? null : askLead || saving.error;
+  const askLead = holder && !offersMerge && t('customer.askLead', { name: holder.name });
+
+  // As the field's own error, it goes once the number is corrected.
+  useEffect(() => {
+    if (askLead) form.setError('phone', { message: askLead }, { shouldFocus: true });
+  }, [askLead, holder, form]);
 
   return (
-    <Editor title={t('customer.edit')} saving={{ ...saving, error }}>
+    <Editor title={t('customer.edit')} saving={{ ...saving, error: holder ? null : saving.error }}>
       <CustomerFields form={form} withSource={contactSources.includes(customer.source)} />
       {offersMerge ? (
         <MergeOffer

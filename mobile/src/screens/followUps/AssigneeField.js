@@ -2,11 +2,10 @@ import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import Avatar from '../../components/Avatar';
+import AssigneeChoices from '../../components/AssigneeChoices';
 import Field from '../../components/Field';
 import InlineError from '../../components/InlineError';
 import PickerButton from '../../components/PickerButton';
-import { ChoiceRow } from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import { useAgentsQuery } from '../../redux/endpoints/agents';
 
@@ -29,17 +28,7 @@ export default function AssigneeField({ control }) {
       {isOpen ? (
         <Sheet title={label} onClose={() => setIsOpen(false)}>
           <InlineError error={error} onRetry={refetch} />
-          {agents
-            .filter(({ disabled }) => !disabled)
-            .map(({ id, displayName, avatarUrl }) => (
-              <ChoiceRow
-                key={id}
-                label={displayName}
-                leading={<Avatar name={displayName} photo={avatarUrl} size={36} />}
-                chosen={id === field.value}
-                onPress={() => choose(id)}
-              />
-            ))}
+          <AssigneeChoices value={field.value} offers={Boolean} onChange={choose} />
         </Sheet>
       ) : null}
     </Field>

@@ -2,7 +2,7 @@ import cookie from '@fastify/cookie';
 import Fastify from 'fastify';
 import { notFound } from '../core/errors.js';
 import { importFolder } from '../core/modules.js';
-import { closePromptly } from './closing.js';
+import { closePromptly, finishWork } from './closing.js';
 import { answerError } from './errors.js';
 import { guardRoutes } from './guard.js';
 import { acceptJson } from './input.js';
@@ -23,6 +23,7 @@ export async function buildApp(context, { beforeRoutes } = {}) {
     throw notFound();
   });
   closePromptly(app);
+  finishWork(app);
   acceptJson(app);
   await app.register(cookie, { hook: false });
   guardRoutes(app, context);

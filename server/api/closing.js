@@ -2,6 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 const GRACE_MS = 10_000;
 
+async function waitWhile(isBusy) {
+  for (const deadline = Date.now() + GRACE_MS; isBusy() && Date.now() < deadline;) await sleep(10);
+}
+
 /**
  * On close, lets the requests in flight finish and then cuts every connection. Node would wait a
  * minute for those that a browser opened ahead of need and never used.
@@ -14,9 +18,30 @@ export function closePromptly(app) {
   });
 
   app.addHook('preClose', async () => {
-    for (const deadline = Date.now() + GRACE_MS; inFlight > 0 && Date.now() < deadline;)
-      await sleep(10);
+    await waitWhile(() => inFlight > 0);
     // Later in the same turn Fastify stops listening, so nothing new gets in.
     setImmediate(() => app.server.closeAllConnections());
   });
+}
+
+/**
+ * Work goes on after its caller has hung up, and still needs the database. So closing also waits
+ * for every route's handler, and for each promise that is passed through `app.finishing`.
+ */
+export function finishWork(app) {
+  let working = 0;
+  const finished = () => (working -= 1);
+
+  app.decorate('finishing', (work) => {
+    if (work instanceof Promise) {
+      working += 1;
+      work.then(finished, finished);
+    }
+    return work;
+  });
+  app.addHook('onRoute', (route) => {
+    const { handler } = route;
+    route.handler = (...given) => app.finishing(handler(...given));
+  });
+  app.addHook('onClose', () => waitWhile(() => working > 0));
 }

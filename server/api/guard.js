@@ -23,6 +23,6 @@ export function guardRoutes(app, context) {
     if (request.is404 || isOpen) return;
     reply.header('cache-control', 'no-store');
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    request.agent = await authenticate(context, token, servesStep);
+    request.agent = await app.finishing(authenticate(context, token, servesStep));
   });
 }

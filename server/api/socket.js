@@ -16,7 +16,14 @@ export async function serveSocket(app, context) {
   const features = modules.map(([, module]) => module.default(context));
   const handlers = new Map(features.flatMap((feature) => Object.entries(feature.handlers)));
   const feed = createFeed(context);
-  const shared = { context, feed, features, handlers, seats: createSeats() };
+  const shared = {
+    context,
+    feed,
+    features,
+    handlers,
+    seats: createSeats(),
+    finishing: app.finishing,
+  };
 
   await app.register(websocket, { options: { maxPayload: FRAME_BYTES } });
   app.get('/socket', { ...open, websocket: true, schema: { hide: true } }, (socket, request) =>

@@ -26,7 +26,11 @@ function readFrame(bytes) {
 }
 
 /** One device's socket, from its `auth` frame to its close. `wire` is the connection under it. */
-export function attendSocket(socket, wire, { context, feed, features, handlers, seats }) {
+export function attendSocket(
+  socket,
+  wire,
+  { context, feed, features, handlers, seats, finishing },
+) {
   const { heartbeatMs } = context.settings;
   const client = { agent: null, send: (type, data) => write(JSON.stringify({ type, data })) };
   const isOpen = () => socket.readyState === socket.OPEN;
@@ -123,7 +127,7 @@ export function attendSocket(socket, wire, { context, feed, features, handlers, 
 
   socket.on('message', (bytes) => {
     if (++waiting === WAITING_FRAMES) socket.pause();
-    turn = turn.then(() => handle(bytes));
+    turn = finishing(turn.then(() => handle(bytes)));
   });
 
   socket.on('pong', () => (silentBeats = 0));

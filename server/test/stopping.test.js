@@ -1,0 +1,60 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, test, vi } from 'vitest';
+import { openShop } from './support/index.js';
+import { gate } from './support/messages.js';
+
+/** Stops the server while a change waits whose sender has gone, then starts it again. */
+async function stopAfterLeaving(shop, send) {
+  const { store } = shop.server.context;
+  const { change } = store;
+  const held = gate();
+  const changing = vi.spyOn(store, 'change');
+  changing.mockImplementationOnce(async (...given) => {
+    await held.wait();
+    return change(...given);
+  });
+
+  const leave = send();
+  await held.reached;
+  leave();
+  const stopping = shop.stopServer();
+  // Time for a server that does not wait to be gone.
+  await Promise.race([stopping, sleep(600)]);
+  held.open();
+  await stopping;
+  await changing.mock.results[0].value;
+  await shop.restart();
+}
+
+test('a stop finishes a request whose sender has hung up', async () => {
+  const shop = await openShop();
+  await stopAfterLeaving(shop, () => {
+    const caller = new AbortController();
+    fetch(`${shop.url}/me`, {
+      method: 'PATCH',
+      headers: {
+        authorization: `Bearer ${shop.mai.accessToken}`,
+        'content-type': 'application/json',
+      },
+      body: JSON.stringify({ displayName: 'Mai Nguyễn' }),
+      signal: caller.signal,
+    }).catch(() => {});
+    return () => caller.abort();
+  });
+
+  expect((await shop.mai.get('/me')).body.displayName).toBe('Mai Nguyễn');
+});
+
+test('a stop finishes a frame whose socket has closed', async () => {
+  const shop = await openShop();
+  const { id } = await shop.chat('telegram');
+  await shop.restart();
+  const socket = await shop.mai.socket();
+  const note = { conversationId: id, clientId: 'k1', kind: 'note', text: 'Call her' };
+  await stopAfterLeaving(shop, () => {
+    socket.send('message.send', note);
+    return socket.close;
+  });
+
+  expect((await shop.mai.messages(id)).at(-1).text).toBe('Call her');
+});

@@ -8,6 +8,9 @@ import { endSignInsOf } from './signingIn.js';
 
 // Long enough for every running server to have read the event log.
 const NOTICE_MS = 1000;
+// SQLite has one writer, and a server that waits for it looks again every tenth of a second.
+const REMOVED_AT_ONCE = 300;
+const PAUSE_MS = 100;
 
 function knownZone(name, context) {
   try {
@@ -81,8 +84,22 @@ export function changeOrganization({ store }, { id }, input) {
   });
 }
 
+/** Repeats `step`, which tells how much it removed, leaving room for other organizations' writes. */
+async function inSteps(step) {
+  while ((await step()) === REMOVED_AT_ONCE) await sleep(PAUSE_MS);
+}
+
+// Files go before their rows, so that a removal which is cut short can be run again.
+async function removeSomeFiles({ store, settings }, orgId) {
+  const ids = await store.read(orgId).removal.fileIds(REMOVED_AT_ONCE);
+  for (const id of ids) await removeFile(settings, id);
+  if (ids.length > 0) await store.change(orgId, ({ removal }) => removal.ofFiles(ids));
+  return ids.length;
+}
+
 /** Deletes an organization with all it holds, after its connected devices are told to wipe. */
-export async function removeOrganization({ store, settings }, row) {
+export async function removeOrganization(context, row) {
+  const { store } = context;
   await store.change(row.id, async (change) => {
     for (const agent of await change.agents.list()) {
       await change.agents.update(agent, { disabledAt: change.now });
@@ -90,11 +107,8 @@ export async function removeOrganization({ store, settings }, row) {
     }
   });
   await sleep(NOTICE_MS);
-  const fileIds = await store.change(row.id, async ({ organization, storedFiles }) => {
-    const ids = await storedFiles.ids();
-    await organization.remove();
-    return ids;
-  });
-  for (const id of fileIds) await removeFile(settings, id);
+  await inSteps(() => store.change(row.id, ({ removal }) => removal.ofCustomers(REMOVED_AT_ONCE)));
+  await inSteps(() => removeSomeFiles(context, row.id));
+  await store.change(row.id, ({ removal }) => removal.ofTheRest());
   return store.read(row.id).organization.view(row);
 }

@@ -11,9 +11,6 @@ export default function organization({ db, orgId }) {
         .returningAll()
         .executeTakeFirst(),
 
-    /** Everything that the organization owns goes with it. */
-    remove: () => db.deleteFrom('organizations').where('id', '=', orgId).execute(),
-
     view: ({ id, code, name, country, timezone, currency, requireTwoStep }) => ({
       id,
       code,

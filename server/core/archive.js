@@ -9,12 +9,27 @@ import { SetupError } from './errors.js';
 
 // An archive is a gzipped tar in the age format, so `age -d FILE | tar xz` opens one too.
 
+// Keyboards compose accents differently, and a restore is often typed on another machine.
+const composed = (passphrase) => passphrase.normalize('NFC');
+
+function openFile(verb, file, ...opening) {
+  if (fs.statSync(file, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new SetupError(`${file} is a folder; name a file`);
+  }
+  try {
+    return fs.openSync(...opening);
+  } catch (error) {
+    const cause = error.code === 'ENOENT' ? 'no such file or folder' : error.code;
+    throw new SetupError(`Cannot ${verb} ${file} (${cause})`);
+  }
+}
+
 /** Streams `entries`, each `{name, size, body}`, to a file that appears only once it is whole. */
 export async function writeArchive(file, passphrase, entries) {
   const pack = tar.pack();
   const gzip = createGzip({ level: 1 });
   const encrypter = new Encrypter();
-  encrypter.setPassphrase(passphrase);
+  encrypter.setPassphrase(composed(passphrase));
 
   async function fill() {
     for await (const { name, size, body } of entries)
@@ -23,7 +38,10 @@ export async function writeArchive(file, passphrase, entries) {
   }
 
   const draft = `${file}.${randomUUID()}.partial`;
-  const output = fs.createWriteStream('', { fd: fs.openSync(draft, 'wx', 0o600), flush: true });
+  const output = fs.createWriteStream('', {
+    fd: openFile('write', file, draft, 'wx', 0o600),
+    flush: true,
+  });
   try {
     const encrypted = await encrypter.encrypt(Readable.toWeb(gzip));
     await Promise.all([fill(), pipeline(pack, gzip), pipeline(encrypted, output)]);
@@ -38,8 +56,8 @@ export async function writeArchive(file, passphrase, entries) {
 /** Yields `{name, body}` for each entry. It ends without an error only if the whole file was sound. */
 export async function* readArchive(file, passphrase) {
   const decrypter = new Decrypter();
-  decrypter.addPassphrase(passphrase);
-  const input = Readable.toWeb(fs.createReadStream('', { fd: fs.openSync(file, 'r') }));
+  decrypter.addPassphrase(composed(passphrase));
+  const input = Readable.toWeb(fs.createReadStream('', { fd: openFile('read', file, file, 'r') }));
   const plain = await decrypter.decrypt(input).catch(() => {
     throw new SetupError(`The passphrase is wrong, or ${file} is not a backup`);
   });

@@ -22,7 +22,7 @@ const administerAndSignOut = (context, organization, email, action, work) =>
   });
 
 export function setRole(context, organization, email, given) {
-  const changes = { role: parse(role, given.trim().toLowerCase()) };
+  const changes = { role: parse(role, given) };
   const entry = { action: 'agent.role_changed', ...changes };
   return administer(context, organization, email, entry, (change, agent) =>
     changeAgent(change, agent, changes),

@@ -6,7 +6,7 @@ import { hashPassword, isGuessable, randomPassword } from '../core/passwords.js'
 
 const TEMPORARY_MS = 7 * 86_400_000;
 
-export const role = z.enum(roles, 'a role is agent or lead');
+export const role = z.string().trim().toLowerCase().pipe(z.enum(roles, 'a role is agent or lead'));
 
 const agentFields = z.object({ email, displayName: personName, role: role.default('agent') });
 

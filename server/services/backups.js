@@ -41,6 +41,12 @@ export async function requireData({ store, settings }) {
   throw new SetupError(`${place} holds no organization; is that the right place?`);
 }
 
+// With PostgreSQL the rows are found whatever DATA_DIR says, and the backup would only look whole.
+function requireMedia({ dataDir }) {
+  if (fs.existsSync(join(dataDir, MEDIA))) return;
+  throw new SetupError(`This data has media files, but ${dataDir} has none; is DATA_DIR right?`);
+}
+
 /** Writes the database, the media and the key to one encrypted file, while a server keeps running. */
 export async function backUp(context, file, passphrase) {
   const { store, settings } = context;
@@ -53,6 +59,7 @@ export async function backUp(context, file, passphrase) {
     for await (const batch of batches) {
       yield jsonEntry(`rows/${written.rows}.json`, batch);
       written.rows += batch.rows.length;
+      if (batch.table === 'media') requireMedia(settings);
     }
     for await (const entry of mediaEntries(settings.dataDir)) {
       yield entry;
@@ -76,7 +83,7 @@ async function saveMedia(dataDir, { name, body }) {
  * Fills an empty installation from a backup. What happened after the backup is unknown, so every
  * sign-in ends, every device reloads and no pending reply is sent again unasked.
  */
-export async function restore(context, file, passphrase, { hasOwnKey }) {
+export async function restore(context, file, passphrase) {
   const { store, settings } = context;
   const archive = readArchive(file, passphrase);
   const manifest = await json((await archive.next()).value.body);
@@ -102,7 +109,7 @@ export async function restore(context, file, passphrase, { hasOwnKey }) {
 
   await store.load({ migrations: manifest.migrations, batches: batches() }, async (change) => {
     await change.restoring.forgetTheRecentPast();
-    if (hasOwnKey) await changeSecretKey(change, manifest.secretKey, settings.secretKey);
+    if (settings.secretKey) await changeSecretKey(change, manifest.secretKey, settings.secretKey);
     else writeKey(settings.dataDir, manifest.secretKey);
   });
   return restored;

@@ -7,16 +7,22 @@ import { unlock } from './keys.js';
 
 /**
  * What every service is handed first. Creates the data folder, key and tables if missing. With
- * `exclusive`, no server may be running on the same SQLite folder.
+ * `exclusive`, no server may be running on the same SQLite folder. With `isTarget`, the database
+ * is only to be loaded with other data, so no key is made for it or asked of it.
  */
-export async function openContext(settings, { clock = () => Date.now(), exclusive } = {}) {
+export async function openContext(
+  settings,
+  { clock = () => Date.now(), exclusive, isTarget } = {},
+) {
   const log = createLog(settings.logLevel);
   prepareDataFolder(settings.dataDir);
   const database = await openDatabase(settings, log);
 
   try {
     if (exclusive) database.claim();
-    const { secretKey, dataKey } = await unlock(createStore({ database, clock }), settings);
+    const locked = createStore({ database, clock });
+    if (isTarget) return { settings, store: locked, close: database.close };
+    const { secretKey, dataKey } = await unlock(locked, settings);
     const vault = createVault(dataKey);
     return {
       settings: { ...settings, secretKey },

@@ -5,8 +5,12 @@ import { judgeGuess, tallyOf } from './guessing.js';
 import { codeIsRight, spendCode } from './oneTimeCodes.js';
 import { beginSignIn } from './signingIn.js';
 
-const opensAccount = ({ settings }, agent, password) =>
-  settings.isStandIn ? Boolean(agent) : passwordMatches(agent?.passwordHash, password);
+function opensAccount({ settings }, agent, typed) {
+  if (settings.isStandIn) return Boolean(agent);
+  // A temporary password has no capitals or spaces; those come from copying it out of a message.
+  const password = agent?.mustChangePassword ? typed.trim().toLowerCase() : typed;
+  return passwordMatches(agent?.passwordHash, password);
+}
 
 /** What is told only to someone who has the right password. */
 function obstacleOf(agent, code, now) {

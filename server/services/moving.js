@@ -7,6 +7,7 @@ import { changeSecretKey } from './keys.js';
 /** Copies the data folder's SQLite database into the empty PostgreSQL one. Sign-ins carry over. */
 export async function moveToPostgres({ store, settings }) {
   if (!settings.databaseUrl) throw new SetupError('Set DATABASE_URL and SECRET_KEY for the target');
+  // Without a key file, SECRET_KEY is the key that the data has had all along.
   const secretKey = readKey(settings.dataDir) ?? settings.secretKey;
   const source = await openContext(
     { ...settings, databaseUrl: undefined, secretKey },

@@ -1,8 +1,10 @@
-import { readdirSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
 import { expect, test } from 'vitest';
-import { mediaRoot } from '../core/mediaFolder.js';
+import { mediaRoot, pathOf } from '../core/mediaFolder.js';
+import { newId } from '../repositories/rows.js';
 import { command } from './support/command.js';
-import { openShop, openStorage } from './support/index.js';
+import { openShop, openStorage, PASSWORD } from './support/index.js';
 import { stock } from './support/specimens.js';
 import { rowsOf } from './support/surface.js';
 import { turnOnTwoStep } from './support/twoStep.js';
@@ -69,6 +71,17 @@ test('role, unlock, reset-two-step and sign-out act on a running server', async 
   expect(answers.map(({ status }) => status)).toEqual([200, 200, 401, 401]);
 });
 
+test('a role and a temporary password are taken as people type and paste them', async () => {
+  const { json, attempt } = await administeredShop();
+  const { role, temporaryPassword } = await json(
+    'agent add lotus an@lotus.example --name An --role Lead',
+  );
+  const pasted = await attempt('an', { password: ` ${temporaryPassword.toUpperCase()}\n` });
+  const lasting = await attempt('mai', { password: `${PASSWORD} ` });
+
+  expect([role, pasted.body.nextStep, lasting.status]).toEqual(['lead', 'password', 400]);
+});
+
 test('a bad order is refused in one line that names the cause', async () => {
   const { run } = await administeredShop();
   const refusals = {
@@ -125,6 +138,28 @@ test('removing an organization leaves none of its rows or files, and all of its 
   expect(files()).toEqual([]);
   expect(Object.values(await rowsOf(shop, organization)).flat()).toEqual([]);
   expect(await neighbour.mai.inbox()).toHaveLength(1);
+});
+
+test('an organization too large for one step is removed to its last file', async () => {
+  const shop = await administeredShop();
+  const { settings, store } = shop.server.context;
+  const fileIds = await store.change(shop.organization.id, async ({ customers, media }) => {
+    const ids = Array.from({ length: 301 }, () => newId());
+    for (const id of ids) {
+      await customers.add({ name: 'Lina', namedBy: 'agent', source: 'walk_in' });
+      await media.add({ id, type: 'file', mimeType: 'text/plain', size: 0 });
+    }
+    return ids;
+  });
+  const paths = fileIds.map((id) => pathOf(settings, id));
+  for (const path of paths) {
+    mkdirSync(dirname(path), { recursive: true });
+    writeFileSync(path, '');
+  }
+
+  await shop.json('org remove lotus --confirm lotus');
+  expect(paths.filter(existsSync)).toEqual([]);
+  expect(Object.values(await rowsOf(shop, shop.organization)).flat()).toEqual([]);
 });
 
 test('the audit log tells of sign-ins and of account and channel changes, page by page', async () => {

@@ -4,8 +4,10 @@ import { expect, onTestFinished, test } from 'vitest';
 import { agentClient, httpClient } from './support/clients.js';
 import { command, serveProcess } from './support/command.js';
 import { openShop, openStorage } from './support/index.js';
+import { fetchFile, pdf, upload } from './support/messages.js';
+import { codeFor, turnOnTwoStep } from './support/twoStep.js';
 
-const env = { BACKUP_PASSPHRASE: 'kettle on the boil' };
+const env = { BACKUP_PASSPHRASE: 'ấm nước đang sôi' };
 
 async function backupOf({ storage }) {
   const file = join(storage.folder, 'shop.age');
@@ -77,6 +79,47 @@ test('a restore that cannot work says why and leaves the target as it was', asyn
   );
   expect(await restore(target, cut)).toMatch(/^error: .* is damaged or cut short\n$/);
   expect(await restore(target, file)).toBe('');
+});
+
+test('two-step and files survive a restore under another key, however the accents are typed', async () => {
+  const shop = await openShop();
+  const lina = await shop.chat('telegram');
+  const mediaId = (await upload(shop, pdf)).body.id;
+  await shop.mai.settled((await shop.mai.reply(lina.id, '', { mediaId })).body);
+  const { key } = await turnOnTwoStep(shop, shop.mai);
+  const file = await backupOf(shop);
+  await shop.stopServer();
+  const target = await openStorage();
+  await command(target, ['org', 'list']);
+  target.env.SECRET_KEY = 'cd'.repeat(32);
+
+  const typed = { BACKUP_PASSPHRASE: env.BACKUP_PASSPHRASE.normalize('NFD') };
+  expect((await command(target, ['restore', file], { env: typed })).stderr).toBe('');
+  const server = await serveProcess(target);
+  onTestFinished(() => server.stop());
+  const urlOf = () => server.url;
+  const form = { ...shop.credentials('mai'), code: codeFor(shop, key) };
+  const mai = agentClient(urlOf, (await httpClient(urlOf).post('/auth/login', form)).body);
+  const { attachmentUrl } = (await mai.messages(lina.id)).findLast((row) => row.attachmentUrl);
+  expect((await fetchFile(server, attachmentUrl)).bytes).toEqual(pdf.bytes);
+});
+
+test('a wrong path is named, and no backup is made without its media', async () => {
+  const shop = await openShop();
+  const refusal = async (...args) => (await command(shop.storage, args, { env })).stderr;
+  await upload(shop, pdf);
+  await shop.stopServer();
+
+  expect(await refusal('backup', 'no/a.age')).toBe(
+    'error: Cannot write no/a.age (no such file or folder)\n',
+  );
+  expect(await refusal('backup', 'data')).toBe('error: data is a folder; name a file\n');
+  expect(await refusal('restore', 'a.age')).toBe(
+    'error: Cannot read a.age (no such file or folder)\n',
+  );
+  fs.rmSync(join(shop.storage.env.DATA_DIR, 'media'), { recursive: true });
+  expect(await refusal('backup', 'a.age')).toMatch(/is DATA_DIR right\?\n$/);
+  expect(fs.readdirSync(shop.storage.folder)).toEqual(['data']);
 });
 
 test('a wrong key is refused in plain words', async () => {

@@ -2,6 +2,7 @@ import * as access from '../../services/agentAccess.js';
 import { addAgent } from '../../services/agents.js';
 import { organizationByCode } from '../../services/organizations.js';
 import { adminCommand, administer, standardInput } from '../admin.js';
+import { askSecret } from '../asking.js';
 import { asTable } from '../table.js';
 
 const PASSWORD_OPTION = ['--password-stdin', 'read the password from standard input'];
@@ -31,7 +32,10 @@ const inOrganization = (work, describe) =>
     describe,
   );
 
-const chosenPassword = ({ passwordStdin }) => (passwordStdin ? standardInput() : undefined);
+function chosenPassword({ passwordStdin }) {
+  if (!passwordStdin) return undefined;
+  return process.stdin.isTTY ? askSecret('Password:') : standardInput();
+}
 
 const withPassword = (line, { temporaryPassword }) =>
   temporaryPassword ? `${line}\nTemporary password: ${temporaryPassword}` : line;

@@ -1,16 +1,16 @@
 import { SetupError } from '../../core/errors.js';
 import { adminCommand, administer } from '../admin.js';
+import { askSecret } from '../asking.js';
 
 async function passphrase({ twice }) {
   if (process.env.BACKUP_PASSPHRASE) return process.env.BACKUP_PASSPHRASE;
   if (!process.stdin.isTTY)
     throw new SetupError('Set BACKUP_PASSPHRASE, or run this in a terminal');
 
-  const { password } = await import('@inquirer/prompts');
-  const ask = (message, validate) =>
-    password({ message, mask: true, validate }, { output: process.stderr });
-  const typed = await ask('Passphrase:', Boolean);
-  if (twice) await ask('The same again:', (again) => again === typed || 'They differ');
+  const typed = await askSecret('Passphrase:');
+  if (twice && (await askSecret('The same again:')) !== typed) {
+    throw new SetupError('The two passphrases differ; nothing was saved');
+  }
   return typed;
 }
 
@@ -37,13 +37,11 @@ export default function dataCommands(program) {
     'restore lotus.age',
   ).action(
     administer(
-      async (context, file, { demo }) =>
-        (await backups()).restore(context, file, await passphrase({ twice: false }), {
-          hasOwnKey: !demo && Boolean(process.env.SECRET_KEY),
-        }),
+      async (context, file) =>
+        (await backups()).restore(context, file, await passphrase({ twice: false })),
       ({ rows, files }) =>
         `Restored ${rows} rows and ${files} media files. Every agent must sign in again.`,
-      { exclusive: true },
+      { exclusive: true, isTarget: true },
     ),
   );
 
@@ -56,6 +54,7 @@ export default function dataCommands(program) {
     administer(
       async (context) => (await import('../../services/moving.js')).moveToPostgres(context),
       () => 'Moved. Serve with the same DATABASE_URL and SECRET_KEY; media stays in DATA_DIR.',
+      { isTarget: true },
     ),
   );
 }

@@ -7,6 +7,7 @@ import {
   removeOrganization,
 } from '../../services/organizations.js';
 import { adminCommand, administer } from '../admin.js';
+import { askText } from '../asking.js';
 import { asTable } from '../table.js';
 
 const FIELDS = [
@@ -25,10 +26,7 @@ async function confirm({ code }, warning, given) {
   if (given === undefined && !process.stdin.isTTY) {
     throw new SetupError(`${warning} To go on, add: --confirm ${code}`);
   }
-  const message = `${warning} Type "${code}" to go on:`;
-  const typed =
-    given ??
-    (await (await import('@inquirer/prompts')).input({ message }, { output: process.stderr }));
+  const typed = given ?? (await askText(`${warning} Type "${code}" to go on:`));
   if (typed.trim().toLowerCase() !== code) {
     throw new SetupError(`"${typed}" is not "${code}"; nothing was changed`);
   }

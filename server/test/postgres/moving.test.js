@@ -12,7 +12,9 @@ test('a SQLite installation moves to PostgreSQL with its sign-ins, cursors and c
   const before = await shop.mai.inbox('q=lina');
   const env = { DATABASE_URL: postgres.DATABASE_URL, SECRET_KEY: postgres.SECRET_KEY };
 
-  expect((await command(shop.storage, ['move-to-postgres'], { env })).stderr).toMatch(
+  // A try that failed must not tie the target to the key that it was made with.
+  const first = { ...env, SECRET_KEY: 'ab'.repeat(32) };
+  expect((await command(shop.storage, ['move-to-postgres'], { env: first })).stderr).toMatch(
     /already running/,
   );
   await shop.stopServer();

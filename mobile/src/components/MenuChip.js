@@ -8,10 +8,10 @@ import Tappable from './Tappable';
 const PLAIN = { fill: colors.field, border: colors.border, text: colors.soft };
 
 /** A chip that shows a value and opens a sheet of choices. `ending` replaces its chevron. */
-export default function MenuChip({ label, leading, tone, ending = ChevronDown, ...press }) {
+export default function MenuChip({ label, leading, tone, ending = ChevronDown, style, ...press }) {
   const { fill, border, text } = tones[tone] ?? PLAIN;
   return (
-    <Tappable {...press} style={styles.target}>
+    <Tappable {...press} style={[styles.target, style]}>
       <View style={[styles.chip, { backgroundColor: fill, borderColor: border }]}>
         {leading}
         <AppText variant="label" numberOfLines={1} style={[styles.label, { color: text }]}>
@@ -28,8 +28,8 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: space.md,
+    gap: space.xs,
+    paddingHorizontal: 10,
     paddingVertical: 5,
     borderWidth: 1,
     borderRadius: radius.full,

@@ -52,12 +52,12 @@ export const conversation = {
 
 export const composer = {
   label: 'Message',
-  placeholder: 'Reply, or type /',
+  placeholder: 'Reply (/ for saved)',
   send: 'Send',
   kind: 'What to write',
   kinds: { message: 'Reply', note: 'Note' },
   noteLabel: 'Note for the team',
-  notePlaceholder: 'Team only. Type @',
+  notePlaceholder: 'Note (@ to mention)',
   addNote: 'Add note',
   colleaguesChat: '{{name}} has this conversation',
   ownerStays: 'Your reply goes to the customer, and the conversation stays with {{name}}.',

@@ -52,12 +52,12 @@ export const conversation = {
 
 export const composer = {
   label: 'Tin nhắn',
-  placeholder: 'Trả lời, hoặc gõ /',
+  placeholder: 'Trả lời (/ chọn mẫu)',
   send: 'Gửi',
   kind: 'Loại nội dung',
   kinds: { message: 'Trả lời', note: 'Ghi chú' },
   noteLabel: 'Ghi chú cho nhóm',
-  notePlaceholder: 'Chỉ nhóm thấy. Gõ @',
+  notePlaceholder: 'Ghi chú (@ nhắc tên)',
   addNote: 'Ghi lại',
   colleaguesChat: '{{name}} đang phụ trách cuộc trò chuyện này',
   ownerStays: 'Câu trả lời của bạn sẽ đến khách, và {{name}} vẫn là người phụ trách.',

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shelfOf } from '../../../../rules/conversations.js';
 import AgentAvatar from '../../components/AgentAvatar';
 import { ChipBar } from '../../components/Chips';
@@ -11,42 +12,50 @@ import MenuChip from '../../components/MenuChip';
 import { statusTones } from '../../components/StatusPill';
 import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
-import { tones } from '../../theme/tokens';
+import { space, tones } from '../../theme/tokens';
 
-/** Assign, Status and New order, then the chat's labels. */
+/** Assign, Status and New order, which always fit the screen, then the chat's labels. */
 export default function ConversationControls({ conversation, disabled, onOpen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: conversationId, customerId } = conversation;
   const assignee = useAgent(conversation.assigneeId);
   const labels = useLabels(conversation.labelIds);
+  const maxWidth = useWindowDimensions().width - 2 * space.lg;
   const shelf = shelfOf(conversation);
   const status = t(`inbox.statuses.${shelf}`);
 
   return (
     <ChipBar>
-      <MenuChip
-        aria-label={`${t('assign.title')}: ${assignee?.displayName ?? t('inbox.views.unassigned')}`}
-        label={assignee?.displayName ?? t('assign.title')}
-        leading={
-          assignee ? <AgentAvatar agent={assignee} size={20} /> : <Icon of={UserRound} size={15} />
-        }
-        disabled={disabled}
-        onPress={() => onOpen('assign')}
-      />
-      <MenuChip
-        aria-label={`${t('status.title')}: ${status}`}
-        label={status}
-        tone={statusTones[shelf]}
-        disabled={disabled}
-        onPress={() => onOpen('status')}
-      />
-      <MenuChip
-        label={t('conversation.newOrder')}
-        leading={<Icon of={Plus} size={15} color="accent" />}
-        ending={null}
-        onPress={() => navigation.navigate('OrderEditor', { customerId, conversationId })}
-      />
+      <View style={[styles.controls, { maxWidth }]}>
+        <MenuChip
+          aria-label={`${t('assign.title')}: ${assignee?.displayName ?? t('inbox.views.unassigned')}`}
+          label={assignee?.displayName ?? t('assign.title')}
+          leading={
+            assignee ? (
+              <AgentAvatar agent={assignee} size={20} />
+            ) : (
+              <Icon of={UserRound} size={15} />
+            )
+          }
+          disabled={disabled}
+          onPress={() => onOpen('assign')}
+          style={styles.assignee}
+        />
+        <MenuChip
+          aria-label={`${t('status.title')}: ${status}`}
+          label={status}
+          tone={statusTones[shelf]}
+          disabled={disabled}
+          onPress={() => onOpen('status')}
+        />
+        <MenuChip
+          label={t('conversation.newOrder')}
+          leading={<Icon of={Plus} size={15} color="accent" />}
+          ending={null}
+          onPress={() => navigation.navigate('OrderEditor', { customerId, conversationId })}
+        />
+      </View>
       {labels.map(({ id, name, tone }) => (
         <MenuChip
           key={id}
@@ -62,3 +71,8 @@ export default function ConversationControls({ conversation, disabled, onOpen })
     </ChipBar>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { flexDirection: 'row', columnGap: space.sm },
+  assignee: { flexShrink: 1, minWidth: 80 },
+});

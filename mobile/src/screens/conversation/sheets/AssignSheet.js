@@ -32,7 +32,8 @@ export default function AssignSheet({ conversation, onClose }) {
     handleSubmit(({ note }) => assign(assigneeId, note.trim() || undefined))();
 
   function choose(assigneeId) {
-    if (assigneeId === ownerId) setColleagueId(null);
+    if (assigneeId === ownerId && !colleagueId && !formState.isDirty) onClose();
+    else if (assigneeId === ownerId) setColleagueId(null);
     else if (assigneeId === null || assigneeId === me.id) submit(assigneeId);
     else setColleagueId(assigneeId);
   }

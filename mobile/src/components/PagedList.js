@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -12,8 +12,6 @@ import InlineError from './InlineError';
 import SkeletonRows from './SkeletonRows';
 
 const idOf = (item) => item.id;
-// Holding the rows in view would hide a new one that arrives above them.
-const FOLLOW_TOP = { disabled: true };
 
 /** In place of a list that has no answer yet. Online, a failure has its own Retry above. */
 function NotLoaded({ isFetching }) {
@@ -23,13 +21,19 @@ function NotLoaded({ isFetching }) {
   return isOffline ? <EmptyState icon={WifiOff} title={t('deviceErrors.unreachable')} /> : null;
 }
 
-/** A tab's list over an RTK `query`: skeletons, `empty`, endless paging, pull to refresh and retry. */
-export default function PagedList({ query, empty, ...list }) {
+/**
+ * A tab's list over an RTK `query`: skeletons, `empty`, endless paging, pull to refresh and retry.
+ * Scrolled down, it holds the highest row in view still, and knows that row by `keyOf`.
+ */
+export default function PagedList({ query, empty, keyOf = idOf, onPull, ...list }) {
   const [isPulled, setIsPulled] = useState(false);
   const paddingBottom = useTabBarRoom();
+  // At the top it holds the first place and not the row in it, so that a new row shows.
+  const keyAt = useCallback((item, index) => (index === 0 ? 'first' : keyOf(item)), [keyOf]);
 
   async function refresh() {
     setIsPulled(true);
+    onPull?.();
     await query.refetch();
     setIsPulled(false);
   }
@@ -38,12 +42,17 @@ export default function PagedList({ query, empty, ...list }) {
     <>
       <InlineError error={query.error} onRetry={query.refetch} style={styles.error} />
       <FlashList
-        keyExtractor={idOf}
+        keyExtractor={keyAt}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FOLLOW_TOP}
         contentContainerStyle={{ paddingBottom }}
         refreshControl={
-          <RefreshControl refreshing={isPulled} onRefresh={refresh} tintColor={colors.accent} />
+          <RefreshControl
+            refreshing={isPulled}
+            onRefresh={refresh}
+            tintColor={colors.accent}
+            colors={[colors.accent]}
+            progressBackgroundColor={colors.card}
+          />
         }
         onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
         onEndReachedThreshold={1}

@@ -36,6 +36,8 @@ export default function ContactsScreen({ navigation }) {
       <Header title={t('tabs.Contacts')} subtitle={count ? t('contacts.count', { count }) : ' '} />
       <SearchBox label={t('contacts.search')} value={search} onChange={setSearch} />
       <PagedList
+        // A search starts at the top.
+        key={terms.length > 0}
         {...list}
         renderItem={renderRow}
         contentContainerStyle={{

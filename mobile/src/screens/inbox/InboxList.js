@@ -6,10 +6,14 @@ import { useDispatch } from 'react-redux';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
+import { api } from '../../redux/api';
 import { useInboxCountsQuery } from '../../redux/endpoints/teamwork';
 import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
 import InboxRow from './InboxRow';
 import { useInbox } from './useInbox';
+
+// A row that moves counts as a new one, or the list would follow it to its new place.
+const keyOf = ({ id, lastMessageAt, waitingSince }) => `${id} ${lastMessageAt} ${waitingSince}`;
 
 function NoRows({ filters: { sort, ...filters }, search }) {
   const { t } = useTranslation();
@@ -30,6 +34,7 @@ function NoRows({ filters: { sort, ...filters }, search }) {
 }
 
 export default function InboxList({ filters, search, chosenId, onOpen }) {
+  const dispatch = useDispatch();
   const { rows, query, isOffline } = useInbox(filters, search);
   const renderRow = useCallback(
     ({ item }) => <InboxRow conversation={item} isChosen={item.id === chosenId} onOpen={onOpen} />,
@@ -39,10 +44,12 @@ export default function InboxList({ filters, search, chosenId, onOpen }) {
 
   return (
     <PagedList
-      // Another filter starts at the top.
-      key={JSON.stringify(filters)}
+      // Another filter, or a search, starts at the top.
+      key={JSON.stringify([filters, search !== ''])}
       query={query}
       data={rows}
+      keyOf={keyOf}
+      onPull={() => dispatch(api.util.invalidateTags(['conversation']))}
       renderItem={renderRow}
       empty={empty}
       {...(isOffline && { ListEmptyComponent: empty })}

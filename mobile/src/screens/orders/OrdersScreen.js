@@ -61,6 +61,8 @@ export default function OrdersScreen() {
         <Filter values={orderSources} texts="orders.sources" chosen={source} onChange={setSource} />
       </ChipBar>
       <PagedList
+        // Another filter starts at the top.
+        key={`${status} ${source}`}
         {...list}
         renderItem={renderRow}
         empty={<EmptyState icon={ClipboardList} {...empty} />}

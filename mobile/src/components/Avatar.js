@@ -1,16 +1,10 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '../device/serverUrl';
+import { initialsOf } from '../i18n/initials';
 import { colors, radius } from '../theme/tokens';
 import AppText from './AppText';
 import ChannelMark from './ChannelMark';
-
-function initialsOf(name, most) {
-  const letters = name.split(/[\s._]+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
-  return (
-    most === 1 || letters.length < 2 ? (letters[0] ?? '?') : letters[0] + letters.at(-1)
-  ).toUpperCase();
-}
 
 /** Initials in a circle, under an agent's `photo` once it loads, with the channel's badge when one is given. */
 export default function Avatar({ name, photo, size = 52, channel, ring }) {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnounced } from '../hooks/useAnnounced';
 import { errorMessage } from '../i18n';
 import { space } from '../theme/tokens';
 import AppText from './AppText';
@@ -7,6 +8,9 @@ import AppText from './AppText';
 /** The label above a form control and the message below it. A rule's message is an error code. */
 export default function Field({ label, hint, error, style, children }) {
   const { t } = useTranslation();
+  const problem = error && errorMessage(t, { code: error.message, message: error.message });
+  useAnnounced(problem && `${label}: ${problem}`);
+
   return (
     <View style={[styles.field, style]}>
       <AppText variant="label" color="soft">
@@ -15,7 +19,7 @@ export default function Field({ label, hint, error, style, children }) {
       {children}
       {error ? (
         <AppText role="alert" variant="caption" color="danger">
-          {errorMessage(t, { code: error.message, message: error.message })}
+          {problem}
         </AppText>
       ) : null}
       {hint && !error ? (

@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useAnnounced } from '../hooks/useAnnounced';
 import { errorMessage } from '../i18n';
 import { selectIsOffline } from '../redux/connection';
 import Banner from './Banner';
@@ -10,10 +11,12 @@ import Button from './Button';
 export default function InlineError({ error, onRetry, style }) {
   const { t } = useTranslation();
   const isOffline = useSelector(selectIsOffline);
-  if (!error || (isOffline && error.code === 'unreachable')) return null;
+  const text = error && !(isOffline && error.code === 'unreachable') && errorMessage(t, error);
+  useAnnounced(text);
+  if (!text) return null;
 
   return (
-    <Banner tone="rose" icon={CircleAlert} text={errorMessage(t, error)} style={style}>
+    <Banner tone="rose" icon={CircleAlert} text={text} style={style}>
       {onRetry ? <Button kind="link" label={t('common.retry')} onPress={() => onRetry()} /> : null}
     </Banner>
   );

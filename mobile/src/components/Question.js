@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
 import { colors, radius, space } from '../theme/tokens';
 import AppText from './AppText';
 import Button from './Button';
 import InlineError from './InlineError';
+import Overlay from './Overlay';
 
 /** A confirmation, shown for as long as it is rendered. It holds the focus until it is answered. */
 export default function Question({
@@ -20,15 +21,8 @@ export default function Question({
 }) {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
-      <View style={styles.scrim}>
+    <Overlay transparent aria-label={title} onRequestClose={onCancel}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrim}>
         <Surface mode="flat" style={styles.card}>
           <AppText role="heading" variant="title">
             {title}
@@ -53,14 +47,14 @@ export default function Question({
             />
           </View>
         </Surface>
-      </View>
-    </Modal>
+      </ScrollView>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: space.xxl,
@@ -74,6 +68,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.search,
     backgroundColor: colors.card,
   },
-  answers: { flexDirection: 'row', gap: space.md, marginTop: space.sm },
-  answer: { flex: 1 },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md, marginTop: space.sm },
+  answer: { flexGrow: 1 },
 });

@@ -1,47 +1,51 @@
+import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import AboveKeyboard from './AboveKeyboard';
 import AppText from './AppText';
+import IconButton from './IconButton';
+import Overlay from './Overlay';
 
-/** A bottom sheet, shown for as long as it is rendered. Back, Escape and the scrim close it. */
+/** A bottom sheet, shown for as long as it is rendered. Back, Escape and the scrim close it too. */
 export default function Sheet({ title, onClose, footer, children }) {
   const { t } = useTranslation();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay transparent aria-label={title} onRequestClose={onClose}>
       <View style={styles.scrim}>
         <AboveKeyboard>
-          <Pressable
-            role="button"
-            aria-label={t('common.close')}
-            onPress={onClose}
-            style={styles.outside}
-          />
-          <View style={styles.sheet}>
-            <View style={styles.underHomeBar} />
-            <View style={styles.handle} />
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {/* The sheet comes first, so that focus starts in it and not on the scrim. */}
+          <View style={styles.fromBottom}>
+            <View style={styles.sheet}>
+              <View style={styles.underHomeBar} />
+              <View style={styles.handle} />
+              <View style={styles.head}>
+                <AppText role="heading" variant="heading" style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton
+                  icon={X}
+                  size={20}
+                  color="muted"
+                  label={t('common.close')}
+                  onPress={onClose}
+                />
+              </View>
+              <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </View>
+            <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
           </View>
         </AboveKeyboard>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  outside: { flex: 1, outlineWidth: 0 },
+  fromBottom: { flex: 1, flexDirection: 'column-reverse' },
+  outside: { flex: 1 },
   sheet: {
     alignSelf: 'center',
     width: '100%',
@@ -67,6 +71,12 @@ const styles = StyleSheet.create({
     borderRadius: radius.full,
     backgroundColor: colors.fieldBorder,
   },
-  title: { paddingHorizontal: space.lg, paddingVertical: space.sm },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
+  title: { flex: 1 },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
 });

@@ -1,12 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAnnounced } from '../hooks/useAnnounced';
 import { selectToast, toastDismissed } from '../redux/toast';
 import { radius, sizes } from '../theme/tokens';
 
 export default function Toast() {
   const dispatch = useDispatch();
   const text = useSelector(selectToast);
+  useAnnounced(text);
   if (!text) return null;
 
   return (

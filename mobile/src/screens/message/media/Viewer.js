@@ -1,11 +1,12 @@
 import Download from 'lucide-react-native/icons/download';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import InlineError from '../../../components/InlineError';
+import Overlay from '../../../components/Overlay';
 import { dateAndTime } from '../../../i18n/dates';
 import { colors, space } from '../../../theme/tokens';
 import { useBubble } from '../bubbleContext';
@@ -20,10 +21,7 @@ export default function Viewer({ attachment, error, onRetry, onClose, children }
   const room = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
+    <Overlay
       supportedOrientations={['portrait', 'landscape']}
       aria-label={t(`message.kinds.${attachment.type}`)}
       onRequestClose={onClose}
@@ -54,7 +52,7 @@ export default function Viewer({ attachment, error, onRetry, onClose, children }
           </AppText>
         ) : null}
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { phoneRules } from './scripts/phone-lint.js';
 
 const server = (...folders) => folders.map((folder) => `./server/${folder}`);
 const app = (...folders) => folders.map((folder) => `./mobile/src/${folder}`);
@@ -61,6 +62,11 @@ export default defineConfig([
         { name: 'react-native', importNames: ['Alert'], message: 'It does nothing on the web.' },
       ],
     },
+  },
+  {
+    files: ['mobile/src/**', 'rules/**'],
+    ignores: ['**/*.web.js', 'rules/test/**'],
+    rules: phoneRules,
   },
   {
     ignores: ['mobile/**'],

@@ -1,0 +1,146 @@
+import AxeBuilder from '@axe-core/playwright';
+import { tour } from './tour.js';
+import { addAgent } from '../server/services/agents.js';
+import { changeOrganization } from '../server/services/organizations.js';
+import { furnish } from '../server/test/support/furnishing.js';
+import { turnOnTwoStep } from '../server/test/support/twoStep.js';
+import { button } from './records.js';
+import { expect, fillSignIn, inboxRow, openTab, test } from './support.js';
+import { addressOf, paths, settle, visit, en, vi } from './touring.js';
+
+const CONTROLS =
+  'button, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=switch], [role=checkbox]';
+
+/** Controls under 44 points or out of the Tab key's reach. A link in a sentence has its line's size. */
+const awkwardControls = (page) =>
+  page.locator(CONTROLS).evaluateAll((controls) =>
+    controls
+      .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
+      .filter((control) => {
+        const { width, height } = control.getBoundingClientRect();
+        const isInSentence = globalThis.getComputedStyle(control).display === 'inline';
+        const isSmall = !isInSentence && Math.round(Math.min(width, height)) < 44;
+        return isSmall || (control.tabIndex < 0 && control.ariaDisabled !== 'true');
+      })
+      .map((control) => control.ariaLabel ?? control.textContent),
+  );
+
+async function expectAccessible(page, place) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  const findings = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+  expect.soft([...findings, ...(await awkwardControls(page))], place).toEqual([]);
+}
+
+/** Collects every origin that a page asks for or is stopped from asking for. */
+function watchOrigins(page) {
+  const origins = new Set();
+  const note = (address) => origins.add(new URL(address.replace(/^ws/, 'http')).origin);
+  page.on('request', (request) => request.url().startsWith('data:') || note(request.url()));
+  page.on('websocket', (socket) => note(socket.url()));
+  page.on('console', (line) => /Content Security/.test(line.text()) && origins.add(line.text()));
+  return origins;
+}
+
+test('the tour has every screen of the navigator', () => {
+  expect(Object.keys(tour).sort()).toEqual(Object.keys(paths).sort());
+});
+
+const SETTINGS = [
+  { on: 'a small phone, in Vietnamese', width: 360, height: 640, texts: vi },
+  { on: 'a wide screen, in English', width: 1280, height: 800, texts: en },
+];
+
+for (const { on, texts, ...viewport } of SETTINGS) {
+  test(`every screen, sheet and dialog is accessible on ${on}`, async ({ shop, phoneOf }) => {
+    test.setTimeout(900_000);
+    const ids = await furnish(shop);
+    const page = await phoneOf('somchai', { viewport });
+    const origins = watchOrigins(page);
+    if (texts === vi) {
+      await openTab(page, 'Settings');
+      await page.getByRole('radio', { name: 'Tiếng Việt' }).click();
+    }
+
+    for (const screen of Object.keys(tour)) {
+      const address = addressOf(shop, ids, screen);
+      await visit(page, { address, screen, texts }, (place) => expectAccessible(page, place));
+    }
+    expect([...origins]).toEqual([shop.url]);
+  });
+}
+
+test('each step of signing in is accessible', async ({ page, shop }) => {
+  const { context } = shop.server;
+  const origins = watchOrigins(page);
+  async function check(landmark, place) {
+    await expect(landmark).toBeVisible();
+    await settle(page);
+    await expectAccessible(page, place);
+  }
+  await turnOnTwoStep(shop, shop.mai);
+  await changeOrganization(context, shop.organization, { requireTwoStep: 'on' });
+  const email = 'an@lotus.example';
+  const added = await addAgent(context, shop.organization.id, { email, displayName: 'An' });
+
+  await page.goto(shop.url);
+  await button(page, 'Sign in').click();
+  await check(page.getByRole('alert').first(), 'empty fields');
+  const steps = [
+    [shop.credentials('mai'), page.getByLabel('6-digit code')],
+    [shop.credentials('dara'), button(page, 'Set up')],
+    [{ orgCode: 'lotus', email, password: added.temporaryPassword }, page.getByLabel('Repeat it')],
+  ];
+  for (const [credentials, landmark] of steps) {
+    await fillSignIn(page, credentials);
+    await check(landmark, credentials.email);
+    await button(page, 'Back to Sign-in').click();
+  }
+  expect([...origins]).toEqual([shop.url]);
+});
+
+test('a chat is opened, answered and left with the keyboard alone', async ({ shop, phoneOf }) => {
+  const lina = await shop.chat('telegram');
+  const page = await phoneOf('mai');
+  async function tabTo(control) {
+    await expect(control).toBeVisible();
+    const isFocused = () => control.evaluate((element) => element.matches(':focus'));
+    for (let tabs = 0; tabs < 50 && !(await isFocused()); tabs++) await page.keyboard.press('Tab');
+    await expect(control).toBeFocused();
+  }
+  async function use(control, key) {
+    await tabTo(control);
+    await page.keyboard.press(key);
+  }
+
+  await use(page.getByRole('radio', { name: /^Unassigned/ }), 'Space');
+  await expect(page.getByRole('radio', { name: /^Unassigned/ })).toBeChecked();
+  await use(inboxRow(page, 'Lina Tran'), 'Enter');
+  await tabTo(page.getByRole('textbox', { name: 'Message' }));
+  await page.keyboard.type('Hello\n');
+  await lina.untilReply('Hello');
+
+  await use(button(page, 'Conversation options'), 'Space');
+  await tabTo(page.getByRole('dialog').getByRole('button', { name: 'Snooze' }));
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Conversation options')).toBeFocused();
+
+  await use(page.getByRole('link', { name: /^Customer page/ }), 'Enter');
+  await expect(button(page, 'Edit customer')).toBeVisible();
+});
+
+test('the Tab key stays out of the tabs behind the open one', async ({ phoneOf }) => {
+  const page = await phoneOf('mai');
+  for (const tab of ['Settings', 'Contacts', 'Board']) await openTab(page, tab);
+  await expect(page.getByText('No points yet this month')).toBeVisible();
+
+  for (let tabs = 0; tabs < 12; tabs++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
+  await expectAccessible(page, 'Board, over three tabs');
+});

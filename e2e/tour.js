@@ -1,0 +1,74 @@
+const as = (role) => (text) => ({ role, text });
+const [button, radio] = [as('button'), as('radio')];
+const typing = (text, typed) => ({ text, typed });
+
+const password = typing('twoStep.confirmPassword', 'jasmine kettle 42');
+const options = button('conversation.more');
+const attach = button('attach.choices');
+const save = button('common.save');
+const walkIn = button('Lina Tran');
+const newLabel = button('labels.add');
+
+/**
+ * Every screen of the navigator with its sheets, dialogs and errors, for the browser's tests and
+ * the phones'. A stop is the steps that reach it from its screen. A step presses or types into the
+ * control whose name starts with `text`: a key of the language files, or words of the shop's own.
+ */
+export const tour = {
+  Inbox: {
+    status: [button('filters.status')],
+    filters: [button('filters.title')],
+  },
+  Conversation: {
+    assign: [button('assign.title')],
+    status: [button('status.title')],
+    options: [options],
+    labels: [options, button('labels.title')],
+    snooze: [options, button('snooze.title')],
+    messageActions: [button('message.actions')],
+    photo: [button('media.openPhoto')],
+    attach: [attach],
+    templates: [attach, button('attach.template')],
+    templateForm: [attach, button('attach.template'), button('Follow up')],
+    askOwner: [typing('composer.label', 'Hello'), button('composer.send')],
+    savedReplies: [typing('composer.label', '/')],
+    note: [radio('composer.kinds.note'), typing('composer.noteLabel', '@')],
+  },
+  Contacts: {
+    startChat: [walkIn, button('customer.startChat')],
+    deleteCustomer: [walkIn, button('customer.delete')],
+    noResults: [typing('contacts.search', 'zzz')],
+  },
+  AddCustomer: { errors: [save] },
+  Customer: {},
+  EditCustomer: { merge: [typing('customer.phone', '090 123 4567'), save] },
+  DealEditor: { errors: [save] },
+  TaskEditor: { assignee: [button('task.assignee')] },
+  OrderEditor: { errors: [save] },
+  Orders: {},
+  Order: { cancel: [button('orders.cancel')] },
+  Board: {},
+  Settings: {
+    reassign: [button('teamwork.reassign')],
+    telegramAlerts: [button('push.telegram.title')],
+    signOut: [button('account.signOut')],
+  },
+  Labels: {
+    add: [newLabel],
+    discard: [newLabel, typing('labels.name', 'VIP'), button('common.close')],
+  },
+  SavedReplies: { edit: [button('/hours')], delete: [button('/hours'), button('entry.delete')] },
+  Profile: {},
+  ChangePassword: { errors: [save] },
+  Devices: { signOutOthers: [button('devices.signOutOthers')] },
+  TwoStep: {
+    password: [button('twoStep.setUp')],
+    authenticator: [button('twoStep.setUp'), password, button('signIn.continue')],
+  },
+};
+
+/** What a step's control is called, in the `texts` of one language. */
+export function nameIn(texts, { text }) {
+  const words = text.split('.').reduce((part, key) => part?.[key], texts) ?? text;
+  return new RegExp(`^${words.replace(/[()]/g, '\\$&')}`);
+}

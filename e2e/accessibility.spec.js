@@ -144,3 +144,14 @@ test('the Tab key stays out of the tabs behind the open one', async ({ phoneOf }
   }
   await expectAccessible(page, 'Board, over three tabs');
 });
+
+test('offline, a screen with nothing to show says why', async ({ phoneOf }) => {
+  const page = await phoneOf('mai');
+  await openTab(page, 'Settings');
+  await page.context().setOffline(true);
+  await expect(page.getByRole('alert').filter({ hasText: 'You are offline' })).toBeVisible();
+
+  await button(page, 'Devices').click();
+  await expect(page.getByRole('alert').filter({ hasText: 'Could not reach' })).toBeVisible();
+  await expectAccessible(page, 'Devices, offline');
+});

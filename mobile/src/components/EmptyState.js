@@ -3,13 +3,13 @@ import { colors, radius, space } from '../theme/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
 
-export default function EmptyState({ icon, title, hint, children }) {
+export default function EmptyState({ icon, title, hint, role, children }) {
   return (
     <View style={styles.empty}>
       <View style={styles.tile}>
         <Icon of={icon} size={30} color="accent" />
       </View>
-      <AppText variant="heading" centered>
+      <AppText role={role} variant="heading" centered>
         {title}
       </AppText>
       {hint ? (

@@ -7,11 +7,15 @@ import { selectIsOffline } from '../redux/connection';
 import Banner from './Banner';
 import Button from './Button';
 
-/** A failed call, with Retry when `onRetry` is given. Being offline already has its own banner. */
-export default function InlineError({ error, onRetry, style }) {
+/**
+ * A failed call, with Retry when `onRetry` is given. Being offline already has its own banner, so
+ * it is told here only when the error `isAlone`, on what would otherwise be blank.
+ */
+export default function InlineError({ error, isAlone, onRetry, style }) {
   const { t } = useTranslation();
   const isOffline = useSelector(selectIsOffline);
-  const text = error && !(isOffline && error.code === 'unreachable') && errorMessage(t, error);
+  const isTold = isOffline && error?.code === 'unreachable' && !isAlone;
+  const text = error && !isTold && errorMessage(t, error);
   useAnnounced(text);
   if (!text) return null;
 

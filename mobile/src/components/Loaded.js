@@ -2,6 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useAnnounced } from '../hooks/useAnnounced';
 import { errorMessage } from '../i18n';
 import { selectListed } from '../redux/cachedLists';
 import Button from './Button';
@@ -18,14 +19,16 @@ export default function Loaded({ title, query, id, listedIn, children }) {
   const { t } = useTranslation();
   const record = useSelector((state) => query.currentData ?? selectListed(state, listedIn, id));
   const isGone = query.error?.status === 404;
+  const problem = !record && !isGone && query.error && errorMessage(t, query.error);
+  useAnnounced(problem);
   if (record && !isGone) return children(record);
 
   return (
     <Screen>
       <Header back title={title} />
       {isGone ? <EmptyState icon={SearchX} title={t('editor.gone')} /> : null}
-      {query.error && !isGone ? (
-        <EmptyState icon={WifiOff} title={errorMessage(t, query.error)}>
+      {problem ? (
+        <EmptyState role="alert" icon={WifiOff} title={problem}>
           <Button kind="link" label={t('common.retry')} onPress={() => query.refetch()} />
         </EmptyState>
       ) : null}

@@ -40,7 +40,12 @@ export default function PagedList({ query, empty, keyOf = idOf, onPull, ...list 
 
   return (
     <>
-      <InlineError error={query.error} onRetry={query.refetch} style={styles.error} />
+      <InlineError
+        error={query.error}
+        isAlone={!query.currentData && !list.data?.length}
+        onRetry={query.refetch}
+        style={styles.error}
+      />
       <FlashList
         keyExtractor={keyAt}
         keyboardShouldPersistTaps="handled"
@@ -64,4 +69,6 @@ export default function PagedList({ query, empty, keyOf = idOf, onPull, ...list 
   );
 }
 
-const styles = StyleSheet.create({ error: { marginHorizontal: space.lg, marginBottom: space.sm } });
+const styles = StyleSheet.create({
+  error: { marginHorizontal: space.lg, marginVertical: space.sm },
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes } from '../theme/tokens';
@@ -6,8 +7,13 @@ import OfflineBanner from './OfflineBanner';
 /** The page under every screen: clear of the status bar, and one readable column unless `wide`. */
 export default function Screen({ wide, children }) {
   const { top, left, right } = useSafeAreaInsets();
+  // A browser keeps the other tabs in the page, where the Tab key must not reach them.
+  const isBehind = !useIsFocused();
   return (
-    <View style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <View
+      inert={isBehind}
+      style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
+    >
       <OfflineBanner />
       <View style={[styles.content, !wide && styles.column]}>{children}</View>
     </View>

@@ -72,7 +72,7 @@ export default function DevicesScreen() {
 
   return (
     <FormScreen header={<Header back title={t('devices.title')} />}>
-      <InlineError error={error} onRetry={refetch} />
+      <InlineError error={error} isAlone={!devices} onRetry={refetch} />
       {isLoading ? <SkeletonRows count={2} /> : null}
       {devices?.map((device) => (
         <Card key={device.id}>

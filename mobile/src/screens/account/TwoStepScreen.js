@@ -72,7 +72,7 @@ export default function TwoStepScreen() {
 
   return (
     <FormScreen header={<Header back title={t('twoStep.title')} />}>
-      <InlineError error={error} onRetry={refetch} />
+      <InlineError error={error} isAlone={!data} onRetry={refetch} />
       {isLoading ? <SkeletonRows count={2} /> : null}
       {answer?.key ? <AuthenticatorSetup secret={answer} onDone={show} /> : null}
       {answer?.recoveryCodes ? (

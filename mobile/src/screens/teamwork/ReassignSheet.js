@@ -21,7 +21,7 @@ function Owners({ onChoose }) {
   const snoozed = useInboxCountsQuery({ status: 'snoozed' });
   const agents = useActiveAgents();
   const failed = [active, snoozed].find(({ error }) => error);
-  if (failed) return <InlineError error={failed.error} onRetry={failed.refetch} />;
+  if (failed) return <InlineError isAlone error={failed.error} onRetry={failed.refetch} />;
   if (!active.data || !snoozed.data) return <SkeletonRows count={2} />;
 
   const countOf = ({ id }) =>

@@ -26,7 +26,7 @@ export default function SharedListScreen({ query, icon, blank, ...list }) {
       header={<Header back title={t(`${texts}.title`)} />}
       footer={isLead && <OnlineButton label={t(`${texts}.add`)} onPress={() => setEdited(blank)} />}
     >
-      <InlineError error={error} onRetry={refetch} />
+      <InlineError error={error} isAlone={!entries} onRetry={refetch} />
       {isLoading ? <SkeletonRows count={3} /> : null}
       {entries?.length === 0 ? (
         <EmptyState icon={icon} title={t(`${texts}.empty`)} hint={t(`${texts}.emptyHint`)} />

@@ -1,0 +1,55 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { nameIn, tour } from '../../../e2e/tour.js';
+import { languages } from '../../src/i18n';
+import { initialsOf } from '../../src/i18n/initials';
+import { pushedScreens, tabScreens } from '../../src/navigation/screens';
+import { openApp } from '../support/phone';
+import { openRemoteShop } from '../support/remoteShop';
+
+async function take(step) {
+  const name = nameIn(languages.en, step);
+  if (step.role) {
+    fireEvent.press((await screen.findAllByRole(step.role, { name, disabled: false })).at(-1));
+  } else fireEvent.changeText((await screen.findAllByLabelText(name)).at(-1), step.typed);
+  await act(async () => {});
+}
+
+/** Shows a screen afresh, with nothing left open on it. */
+async function show({ name, path }, ids) {
+  const { resetRoot } = screen.UNSAFE_getByType(NavigationContainer).props.ref.current;
+  const params = Object.fromEntries(Object.entries(ids).filter(([id]) => path.includes(id)));
+  const isTab = tabScreens.some((tab) => tab.name === name);
+  const route = isTab ? { name: 'Tabs', state: { routes: [{ name }] } } : { name, params };
+  await act(async () => resetRoot({ routes: [route] }));
+  const discard = screen.queryByRole('button', { name: 'Discard' });
+  if (discard) fireEvent.press(discard);
+  await screen.findAllByRole('heading');
+}
+
+test('every screen, sheet and dialog renders on a phone, and its errors are spoken', async () => {
+  const shop = await openRemoteShop();
+  const ids = await shop.run((remote) => remote.furnish());
+  await openApp(shop, 'somchai');
+  await screen.findByRole('tab', { name: 'Inbox' });
+
+  for (const route of [...tabScreens, ...pushedScreens]) {
+    const stops = Object.values(tour[route.name]);
+    for (const steps of stops.length > 0 ? stops : [[]]) {
+      await show(route, ids);
+      for (const step of steps) await take(step);
+    }
+  }
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringMatching(/^Item name: \w/),
+  );
+}, 900_000);
+
+test.each([
+  ['เกศินี ใจดี', 'กจ'],
+  ['ແກ້ວ', 'ກ'],
+  ['Ánh Đặng'.normalize('NFD'), 'ÁĐ'],
+  ['tea.with.linh', 'TL'],
+  ['🎂', '?'],
+])('the initials of %s are %s', (name, initials) => expect(initialsOf(name, 2)).toBe(initials));

@@ -4,10 +4,10 @@ import AppText from './AppText';
 import Icon from './Icon';
 
 /** A notice in one of the `tones`. Children are its actions. */
-export default function Banner({ text, icon, tone = 'orange', style, children }) {
+export default function Banner({ text, icon, tone = 'orange', role = 'alert', style, children }) {
   const { fill, text: ink } = tones[tone];
   return (
-    <View role="alert" style={[styles.banner, { backgroundColor: fill }, style]}>
+    <View role={role} style={[styles.banner, { backgroundColor: fill }, style]}>
       {icon ? <Icon of={icon} size={18} color={ink} /> : null}
       <AppText variant="small" style={[styles.text, { color: ink }]}>
         {text}

@@ -89,6 +89,59 @@ test('permission is asked on a tap, and a refusal is explained while the app sti
   expect(workerOf(mai)).toBeUndefined();
 });
 
+/** A browser that has not been asked yet, and allows notifications when it is. */
+async function unaskedPhone(phoneOf) {
+  const page = await phoneOf('mai', ALLOWED);
+  await page.addInitScript(() => {
+    Object.defineProperty(Notification, 'permission', {
+      get: () => sessionStorage.answer ?? 'default',
+    });
+    Notification.requestPermission = async () => (sessionStorage.answer = 'granted');
+  });
+  await page.reload();
+  return page;
+}
+
+const offer = (page) => page.getByRole('note').filter({ hasText: 'Get notified' });
+
+test('the Inbox offers notifications until that is put away, and Settings still does', async ({
+  phoneOf,
+}) => {
+  const mai = await unaskedPhone(phoneOf);
+  await offer(mai).getByRole('button', { name: 'Not now' }).click();
+  await expect(offer(mai)).toBeHidden();
+  await openTab(mai, 'Settings');
+  await expect(mai.getByRole('button', { name: 'Allow' })).toBeVisible();
+});
+
+test('a reminder that the browser could not show at its time comes once it can', async ({
+  shop,
+  phoneOf,
+}) => {
+  const { customerId } = await linaOf(shop);
+  const mai = await unaskedPhone(phoneOf);
+  await mai.clock.install();
+  await mai.reload();
+  await expect(inboxRow(mai, 'Lina Tran')).toBeVisible();
+  const dueAt = new Date(shop.now() + 600_000).toISOString();
+  const fetched = mai.waitForResponse(
+    async (response) =>
+      response.url().endsWith('/me/reminders') && (await response.json()).items.length > 0,
+  );
+  await shop.somchai.post('/tasks', {
+    customerId,
+    title: 'Call back',
+    dueAt,
+    assigneeId: shop.mai.id,
+  });
+  await fetched;
+  await mai.clock.fastForward(660_000);
+
+  await offer(mai).getByRole('button', { name: 'Allow' }).click();
+  await expect.poll(notificationsOf(mai)).toEqual(['Call back: Follow up with Lina Tran']);
+  await expect(offer(mai)).toBeHidden();
+});
+
 test('a tab in the background does not hold back a Telegram alert, and unlinking stops them', async ({
   shop,
   phoneOf,

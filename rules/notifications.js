@@ -8,6 +8,9 @@ export const defaultNotificationSettings = {
   hideText: false,
 };
 
+/** How long after its time a reminder is still worth showing on a device that missed it. */
+export const REMINDER_LATE_MS = 86_400_000;
+
 const switches = ['pushEnabled', ...Object.keys(defaultNotificationSettings)];
 
 export const notificationChanges = z.strictObject(

@@ -1,10 +1,10 @@
+import { REMINDER_LATE_MS } from '../../rules/notifications.js';
 import { fromJson, toJson } from '../repositories/rows.js';
 import { changeAgent } from './agents.js';
 
 // iOS keeps 64 pending notifications at most.
 const MOST_SCHEDULED = 60;
-// A phone's clock may be behind ours, and its alarm may come late.
-const LATE_MS = 3_600_000;
+const MOST_LATE = 10;
 
 export function changeNotifications({ store }, me, { pushEnabled, ...switches }) {
   return store.change(me.orgId, async (change) => {
@@ -17,9 +17,10 @@ export function changeNotifications({ store }, me, { pushEnabled, ...switches })
   });
 }
 
-/** The tasks for which an agent's device should hold a reminder. */
+/** The tasks for which an agent's device should hold a reminder, or show one that it missed. */
 export async function listReminders({ store }, me) {
   const { reminders, tasks, now } = store.read(me.orgId);
-  const rows = await reminders.after(me.id, now - LATE_MS, MOST_SCHEDULED);
-  return { items: rows.map(tasks.view), nextCursor: null };
+  const late = await reminders.between(me.id, now - REMINDER_LATE_MS, now, MOST_LATE);
+  const coming = await reminders.after(me.id, now, MOST_SCHEDULED);
+  return { items: [...late.reverse(), ...coming].map(tasks.view), nextCursor: null };
 }

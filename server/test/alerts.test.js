@@ -2,19 +2,10 @@ import { describe, expect, test } from 'vitest';
 import { disableAgent } from '../services/agentAccess.js';
 import { queueAlerts } from '../services/alerting.js';
 import { sendDueAlerts } from '../services/alertSending.js';
+import { codeFor, link } from './support/alerts.js';
 import { openShop, until } from './support/index.js';
 
 const [SECOND, MINUTE, HOUR] = [1000, 60_000, 3_600_000];
-
-const codeFor = async (agent, body) => (await agent.post('/me/telegram-alerts/code', body)).body;
-
-/** The agent's own Telegram, linked. `alerts()` is what it was sent since. */
-async function link(shop, agent, body) {
-  const telegram = shop.customer('telegram', { name: `${agent.displayName} at home` });
-  await telegram.write(`/start ${(await codeFor(agent, body)).code}`);
-  await until(() => telegram.replies().length === 1);
-  return { ...telegram, alerts: () => telegram.replies().slice(1) };
-}
 
 /** Moves the clock and waits until everything that is then due has been queued and sent. */
 async function pass(shop, ms) {
@@ -218,6 +209,15 @@ describe('reminders', () => {
     await pass(shop, HOUR);
     await pass(shop, HOUR);
     expect(dara.alerts()).toEqual(['A task of yours is due.\nCall about the teapot']);
+  });
+
+  test('a device is offered it for a day after its time', async () => {
+    const { shop, task } = await taskForDara();
+    const offered = async () => (await shop.dara.get('/me/reminders')).body.items;
+    shop.passTime(24 * HOUR);
+    expect(await offered()).toMatchObject([{ id: task.id }]);
+    shop.passTime(2 * HOUR);
+    expect(await offered()).toEqual([]);
   });
 
   test('it follows the assignee, whose hidden text stays hidden', async () => {

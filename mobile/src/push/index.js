@@ -85,6 +85,7 @@ export function startPush(app) {
 
   const endings = [
     () => inFront.remove(),
+    reminders.reset,
     onFrame('message.new', (message, meta) => {
       chats.noteMessage(message, meta);
       update();
@@ -104,6 +105,7 @@ export function startPush(app) {
     onChange(selectMe, updateAll),
     onChange(selectConversationsById, update),
     onChange(selectPushDevice, update),
+    onChange((state) => selectPushDevice(state).wasAsked, updateAll),
     onChange(selectOnScreenConversationId, (id) => {
       gateway.setOnScreen(id);
       update();
@@ -118,9 +120,11 @@ export function startPush(app) {
       await update();
       await replies.send(notification, text);
     }),
-    gateway.onReceive(async ({ data: { task } }) => {
-      if (!task) return;
+    gateway.onReceive(async ({ id, data: { task } }) => {
+      // Unlike a message, a reminder that the system blocks shows nowhere in the open app.
+      if (!task || (await gateway.permission()) !== 'granted') return;
       await app.ready;
+      reminders.noteShown(id, Date.parse(task.dueAt));
       await Promise.all([tellServer({ task }), updateAll()]);
     }),
   ];

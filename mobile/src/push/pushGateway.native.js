@@ -105,11 +105,14 @@ export const pushGateway = {
     if (stale.length > 0) await notifee.cancelTriggerNotifications(stale);
 
     const alarmManager = { type: await alarmType() };
+    const kept = [];
     for (const notification of notifications) {
       if (!deviceId || notification.at < Date.now() + SOONEST_MS) continue;
       const trigger = { type: TriggerType.TIMESTAMP, timestamp: notification.at, alarmManager };
       await notifee.createTriggerNotification(toNotifee(notification), trigger);
+      kept.push(notification);
     }
+    return kept;
   },
 
   async shown() {

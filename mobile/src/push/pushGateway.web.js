@@ -77,6 +77,8 @@ async function schedule(notifications) {
     .map((notification) => [notification, notification.at - Date.now()])
     .filter(([, waitMs]) => waitMs > 0 && waitMs < LONGEST_TIMER_MS)
     .map(([notification, waitMs]) => setTimeout(show, waitMs, notification));
+  // A timer ends with its tab.
+  return [];
 }
 
 // Only an installed web app has a badge, and some browsers refuse the others.

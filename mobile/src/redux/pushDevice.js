@@ -3,7 +3,13 @@ import { createSlice } from '@reduxjs/toolkit';
 /** What belongs to this device, whoever signs in. `staysConnected` is null until it is answered. */
 export const pushDeviceSlice = createSlice({
   name: 'pushDevice',
-  initialState: { deviceId: null, wasAsked: false, staysConnected: null },
+  initialState: {
+    deviceId: null,
+    wasAsked: false,
+    wasOfferDeclined: false,
+    staysConnected: null,
+    reminded: {},
+  },
   reducers: { pushDeviceChanged: (state, { payload }) => ({ ...state, ...payload }) },
   selectors: { selectPushDevice: (state) => state },
 });

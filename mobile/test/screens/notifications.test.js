@@ -233,6 +233,41 @@ test('a reminder follows its task through moving, reassigning and finishing, and
   await screen.findByRole('button', { name: 'Record order' });
 });
 
+test('a reminder that fell due before the phone knew of it shows late, and none shows twice', async () => {
+  const { tray, as, lina, pocketOf, expectTexts } = await shopWithLina();
+  const { customerId, assigneeId } = await as('mai', 'get', `/conversations/${lina.id}`);
+  const addTask = (title, hours) =>
+    as('somchai', 'post', '/tasks', {
+      customerId,
+      assigneeId,
+      title,
+      dueAt: new Date(Date.now() + hours * HOUR),
+    });
+  const untilScheduled = (...titles) =>
+    waitFor(() =>
+      expect(tray.scheduled().map(({ notification }) => notification.title)).toEqual(titles),
+    );
+  const close = (app) => app.save().then(app.kill);
+
+  const first = await pocketOf('mai');
+  await addTask('Known', 1);
+  await untilScheduled('Known');
+  await close(first);
+  await addTask('Unknown', 2);
+  await tray.fire(tray.scheduled()[0]);
+  const { now } = Date;
+  Date.now = () => now() + 3 * HOUR;
+  global.afterThisTest(() => (Date.now = now));
+
+  const second = await pocketOf();
+  await expectTexts('Known: Follow up with Lina Tran', 'Unknown: Follow up with Lina Tran');
+  await close(second);
+  await pocketOf();
+  await addTask('Later', 1);
+  await untilScheduled('Later');
+  expect(tray.posted.map(({ title }) => title)).toEqual(['Known', 'Unknown']);
+});
+
 test('Settings hides the text, switches a kind off, and explains a denied permission', async () => {
   const { tray, shop, as, lina, expectTexts } = await shopWithLina();
   const authorizationStatus = AuthorizationStatus.DENIED;

@@ -1,4 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { affectAccount } from '../../../simulator/accounts/controls.js';
 import { post } from '../../../simulator/webhooks.js';
 import { agentClient } from '../support/clients.js';
 import { command, serveProcess } from '../support/command.js';
@@ -93,6 +94,21 @@ test('two processes deliver each reply once, and one goes on when the other is k
   await load.progress(50);
 
   expect(await load.finish()).toMatchObject({ lost: 0, doubled: 0, disordered: 0 });
+});
+
+test('replies at both processes share one renewal of an expired TikTok token', async () => {
+  const { mai, far, chat, simulator, accounts } = await twoProcesses();
+  const { externalId } = accounts.tiktok;
+  const chats = [];
+  for (const name of ['An', 'Binh', 'Chi', 'Dung']) chats.push(await chat('tiktok', { name }));
+  const senderOf = (at) => [mai, far.dara][at % 2];
+
+  affectAccount(simulator.world, externalId, 'expire');
+  const replies = await Promise.all(chats.map(({ id }, at) => senderOf(at).reply(id, 'Yes')));
+  for (const { body } of replies) expect((await mai.settled(body)).state).toBe('sent');
+
+  expect(chats.map((one) => one.replies())).toEqual(chats.map(() => ['Yes']));
+  expect(simulator.world.accounts.get(externalId).grants).toBe(1);
 });
 
 test('servers that start together on an empty database migrate it once', async () => {

@@ -10,9 +10,10 @@ import { useSetAwayMutation } from '../../redux/endpoints/teamwork';
 import { selectHeldElsewhere } from '../../redux/heldReplies';
 import { selectMe } from '../../redux/session';
 import { space } from '../../theme/tokens';
+import NotificationOffer from '../notifications/NotificationOffer';
 import { useHeldText } from './useHeldReplyToast';
 
-/** What an agent must not forget: a reply that waits for their decision, and being away. */
+/** What an agent must not forget: a reply that waits for their decision, being away, and notifications. */
 export default function InboxNotices({ onOpen }) {
   const { t } = useTranslation();
   const isAway = useSelector((state) => selectMe(state)?.away);
@@ -42,6 +43,7 @@ export default function InboxNotices({ onOpen }) {
           />
         </Banner>
       ) : null}
+      <NotificationOffer style={styles.notice} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-/** A browser asks about notifications only on a tap, which Settings offers. */
+/** A browser asks about notifications only on a tap, which the Inbox and Settings offer. */
 export default function FirstSignIn() {
   return null;
 }

@@ -5,20 +5,20 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import { pushGateway } from '../../push/pushGateway';
-import { useFromSystem } from './useFromSystem';
+import { usePermission } from './usePermission';
 
 /** Says why the system shows no notification, with the way to change that. */
 export default function PermissionBanner() {
   const { t } = useTranslation();
-  const [permission, readAgain] = useFromSystem(pushGateway.permission);
+  const [permission, ask] = usePermission();
   if (permission === null || permission === 'granted') return null;
 
-  const { askPermission, openSettings } = pushGateway;
+  const { openSettings } = pushGateway;
   if (permission === 'unasked') {
     return (
       <Card>
         <Row icon={BellOff} label={t('push.permission.unasked')}>
-          <Button compact label={t('push.allow')} onPress={() => askPermission().then(readAgain)} />
+          <Button compact label={t('push.allow')} onPress={ask} />
         </Row>
       </Card>
     );

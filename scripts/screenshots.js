@@ -3,7 +3,7 @@ import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { fillSignIn, inboxRow, openChat, openTab } from '../e2e/support.js';
+import { fillSignIn, inboxRow, openChat, openTab, sendReply, shown } from '../e2e/support.js';
 import { serveProcess } from '../server/test/support/command.js';
 import { emptyStorage } from '../server/test/support/storage.js';
 import { until } from '../server/test/support/waiting.js';
@@ -48,7 +48,12 @@ async function photograph(browser, demo) {
 
   await inboxRow(page, 'Mai Pham').waitFor();
   const phones = [await capture(page)];
-  phones.push(await capture(await openChat(page, 'Mai Pham')));
+  await sendReply(
+    await openChat(page, 'Mai Pham'),
+    'It is! Order today and it arrives on Thursday.',
+  );
+  await shown(page, /^(Sent|Delivered|Read)$/).waitFor();
+  phones.push(await capture(page));
   await page.getByRole('button', { name: 'Back' }).click();
   for (const tab of ['Orders', 'Board']) {
     await openTab(page, tab);
@@ -58,7 +63,9 @@ async function photograph(browser, demo) {
 
   await page.setViewportSize(WIDE);
   await openTab(page, 'Inbox');
-  await save('wide', WIDE, [await capture(await openChat(page, 'Marcus Webb'))]);
+  await openChat(page, 'Marcus Webb');
+  await inboxRow(page, 'Mai Pham').scrollIntoViewIfNeeded();
+  await save('wide', WIDE, [await capture(page)]);
 }
 
 await import('./build-web.js');

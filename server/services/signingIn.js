@@ -99,7 +99,7 @@ export const changeOwnAccount = ({ store }, me, work) =>
   });
 
 /** Tells the sockets of sign-ins that have just been ended, in every process, to close. */
-export function announceEnded({ events }, signIns) {
+function announceEnded({ events }, signIns) {
   for (const { id, agentId } of signIns) events.add('signIn.ended', { id }, { onlyFor: agentId });
   return signIns.length;
 }

@@ -1,12 +1,12 @@
 import { defaultNotificationSettings } from '../../../rules/notifications.js';
-import { fromJson, newId, updateVersioned } from '../rows.js';
+import { fromJson, newId, rowWhere, updateVersioned } from '../rows.js';
 
 export default function agents(scope) {
   const { db, orgId, now } = scope;
   const all = () => db.selectFrom('agents').selectAll().where('orgId', '=', orgId);
 
   return {
-    get: (id) => all().where('id', '=', id).executeTakeFirst(),
+    get: (id) => rowWhere(scope, 'agents', { id }),
     byEmail: (email) => all().where('email', '=', email).executeTakeFirst(),
     list: () => all().orderBy('id').execute(),
 

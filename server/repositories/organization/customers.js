@@ -1,29 +1,34 @@
 import { phoneForms } from '../../../rules/phoneForms.js';
 import { searchableText } from '../../../rules/search.js';
-import { insertRow, isoTime, newId, updateVersioned } from '../rows.js';
+import { compiledOnce } from '../../db/compiledOnce.js';
+import { insertRow, isoTime, newId, rowWhere, updateVersioned } from '../rows.js';
 import { searchPage } from '../searching.js';
+
+const changeCount = compiledOnce((db, { orgId, delta }) =>
+  db
+    .updateTable('organizations')
+    .set((eb) => ({ customerCount: eb('customerCount', '+', delta) }))
+    .where('id', '=', orgId),
+);
 
 export default function customers(scope) {
   const { db, orgId, now } = scope;
   const all = () => db.selectFrom('customers').selectAll().where('orgId', '=', orgId);
   const byId = (id) => all().where('id', '=', id).executeTakeFirst();
   const survivorOf = (id) => db.selectFrom('mergedCustomers').select('intoId').where('id', '=', id);
-  const addToCount = (delta) =>
-    db
-      .updateTable('organizations')
-      .set((eb) => ({ customerCount: eb('customerCount', '+', delta) }))
-      .where('id', '=', orgId)
-      .execute();
+  const addToCount = (delta) => changeCount(db, { orgId, delta });
 
   return {
     /** The id of a customer who was merged leads to the survivor. */
     get: async (id) => (await byId(id)) ?? byId(survivorOf(id)),
     /** Whoever has the number, or else its other form where WhatsApp writes it differently. */
-    byPhone: (phoneE164) =>
-      all()
-        .where('phoneE164', 'in', phoneForms(phoneE164))
-        .orderBy((eb) => eb('phoneE164', '=', phoneE164), 'desc')
-        .executeTakeFirst(),
+    async byPhone(number) {
+      for (const phoneE164 of phoneForms(number)) {
+        const customer = await rowWhere(scope, 'customers', { phoneE164 });
+        if (customer) return customer;
+      }
+      return undefined;
+    },
 
     page: ({ q = '', limit, cursor }) =>
       searchPage(scope, { table: 'customers', rows: db.selectFrom('customers').selectAll() }, q, {

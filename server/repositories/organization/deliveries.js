@@ -1,6 +1,15 @@
+import { compiledOnce } from '../../db/compiledOnce.js';
 import { fromJson, newId, toJson } from '../rows.js';
 
 const heldIn = (delivery) => fromJson(delivery.held) ?? [];
+
+const enqueue = compiledOnce((db, delivery) => {
+  const position = db
+    .selectFrom('deliveries')
+    .select((eb) => eb(eb.fn.coalesce(eb.fn.max('position'), eb.lit(0)), '+', eb.lit(1)).as('next'))
+    .where('conversationId', '=', delivery.conversationId);
+  return db.insertInto('deliveries').values({ ...delivery, position });
+});
 
 export default function deliveries({ db, orgId, now, signal }) {
   const update = (id, changes) =>
@@ -10,24 +19,8 @@ export default function deliveries({ db, orgId, now, signal }) {
   return {
     /** Queues one attempt at a message, behind whatever its conversation already has waiting. */
     async add(conversation, messageId) {
-      const position = db
-        .selectFrom('deliveries')
-        .select((eb) =>
-          eb(eb.fn.coalesce(eb.fn.max('position'), eb.lit(0)), '+', eb.lit(1)).as('next'),
-        )
-        .where('conversationId', '=', conversation.id);
-      await db
-        .insertInto('deliveries')
-        .values({
-          id: newId(),
-          orgId,
-          messageId,
-          conversationId: conversation.id,
-          accountId: conversation.accountId,
-          position,
-          runAt: now,
-        })
-        .execute();
+      const { id: conversationId, accountId } = conversation;
+      await enqueue(db, { id: newId(), orgId, messageId, conversationId, accountId, runAt: now });
       signal('deliveries');
     },
 

@@ -1,24 +1,29 @@
+import { compiledOnce } from '../../db/compiledOnce.js';
+
+const insert = compiledOnce((db, row, isClaim) =>
+  db
+    .insertInto('identities')
+    .values(row)
+    .onConflict((conflict) =>
+      isClaim
+        ? conflict
+            .columns(['accountId', 'externalId'])
+            .doUpdateSet({ conversationId: row.conversationId })
+        : conflict.doNothing(),
+    ),
+);
+
 export default function identities({ db, orgId }) {
-  const insert = ({ id: conversationId, accountId }, externalIds) =>
-    db
-      .insertInto('identities')
-      .values(externalIds.map((externalId) => ({ orgId, accountId, externalId, conversationId })));
+  async function lead({ id: conversationId, accountId }, externalIds, isClaim) {
+    for (const externalId of externalIds)
+      await insert(db, { orgId, accountId, externalId, conversationId }, isClaim);
+  }
 
   return {
     /** Leads each id to the conversation, unless it already leads somewhere. */
-    add: (conversation, externalIds) =>
-      insert(conversation, externalIds)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute(),
+    add: (conversation, externalIds) => lead(conversation, externalIds, false),
 
     /** Leads each id to the conversation, also one that used to be somebody else's. */
-    claim: (conversation, externalIds) =>
-      insert(conversation, externalIds)
-        .onConflict((conflict) =>
-          conflict
-            .columns(['accountId', 'externalId'])
-            .doUpdateSet({ conversationId: conversation.id }),
-        )
-        .execute(),
+    claim: (conversation, externalIds) => lead(conversation, externalIds, true),
   };
 }

@@ -18,6 +18,7 @@ export const outgoingMessage = z.object({
   quoteId: id.nullish(),
   template: templateChoice.nullish(),
   askPhone: z.boolean().nullish(),
+  phoneButton: z.string().trim().max(40).nullish(),
   ...teamworkFields,
 });
 

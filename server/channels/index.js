@@ -15,8 +15,8 @@ import * as whatsapp from './whatsapp/index.js';
  * - `handshake(settings, query)`, where the platform has one
  * - `isSigned(settings, {headers, body})`: checks a webhook's raw bytes
  * - `read(payload)`: the neutral items of items.js
- * - `send(line, {address, text, file, quotes, template, asksPhone, reference, silenceMs})`: sends one
- *   message, and gives `{externalId}` or throws as in outcomes.js
+ * - `send(line, {address, text, file, quotes, template, asksPhone, phoneButton, reference, silenceMs})`:
+ *   sends one message, and gives `{externalId}` or throws as in outcomes.js
  * - `locate(line, file)`: where to download a file of an item from, for download.js
  * - `nameOf(line, address)`, `replyWindowMs(settings)`, `listTemplates(line)` and
  *   `templateMessage(template, values)`, where the platform needs them

@@ -46,6 +46,7 @@ export async function callPlatform(context, { account, conversation, message, pa
     context.log.error({ err, messageId: message.id }, 'a file to send could not be read');
     throw new Refused(errorText('file_missing'));
   };
+  const content = fromJson(message.content);
   const outgoing = {
     address: JSON.parse(conversation.address),
     text,
@@ -53,7 +54,8 @@ export async function callPlatform(context, { account, conversation, message, pa
     // With the words, since TikTok lets nothing else quote.
     quotes: part === parts.length - 1 ? quotableId(quoted) : undefined,
     template: fromJson(message.template),
-    asksPhone: fromJson(message.content)?.type === 'phoneRequest',
+    asksPhone: content?.type === 'phoneRequest',
+    phoneButton: content?.button,
     reference: referenceOf(message, part),
     silenceMs: context.clock() - conversation.customerWroteAt,
   };

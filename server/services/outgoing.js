@@ -35,7 +35,7 @@ async function fromTemplate({ templateLists }, { channel, accountId }, { templat
   };
 }
 
-function askingForPhone({ channel }, { text }) {
+function askingForPhone({ channel }, { text, phoneButton }) {
   const { asksPhone, label, captionLength, textLength } = channelLimits[channel];
   if (!asksPhone) throw invalid('phone_request_refused', { channel: label });
   // WhatsApp gives the words above a button as little room as a caption.
@@ -43,7 +43,7 @@ function askingForPhone({ channel }, { text }) {
   if (text.length > limit) throw invalid('text_too_long', { limit });
   return {
     text: text.trim() === '' ? 'Could you share your phone number?' : text,
-    content: { type: 'phoneRequest' },
+    content: { type: 'phoneRequest', ...(phoneButton && { button: phoneButton }) },
   };
 }
 

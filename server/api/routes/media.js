@@ -51,7 +51,9 @@ export default async function mediaRoutes(app, context) {
     // A form that cannot be parsed holds no file either.
     const part = await request.file().catch(() => undefined);
     if (part?.fieldname !== 'file') throw invalid('file_required');
-    const upload = { stream: part.file, name: part.filename, mimeType: part.mimetype };
+    // A form sends a quotation mark in a file's name as %22.
+    const name = part.filename?.replaceAll('%22', '"');
+    const upload = { stream: part.file, name, mimeType: part.mimetype };
     return reply.code(201).send(await uploadMedia(context, request.agent, upload));
   });
 

@@ -32,5 +32,6 @@ export async function send(line, outgoing) {
   const answer = await call(line, `${line.settings.pageId}/messages`, {
     body: file ? formWith('filedata', file, fields) : fields,
   });
+  if (!answer.message_id) throw new Error('no usable answer (no message id)');
   return { externalId: answer.message_id };
 }

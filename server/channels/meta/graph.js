@@ -15,6 +15,8 @@ export const isBarred = ({ code, subcode }) =>
   (BARRED.has(code) || (code >= 200 && code <= 299)) && !ABOUT_ONE_CHAT.has(subcode);
 
 function graphFault(error, isSend) {
+  // Meta's errors all have a code, so this is the word of something in between, such as a proxy.
+  if (error.code === undefined) return new Error('no usable answer (an error without a code)');
   const reason = error.error_data?.details ?? error.error_user_msg ?? error.message;
   const codes = { code: error.code, subcode: error.error_subcode };
   if (UNEXPLAINED.has(codes.code)) return new Error(reason);

@@ -2,20 +2,20 @@ import { callBot } from './bot.js';
 
 const LONGEST_PHOTO_RATIO = 20;
 
-const PHONE_KEYBOARD = {
-  keyboard: [[{ text: 'Share my number', request_contact: true }]],
+const phoneKeyboard = (text = 'Share my number') => ({
+  keyboard: [[{ text, request_contact: true }]],
   one_time_keyboard: true,
   resize_keyboard: true,
-};
+});
 
 const goesAsPhoto = ({ type, width, height }) =>
   type === 'photo' && Math.max(width / height, height / width) <= LONGEST_PHOTO_RATIO;
 
-export async function send(line, { address, text, file, quotes, asksPhone }) {
+export async function send(line, { address, text, file, quotes, asksPhone, phoneButton }) {
   const chatId = Number(address.chatId);
   const options = {
     reply_parameters: quotes && { message_id: Number(quotes), allow_sending_without_reply: true },
-    reply_markup: asksPhone ? PHONE_KEYBOARD : undefined,
+    reply_markup: asksPhone ? phoneKeyboard(phoneButton) : undefined,
   };
   const sent = await callBot(line, (api, { InputFile }) => {
     if (!file) return api.sendMessage(chatId, text, options);

@@ -83,6 +83,7 @@ export const attach = {
   question: 'Your question',
   phoneQuestion: 'Could you share your phone number with us?',
   phoneHint: 'The customer gets a button that shares their number.',
+  phoneButton: 'Share my number',
   sendRequest: 'Send request',
   template: 'Send a template',
   length: '{{length, number}} / {{limit, number}}',

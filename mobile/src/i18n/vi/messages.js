@@ -82,6 +82,7 @@ export const attach = {
   question: 'Câu hỏi của bạn',
   phoneQuestion: 'Bạn cho cửa hàng xin số điện thoại nhé?',
   phoneHint: 'Khách sẽ thấy một nút để chia sẻ số của họ.',
+  phoneButton: 'Chia sẻ số của tôi',
   sendRequest: 'Gửi yêu cầu',
   template: 'Gửi tin nhắn mẫu',
   length: '{{length, number}} / {{limit, number}}',

@@ -44,7 +44,7 @@ export default function AttachSheet({ conversation, firstStep, reply, onClose, c
           hint={t('attach.phoneHint')}
           initialText={t('attach.phoneQuestion')}
           sendLabel={t('attach.sendRequest')}
-          onSend={(text) => send({ text, askPhone: true })}
+          onSend={(text) => send({ text, askPhone: true, phoneButton: t('attach.phoneButton') })}
         />
       ) : null}
       {step === 'template' ? (

@@ -1,5 +1,7 @@
 import { DarkTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
+// Paper's Babel plugin has no path for this one, and would bundle every component.
+import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes';
 import { faces } from './fonts';
 import { colors } from './tokens';
 

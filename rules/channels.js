@@ -61,6 +61,10 @@ export const channelLimits = {
 
 export const channelKinds = Object.keys(channelLimits);
 
+/** WhatsApp gives the words above a button as little room as a caption. */
+export const phoneRequestLength = (channel) =>
+  channelLimits[channel].captionLength || channelLimits[channel].textLength;
+
 /** The largest file that is stored, from an agent or a customer. */
 export const LARGEST_FILE = 100 * MB;
 

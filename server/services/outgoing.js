@@ -1,4 +1,4 @@
-import { channelLimits, fileProblem } from '../../rules/channels.js';
+import { phoneRequestLength, channelLimits, fileProblem } from '../../rules/channels.js';
 import { textProblem } from '../../rules/messages.js';
 import { fillTemplate } from '../../rules/templates.js';
 import { channels } from '../channels/index.js';
@@ -36,10 +36,9 @@ async function fromTemplate({ templateLists }, { channel, accountId }, { templat
 }
 
 function askingForPhone({ channel }, { text, phoneButton }) {
-  const { asksPhone, label, captionLength, textLength } = channelLimits[channel];
+  const { asksPhone, label } = channelLimits[channel];
   if (!asksPhone) throw invalid('phone_request_refused', { channel: label });
-  // WhatsApp gives the words above a button as little room as a caption.
-  const limit = captionLength || textLength;
+  const limit = phoneRequestLength(channel);
   if (text.length > limit) throw invalid('text_too_long', { limit });
   return {
     text: text.trim() === '' ? 'Could you share your phone number?' : text,

@@ -59,7 +59,7 @@ export const media = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   notLoaded: 'Could not load',
-  notCopied: 'Could not be fetched. Ask the customer to send it again.',
+  notCopied: 'Could not be fetched. Ask the customer to send it again, or a smaller one.',
   openFile: 'Open file',
   playVideo: 'Play video',
   play: 'Play: {{name}}',

@@ -58,7 +58,7 @@ export const media = {
   zoomIn: 'Phóng to',
   zoomOut: 'Thu nhỏ',
   notLoaded: 'Không tải được',
-  notCopied: 'Không lấy được tệp. Hãy nhờ khách gửi lại.',
+  notCopied: 'Không lấy được tệp. Hãy nhờ khách gửi lại, hoặc gửi tệp nhỏ hơn.',
   openFile: 'Mở tệp',
   playVideo: 'Phát video',
   play: 'Phát: {{name}}',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { phoneRequestLength } from '../../../../../rules/channels.js';
 import AttachChoices from './AttachChoices';
 import FileDraft from './FileDraft';
 import { TemplateSteps } from './TemplatePicker';
@@ -42,6 +43,7 @@ export default function AttachSheet({ conversation, firstStep, reply, onClose, c
           channel={channel}
           label={t('attach.question')}
           hint={t('attach.phoneHint')}
+          maxLength={phoneRequestLength(channel)}
           initialText={t('attach.phoneQuestion')}
           sendLabel={t('attach.sendRequest')}
           onSend={(text) => send({ text, askPhone: true, phoneButton: t('attach.phoneButton') })}

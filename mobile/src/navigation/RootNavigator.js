@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { selectMe } from '../redux/session';
 import EntryScreen from '../screens/signIn/EntryScreen';
 import { navigationTheme } from '../theme/libraries';
+import { covering } from './covering';
 import { pushedScreens, tabScreens } from './screens';
 import Tabs from './Tabs';
 import { useSignInUpkeep } from './useSignInUpkeep';
@@ -50,7 +51,10 @@ export default function RootNavigator({ onReady }) {
         onReady?.();
       }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, ...covering.options }}
+        screenLayout={covering.layout}
+      >
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />

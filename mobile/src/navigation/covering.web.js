@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+function HiddenWhenCovered({ children }) {
+  return <View style={[styles.fill, !useIsFocused() && styles.covered]}>{children}</View>;
+}
+
+/**
+ * The stack would take a covered screen out of the page's layout. Its list would then measure each
+ * row as nothing, draw them all and lose its place, so the screen stays laid out, unseen.
+ */
+export const covering = {
+  options: { presentation: 'transparentModal' },
+  layout: ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>,
+};
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, covered: { visibility: 'hidden' } });

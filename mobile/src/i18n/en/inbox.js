@@ -7,6 +7,7 @@ export const inbox = {
   choose: 'Choose a conversation',
   unread: '{{count}} unread',
   draft: 'Draft',
+  notSent: 'Not sent',
   assignedTo: 'Assigned to {{name}}',
   views: { mine: 'Mine', unassigned: 'Unassigned', all: 'All' },
   statuses: {

@@ -7,6 +7,7 @@ export const inbox = {
   choose: 'Chọn một cuộc trò chuyện',
   unread: '{{count}} chưa đọc',
   draft: 'Nháp',
+  notSent: 'Chưa gửi',
   assignedTo: 'Giao cho {{name}}',
   views: { mine: 'Của tôi', unassigned: 'Chưa giao', all: 'Tất cả' },
   statuses: {

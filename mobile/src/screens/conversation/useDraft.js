@@ -7,8 +7,10 @@ import { useTyping } from './usePresence';
 const keyOf = (conversationId, kind) =>
   kind === 'note' ? `${conversationId}.note` : conversationId;
 
-export const selectHasDraft = (state, conversationId) =>
-  ['message', 'note'].some((kind) => selectDraft(state, keyOf(conversationId, kind)).trim());
+export const selectDraftText = (state, conversationId) =>
+  ['message', 'note']
+    .map((kind) => selectDraft(state, keyOf(conversationId, kind)).trim())
+    .find(Boolean);
 
 /** What is being written in a chat: its `kind`, `message` or `note`, and that kind's `text`. */
 export function useDraft(conversationId) {

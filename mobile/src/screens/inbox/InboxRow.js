@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
 import { shelfOf } from '../../../../rules/conversations.js';
 import AgentAvatar from '../../components/AgentAvatar';
@@ -15,36 +15,45 @@ import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
 import { shortMoment } from '../../i18n/dates';
 import { selectOnScreenConversationId } from '../../redux/presence';
+import { selectQueue } from '../../redux/sendQueue';
 import { colors, space } from '../../theme/tokens';
 import Company from '../conversation/Company';
 import { useCompany } from '../conversation/useCompany';
-import { selectHasDraft } from '../conversation/useDraft';
+import { selectDraftText } from '../conversation/useDraft';
 import { useClosingSoon } from '../message/compose/replyWindow';
 import { previewOf } from '../message/kinds';
 import RowLabels from './RowLabels';
 import Wait, { useWait } from './Wait';
 
+/** What this agent has written in a chat and the server does not have, with the word for it. */
+function selectUnsent(state, id) {
+  // The open chat is left out, so that typing in it redraws no row.
+  if (selectOnScreenConversationId(state) === id) return null;
+  const queued = selectQueue(state).find(({ conversationId }) => conversationId === id);
+  if (queued)
+    return { word: queued.problem ? 'inbox.notSent' : 'message.sending', text: queued.body.text };
+  const text = selectDraftText(state, id);
+  return text ? { word: 'inbox.draft', text } : null;
+}
+
 function InboxRow({ conversation, isChosen, onOpen }) {
   const { t } = useTranslation();
   const { id, customer, channel, unreadCount, lastMessageAt } = conversation;
-  const preview = previewOf(t, conversation);
   const assignee = useAgent(conversation.assigneeId);
   const labels = useLabels(conversation.labelIds);
   const company = useCompany(id);
   const wait = useWait(conversation.waitingSince);
   const closing = useClosingSoon(conversation);
-  // The open chat is left out, so that typing in it redraws no row.
-  const hasDraft = useSelector(
-    (state) => selectOnScreenConversationId(state) !== id && selectHasDraft(state, id),
-  );
+  const unsent = useSelector((state) => selectUnsent(state, id), shallowEqual);
+  const preview = unsent ? unsent.text : previewOf(t, conversation);
   const shelf = shelfOf(conversation);
   const isUnread = unreadCount > 0;
   const spoken = [
     customer.name,
     channelLimits[channel].label,
     isUnread && t('inbox.unread', { count: unreadCount }),
+    unsent && t(unsent.word),
     preview,
-    hasDraft && t('inbox.draft'),
     t(`inbox.statuses.${shelf}`),
     assignee ? t('inbox.assignedTo', { name: assignee.displayName }) : t('inbox.views.unassigned'),
     wait,
@@ -77,9 +86,9 @@ function InboxRow({ conversation, isChosen, onOpen }) {
           </AppText>
         </View>
         <View style={styles.line}>
-          {hasDraft ? (
+          {unsent ? (
             <AppText variant="label" color="warning">
-              {t('inbox.draft')}
+              {t(unsent.word)}
             </AppText>
           ) : null}
           <AppText

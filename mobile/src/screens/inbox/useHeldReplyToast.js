@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute, useIsFocused, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
@@ -13,16 +14,18 @@ export function useHeldText(entry) {
   return t('held.notice', { name: name ?? t('held.aCustomer') });
 }
 
-/** Tells the sender, on whatever other screen they are, when a reply of theirs becomes held. */
+/** Tells the sender when a reply becomes held, unless its chat or the Inbox's notice already does. */
 export function useHeldReplyToast() {
   const dispatch = useDispatch();
   const held = useSelector(selectHeldReplies, shallowEqual);
   const newest = useSelector((state) => selectHeldElsewhere(state).at(-1));
   const text = useHeldText(newest);
+  const tab = getFocusedRouteNameFromRoute(useRoute()) ?? 'Inbox';
+  const isInboxShown = useIsFocused() && tab === 'Inbox';
   const known = useRef(held);
 
   useEffect(() => {
-    if (newest && !known.current.includes(newest)) dispatch(toastShown(text));
+    if (newest && !isInboxShown && !known.current.includes(newest)) dispatch(toastShown(text));
     known.current = held;
-  }, [dispatch, held, newest, text]);
+  }, [dispatch, held, isInboxShown, newest, text]);
 }

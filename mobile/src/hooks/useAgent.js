@@ -1,6 +1,8 @@
-import { useAgentsQuery } from '../redux/endpoints/agents';
+import { useSelector } from 'react-redux';
+import { selectAgentsQuery } from '../redux/endpoints/agents';
 
+/** One of the team, which `useTeamLists` keeps loaded. */
 export const useAgent = (id) =>
-  useAgentsQuery(undefined, {
-    selectFromResult: ({ data }) => ({ agent: data?.find((agent) => agent.id === id) }),
-  }).agent;
+  useSelector((state) =>
+    id ? selectAgentsQuery(state).data?.find((agent) => agent.id === id) : undefined,
+  );

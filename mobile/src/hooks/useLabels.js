@@ -1,6 +1,6 @@
-import { useLabelsQuery } from '../redux/endpoints/teamwork';
+import { useSelector } from 'react-redux';
+import { selectLabelsQuery } from '../redux/endpoints/teamwork';
 
-const onlyData = { selectFromResult: ({ data }) => ({ data }) };
-
+/** Some of the labels, which `useTeamLists` keeps loaded. */
 export const useLabels = (ids) =>
-  useLabelsQuery(undefined, onlyData).data?.filter(({ id }) => ids.includes(id)) ?? [];
+  useSelector((state) => selectLabelsQuery(state).data)?.filter(({ id }) => ids.includes(id)) ?? [];

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Platform } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
+import { useTeamLists } from '../hooks/useTeamLists';
 import { useHeldReplyToast } from '../screens/inbox/useHeldReplyToast';
 import { tabScreens } from './screens';
 import TabBar from './TabBar';
@@ -25,6 +26,7 @@ const BACK = Platform.select({
 
 export default function Tabs() {
   const isWide = useIsWide();
+  useTeamLists();
   useHeldReplyToast();
 
   return (

@@ -9,3 +9,5 @@ export const { useAgentsQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const selectAgentsQuery = api.endpoints.agents.select();

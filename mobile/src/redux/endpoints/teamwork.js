@@ -66,3 +66,5 @@ export const {
     };
   },
 });
+
+export const selectLabelsQuery = api.endpoints.labels.select();

@@ -1,25 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import { useTabBarRoom } from '../hooks/useTabBarRoom';
-import { selectIsOffline } from '../redux/connection';
 import { colors, space } from '../theme/tokens';
-import EmptyState from './EmptyState';
 import InlineError from './InlineError';
 import SkeletonRows from './SkeletonRows';
 
 const idOf = (item) => item.id;
-
-/** In place of a list that has no answer yet. Online, a failure has its own Retry above. */
-function NotLoaded({ isFetching }) {
-  const { t } = useTranslation();
-  const isOffline = useSelector(selectIsOffline);
-  if (isFetching) return <SkeletonRows />;
-  return isOffline ? <EmptyState icon={WifiOff} title={t('deviceErrors.unreachable')} /> : null;
-}
 
 /**
  * A tab's list over an RTK `query`: skeletons, `empty`, endless paging, pull to refresh and retry.
@@ -38,6 +25,7 @@ export default function PagedList({ query, empty, keyOf = idOf, onPull, ...list 
     setIsPulled(false);
   }
 
+  const loading = query.isFetching ? <SkeletonRows /> : null;
   return (
     <>
       <InlineError
@@ -61,7 +49,7 @@ export default function PagedList({ query, empty, keyOf = idOf, onPull, ...list 
         }
         onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
         onEndReachedThreshold={1}
-        ListEmptyComponent={query.currentData ? empty : <NotLoaded isFetching={query.isFetching} />}
+        ListEmptyComponent={query.currentData ? empty : loading}
         ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows count={1} /> : null}
         {...list}
       />

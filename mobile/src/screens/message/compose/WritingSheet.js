@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useLayoutEffect, useState } from 'react';
 import FormSheet from '../../../components/FormSheet';
 
 const Typing = createContext();
@@ -6,7 +6,8 @@ const Typing = createContext();
 /** Tells the `WritingSheet` around a form whether closing it would lose something typed. */
 export function useKeepTyped(hasTyped) {
   const setHasTyped = use(Typing);
-  useEffect(() => {
+  // Before the next key or tap can close the sheet.
+  useLayoutEffect(() => {
     setHasTyped(hasTyped);
     return () => setHasTyped(false);
   }, [hasTyped, setHasTyped]);

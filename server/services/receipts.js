@@ -95,7 +95,7 @@ export async function applyReceipt(change, conversation, item) {
 
 /** TikTok's echoes carry no reference of ours, so a message in doubt is known by what it says. */
 async function doubtfulPartLike({ messages }, conversation, item) {
-  for (const message of (await messages.unreadAnswers(conversation)).filter(isInDoubt).reverse()) {
+  for (const message of await messages.inDoubt(conversation.id)) {
     const part = nextPart(message, conversation.channel);
     const { file, text } = partsOf(message, conversation.channel)[part];
     if (text.trim() === item.text.trim() && Boolean(file) === item.files.length > 0)

@@ -23,6 +23,12 @@ export async function up({ table, index, addColumn, column }) {
     attempt: column.counter,
     sentAt: column.optionalInteger,
   });
+  await index(
+    'messagesFailed',
+    'messages',
+    ['conversationId', 'failureCode', 'seq'],
+    whenSet('failureCode'),
+  );
   await index('messagesByQuote', 'messages', ['quoteId'], whenSet('quoteId'));
   await index(
     'messagesByCaptionId',

@@ -31,6 +31,14 @@ export default function messages(scope) {
         .orderBy('seq')
         .execute(),
 
+    /** Replies that may or may not have gone out, latest first. */
+    inDoubt: (conversationId) =>
+      within(conversationId)
+        .where('failureCode', '=', 'outcome_unknown')
+        .orderBy('seq', 'desc')
+        .limit(1000)
+        .execute(),
+
     /** The message that a conversation's row shows. */
     newest: (conversationId) =>
       within(conversationId)

@@ -8,9 +8,16 @@ async function waitWhile(isBusy) {
 
 /**
  * On close, lets the requests in flight finish and then cuts every connection. Node would wait a
- * minute for those that a browser opened ahead of need and never used.
+ * minute for those that a browser opened ahead of need and never used, and for ever for one that
+ * asked for a socket too late, which its own `closeAllConnections` no longer knows.
  */
 export function closePromptly(app) {
+  const connections = new Set();
+  app.server.on('connection', (connection) => {
+    connections.add(connection);
+    connection.once('close', () => connections.delete(connection));
+  });
+
   let inFlight = 0;
   app.server.on('request', (_request, response) => {
     inFlight += 1;
@@ -20,7 +27,7 @@ export function closePromptly(app) {
   app.addHook('preClose', async () => {
     await waitWhile(() => inFlight > 0);
     // Later in the same turn Fastify stops listening, so nothing new gets in.
-    setImmediate(() => app.server.closeAllConnections());
+    setImmediate(() => connections.forEach((connection) => connection.destroy()));
   });
 }
 

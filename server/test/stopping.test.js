@@ -1,6 +1,8 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { expect, test, vi } from 'vitest';
-import { openShop } from './support/index.js';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { openShop, until } from './support/index.js';
 import { gate } from './support/messages.js';
 
 /** Stops the server while a change waits whose sender has gone, then starts it again. */
@@ -57,4 +59,25 @@ test('a stop finishes a frame whose socket has closed', async () => {
   });
 
   expect((await shop.mai.messages(id)).at(-1).text).toBe('Call her');
+});
+
+test('a socket that is opened during a stop does not hold it up', async () => {
+  const shop = await openShop();
+  const held = gate();
+  vi.spyOn(shop.server.context.store, 'change').mockImplementationOnce(() => held.wait());
+  const renaming = shop.mai.patch('/me', { displayName: 'Mai Nguyễn' });
+  await held.reached;
+
+  const stopping = shop.stopServer();
+  await until(async () => (await shop.anyone.get('/health')).status === 503);
+  const wire = connect({ port: new URL(shop.url).port, host: '127.0.0.1', allowHalfOpen: true });
+  onTestFinished(() => wire.destroy());
+  wire.write(
+    'GET /socket HTTP/1.1\r\nHost: x\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n\r\n',
+  );
+  const [answer] = await once(wire, 'data');
+  held.open();
+
+  await Promise.all([stopping, renaming]);
+  expect(String(answer)).toContain('503');
 });

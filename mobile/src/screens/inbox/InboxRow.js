@@ -14,6 +14,7 @@ import Tappable from '../../components/Tappable';
 import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
 import { shortMoment } from '../../i18n/dates';
+import { selectMessages } from '../../redux/messages';
 import { selectOnScreenConversationId } from '../../redux/presence';
 import { selectQueue } from '../../redux/sendQueue';
 import { colors, space } from '../../theme/tokens';
@@ -25,13 +26,15 @@ import { previewOf } from '../message/kinds';
 import RowLabels from './RowLabels';
 import Wait, { useWait } from './Wait';
 
-/** What this agent has written in a chat and the server does not have, with the word for it. */
+/** What was written in a chat and has not reached the customer, with the word for it. */
 function selectUnsent(state, id) {
   // The open chat is left out, so that typing in it redraws no row.
   if (selectOnScreenConversationId(state) === id) return null;
   const queued = selectQueue(state).find(({ conversationId }) => conversationId === id);
   if (queued)
     return { word: queued.problem ? 'inbox.notSent' : 'message.sending', text: queued.body.text };
+  const last = selectMessages(state, id).findLast(({ kind }) => kind === 'message');
+  if (last?.state === 'failed') return { word: 'inbox.notSent', text: last.text };
   const text = selectDraftText(state, id);
   return text ? { word: 'inbox.draft', text } : null;
 }

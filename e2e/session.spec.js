@@ -25,6 +25,8 @@ async function expireWithDraft({ phoneOf, shop }) {
   await messageBox(page).fill('Your address is 12 Le Loi');
   shop.passTime(31 * DAY);
   await expect(page.getByRole('alert')).toContainText('Your sign-in has ended');
+  // The address follows a moment later; a reload before that would ask for the chat again.
+  await expect(page).not.toHaveURL(/conversations/);
   return page;
 }
 

@@ -53,6 +53,8 @@ export const test = base.extend({
       await expect(page.getByRole('tab', { name: 'Inbox' })).toBeVisible();
       return page;
     });
+    for (const page of contexts.flatMap((context) => context.pages()))
+      await page.unrouteAll({ behavior: 'ignoreErrors' });
     await Promise.all(contexts.map((context) => context.close()));
     expect(crashes).toEqual([]);
   },

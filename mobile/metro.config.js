@@ -4,6 +4,12 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders.push(path.join(__dirname, '../rules'));
 
+// In a browser a module runs when it is first used, which shortens the start. On a phone some must
+// run at once, to take the notification or background task that the app was started for.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 config.resolver.resolveRequest = (context, name, platform) => {
   // Paper draws its own icons from an icon font. Ours come from Lucide.
   if (name === '@react-native-vector-icons/material-design-icons')

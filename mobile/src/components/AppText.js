@@ -1,4 +1,4 @@
-import { Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { faces, type } from '../theme/fonts';
 import { colors } from '../theme/tokens';
 
@@ -14,12 +14,22 @@ export default function AppText({
   style,
   ...props
 }) {
-  const look = [type[variant], { color: colors[color] }, face && { fontFamily: faces[face] }];
   return (
     <Text
       maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...props}
-      style={[look, centered && { textAlign: 'center' }, style]}
+      style={[variants[variant], inks[color], families[face], centered && styles.centered, style]}
     />
   );
 }
+
+// In a browser these become classes, where plain objects would be set anew on every text.
+const sheetOf = (property, values) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(values).map(([key, value]) => [key, { [property]: value }])),
+  );
+
+const variants = StyleSheet.create(type);
+const inks = sheetOf('color', colors);
+const families = sheetOf('fontFamily', faces);
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

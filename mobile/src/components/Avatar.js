@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { serverUrl } from '../device/serverUrl';
 import { initialsOf } from '../i18n/initials';
@@ -7,7 +8,7 @@ import AppText from './AppText';
 import ChannelMark from './ChannelMark';
 
 /** Initials in a circle, under an agent's `photo` once it loads, with the channel's badge when one is given. */
-export default function Avatar({ name, photo, size = 52, channel, ring }) {
+function Avatar({ name, photo, size = 52, channel, ring }) {
   return (
     <View aria-hidden style={[styles.circle, ring && styles.ring, { width: size, height: size }]}>
       <AppText
@@ -29,6 +30,8 @@ export default function Avatar({ name, photo, size = 52, channel, ring }) {
     </View>
   );
 }
+
+export default memo(Avatar);
 
 const styles = StyleSheet.create({
   circle: {

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { channelLimits } from '../../../rules/channels.js';
-import { useChannelsQuery } from '../redux/endpoints/channels';
+import { selectChannelsQuery } from '../redux/endpoints/channels';
 import { radius, space, tones } from '../theme/tokens';
 import AppText from './AppText';
 import ChannelMark from './ChannelMark';
@@ -39,7 +40,7 @@ function Notice({ account: { kind, name, problem, removed } }) {
 
 /** A banner for every account with a problem, or with `accountId` for that one, removed or ailing. */
 export default function ChannelHealth({ accountId }) {
-  const { data: accounts = [] } = useChannelsQuery();
+  const { data: accounts = [] } = useSelector(selectChannelsQuery);
   const isFocused = useIsFocused();
   const shown = accounts.filter(({ id, problem, removed }) =>
     accountId ? id === accountId && (problem || removed) : problem,

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { colors } from '../theme/tokens';
 
 // A browser would squeeze a drawing beside a long text.
 const RIGID = { flexShrink: 0 };
 
 /** A Lucide drawing in our stroke. `color` is a key of `colors`, or a value from `tones`. */
-export default function Icon({ of: Drawing, size = 22, color = 'soft' }) {
+function Icon({ of: Drawing, size = 22, color = 'soft' }) {
   return (
     <Drawing
       size={size}
@@ -15,3 +16,5 @@ export default function Icon({ of: Drawing, size = 22, color = 'soft' }) {
     />
   );
 }
+
+export default memo(Icon);

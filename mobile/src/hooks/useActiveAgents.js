@@ -1,9 +1,10 @@
 import { useMemo } from 'react';
-import { useAgentsQuery } from '../redux/endpoints/agents';
+import { useSelector } from 'react-redux';
+import { selectAgentsQuery } from '../redux/endpoints/agents';
 
 /** The agents who can be given a chat or mentioned, by name. */
 export function useActiveAgents() {
-  const { data } = useAgentsQuery();
+  const { data } = useSelector(selectAgentsQuery);
   return useMemo(
     () =>
       (data ?? [])

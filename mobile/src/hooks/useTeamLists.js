@@ -1,10 +1,13 @@
 import { useAgentsQuery } from '../redux/endpoints/agents';
-import { useLabelsQuery } from '../redux/endpoints/teamwork';
+import { useChannelsQuery } from '../redux/endpoints/channels';
+import { useLabelsQuery, useSavedRepliesQuery } from '../redux/endpoints/teamwork';
 
 const QUIETLY = { selectFromResult: () => ({}) };
 
-/** Keeps the agents and labels loaded. A query of its own in every row and bubble would slow lists. */
+/** Keeps the team's short lists loaded. A query of its own in every row and chat would slow them. */
 export function useTeamLists() {
   useAgentsQuery(undefined, QUIETLY);
+  useChannelsQuery(undefined, QUIETLY);
   useLabelsQuery(undefined, QUIETLY);
+  useSavedRepliesQuery(undefined, QUIETLY);
 }

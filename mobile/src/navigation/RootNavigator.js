@@ -3,7 +3,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectMe } from '../redux/session';
-import EntryScreen from '../screens/signIn/EntryScreen';
 import { navigationTheme } from '../theme/libraries';
 import { covering } from './covering';
 import { pushedScreens, tabScreens } from './screens';
@@ -58,12 +57,20 @@ export default function RootNavigator({ onReady }) {
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            {pushedScreens.map(({ name, component }) => (
-              <Stack.Screen key={name} name={name} component={component} getId={idOf} />
+            {pushedScreens.map(({ name, load }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={() => load().default}
+                getId={idOf}
+              />
             ))}
           </>
         ) : (
-          <Stack.Screen name="SignIn" component={EntryScreen} />
+          <Stack.Screen
+            name="SignIn"
+            getComponent={() => require('../screens/signIn/EntryScreen').default}
+          />
         )}
       </Stack.Navigator>
     </NavigationContainer>

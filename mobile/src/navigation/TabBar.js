@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../components/AppText';
@@ -8,10 +9,40 @@ import { useInboxCountsQuery } from '../redux/endpoints/teamwork';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import { tabScreens } from './screens';
 
+const Tab = memo(function Tab({ name, icon, params, count, isCurrent, isRail, navigation }) {
+  const { t } = useTranslation();
+  const ink = isCurrent ? 'accent' : 'muted';
+
+  return (
+    <Tappable
+      role="tab"
+      aria-label={t(`tabs.${name}`)}
+      accessibilityHint={count ? t('inbox.unread', { count }) : undefined}
+      aria-selected={isCurrent}
+      onPress={() => navigation.navigate(name, params)}
+      style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
+    >
+      <Icon of={icon} size={23} color={ink} />
+      <AppText
+        variant="tiny"
+        face={isCurrent ? 'bold' : undefined}
+        color={ink}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {t(`tabs.${name}`)}
+      </AppText>
+      {count ? <CountBadge count={count} style={styles.badge} /> : null}
+    </Tappable>
+  );
+});
+
 /** Floats at the bottom of a phone, and is a rail down the side of a wide screen. */
 export default function TabBar({ state, navigation, insets, isRail }) {
-  const { t } = useTranslation();
-  const unread = useInboxCountsQuery({ status: 'active' }).data?.unread;
+  const { unread } = useInboxCountsQuery(
+    { status: 'active' },
+    { selectFromResult: ({ data }) => ({ unread: data?.unread }) },
+  );
   const look = isRail
     ? [styles.rail, { paddingTop: insets.top + space.sm, paddingLeft: insets.left }]
     : [styles.bar, { paddingBottom: insets.bottom }];
@@ -19,34 +50,15 @@ export default function TabBar({ state, navigation, insets, isRail }) {
   return (
     <View style={!isRail && styles.floor}>
       <View role="tablist" style={look}>
-        {tabScreens.map(({ name, icon }, index) => {
-          const isCurrent = index === state.index;
-          const ink = isCurrent ? 'accent' : 'muted';
-          const count = name === 'Inbox' && unread;
-          return (
-            <Tappable
-              key={name}
-              role="tab"
-              aria-label={t(`tabs.${name}`)}
-              accessibilityHint={count ? t('inbox.unread', { count }) : undefined}
-              aria-selected={isCurrent}
-              onPress={() => navigation.navigate(name, state.routes[index].params)}
-              style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
-            >
-              <Icon of={icon} size={23} color={ink} />
-              <AppText
-                variant="tiny"
-                face={isCurrent ? 'bold' : undefined}
-                color={ink}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-              >
-                {t(`tabs.${name}`)}
-              </AppText>
-              {count ? <CountBadge count={count} style={styles.badge} /> : null}
-            </Tappable>
-          );
-        })}
+        {tabScreens.map(({ name, icon }, index) => (
+          <Tab
+            key={name}
+            {...{ name, icon, isRail, navigation }}
+            params={state.routes[index].params}
+            count={name === 'Inbox' && unread}
+            isCurrent={index === state.index}
+          />
+        ))}
       </View>
     </View>
   );

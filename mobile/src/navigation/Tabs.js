@@ -35,8 +35,8 @@ export default function Tabs() {
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
       tabBar={(props) => <TabBar {...props} isRail={isWide} />}
     >
-      {tabScreens.map(({ name, component }) => (
-        <Tab.Screen key={name} name={name} component={component} />
+      {tabScreens.map(({ name, load }) => (
+        <Tab.Screen key={name} name={name} getComponent={() => load().default} />
       ))}
     </Tab.Navigator>
   );

@@ -9,3 +9,5 @@ export const { useChannelsQuery } = api.injectEndpoints({
     }),
   }),
 });
+
+export const selectChannelsQuery = api.endpoints.channels.select();

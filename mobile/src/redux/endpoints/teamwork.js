@@ -68,3 +68,4 @@ export const {
 });
 
 export const selectLabelsQuery = api.endpoints.labels.select();
+export const selectSavedRepliesQuery = api.endpoints.savedReplies.select();

@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -15,7 +16,7 @@ const KINDS = [
 ];
 
 /** Reply or Note, and beside them whoever else is in the chat. */
-export default function ComposerTabs({ conversationId, kind: chosen, onChange }) {
+function ComposerTabs({ conversationId, kind: chosen, onChange }) {
   const { t } = useTranslation();
   const company = useCompany(conversationId);
 
@@ -44,6 +45,8 @@ export default function ComposerTabs({ conversationId, kind: chosen, onChange })
     </View>
   );
 }
+
+export default memo(ComposerTabs);
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.sm },

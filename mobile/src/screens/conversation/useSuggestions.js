@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { agentsToMention, finishMention } from '../../../../rules/notes.js';
 import { fillSavedReply, savedRepliesFor } from '../../../../rules/savedReplies.js';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
-import { useSavedRepliesQuery } from '../../redux/endpoints/teamwork';
+import { selectSavedRepliesQuery } from '../../redux/endpoints/teamwork';
 import { selectMe } from '../../redux/session';
 
 const MOST = 20;
@@ -12,7 +12,7 @@ const MOST = 20;
 export function useSuggestions({ kind, text, setText }, customer) {
   const me = useSelector(selectMe);
   const colleagues = useActiveAgents().filter(({ id }) => id !== me?.id);
-  const { data: replies = [] } = useSavedRepliesQuery();
+  const { data: replies = [] } = useSelector(selectSavedRepliesQuery);
   // A place in the list, or null once dismissed, which lasts until the text changes.
   const [moved, setMoved] = useState({ text: null, at: 0 });
   const at = moved.text === text ? moved.at : 0;

@@ -1,5 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import ChannelHealth from '../../components/ChannelHealth';
@@ -14,7 +14,7 @@ import InboxList from './InboxList';
 import InboxNotices from './InboxNotices';
 import { withSearch } from './useInbox';
 
-export default function InboxPane({ chosenId, onOpen }) {
+function InboxPane({ chosenId, onOpen }) {
   const { t } = useTranslation();
   const filters = useSelector(selectInboxFilters);
   const [typed, setTyped] = useState('');
@@ -47,3 +47,5 @@ export default function InboxPane({ chosenId, onOpen }) {
     </>
   );
 }
+
+export default memo(InboxPane);

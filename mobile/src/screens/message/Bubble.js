@@ -22,28 +22,37 @@ function contentOf({ content, template, askPhone }) {
   return askPhone ? { type: 'phoneRequest' } : content;
 }
 
-function Parts({ message, customerName, look, onLongPress, onJump }) {
-  const { t } = useTranslation();
-  const { text, attachments, referral, conversationId } = message;
+/** What a message answers. It leads to that message when that is loaded. */
+function Answered({ message, customerName, onLongPress, onJump }) {
   const quoteId = message.quote?.id ?? message.quoteId;
-  const quoted = useSelector(
-    (state) => quoteId && selectMessages(state, conversationId).find(({ id }) => id === quoteId),
+  const quoted = useSelector((state) =>
+    selectMessages(state, message.conversationId).find(({ id }) => id === quoteId),
   );
   const quote = message.quote ?? (quoted && asQuote(quoted));
-  const content = contentOf(message);
-  // A quote leads to its message when that is loaded.
-  const QuoteFrame = quoted ? Tappable : View;
+  const Frame = quoted ? Tappable : View;
   const jump = quoted && { onPress: () => onJump(quoteId), onLongPress };
 
-  if (message.deletedAt) return <Remark icon={Ban} text={t('message.deleted')} />;
+  return quote ? (
+    <Frame {...jump} style={styles.quote}>
+      <Quote quote={quote} customerName={customerName} />
+    </Frame>
+  ) : null;
+}
+
+function Deleted() {
+  const { t } = useTranslation();
+  return <Remark icon={Ban} text={t('message.deleted')} />;
+}
+
+function Parts({ message, customerName, look, onLongPress, onJump }) {
+  const { text, attachments, referral, quote, quoteId } = message;
+  const content = contentOf(message);
+
+  if (message.deletedAt) return <Deleted />;
   return (
     <>
       {referral ? <Referral referral={referral} /> : null}
-      {quote ? (
-        <QuoteFrame {...jump} style={styles.quote}>
-          <Quote quote={quote} customerName={customerName} />
-        </QuoteFrame>
-      ) : null}
+      {quote || quoteId ? <Answered {...{ message, customerName, onLongPress, onJump }} /> : null}
       {attachments.map((attachment, at) => (
         // The list reuses rows, and a picture's or player's state must not pass to another message.
         <Attachment key={`${message.clientId ?? message.id}.${at}`} attachment={attachment} />

@@ -16,33 +16,39 @@ function piecesOf(text) {
   return [...pieces, { words: text.slice(at) }];
 }
 
-/** Text whose web and e-mail addresses open. Other props are `AppText`'s. */
-export default function LinkedText({ text, linkColor = 'accent', onLongPress, ...props }) {
+function Link({ words, href, color, onLongPress }) {
   const open = useOpenLink();
-  const pieces = useMemo(() => piecesOf(text), [text]);
 
-  const follow = (href) => (event) => {
-    // In a browser the piece is a real link, which would replace the app.
+  function follow(event) {
+    // In a browser this is a real link, which would replace the app.
     event?.preventDefault();
     open(href);
-  };
+  }
+
+  return (
+    <Text
+      role="link"
+      href={href}
+      onPress={follow}
+      onLongPress={onLongPress}
+      style={[styles.link, { color: colors[color] }]}
+    >
+      {words}
+    </Text>
+  );
+}
+
+/** Text whose web and e-mail addresses open. Other props are `AppText`'s. */
+export default function LinkedText({ text, linkColor = 'accent', onLongPress, ...props }) {
+  const pieces = useMemo(() => piecesOf(text), [text]);
 
   return (
     <AppText {...props}>
-      {pieces.map(({ words, href }, at) =>
-        href ? (
-          <Text
-            key={at}
-            role="link"
-            href={href}
-            onPress={follow(href)}
-            onLongPress={onLongPress}
-            style={[styles.link, { color: colors[linkColor] }]}
-          >
-            {words}
-          </Text>
+      {pieces.map((piece, at) =>
+        piece.href ? (
+          <Link key={at} {...piece} color={linkColor} onLongPress={onLongPress} />
         ) : (
-          words
+          piece.words
         ),
       )}
     </AppText>

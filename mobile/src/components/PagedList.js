@@ -1,10 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
+import { usePaced } from '../hooks/usePaced';
 import { useTabBarRoom } from '../hooks/useTabBarRoom';
 import { colors, space } from '../theme/tokens';
 import InlineError from './InlineError';
+import LongList from './LongList';
 import SkeletonRows from './SkeletonRows';
+
+// In a browser the list loses its place if it has to correct it again within 100 ms.
+const SCROLLED_PACE_MS = 150;
 
 const idOf = (item) => item.id;
 
@@ -14,6 +18,8 @@ const idOf = (item) => item.id;
  */
 export default function PagedList({ query, empty, keyOf = idOf, onPull, ...list }) {
   const [isPulled, setIsPulled] = useState(false);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const data = usePaced(list.data, isScrolled ? SCROLLED_PACE_MS : 0);
   const paddingBottom = useTabBarRoom();
   // At the top it holds the first place and not the row in it, so that a new row shows.
   const keyAt = useCallback((item, index) => (index === 0 ? 'first' : keyOf(item)), [keyOf]);
@@ -34,7 +40,7 @@ export default function PagedList({ query, empty, keyOf = idOf, onPull, ...list 
         onRetry={query.refetch}
         style={styles.error}
       />
-      <FlashList
+      <LongList
         keyExtractor={keyAt}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom }}
@@ -51,7 +57,9 @@ export default function PagedList({ query, empty, keyOf = idOf, onPull, ...list 
         onEndReachedThreshold={1}
         ListEmptyComponent={query.currentData ? empty : loading}
         ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows count={1} /> : null}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         {...list}
+        data={data}
       />
     </>
   );

@@ -1,6 +1,5 @@
-import { selectConversation } from './conversations';
-import { selectMessages } from './messages';
 import { selectOnScreenConversationId } from './presence';
+import { selectSeenSeq } from './seen';
 import { queuedMessageResent, selectQueue } from './sendQueue';
 
 /** A queued reply that a colleague overtook, which waits for "Send anyway" or "Discard". */
@@ -12,14 +11,6 @@ export const selectHeldElsewhere = (state) =>
   selectHeldReplies(state).filter(
     ({ conversationId }) => conversationId !== selectOnScreenConversationId(state),
   );
-
-/** The last message of a chat that this device has had to show. */
-const selectSeenSeq = (state, conversationId) =>
-  selectMessages(state, conversationId).at(-1)?.seq ??
-  selectConversation(state, conversationId)?.lastSeq;
-
-export const currentSeenSeq = (conversationId) => (_dispatch, getState) =>
-  selectSeenSeq(getState(), conversationId);
 
 /** Sends a held reply. Those queued behind it are not held again for the same answer. */
 export const sendAnyway = (held) => (dispatch, getState) => {

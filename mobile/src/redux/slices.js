@@ -8,6 +8,7 @@ import { presenceSlice } from './presence';
 import { pushDeviceSlice } from './pushDevice';
 import { quotingSlice } from './quoting';
 import { savedQueriesSlice } from './savedQueries';
+import { seenSlice } from './seen';
 import { sendQueueSlice, withFileAddress } from './sendQueue';
 import { cacheWiped, sessionSlice, writingWiped } from './session';
 import { toastSlice } from './toast';
@@ -28,6 +29,7 @@ export const slices = [
   { slice: inboxFiltersSlice, stored: true, wipedBy: writingWiped },
   { slice: quotingSlice, records: 'byConversation', wipedBy: writingWiped },
   { slice: presenceSlice },
+  { slice: seenSlice },
   { slice: languageSlice, stored: true },
   { slice: pushDeviceSlice, stored: true },
   { slice: toastSlice },

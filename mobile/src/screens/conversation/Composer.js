@@ -10,8 +10,8 @@ import GrowingInput from '../../components/GrowingInput';
 import IconButton from '../../components/IconButton';
 import InlineError from '../../components/InlineError';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
-import { currentSeenSeq } from '../../redux/heldReplies';
 import { sendReply } from '../../redux/quoting';
+import { currentSeenSeq } from '../../redux/seen';
 import { sendMessage } from '../../redux/sendQueue';
 import { type } from '../../theme/fonts';
 import { colors, radius, space, tones } from '../../theme/tokens';
@@ -54,7 +54,8 @@ export default function Composer({ conversation }) {
   }
 
   function send() {
-    if (problem) return;
+    // With saved replies on offer, the box holds a shortcut, which must not reach the customer.
+    if (problem || (!isNote && suggestions.onKey('Enter'))) return;
     if (!isNote) return reply({ text }, undefined, () => fill(''));
     dispatch(sendMessage(conversation.id, { kind, text, mentions: mentionedIn(text, agents) }));
     fill('');
@@ -121,7 +122,12 @@ export default function Composer({ conversation }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.md, paddingBottom: space.md, backgroundColor: colors.composer },
+  bar: {
+    flexShrink: 1,
+    paddingHorizontal: space.md,
+    paddingBottom: space.md,
+    backgroundColor: colors.composer,
+  },
   problem: { marginBottom: space.sm },
   field: {
     flexDirection: 'row',

@@ -5,6 +5,7 @@ import ChannelHealth from '../../components/ChannelHealth';
 import Header from '../../components/Header';
 import InlineError from '../../components/InlineError';
 import SkeletonRows from '../../components/SkeletonRows';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { selectConversation } from '../../redux/conversations';
 import { useConversationQuery } from '../../redux/endpoints/conversations';
 import { space } from '../../theme/tokens';
@@ -17,7 +18,8 @@ import { useViewing } from './usePresence';
 /** A whole chat, as a screen with `back` or beside the Inbox. Key it by its conversation. */
 export default function ConversationPane({ conversationId, back, onLeave }) {
   const conversation = useSelector((state) => selectConversation(state, conversationId));
-  const { error, refetch } = useConversationQuery(conversationId);
+  const skip = !useHasPainted() && Boolean(conversation);
+  const { error, refetch } = useConversationQuery(conversationId, { skip });
   const stopReading = useMarkRead(conversation);
   useViewing(conversation?.id ?? null);
 

@@ -1,22 +1,30 @@
-import { FlashList } from '@shopify/flash-list';
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useCallback, useState } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import IconButton from '../../components/IconButton';
 import InlineError from '../../components/InlineError';
+import LongList from '../../components/LongList';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
-import { colors, radius, space } from '../../theme/tokens';
+import { space } from '../../theme/tokens';
 import TimelineRow from './TimelineRow';
+import ToNewest from './ToNewest';
 import { useFollowEnd } from './useFollowEnd';
 import { useTimeline } from './useTimeline';
 
-const FROM_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const FROM_THE_END = { startRenderingFromBottom: true };
 
 // A queued message keeps its row when the server's copy replaces it.
-const keyOf = (message) => message.clientId ?? message.id;
-const kindOf = (message) => message.kind;
+const keyOf = ({ message }) => message.clientId ?? message.id;
+const kindOf = ({ message }) => message.kind;
+
+/** The same object for as long as nothing in it changes, so that the list redraws no other row. */
+const rowOf = weakMapMemoize((message, previous, next, isFirstUnread) => ({
+  message,
+  previous,
+  next,
+  isFirstUnread,
+}));
 
 /** The first message that was unread when the chat came on screen. It stays marked once read. */
 function useFirstUnread({ unreadCount, readSeq }, messages) {
@@ -29,35 +37,37 @@ function useFirstUnread({ unreadCount, readSeq }, messages) {
 export default function Timeline({ conversation }) {
   const { t } = useTranslation();
   const { messages, isLoading, error, retry, loadOlder } = useTimeline(conversation.id);
-  const { list, onResize, isAway, toEnd } = useFollowEnd(messages);
+  const { list, onResize, toEnd } = useFollowEnd(conversation.id, messages);
   const firstUnread = useFirstUnread(conversation, messages);
 
-  const { ref } = list;
-  const jumpTo = useCallback(
-    (id) => {
-      const index = messages.findIndex((message) => message.id === id);
-      ref.current.scrollToIndex({ index, animated: true });
-    },
-    [ref, messages],
+  const rows = useMemo(
+    () =>
+      messages.map((message, at) =>
+        rowOf(message, messages[at - 1], messages[at + 1], message === firstUnread),
+      ),
+    [messages, firstUnread],
   );
 
-  const renderRow = ({ item, index }) => (
-    <TimelineRow
-      message={item}
-      previous={messages[index - 1]}
-      next={messages[index + 1]}
-      onJump={item.quote || item.quoteId ? jumpTo : undefined}
-      isFirstUnread={item === firstUnread}
-    />
+  const { ref } = list;
+  const customerName = conversation.customer.name;
+  const renderRow = useCallback(
+    ({ item }) => {
+      function jumpTo(id) {
+        const index = ref.current.props.data.findIndex(({ message }) => message.id === id);
+        ref.current.scrollToIndex({ index, animated: true });
+      }
+      return <TimelineRow {...item} customerName={customerName} onJump={jumpTo} />;
+    },
+    [ref, customerName],
   );
 
   if (isLoading) return <ActivityIndicator aria-label={t('common.loading')} style={styles.fill} />;
   return (
     <View style={styles.fill} onLayout={onResize}>
       <InlineError error={error} onRetry={retry} style={styles.error} />
-      <FlashList
+      <LongList
         {...list}
-        data={messages}
+        data={rows}
         renderItem={renderRow}
         keyExtractor={keyOf}
         getItemType={kindOf}
@@ -67,15 +77,7 @@ export default function Timeline({ conversation }) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}
       />
-      {isAway ? (
-        <IconButton
-          icon={ArrowDown}
-          color="accent"
-          label={t('conversation.toNewest')}
-          onPress={toEnd}
-          style={styles.toEnd}
-        />
-      ) : null}
+      <ToNewest conversationId={conversation.id} messages={messages} onPress={toEnd} />
     </View>
   );
 }
@@ -84,13 +86,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   error: { margin: space.sm },
   rows: { paddingBottom: space.sm },
-  toEnd: {
-    position: 'absolute',
-    right: space.lg,
-    bottom: space.md,
-    borderWidth: 1,
-    borderColor: colors.fieldBorder,
-    borderRadius: radius.full,
-    backgroundColor: colors.card,
-  },
 });

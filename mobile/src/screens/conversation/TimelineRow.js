@@ -1,5 +1,4 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -24,10 +23,10 @@ function NewMessagesLine() {
   );
 }
 
-function TimelineRow({ isFirstUnread, ...row }) {
+export default function TimelineRow({ isFirstUnread, ...row }) {
   const { message, previous } = row;
   return (
-    <View>
+    <>
       {previous && isSameDay(previous.createdAt, message.createdAt) ? null : (
         <AppText variant="caption" face="semibold" color="muted" centered style={styles.day}>
           {dayName(message.createdAt)}
@@ -38,11 +37,9 @@ function TimelineRow({ isFirstUnread, ...row }) {
       {message.kind === 'note' ? <NoteRow note={message} /> : null}
       {message.kind === 'message' ? <MessageRow {...row} /> : null}
       {isHeld(message.queued) ? <HeldReply entry={message.queued} /> : null}
-    </View>
+    </>
   );
 }
-
-export default memo(TimelineRow);
 
 const styles = StyleSheet.create({
   day: { paddingVertical: space.md },

@@ -5,6 +5,7 @@ import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { selectIsOffline } from '../../redux/connection';
 import { useMarkReadMutation } from '../../redux/endpoints/conversations';
 import { selectMessages } from '../../redux/messages';
+import { selectLeftAt } from '../../redux/seen';
 import { selectMe } from '../../redux/session';
 
 /** Marks as read what has been on screen, when this agent's reading counts. Returns a way to stop. */
@@ -14,14 +15,17 @@ export function useMarkRead(conversation) {
   const me = useSelector(selectMe);
   const isOffline = useSelector(selectIsOffline);
   const [hasStopped, setHasStopped] = useState(false);
-  const seq = useSelector((state) => selectMessages(state, id).at(-1)?.seq);
+  const isUnread = conversation?.unreadCount > 0;
+  const seq = useSelector(
+    (state) => isUnread && (selectLeftAt(state, id) ?? selectMessages(state, id).at(-1)?.seq),
+  );
   const isOnScreen = useIsOnScreen();
   const isDue =
     isOnScreen &&
     !isOffline &&
     !hasStopped &&
     me &&
-    conversation?.unreadCount > 0 &&
+    isUnread &&
     seq > conversation.readSeq &&
     readingClearsUnread(me, conversation);
 

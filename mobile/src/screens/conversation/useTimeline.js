@@ -1,6 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useEffect, useMemo } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useLazyMessagePageQuery, useMessagePageQuery } from '../../redux/endpoints/messages';
 import { selectMessages } from '../../redux/messages';
 import { selectQueue } from '../../redux/sendQueue';
@@ -26,7 +27,9 @@ export function useTimeline(conversationId) {
     (state) => selectQueue(state).filter((entry) => entry.conversationId === conversationId),
     shallowEqual,
   );
-  const newest = useMessagePageQuery({ conversationId });
+  // What the device holds is shown first, and checked with the server afterwards.
+  const skip = !useHasPainted() && stored.length > 0;
+  const newest = useMessagePageQuery({ conversationId }, { skip });
   const [loadPage, older] = useLazyMessagePageQuery();
 
   const gapBefore = stored.findLast(
@@ -38,7 +41,8 @@ export function useTimeline(conversationId) {
 
   function loadOlder() {
     const before = gapBefore ?? stored[0]?.seq;
-    if (before > 1 && !older.isFetching && !newest.isFetching) loadPage({ conversationId, before });
+    if (before > 1 && !skip && !older.isFetching && !newest.isFetching)
+      loadPage({ conversationId, before });
   }
 
   return {

@@ -1,12 +1,11 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
-import IconButton from '../../components/IconButton';
-import { selectConversation } from '../../redux/conversations';
+import Icon from '../../components/Icon';
+import Tappable from '../../components/Tappable';
 import { colors, radius, sizes, space } from '../../theme/tokens';
 import Bubble from './Bubble';
 import MessageActions, { hasActions } from './MessageActions';
@@ -27,15 +26,14 @@ function Reactions({ emojis }) {
 }
 
 /** One message. `previous` and `next` are its neighbours, which tell where its run starts and ends. */
-function MessageRow({ message, previous, next, onJump }) {
+export default function MessageRow({ message, previous, next, customerName, onJump }) {
   const { t } = useTranslation();
-  const customerName = useSelector(
-    (state) => selectConversation(state, message.conversationId)?.customer.name ?? '',
-  );
   const [isPointedAt, setIsPointedAt] = useState(false);
   const [actingOn, setActingOn] = useState(null);
   const isOut = message.direction === 'out';
   const endsRun = !isSameRun(message, next);
+  const isMarked = isOut && (endsRun || needsOwnMark(message, next));
+  const hasReactions = message.reactions?.length > 0;
   const showActions = hasActions(message) ? () => setActingOn(message) : undefined;
 
   function hideActions() {
@@ -52,13 +50,13 @@ function MessageRow({ message, previous, next, onJump }) {
       <View
         // A browser would turn the lifted finger into a click, which closes the sheet just opened.
         onTouchEnd={(event) => actingOn && event.cancelable && event.preventDefault()}
-        style={[styles.line, isOut && styles.lineOut]}
+        style={[styles.line, isOut ? styles.lineOut : !endsRun && styles.indented]}
       >
-        {isOut ? null : (
+        {endsRun && !isOut ? (
           <View style={styles.avatar}>
-            {endsRun ? <Avatar name={customerName} size={AVATAR} /> : null}
+            <Avatar name={customerName} size={AVATAR} />
           </View>
-        )}
+        ) : null}
         <Bubble
           message={message}
           customerName={customerName}
@@ -66,34 +64,31 @@ function MessageRow({ message, previous, next, onJump }) {
           onLongPress={showActions}
           onJump={onJump}
         />
-        <View style={styles.beside}>
-          {showActions ? (
-            // Always there for a keyboard or screen reader, but drawn only when pointed at.
-            <IconButton
-              icon={Ellipsis}
-              label={t('message.actions')}
-              color={isPointedAt ? 'muted' : 'transparent'}
-              onFocus={() => setIsPointedAt(true)}
-              onBlur={() => setIsPointedAt(false)}
-              onPress={showActions}
-            />
-          ) : null}
+        {showActions ? (
+          // Always there for a keyboard or screen reader, but drawn only when pointed at.
+          <Tappable
+            aria-label={t('message.actions')}
+            onFocus={() => setIsPointedAt(true)}
+            onBlur={() => setIsPointedAt(false)}
+            onPress={showActions}
+            style={styles.beside}
+          >
+            {isPointedAt ? <Icon of={Ellipsis} color="muted" /> : null}
+          </Tappable>
+        ) : (
+          <View style={styles.beside} />
+        )}
+      </View>
+      {hasReactions || endsRun || isMarked || message.editedAt ? (
+        <View style={isOut ? styles.underOut : [styles.underIn, styles.indented]}>
+          {hasReactions ? <Reactions emojis={message.reactions.join(' ')} /> : null}
+          <MessageFooter message={message} isSigned={endsRun} isMarked={isMarked} />
         </View>
-      </View>
-      <View style={isOut ? styles.underOut : styles.underIn}>
-        {message.reactions?.length > 0 ? <Reactions emojis={message.reactions.join(' ')} /> : null}
-        <MessageFooter
-          message={message}
-          isSigned={endsRun}
-          isMarked={isOut && (endsRun || needsOwnMark(message, next))}
-        />
-      </View>
+      ) : null}
       {actingOn ? <MessageActions message={actingOn} onClose={hideActions} /> : null}
     </View>
   );
 }
-
-export default memo(MessageRow);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingBottom: 2 },
@@ -101,13 +96,9 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'flex-end', marginRight: -space.lg },
   lineOut: { flexDirection: 'row-reverse', marginLeft: space.sm, marginRight: 0 },
   avatar: { width: AVATAR + space.sm },
-  beside: {
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    width: sizes.target,
-    marginVertical: -1,
-  },
-  underIn: { alignItems: 'flex-start', marginLeft: AVATAR + space.sm },
+  indented: { marginLeft: AVATAR + space.sm },
+  beside: { alignSelf: 'center', alignItems: 'center', width: sizes.target, marginVertical: -1 },
+  underIn: { alignItems: 'flex-start' },
   underOut: { alignItems: 'flex-end', marginLeft: sizes.target },
   reactions: {
     marginTop: -space.sm,

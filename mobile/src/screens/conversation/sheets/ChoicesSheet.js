@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import Sheet from '../../../components/Sheet';
 import { useToastOnError } from '../../../hooks/useToastOnError';
 import { useUpdateConversationMutation } from '../../../redux/endpoints/conversations';
-import { currentSeenSeq } from '../../../redux/heldReplies';
+import { currentSeenSeq } from '../../../redux/seen';
 import LabelChoices from './LabelChoices';
 import MoreChoices from './MoreChoices';
 import SnoozeChoices from './SnoozeChoices';

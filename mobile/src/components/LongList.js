@@ -1,0 +1,10 @@
+import { FlashList } from '@shopify/flash-list';
+import { useHasPainted } from '../hooks/useHasPainted';
+import { rowOrder } from './rowOrder';
+
+const DRAWN_AHEAD = 250;
+
+/** A `FlashList` whose first frame holds only the rows in sight. */
+export default function LongList(props) {
+  return <FlashList drawDistance={useHasPainted() ? DRAWN_AHEAD : 0} {...rowOrder} {...props} />;
+}

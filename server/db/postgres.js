@@ -15,8 +15,14 @@ const storable = (value) => (typeof value === 'string' ? value.replaceAll('\0', 
 
 class Client extends pg.Client {
   query(text, values, ...rest) {
+    // Statements that are sent together leave in one system call.
+    const { stream } = this.connection;
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+
     if (!Array.isArray(values)) return super.query(text, values, ...rest);
-    return super.query({ text, name: statementNames.get(text) }, values.map(storable), ...rest);
+    const name = statementNames.get(text);
+    return super.query(name ? { text, name } : text, values.map(storable), ...rest);
   }
 }
 
@@ -39,7 +45,7 @@ export async function openPostgres(connectionString, log) {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
   // Compiling a query takes longer than any of ours runs.
   const onConnect = (client) => client.query('set jit = off');
-  const pool = new pg.Pool({ ...config, Client, types, onConnect });
+  const pool = new pg.Pool({ ...config, Client, types, onConnect, pipeline: true });
   const dropped = (err) => log.warn({ err }, 'a database connection dropped');
   pool.on('error', dropped);
   // The pool listens only to idle clients, and an unheard error would end the process.
@@ -59,6 +65,7 @@ export async function openPostgres(connectionString, log) {
     types: { key: sql`text collate "C"`, integer: 'bigint' },
     laneOf: (lock) => lock,
     begin: beginHolding,
+    isPipelined: true,
     searchIndex: postgresSearchIndex,
     beginSnapshot: 'begin isolation level repeatable read, read only',
     batchesOf,

@@ -6,9 +6,9 @@ import { SqliteDialect } from 'kysely';
 import { SetupError } from '../core/errors.js';
 import { sqliteSearchIndex } from './searchIndex.js';
 import { fixQueryPlans } from './sqlitePlans.js';
+import { preparingOnce } from './sqliteStatements.js';
 
 const BUSY_MS = 10_000;
-const CACHED_STATEMENTS = 1000;
 
 // Two processes turning a new file to WAL at once get SQLITE_BUSY without the busy timeout.
 async function useWal(database) {
@@ -19,20 +19,6 @@ async function useWal(database) {
       if (!error.code?.startsWith('SQLITE_BUSY') || Date.now() > deadline) throw error;
     }
   }
-}
-
-function preparingOnce(database) {
-  const statements = new Map();
-  return {
-    close: () => database.close(),
-    prepare(text) {
-      if (!statements.has(text)) {
-        if (statements.size === CACHED_STATEMENTS) statements.clear();
-        statements.set(text, database.prepare(text));
-      }
-      return statements.get(text);
-    },
-  };
 }
 
 /** A lock on a file beside the database. The system lifts it when its process dies. */
@@ -77,6 +63,8 @@ export async function openSqlite(file) {
     // One writer at a time holds the whole file, so every lock is the same lock.
     laneOf: () => 'file',
     begin: () => 'begin immediate',
+    // Every open savepoint slows each later write.
+    releasesSavepoints: true,
     signals: {
       publish: (topic, payload) => emitter.emit(topic, payload),
       subscribe: (topic, listener) => emitter.on(topic, listener),

@@ -31,7 +31,7 @@ const update = firstCompiledOnce((db, { orgId, id, ...changes }, table) =>
 );
 
 /** Adds a row to the organization and returns it whole. */
-export const insertRow = ({ db, orgId }, table, row) => insert(db, { ...row, orgId }, table);
+export const insertRow = ({ db, orgId }, table, row) => insert(db, { orgId, ...row }, table);
 
 /** The organization's row with these values in a unique key. A missing value matches nothing. */
 export const rowWhere = async ({ db, orgId }, table, columns) =>
@@ -39,6 +39,6 @@ export const rowWhere = async ({ db, orgId }, table, columns) =>
 
 /** Writes `changes` to a row with a `version`, raises it, and returns the row as it now stands. */
 export async function updateVersioned({ db, orgId }, table, row, changes) {
-  const { version } = await update(db, { ...changes, orgId, id: row.id }, table);
+  const { version } = await update(db, { orgId, id: row.id, ...changes }, table);
   return { ...row, ...changes, version };
 }

@@ -7,12 +7,13 @@ import { announce } from './records.js';
 const isCurrent = (conversation, id) =>
   Object.values(JSON.parse(conversation.address)).flat().includes(id);
 
-/** The conversation with a sender on an account, if there is one. */
-export async function findConversation({ conversations }, account, { ids: [surest, ...others] }) {
-  const known = await conversations.byIdentity(account.id, surest);
+/** The conversation with a sender on an account, if there is one, as `byIdentity` gives it. */
+export async function findConversation({ conversations }, account, sender, messageExternalId) {
+  const [surest, ...others] = sender.ids;
+  const known = await conversations.byIdentity(account.id, surest, messageExternalId);
   if (known) return known;
   for (const id of others) {
-    const found = await conversations.byIdentity(account.id, id);
+    const found = await conversations.byIdentity(account.id, id, messageExternalId);
     // A number that its owner gave up, under a user id we never saw, is somebody else now.
     if (found && isCurrent(found, id)) return found;
   }

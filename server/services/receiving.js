@@ -7,8 +7,8 @@ import { changeConversation } from './timeline.js';
 import { appendFromCustomer } from './waiting.js';
 
 async function storeMessage(change, account, known, item) {
-  const repeated = known && (await change.messages.byExternalId(known.id, item.externalId));
-  if (repeated) return fillPlaceholder(change, known, repeated, item);
+  if (known?.knownMessageId)
+    return fillPlaceholder(change, known, await change.messages.get(known.knownMessageId), item);
 
   const met = known ?? (await meetSender(change, account, item.customer));
   const conversation = await learnAboutSender(change, met, item.customer, item.ownPhone);
@@ -32,7 +32,7 @@ async function storeReaction(change, account, conversation, item) {
 
 async function storeItem(change, account, item) {
   if (item.kind === 'newIds') return followNewIds(change, account, item);
-  const known = await findConversation(change, account, item.customer);
+  const known = await findConversation(change, account, item.customer, item.externalId);
   // An edit from a stranger is all that we have of their first message.
   const isFirstWord = !known && item.kind === 'edit' && !item.isEcho;
   if (item.kind === 'message' || isFirstWord) return storeMessage(change, account, known, item);

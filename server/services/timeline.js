@@ -45,7 +45,7 @@ export async function changeMessage({ messages, events }, message, changes) {
  */
 export async function appendMessage(change, conversation, fields, effects = {}) {
   const seq = conversation.lastSeq + 1;
-  const message = await change.messages.add({ ...fields, conversationId: conversation.id, seq });
+  const message = await change.messages.add({ conversationId: conversation.id, seq, ...fields });
   const shownInRow = message.kind === 'message' && {
     lastMessageAt: change.now,
     ...previewOf(message),

@@ -18,7 +18,7 @@ async function openForCustomer(change, conversation) {
  * keeps the message and stays closed and silent.
  */
 export async function appendFromCustomer(change, conversation, fields, effects) {
-  const message = { ...fields, direction: 'in', state: 'received' };
+  const message = { direction: 'in', state: 'received', ...fields };
   if (conversation.spam) {
     const readSeq = conversation.lastSeq + 1;
     return appendMessage(change, conversation, message, { readSeq, ...effects });
@@ -35,7 +35,7 @@ export function appendAnswer(change, conversation, fields, effects) {
   return appendMessage(
     change,
     conversation,
-    { ...fields, direction: 'out' },
+    { direction: 'out', ...fields },
     { unreadCount: 0, readSeq: conversation.lastSeq + 1, waitingSince: null, ...effects },
   );
 }

@@ -31,3 +31,68 @@ test('a change that fails leaves nothing behind and costs those that share its c
   expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   expect(stored.map((customer) => customer?.name)).toEqual(['1', undefined, '3']);
 });
+
+const note = (conversationId, seq, text) => ({
+  conversationId,
+  seq,
+  text,
+  kind: 'note',
+  direction: 'out',
+  state: 'sent',
+});
+
+test('a write that fails as the last step of a change fails just that change, events included', async () => {
+  const shop = await openShop();
+  const { id } = await shop.chat('telegram');
+  const { store } = shop.server.context;
+  const orgId = shop.organization.id;
+  const add = (seq, text) =>
+    store.change(orgId, async ({ messages, events }) => {
+      events.add('noted', text);
+      await messages.add(note(id, seq, text));
+    });
+
+  await expect(add(1, 'clash alone')).rejects.toThrow(/unique/i);
+  const outcomes = await Promise.allSettled([
+    add(2, 'first'),
+    add(2, 'clash'),
+    add(3, 'second'),
+    add(3, 'last clash'),
+  ]);
+  const noted = (await store.read(orgId).events.after(0, 100)).filter(
+    ({ type }) => type === 'noted',
+  );
+
+  expect(outcomes.map(({ reason }) => /unique/i.test(reason))).toEqual([false, true, false, true]);
+  expect((await shop.mai.messages(id)).map(({ text }) => text)).toEqual([
+    'Hello',
+    'first',
+    'second',
+  ]);
+  expect(noted.map(({ data }) => JSON.parse(data))).toEqual(['first', 'second']);
+});
+
+test('no change is acknowledged when the events of its commit cannot be stored', async () => {
+  const shop = await openShop();
+  const { id } = await shop.chat('telegram');
+  const change = shop.server.context.store.change(
+    shop.organization.id,
+    async ({ messages, events }) => {
+      await messages.add(note(id, 2, 'lost with its event'));
+      events.add(null);
+    },
+  );
+
+  await expect(change).rejects.toThrow(/null/i);
+  expect(await shop.mai.messages(id)).toHaveLength(1);
+});
+
+test('a new message is given back just as it is stored', async () => {
+  const shop = await openShop();
+  const { id } = await shop.chat('telegram');
+
+  await shop.server.context.store.change(shop.organization.id, async ({ messages }) => {
+    const added = await messages.add({ ...note(id, 2, 'Hi'), sentBy: undefined });
+    expect(added).toStrictEqual(await messages.get(added.id));
+  });
+});

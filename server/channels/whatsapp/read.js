@@ -62,7 +62,7 @@ function readMessage(message, contacts) {
   }
   const amendment = readAmendment(message);
   if (amendment) return { ...base, ...amendment };
-  return { ...base, kind: 'message', ...wholeMessage(message), referral: referralOf(message) };
+  return { kind: 'message', ...base, ...wholeMessage(message), referral: referralOf(message) };
 }
 
 /** What the shop typed in the WhatsApp Business app. Our own sends get statuses, never echoes. */
@@ -100,7 +100,7 @@ function readChange({ field, value }) {
     ...eachOf(traffic.messages, (message) => readMessage(message, contacts)),
     ...eachOf(traffic.message_echoes, (echo) => readEcho(echo, contacts)),
     ...eachOf(traffic.statuses, (status) => readStatus(status, contacts)),
-  ].map((item) => ({ ...item, account }));
+  ].map((item) => ({ account, ...item }));
 }
 
 export const read = reader((payload) =>

@@ -1,7 +1,7 @@
 import { newId } from '../rows.js';
 
 export const unsealAccount = (vault, row) =>
-  row && { ...row, settings: vault.open(row.sealedSettings) };
+  row && { settings: vault.open(row.sealedSettings), ...row };
 
 export default function channelAccounts({ db, orgId, now, vault }) {
   const all = () => db.selectFrom('channelAccounts').selectAll().where('orgId', '=', orgId);

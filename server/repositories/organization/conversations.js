@@ -24,11 +24,19 @@ const byId = firstCompiledOnce((db, { orgId, id }) =>
   rowsOf(db, orgId).where('conversations.id', '=', id),
 );
 
-const byIdentity = firstCompiledOnce((db, { orgId, accountId, externalId }) =>
+const byIdentity = firstCompiledOnce((db, { orgId, accountId, externalId, messageExternalId }) =>
   rowsOf(db, orgId)
     .innerJoin('identities', 'identities.conversationId', 'conversations.id')
     .where('identities.accountId', '=', accountId)
-    .where('identities.externalId', '=', externalId),
+    .where('identities.externalId', '=', externalId)
+    .select((eb) =>
+      eb
+        .selectFrom('messages')
+        .select('messages.id')
+        .whereRef('messages.conversationId', '=', 'conversations.id')
+        .where('messages.externalId', '=', messageExternalId)
+        .as('knownMessageId'),
+    ),
 );
 
 export default function conversations(scope) {
@@ -40,7 +48,9 @@ export default function conversations(scope) {
 
     ofCustomer: (customerId) => all().where('customerId', '=', customerId).execute(),
 
-    byIdentity: (accountId, externalId) => byIdentity(db, { orgId, accountId, externalId }),
+    /** Its `knownMessageId` is our id for the message with `messageExternalId`, if it has one. */
+    byIdentity: (accountId, externalId, messageExternalId = null) =>
+      byIdentity(db, { orgId, accountId, externalId, messageExternalId }),
 
     page: (filters) => inboxPage(scope, filters),
 
@@ -63,13 +73,13 @@ export default function conversations(scope) {
 
     /** `conversation` must be the row as it stands, since the counts move from it. */
     async update(conversation, changes) {
+      const after = { ...conversation, ...changes };
+      const { assigneeId = conversation.assigneeId, ...written } = changes;
       // Writing a column rewrites its indexes, even with the same value.
-      const { assigneeId = conversation.assigneeId, ...rest } = changes;
-      const indexed = Object.entries({ assigneeId, ...placeOf({ ...conversation, ...changes }) });
-      const changed = await updateVersioned(scope, 'conversations', conversation, {
-        ...rest,
-        ...Object.fromEntries(indexed.filter(([name, value]) => value !== conversation[name])),
-      });
+      const indexed = { assigneeId, ...placeOf(after) };
+      for (const name in indexed)
+        if (indexed[name] !== conversation[name]) written[name] = indexed[name];
+      const changed = await updateVersioned(scope, 'conversations', conversation, written);
       await scope.inboxCounts.follow(conversation, changed);
       await scope.labelled.follow(conversation, changed);
       return changed;

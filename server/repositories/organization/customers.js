@@ -1,10 +1,10 @@
 import { phoneForms } from '../../../rules/phoneForms.js';
 import { searchableText } from '../../../rules/search.js';
-import { compiledOnce } from '../../db/compiledOnce.js';
+import { writeCompiledOnce } from '../../db/compiledOnce.js';
 import { insertRow, isoTime, newId, rowWhere, updateVersioned } from '../rows.js';
 import { searchPage } from '../searching.js';
 
-const changeCount = compiledOnce((db, { orgId, delta }) =>
+const changeCount = writeCompiledOnce((db, { orgId, delta }) =>
   db
     .updateTable('organizations')
     .set((eb) => ({ customerCount: eb('customerCount', '+', delta) }))

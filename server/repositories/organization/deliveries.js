@@ -1,9 +1,9 @@
-import { compiledOnce } from '../../db/compiledOnce.js';
+import { writeCompiledOnce } from '../../db/compiledOnce.js';
 import { fromJson, newId, toJson } from '../rows.js';
 
 const heldIn = (delivery) => fromJson(delivery.held) ?? [];
 
-const enqueue = compiledOnce((db, delivery) => {
+const enqueue = writeCompiledOnce((db, delivery) => {
   const position = db
     .selectFrom('deliveries')
     .select((eb) => eb(eb.fn.coalesce(eb.fn.max('position'), eb.lit(0)), '+', eb.lit(1)).as('next'))

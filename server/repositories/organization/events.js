@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { compiledOnce, firstCompiledOnce } from '../../db/compiledOnce.js';
+import { compiledOnce, firstCompiledOnce, writeCompiledOnce } from '../../db/compiledOnce.js';
 
 const MOST_PER_INSERT = 16;
 
@@ -11,15 +11,15 @@ const advanceCursor = firstCompiledOnce((db, { orgId, count }) =>
     .returning('cursor'),
 );
 
-const insertEvents = compiledOnce((db, { orgId, createdAt, ...numbered }, count) =>
+const insertEvents = writeCompiledOnce((db, { orgId, createdAt, cursors, types, data, onlyFor }) =>
   db.insertInto('events').values(
-    Array.from({ length: count }, (_, at) => ({
+    cursors.map((cursor, at) => ({
       orgId,
       createdAt,
-      cursor: numbered[`cursor${at}`],
-      type: numbered[`type${at}`],
-      data: numbered[`data${at}`],
-      onlyFor: numbered[`onlyFor${at}`],
+      cursor,
+      type: types[at],
+      data: data[at],
+      onlyFor: onlyFor[at],
     })),
   ),
 );
@@ -42,12 +42,14 @@ export async function appendEvents(db, events) {
     while (pending.length > 0) {
       const first = last - pending.length + 1;
       const slice = pending.splice(0, MOST_PER_INSERT);
-      const values = { orgId, createdAt: slice.at(-1).createdAt };
-      slice.forEach((event, at) => {
-        for (const name of ['type', 'data', 'onlyFor']) values[name + at] = event[name];
-        values[`cursor${at}`] = first + at;
+      await insertEvents(db, {
+        orgId,
+        createdAt: slice.at(-1).createdAt,
+        cursors: slice.map((_, at) => first + at),
+        types: slice.map(({ type }) => type),
+        data: slice.map(({ data }) => data),
+        onlyFor: slice.map(({ onlyFor }) => onlyFor),
       });
-      await insertEvents(db, values, slice.length);
     }
   }
 }

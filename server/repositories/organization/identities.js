@@ -1,6 +1,6 @@
-import { compiledOnce } from '../../db/compiledOnce.js';
+import { writeCompiledOnce } from '../../db/compiledOnce.js';
 
-const insert = compiledOnce((db, row, isClaim) =>
+const insert = writeCompiledOnce((db, row, isClaim) =>
   db
     .insertInto('identities')
     .values(row)

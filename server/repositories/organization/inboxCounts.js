@@ -1,12 +1,18 @@
-import { compiledOnce } from '../../db/compiledOnce.js';
+import { writeCompiledOnce } from '../../db/compiledOnce.js';
 import { labelIdsOf } from './labelled.js';
 
 const PLACE = ['orgId', 'labelId', 'assigneeId', 'shelf', 'channel'];
 const NONE = '';
 
+const countsAlike = (a, b) =>
+  a.shelf === b.shelf &&
+  a.assigneeId === b.assigneeId &&
+  a.labelIds === b.labelIds &&
+  Boolean(a.unreadCount) === Boolean(b.unreadCount);
+
 const added = (name) => (eb) => eb(`inboxCounts.${name}`, '+', eb.ref(`excluded.${name}`));
 
-const addToPlace = compiledOnce((db, row) =>
+const addToPlace = writeCompiledOnce((db, row) =>
   db
     .insertInto('inboxCounts')
     .values(row)
@@ -36,6 +42,7 @@ export default function inboxCounts({ db, orgId }) {
   return {
     /** Follows a conversation that was added or changed. Most changes need no query. */
     async follow(before, after) {
+      if (before && countsAlike(before, after)) return;
       for (const row of differences(before, after)) await addToPlace(db, row);
     },
 

@@ -1,13 +1,19 @@
+import { writeCompiledOnce } from '../../db/compiledOnce.js';
 import { fromJson } from '../rows.js';
 
 const COPIED = ['assigneeId', 'shelf', 'channel', 'lastMessageAt', 'waitRank'];
 
 export const labelIdsOf = (conversation) => fromJson(conversation.labelIds) ?? [];
 
+const move = writeCompiledOnce((db, { id, ...place }) =>
+  db.updateTable('labelled').set(place).where('id', '=', id),
+);
+
 /** Copies of what the Inbox filters and sorts by, so that a label's list has indexes of its own. */
 export default function labelled({ db, orgId }) {
   return {
     async follow(before, after) {
+      if (!before.labelIds && !after.labelIds) return;
       const place = Object.fromEntries(COPIED.map((name) => [name, after[name]]));
       const labelIds = labelIdsOf(after);
 
@@ -16,7 +22,7 @@ export default function labelled({ db, orgId }) {
         const rows = labelIds.map((labelId) => ({ ...place, id: after.id, labelId, orgId }));
         if (rows.length > 0) await db.insertInto('labelled').values(rows).execute();
       } else if (labelIds.length > 0 && COPIED.some((name) => before[name] !== after[name])) {
-        await db.updateTable('labelled').set(place).where('id', '=', after.id).execute();
+        await move(db, { id: after.id, ...place });
       }
     },
   };

@@ -1,6 +1,44 @@
+import { writeCompiledOnce } from '../../db/compiledOnce.js';
 import { viewAttachment } from '../mediaLinks.js';
 import { pageOf } from '../paging.js';
-import { fromJson, insertRow, isoTime, newId, rowWhere, toJson, updateVersioned } from '../rows.js';
+import { fromJson, isoTime, newId, rowWhere, toJson, updateVersioned } from '../rows.js';
+
+// Every column as a new message has it unless given, so that storing one need not read it back.
+const BLANK = {
+  id: null,
+  orgId: null,
+  conversationId: null,
+  seq: null,
+  kind: 'message',
+  direction: null,
+  text: null,
+  content: null,
+  attachments: null,
+  mentions: null,
+  referral: null,
+  quoteId: null,
+  quote: null,
+  template: null,
+  reactions: null,
+  sentBy: null,
+  clientId: null,
+  externalId: null,
+  captionExternalId: null,
+  state: null,
+  attempt: 0,
+  failureCode: null,
+  failureReason: null,
+  createdAt: null,
+  sentAt: null,
+  deliveredAt: null,
+  readAt: null,
+  reactedAt: null,
+  editedAt: null,
+  deletedAt: null,
+  version: 1,
+};
+
+const insert = writeCompiledOnce((db, message) => db.insertInto('messages').values(message));
 
 export default function messages(scope) {
   const { db, orgId, now } = scope;
@@ -82,16 +120,17 @@ export default function messages(scope) {
         .limit(1)
         .executeTakeFirst(),
 
-    add: ({ content = null, attachments = null, ...message }) =>
-      insertRow(scope, 'messages', {
-        id: newId(),
-        kind: 'message',
-        createdAt: now,
-        version: 1,
-        ...message,
-        content: toJson(content),
-        attachments: toJson(attachments),
-      }),
+    async add(fields) {
+      const message = { ...BLANK };
+      for (const name in fields) message[name] = fields[name] ?? BLANK[name];
+      message.id ??= newId();
+      message.createdAt ??= now;
+      message.orgId = orgId;
+      message.content = toJson(message.content);
+      message.attachments = toJson(message.attachments);
+      await insert(db, message);
+      return message;
+    },
 
     update: (message, changes) => updateVersioned(scope, 'messages', message, changes),
 

@@ -1,0 +1,34 @@
+const pipelines = new WeakMap();
+
+/**
+ * Takes the connection from under a transaction's `db`, since Kysely sends a statement only when
+ * the one before it has been answered.
+ */
+export const openPipeline = (db, { isPipelined }) =>
+  db.getExecutor().provideConnection(async (connection) => {
+    pipelines.set(db, { connection, isPipelined, unanswered: [] });
+  });
+
+export const execute = (db, query) => (pipelines.get(db)?.connection ?? db).executeQuery(query);
+
+/**
+ * Runs a statement whose result nobody reads. Where waiting would cost a round trip, it travels
+ * with the next statement instead, and the `answered` around it throws if it fails.
+ */
+export function send(db, query) {
+  const pipeline = pipelines.get(db);
+  const answer = execute(db, query);
+  if (!pipeline?.isPipelined) return answer;
+  answer.catch(() => {});
+  pipeline.unanswered.push(answer);
+}
+
+/** Runs `work` and waits for all that it sent. The first failure is the cause of any later one. */
+export async function answered(db, work) {
+  const { unanswered } = pipelines.get(db);
+  try {
+    return await work();
+  } finally {
+    if (unanswered.length > 0) await Promise.all(unanswered.splice(0));
+  }
+}

@@ -3,8 +3,8 @@ import { PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../core/errors.js';
 import { statementNames } from './compiledOnce.js';
+import { postgresSearchIndex } from './postgresSearchIndex.js';
 import { postgresSignals } from './postgresSignals.js';
-import { postgresSearchIndex } from './searchIndex.js';
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);

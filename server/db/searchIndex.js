@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
 // The index holds every piece of one to three letters of each customer's search text. A customer
-// with all of a term's pieces is a candidate; the caller still checks for the term itself.
-const LONGEST = 3;
+// with the pieces that are looked up is a candidate; the caller still checks for the terms.
+export const LONGEST = 3;
 
 function piecesOf(word, length) {
   const letters = [...word];
@@ -10,76 +10,38 @@ function piecesOf(word, length) {
   return Array.from({ length: count }, (_, at) => letters.slice(at, at + length).join(''));
 }
 
-const piecesOfTerms = (terms) => terms.flatMap((term) => piecesOf(term, LONGEST));
-
-const piecesOfText = (text) =>
+export const piecesOfText = (text) =>
   text.split(' ').flatMap((word) => [1, 2, LONGEST].flatMap((length) => piecesOf(word, length)));
 
-const run = async (db, statements) => {
-  for (const statement of statements) await sql.raw(statement).execute(db);
-};
+const everyPiece = (terms) => terms.flatMap((term) => piecesOf(term, LONGEST));
+const firstPieces = (terms) => terms.map((term) => piecesOf(term, LONGEST)[0]);
 
-// Hex keeps FTS5 from reading anything into a piece, and the prefix gives each organization its own.
-const asTokens = (orgId, pieces) =>
-  [...new Set(pieces)]
-    .map((piece) => orgId.slice(-6) + Buffer.from(piece).toString('hex'))
-    .join(' ');
+/**
+ * The number of candidates from which reading down a list fills a page sooner than sorting them.
+ * The one takes time by the customers for each candidate, and the other by the candidates.
+ */
+export const tooManyIn = (orgId) =>
+  sql`(select cast(sqrt(3 * "customerCount") as integer) + 20 from organizations where id = ${orgId})`;
 
-const ADD = `insert into searchIndex (pieces, id)
-  values (replace(new.id, '-', '') || ' ' || search_pieces(new.orgId, new.searchText), new.id);`;
-const REMOVE = `delete from searchIndex where rowid in
-  (select rowid from searchIndex where searchIndex match replace(old.id, '-', ''));`;
-
-export function sqliteSearchIndex(database) {
-  database.function('search_pieces', { deterministic: true }, (orgId, text) =>
-    asTokens(orgId, piecesOfText(text)),
-  );
-
-  return {
-    create: (db) =>
-      run(db, [
-        `create virtual table if not exists searchIndex using fts5 (pieces, id unindexed, content = '',
-          contentless_delete = 1, contentless_unindexed = 1, detail = none, tokenize = ascii)`,
-        `create trigger indexNewCustomer after insert on customers begin ${ADD} end`,
-        `create trigger unindexCustomer after delete on customers begin ${REMOVE} end`,
-        `create trigger reindexCustomer after update of searchText on customers
-          when new.searchText <> old.searchText begin ${REMOVE} ${ADD} end`,
-      ]),
-
-    async candidates(db, orgId, terms, most) {
-      const matching = sql`from searchIndex where searchIndex match ${asTokens(orgId, piecesOfTerms(terms))}`;
-      const { rows } =
-        await sql`select count(*) as count from (select 1 ${matching} limit ${sql.lit(most + 1)})`.execute(
-          db,
-        );
-      return rows[0].count > most ? null : sql`(select id ${matching})`;
-    },
-  };
-}
-
-export const postgresSearchIndex = {
-  create: (db) =>
-    run(db, [
-      // The cost keeps the planner from working the pieces out row by row.
-      `create or replace function search_pieces(org text, words text) returns text[]
-        language sql immutable parallel safe cost 100000 as $$
-          select array(
-            select distinct right(org, 6) || substr(word, start, size)
-            from unnest(string_to_array(words, ' ')) word,
-              generate_series(1, length(word)) start, generate_series(1, ${LONGEST}) size)
-        $$`,
-      `create index "searchIndex" on customers using gin (search_pieces("orgId", "searchText"))
-        with (gin_pending_list_limit = 128)`,
-    ]),
-
-  async candidates(db, orgId, terms, most) {
-    const pieces = piecesOfTerms(terms).map(
-      (piece) => orgId.slice(-6) + piece.replaceAll('\0', '\ufffd'),
-    );
-    const { rows } = await sql`select id from customers
-      where search_pieces("orgId", "searchText") @> ${pieces} limit ${sql.lit(most + 1)}`.execute(
-      db,
-    );
-    return rows.length > most ? null : sql`(select unnest(${rows.map(({ id }) => id)}::text[]))`;
+/** The search index over one database's queries. Its `candidates` are a text that `idsOf` reads. */
+export const searchIndexOver = ({ schema, upToTooMany, firstByName }) => ({
+  async create(db) {
+    for (const statement of schema) await sql.raw(statement).execute(db);
   },
-};
+
+  /** Gives `{candidates, count}`, or null when they are too many to sort. */
+  async few(db, orgId, terms) {
+    // Each piece costs a walk through all who have it, and one of each word mostly leaves few.
+    for (const choose of terms.length > 1 ? [firstPieces, everyPiece] : [everyPiece]) {
+      const found = await upToTooMany(db, orgId, choose(terms));
+      if (found.count < found.tooMany) return found;
+    }
+    return null;
+  },
+
+  /**
+   * Gives `{candidates, restFrom}`: all whose search text is from `after` up to `restFrom`.
+   * `candidates` may be left out when there are none, and `restFrom` is null when there are no more.
+   */
+  firstByName: (db, orgId, terms, after) => firstByName(db, orgId, everyPiece(terms), after),
+});

@@ -4,8 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { SetupError } from '../core/errors.js';
-import { sqliteSearchIndex } from './searchIndex.js';
 import { fixQueryPlans } from './sqlitePlans.js';
+import { sqliteSearchIndex } from './sqliteSearchIndex.js';
 import { preparingOnce } from './sqliteStatements.js';
 
 const BUSY_MS = 10_000;

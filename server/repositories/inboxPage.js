@@ -1,22 +1,23 @@
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 import { channelKinds } from '../../rules/channels.js';
 import { shelves as everyShelf } from '../../rules/conversations.js';
 import { compiledOnce } from '../db/compiledOnce.js';
-import { asPage, pageOf, rowsOfPage, startOf } from './paging.js';
-import { searchPage } from './searching.js';
+import { idsOf, merged } from '../db/fragments.js';
+import { asPage, rowsOfPage, startOf } from './paging.js';
+import { checkingEach, lookUp, matching } from './searching.js';
 
 const SORTS = {
   latest: { column: 'lastMessageAt', order: 'desc' },
   waiting: { column: 'waitRank', order: 'asc' },
 };
 
-function pagingOf(table, { sort = 'latest', limit, cursor }) {
+// A subquery keeps its order only if it has a limit.
+const NO_LIMIT = 1_000_000;
+
+function pagingOf(table, { sort, limit, cursor }) {
   const { column, order } = SORTS[sort];
   return { by: { [`${table}.${column}`]: Number, [`${table}.id`]: String }, order, limit, cursor };
 }
-
-const whereAssignee = (query, assigneeId) =>
-  assigneeId === undefined ? query : query.where('assigneeId', assigneeId ? '=' : 'is', assigneeId);
 
 /** Joins conversations to their customers, as every row of the Inbox needs. */
 export const selectRows = (query) =>
@@ -25,80 +26,91 @@ export const selectRows = (query) =>
     .selectAll('conversations')
     .select(['customers.name as customerName', 'customers.phoneE164 as customerPhone']);
 
-/** Reads a page's worth of each shelf and channel straight off an index, and merges those runs. */
-const mergedRuns = compiledOnce((db, { orgId, labelId, agentId, afterValue, afterId }, shape) => {
-  const { isUnassigned, shelves, channel } = shape;
-  const table = labelId ? 'labelled' : 'conversations';
-  const paging = pagingOf(table, shape);
-  const places = whereAssignee(db.selectFrom(table), isUnassigned ? null : agentId)
-    .select(Object.keys(paging.by))
-    .where(labelId ? 'labelId' : 'orgId', '=', labelId ?? orgId);
+/** A page of the conversations at `places`. Only as many are read as it takes to fill it. */
+function rowsAt(db, places, shape, conditions = []) {
+  const rows = db
+    .selectFrom(places.as('place'))
+    .innerJoin('conversations', 'conversations.id', 'place.id');
+  return rowsOfPage(checkingEach(selectRows(rows), conditions), pagingOf('place', shape));
+}
 
-  const runs = shelves.flatMap((shelf) =>
-    (channel ? [channel] : channelKinds).map((kind) => {
-      const run = places.where('shelf', '=', shelf).where('channel', '=', kind);
-      return sql`select * from ${rowsOfPage(run, paging, afterId && [afterValue, afterId])} as run`;
+const eb = expressionBuilder();
+
+const ofAssignee = ({ agentId }, { isUnassigned }) =>
+  isUnassigned ? eb('assigneeId', 'is', null) : agentId && eb('assigneeId', '=', agentId);
+
+/** Reads each shelf and channel straight off an index, and merges those runs. */
+function mergedRuns(db, places, paging, start, shape) {
+  const runs = shape.shelves.flatMap((shelf) =>
+    (shape.channel ? [shape.channel] : channelKinds).map((kind) => {
+      const run = places.where('shelf', '=', sql.lit(shelf)).where('channel', '=', sql.lit(kind));
+      return rowsOfPage(run, paging, start);
     }),
   );
-  const merged = pagingOf('place', shape);
-  const everyRun = db.selectFrom(sql`(${sql.join(runs, sql` union all `)})`.as('place'));
-  const rows = db
-    .selectFrom(rowsOfPage(everyRun.selectAll(), merged).as('place'))
-    .innerJoin('conversations', 'conversations.id', 'place.id');
-  return rowsOfPage(selectRows(rows), merged);
+  const everyRun = db.selectFrom(merged(db, runs).as('place'));
+  return rowsOfPage(everyRun.selectAll(), pagingOf('place', shape));
+}
+
+const downTheIndexes = compiledOnce((db, slots, shape) => {
+  const { orgId, labelId, terms, start } = slots;
+  const table = labelId ? 'labelled' : 'conversations';
+  const paging = pagingOf(table, shape);
+  const assignee = ofAssignee(slots, shape);
+  const places = checkingEach(db.selectFrom(table), matching(db, table, terms))
+    .select(Object.keys(paging.by))
+    .where(labelId ? 'labelId' : 'orgId', '=', labelId ?? orgId)
+    .$if(Boolean(assignee), (query) => query.where(assignee))
+    // PostgreSQL does not see that `is null` leaves a run in order.
+    .$if(shape.isUnassigned, (query) => query.orderBy('assigneeId', paging.order));
+
+  const isNarrowed =
+    shape.shelves.length < everyShelf.length || assignee || shape.channel || labelId;
+  return rowsAt(
+    db,
+    isNarrowed || shape.sort === 'waiting'
+      ? mergedRuns(db, places, paging, start, shape)
+      : rowsOfPage(places, paging, start),
+    shape,
+  );
 });
 
-async function mergedPage({ db, orgId }, filters) {
-  const { assigneeId, labelId, shelves, channel, sort, limit } = filters;
-  const paging = pagingOf('place', filters);
-  const [afterValue, afterId] = startOf(paging);
-  const values = { orgId, labelId, agentId: assigneeId ?? undefined, afterValue, afterId };
-  const shape = { isUnassigned: assigneeId === null, shelves, channel, sort, limit };
-  return asPage(await mergedRuns(db, values, shape), paging);
-}
-
-// Filtering on an expression keeps the planner on the one index that a search can read in order.
-const unindexed = (column) => sql`coalesce(${sql.ref(column)}, '')`;
-
-function searchedPage(scope, filters) {
-  const { db } = scope;
-  const { assigneeId, shelves, channel, labelId, q } = filters;
-  const hasLabel = db
-    .selectFrom('labelled')
-    .select('labelled.id')
-    .whereRef('labelled.id', '=', 'conversations.id')
-    .where('labelId', '=', labelId);
-  const narrow = (ids) =>
-    ids
-      .$if(assigneeId !== undefined, (all) =>
-        all.where(unindexed('assigneeId'), '=', assigneeId ?? ''),
-      )
-      .$if(shelves.length < everyShelf.length, (all) =>
-        all.where(unindexed('shelf'), 'in', shelves),
-      )
-      .$if(Boolean(channel), (all) => all.where('channel', '=', channel))
-      .$if(Boolean(labelId), (all) => all.where((eb) => eb.exists(hasLabel)));
-
-  const rows = selectRows(db.selectFrom('conversations'));
-  return searchPage(
-    scope,
-    { table: 'conversations', rows, narrow },
-    q,
-    pagingOf('conversations', filters),
-  );
-}
-
-function wholePage({ db, orgId }, filters) {
-  const rows = selectRows(db.selectFrom('conversations')).where('conversations.orgId', '=', orgId);
-  return pageOf(rows, pagingOf('conversations', filters));
-}
+const ofFewCustomers = compiledOnce((db, slots, shape) => {
+  const { orgId, labelId, terms, start, candidates } = slots;
+  const paging = pagingOf('conversations', { sort: shape.sort, limit: NO_LIMIT });
+  const places = db
+    .selectFrom('conversations')
+    .select(Object.keys(paging.by))
+    .where('customerId', 'in', idsOf(db, candidates));
+  const withLabel = () =>
+    db
+      .selectFrom('labelled')
+      .select('labelled.id')
+      .whereRef('labelled.id', '=', 'conversations.id')
+      .where('labelId', '=', labelId);
+  const conditions = [
+    eb('conversations.orgId', '=', orgId),
+    eb('shelf', 'in', shape.shelves),
+    ofAssignee(slots, shape),
+    shape.channel && eb('channel', '=', shape.channel),
+    ...matching(db, 'conversations', terms),
+    labelId && eb.exists(withLabel()),
+  ];
+  return rowsAt(db, rowsOfPage(places, paging, start), shape, conditions.filter(Boolean));
+});
 
 /** `assigneeId` null means unassigned, and undefined anyone. `labelId` must be the organization's. */
-export function inboxPage(scope, { shelves = everyShelf, ...rest }) {
-  const { assigneeId, channel, labelId, sort, q } = rest;
-  const filters = { ...rest, shelves };
-  if (q?.trim()) return searchedPage(scope, filters);
-  const isNarrowed =
-    shelves.length < everyShelf.length || assigneeId !== undefined || channel || labelId;
-  return (isNarrowed || sort === 'waiting' ? mergedPage : wholePage)(scope, filters);
+export async function inboxPage(scope, filters) {
+  const { assigneeId, labelId, shelves = everyShelf, channel, sort = 'latest', limit } = filters;
+  const paging = pagingOf('place', { sort, limit, cursor: filters.cursor });
+  const start = startOf(paging);
+  const { terms, candidates, isNobody } = await lookUp(scope, filters.q);
+  if (isNobody) return asPage([], paging);
+
+  const agentId = assigneeId ?? undefined;
+  const values = { orgId: scope.orgId, labelId, agentId, terms, candidates, start };
+  const shape = { isUnassigned: assigneeId === null, shelves, channel, sort, limit };
+  return asPage(
+    await (candidates ? ofFewCustomers : downTheIndexes)(scope.db, values, shape),
+    paging,
+  );
 }

@@ -1,33 +1,25 @@
 import { sql } from 'kysely';
 import { searchTerms } from '../../rules/search.js';
-import { pageOf, rowsOfPage, startOf } from './paging.js';
-
-// With more candidates than this, reading down the list's index fills a page sooner than sorting.
-const MOST_CANDIDATES = { customers: 800, conversations: 250 };
-
-const containing = (term) => `%${term.replace(/[!%_]/g, '!$&')}%`;
+import { contains } from '../db/fragments.js';
 
 /**
- * A page of `rows` whose customer matches what an agent typed. The ids are found first, from an
- * index of `table` that holds `searchText` and whatever `narrow` filters by, so that a row which
- * does not match is never read.
+ * The `terms` in what an agent typed. When few customers can match, they are the `candidates`;
+ * otherwise a list is read down its own index, which holds the search text.
  */
-export async function searchPage(
-  { db, orgId, searchIndex },
-  { table, rows, narrow = (ids) => ids },
-  typed,
-  paging,
-) {
+export async function lookUp({ db, orgId, searchIndex }, typed = '') {
   const terms = searchTerms(typed);
-  const candidates =
-    terms.length > 0 && (await searchIndex.candidates(db, orgId, terms, MOST_CANDIDATES[table]));
-  const ids = terms.reduce(
-    (query, term) => query.where(sql`${sql.ref('searchText')} like ${containing(term)} escape '!'`),
-    narrow(db.selectFrom(table).select('id').where('orgId', '=', orgId)).$if(
-      Boolean(candidates),
-      (query) => query.where(table === 'customers' ? 'id' : 'customerId', 'in', candidates),
-    ),
-  );
-  const found = rows.where(`${table}.id`, 'in', rowsOfPage(ids, paging, startOf(paging)));
-  return pageOf(found, { ...paging, cursor: undefined });
+  const few = terms.length > 0 ? await searchIndex.few(db, orgId, terms) : null;
+  return { terms, candidates: few?.candidates, isNobody: few?.count === 0 };
 }
+
+export const matching = (db, table, terms) =>
+  terms.map((term) => contains(db, `${table}.searchText`, term));
+
+/**
+ * Checks conditions on each row as it is read. Neither planner looks inside `coalesce`, so neither
+ * leaves the index that gives the order.
+ */
+export const checkingEach = (query, conditions) =>
+  conditions.length === 0
+    ? query
+    : query.where(sql`coalesce(${sql.join(conditions, sql` and `)}, false)`);

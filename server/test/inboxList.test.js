@@ -33,6 +33,9 @@ test('after any day of work, each filter lists and counts what the app works out
   const shop = await openShop({ env: { REQUESTS_PER_MINUTE: '100000' } });
   const { mai, dara, somchai } = shop;
   const chats = await dozenChats(shop);
+  // A name that many have is looked for in another way than one that few have.
+  for (let n = 10; n < 50; n += 1)
+    await mai.post('/customers', { name: 'Lina', phone: `09012345${n}`, source: 'walk_in' });
   const { body: label } = await somchai.post('/labels', { name: 'VIP' });
   const change = (changes) => (chat) => patchChat(somchai, chat, changes);
   const deeds = [
@@ -46,6 +49,9 @@ test('after any day of work, each filter lists and counts what the app works out
     ...statuses.map((status) => change({ status })),
     change({ snooze: { until: null } }),
     change({ spam: true }),
+    ...['Lina', 'Niran'].map(
+      (name) => (chat) => mai.patch(`/customers/${chat.customerId}`, { name }),
+    ),
   ];
   const day = fc.tuple(fc.constantFrom(...deeds), fc.constantFrom(...chats));
   for (const [deed, chat] of fc.sample(day, { seed: 7, numRuns: 150 })) await deed(chat);
@@ -58,7 +64,7 @@ test('after any day of work, each filter lists and counts what the app works out
     channel: optional(undefined, undefined, ...channelKinds.slice(2)),
     labelId: optional(label.id),
     assigneeId: optional(undefined, dara.id),
-    q: fc.constantFrom('', '', 'lina'),
+    q: fc.constantFrom('', 'lina', 'niran'),
   });
   await fc.assert(
     fc.asyncProperty(anyFilters, async (filters) => {
@@ -76,7 +82,7 @@ test('after any day of work, each filter lists and counts what the app works out
         unread: [...mine, ...unassigned].filter(({ unreadCount }) => unreadCount).length,
       });
     }),
-    { seed: 8, numRuns: 150 },
+    { seed: 8, numRuns: 300 },
   );
 });
 

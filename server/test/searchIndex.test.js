@@ -51,9 +51,25 @@ test('the index finds just what the rule finds, after renames and deletions too'
   );
 });
 
-test('a name too common to look up by the index is still found whole', async () => {
-  const { add, search } = await shelf();
-  await add([...Array(850).fill('Nguyễn An'), 'Lê Bình']);
+const common = fc
+  .tuple(
+    fc.constantFrom('An', 'A', 'Anh', 'Lê', 'Nguyễn', 'Nguyễn', 'สมชาย', '王', '😀', '\u1fff'),
+    fc.constantFrom('Hương', 'Hương', 'Huong', 'Huot', 'Lan', 'Nguyễn'),
+  )
+  .map((parts) => parts.join(' '));
 
-  expect(await search('nguyen')).toHaveLength(850);
+test('names too common to sort are found whole and in order, page after page', async () => {
+  const { change, add, search } = await shelf();
+  await add(fc.sample(common, { seed: 5, numRuns: 600, unbiased: true }));
+  const everyone = await search('');
+
+  for (const q of ['n', 'nguyen', 'สมชาย', '王', '😀', 'huong', 'nguyen huong', 'nguyen huot']) {
+    const found = [];
+    for (let cursor; cursor !== null;) {
+      const page = await change((customers) => customers.page({ q, cursor, limit: 35 }));
+      found.push(...page.items);
+      cursor = page.nextCursor;
+    }
+    expect(found).toEqual(everyone.filter((customer) => matchesSearch(customer, searchTerms(q))));
+  }
 });

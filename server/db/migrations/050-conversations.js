@@ -24,7 +24,7 @@ export async function up({ table, index, column }) {
     'lastMessageAt',
     'id',
   ]);
-  await index('conversationsByCustomer', 'conversations', ['customerId']);
+  await index('conversationsByCustomer', 'conversations', ['customerId', 'lastMessageAt', 'id']);
 
   // A platform can know one person by several ids; each leads to the one conversation.
   await table(

@@ -1,9 +1,9 @@
 const SORT_COLUMNS = { Latest: 'lastMessageAt', Waiting: 'waitRank' };
 
-/** Each filter and sort of the Inbox reads a few runs of one of these, already in order. */
+/** Each filter, sort and search of the Inbox reads a few runs of one of these, already in order. */
 async function indexInbox(index, table, owner) {
   for (const [sort, column] of Object.entries(SORT_COLUMNS)) {
-    const run = ['shelf', 'channel', column, 'id'];
+    const run = ['shelf', 'channel', column, 'id', 'searchText'];
     await index(`${table}${sort}`, table, [owner, ...run]);
     await index(`${table}${sort}ByAssignee`, table, [owner, 'assigneeId', ...run]);
   }
@@ -21,6 +21,8 @@ export async function up({ db, table, addColumn, index, column }) {
   // Both follow from other columns, and are stored so that they can be indexed.
   await addColumn('conversations', 'shelf', column.optionalKey);
   await addColumn('conversations', 'waitRank', column.counter);
+  // A copy of the customer's, so that a search can read down the Inbox's own indexes.
+  await addColumn('conversations', 'searchText', column.optionalKey);
   await db.schema.dropIndex('conversationsByAssignee').execute();
   await indexInbox(index, 'conversations', 'orgId');
   await index('conversationsBySnooze', 'conversations', ['snoozedUntil'], (i) =>
@@ -48,6 +50,7 @@ export async function up({ db, table, addColumn, index, column }) {
       channel: column.text,
       lastMessageAt: column.integer,
       waitRank: column.integer,
+      searchText: column.key,
     },
     (labelled) => labelled.addPrimaryKeyConstraint('labelledByConversation', ['id', 'labelId']),
   );

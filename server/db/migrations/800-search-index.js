@@ -1,16 +1,12 @@
-export async function up({ db, searchIndex, addColumn, index, column }) {
+export async function up({ db, searchIndex, index }) {
   await searchIndex.create(db);
 
-  // A copy of the customer's, so that a search can read down the Inbox's own index.
-  await addColumn('conversations', 'searchText', column.optionalKey);
+  // With these a search checks and sorts what it finds, and reads only the rows of its page.
+  await index('customersToSearch', 'customers', ['id', 'searchText', 'orgId']);
   await index('conversationsByTime', 'conversations', [
     'orgId',
     'lastMessageAt',
     'id',
     'searchText',
-    'assigneeId',
-    'shelf',
-    'channel',
-    'waitRank',
   ]);
 }

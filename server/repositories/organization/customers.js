@@ -1,8 +1,8 @@
 import { phoneForms } from '../../../rules/phoneForms.js';
 import { searchableText } from '../../../rules/search.js';
 import { writeCompiledOnce } from '../../db/compiledOnce.js';
+import { customersPage } from '../customersPage.js';
 import { insertRow, isoTime, newId, rowWhere, updateVersioned } from '../rows.js';
-import { searchPage } from '../searching.js';
 
 const changeCount = writeCompiledOnce((db, { orgId, delta }) =>
   db
@@ -30,13 +30,7 @@ export default function customers(scope) {
       return undefined;
     },
 
-    page: ({ q = '', limit, cursor }) =>
-      searchPage(scope, { table: 'customers', rows: db.selectFrom('customers').selectAll() }, q, {
-        by: { 'customers.searchText': String, 'customers.id': String },
-        order: 'asc',
-        limit,
-        cursor,
-      }),
+    page: (query) => customersPage(scope, query),
 
     async add(customer) {
       await addToCount(1);

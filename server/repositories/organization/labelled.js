@@ -1,7 +1,7 @@
 import { writeCompiledOnce } from '../../db/compiledOnce.js';
 import { fromJson } from '../rows.js';
 
-const COPIED = ['assigneeId', 'shelf', 'channel', 'lastMessageAt', 'waitRank'];
+const COPIED = ['assigneeId', 'shelf', 'channel', 'lastMessageAt', 'waitRank', 'searchText'];
 
 export const labelIdsOf = (conversation) => fromJson(conversation.labelIds) ?? [];
 

@@ -85,3 +85,6 @@ export function fileProblem({ mimeType, size }, channel) {
   const bytes = largestFile(mimeType, limits);
   return size > bytes ? { code: 'file_too_large', megabytes: bytes / MB } : null;
 }
+
+/** How the name of a customer begins when their platform has given none. */
+export const placeholderStart = (channel) => `${channelLimits[channel].label} customer `;

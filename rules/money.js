@@ -67,14 +67,17 @@ export function readAmount(typed, currency) {
     .trim();
   if (clean === '') return { problem: 'amount_required' };
 
-  const text = withoutCurrency(clean, currency);
+  const figure = withoutCurrency(clean, currency);
+  // Only for the dong: elsewhere K may stand for the kyat or the kip.
+  const text = currency === 'VND' ? figure.replace(/ ?k$/, '') : figure;
+  const unit = text === figure ? 1 : 1000;
   const readings = [...readingWith(text, '.', ','), ...readingWith(text, ',', '.')];
   if (readings.length === 0) return { problem: 'amount_invalid' };
 
   // Where there are no cents, three digits after a mark can only have been meant as thousands.
   const meant = readings.filter(({ fraction }) => hasDecimals(currency) || fraction.length !== 3);
   const values = new Set(
-    meant.map(({ whole, fraction }) => Big(`${whole}.${fraction}0`).toFixed()),
+    meant.map(({ whole, fraction }) => Big(`${whole}.${fraction}0`).times(unit).toFixed()),
   );
   return values.size === 1 ? { value: [...values][0] } : { problem: 'amount_ambiguous' };
 }

@@ -1,4 +1,9 @@
-import { getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import {
+  getCountryCallingCode,
+  isValidPhoneNumber,
+  parsePhoneNumberFromString,
+  validatePhoneNumberLength,
+} from 'libphonenumber-js/min';
 import { asciiDigits } from './text.js';
 
 // Spaces, punctuation and the unseen marks that come with a pasted number. # and * are keys.
@@ -11,10 +16,16 @@ const lacksOnlyPlus = (compact, country) =>
   compact.length >= (country === 'BR' ? 12 : 11) &&
   compact.startsWith(getCountryCallingCode(country));
 
+// The library leaves the zero on a number that would be too short without it.
+const withoutTrunkZero = ({ number, countryCallingCode, nationalNumber }) =>
+  validatePhoneNumberLength(number.slice(0, -1)) === 'TOO_SHORT' && !isValidPhoneNumber(number)
+    ? `+${countryCallingCode}${nationalNumber.replace(/^0/, '')}`
+    : number;
+
 function read(compact, country) {
   const local = parsePhoneNumberFromString(compact, country);
   if (lacksOnlyPlus(compact, country)) return `+${compact}`;
-  if (!compact.startsWith('00')) return local?.number ?? compact;
+  if (!compact.startsWith('00')) return local ? withoutTrunkZero(local) : compact;
 
   // People write 00 for + even where, as in Thailand, 008 is the way to dial abroad.
   const withPlus = `+${compact.slice(2)}`;

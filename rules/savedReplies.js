@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { channelKinds, placeholderStart } from './channels.js';
 import { fold } from './search.js';
 
 export const MOST_SAVED_REPLIES = 300;
@@ -15,8 +16,13 @@ export const savedReplyFields = z.object({
   text: z.string('text_required').trim().min(1, 'text_required').max(4000, 'saved_reply_too_long'),
 });
 
-export const fillSavedReply = ({ text }, customer) =>
-  text.replace(/{\s*name\s*}/gi, () => customer.name);
+/** "Messenger customer 4821" is our own word for somebody, so they are greeted without a name. */
+export function fillSavedReply({ text }, { name }) {
+  const isUnnamed = channelKinds.some((channel) => name.startsWith(placeholderStart(channel)));
+  return isUnnamed
+    ? text.replace(/^{\s*name\s*}[\s,]*| ?{\s*name\s*}/gi, '')
+    : text.replace(/{\s*name\s*}/gi, () => name);
+}
 
 /** The saved replies for a draft such as `/ship`: those whose shortcut starts so come first. */
 export function savedRepliesFor(draft, replies) {

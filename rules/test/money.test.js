@@ -26,6 +26,9 @@ test.each([
   ['150.000 VNĐ', 'VND', '150000'],
   ['150.000 đồng', 'VND', '150000'],
   ['150000d', 'VND', '150000'],
+  ['150k', 'VND', '150000'],
+  ['12,5 K', 'VND', '12500'],
+  ['1.200k', 'VND', '1200000'],
   ['150.000 ₫', 'VND', '150000'],
 ])('%s in %s is %s', (typed, currency, value) => {
   expect(readAmount(typed, currency)).toEqual({ value });
@@ -37,7 +40,8 @@ test.each([
   ['150.000', 'USD', 'amount_ambiguous'],
   ['1500.000', 'VND', 'amount_ambiguous'],
   ['-5', 'USD', 'amount_invalid'],
-  ['150k', 'VND', 'amount_invalid'],
+  ['150k', 'MMK', 'amount_invalid'],
+  ['k', 'VND', 'amount_invalid'],
   ['€5', 'USD', 'amount_invalid'],
   ['1e3', 'USD', 'amount_invalid'],
   ['1.2.3', 'USD', 'amount_invalid'],

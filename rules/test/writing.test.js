@@ -38,3 +38,10 @@ test("a customer's name is filled in as plain text", () => {
     'Hi $& Co, $& Co',
   );
 });
+
+test('a customer whom the platform has not named is greeted without a name', () => {
+  const unnamed = { name: 'Messenger customer 4821' };
+
+  expect(fillSavedReply({ text: 'Hi {name}, welcome' }, unnamed)).toBe('Hi, welcome');
+  expect(fillSavedReply({ text: '{name}, it is ready' }, unnamed)).toBe('it is ready');
+});

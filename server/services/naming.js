@@ -1,4 +1,4 @@
-import { channelLimits } from '../../rules/channels.js';
+import { placeholderStart } from '../../rules/channels.js';
 import { NAME_LENGTH } from '../../rules/fields.js';
 import { codePoints } from '../../rules/text.js';
 import { changeCustomer } from './customerChanges.js';
@@ -16,8 +16,6 @@ function tidied(given) {
   // Some people go by a name made of characters that show nothing.
   return /[^\s\p{C}\p{Default_Ignorable_Code_Point}\u2800]/u.test(kept) ? kept.trim() : '';
 }
-
-const placeholderStart = (channel) => `${channelLimits[channel].label} customer `;
 
 export function nameFor(channel, sender) {
   const name = tidied(sender.name);

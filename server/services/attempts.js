@@ -3,6 +3,7 @@
 import { channelLimits } from '../../rules/channels.js';
 import { errorText } from '../../rules/errors/index.js';
 import { fromJson } from '../repositories/rows.js';
+import { endWait } from './failing.js';
 import { changeMessage } from './timeline.js';
 
 export const ID_OF_PART = ['externalId', 'captionExternalId'];
@@ -53,5 +54,6 @@ export async function markTaken(change, conversation, message, part, { externalI
 export async function heal(change, conversation, message, part, externalId) {
   const healed = await markTaken(change, conversation, message, part, { externalId });
   if (healed.state === 'sending') await change.deliveries.add(conversation, message.id);
+  await endWait(change, healed);
   return healed;
 }

@@ -3,6 +3,7 @@ import { NotTaken, Refused } from '../channels/outcomes.js';
 import { conflict, found } from '../core/errors.js';
 import { failed, heal, isInDoubt, markTaken, nextPart, NOT_FAILED, partsOf } from './attempts.js';
 import { callPlatform, longestCallMs } from './calling.js';
+import { bringBack, endWait, failMessage } from './failing.js';
 import { applyEcho, applyReceipt } from './receipts.js';
 import { changeMessage } from './timeline.js';
 
@@ -48,13 +49,15 @@ async function recordDoubt(change, ended, sentAt) {
   await messages.update({ id: ended.messageId }, { ...failed('outcome_unknown'), sentAt });
   await applyHeld(change, ended);
   const message = await messages.get(ended.messageId);
-  if (isInDoubt(message)) events.add('message.state', messages.view(message));
+  if (!isInDoubt(message)) return;
+  events.add('message.state', messages.view(message));
+  await bringBack(change, message);
 }
 
 function tryLater(change, ended, message, { retryAfterMs }) {
   const backOffMs = BACK_OFF_MS[ended.tries - 1];
   return backOffMs === undefined || retryAfterMs > LONGEST_WAIT_MS
-    ? changeMessage(change, message, failed('platform_unreachable'))
+    ? failMessage(change, message, failed('platform_unreachable'))
     : change.deliveries.resume(ended, { tries: ended.tries, afterMs: retryAfterMs ?? backOffMs });
 }
 
@@ -64,7 +67,7 @@ async function recordLate(change, { conversation, part, message: called }, { tak
   if (!isInDoubt(message) || message.attempt !== called.attempt) return;
   if (taken) await heal(change, conversation, message, part, taken.externalId);
   else if (error instanceof Refused)
-    await changeMessage(change, message, failed('refused', error.message));
+    await failMessage(change, message, failed('refused', error.message));
 }
 
 async function record(change, call, outcome) {
@@ -78,7 +81,7 @@ async function record(change, call, outcome) {
     const { state } = await markTaken(change, conversation, message, part, { ...taken, sentAt });
     if (state === 'sending') await change.deliveries.resume(ended, { tries: 0, afterMs: 0 });
   } else if (error instanceof Refused) {
-    await changeMessage(change, message, failed('refused', error.message));
+    await failMessage(change, message, failed('refused', error.message));
   } else if (error instanceof NotTaken) {
     await tryLater(change, ended, message, error);
   } else {
@@ -130,6 +133,8 @@ export function retryMessage({ store }, agent, messageId) {
 
     await deliveries.add(await conversations.get(message.conversationId), message.id);
     const again = { ...NOT_FAILED, state: 'sending', attempt: message.attempt + 1 };
-    return messages.view(await changeMessage(change, message, again));
+    const sending = await changeMessage(change, message, again);
+    await endWait(change, sending);
+    return messages.view(sending);
   });
 }

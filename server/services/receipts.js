@@ -9,6 +9,7 @@ import {
   partsOf,
   readReference,
 } from './attempts.js';
+import { failMessage } from './failing.js';
 import { changeAccount, problemOf } from './health.js';
 import { findMessage, incomingFields, timeOf } from './incoming.js';
 import { changeMessage } from './timeline.js';
@@ -23,7 +24,7 @@ async function referencedPart({ messages }, conversation, { reference }) {
   return isOpen ? { message, part } : {};
 }
 
-/** WhatsApp can report on a first message under another number than the one that was dialled. */
+/** WhatsApp can report under another number than the one dialled, even under another chat's. */
 export async function referencedConversation({ messages, conversations }, account, { reference }) {
   const { messageId } = readReference(reference) ?? {};
   const message = messageId && (await messages.get(messageId));
@@ -58,7 +59,7 @@ async function markPart(change, conversation, message, part, item) {
   if ((isLast && message.deliveredAt) || !message.sentBy) return;
   const reason = item.reason ?? 'The platform gave no reason';
   await change.deliveries.cancel(message.id);
-  await changeMessage(change, message, { ...failed('refused', reason), [ID_OF_PART[part]]: null });
+  await failMessage(change, message, { ...failed('refused', reason), [ID_OF_PART[part]]: null });
   if (item.blamesAccount) {
     const account = await change.channelAccounts.get(conversation.accountId);
     const refusal = new AccountRefused('restricted', reason);

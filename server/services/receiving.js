@@ -39,7 +39,7 @@ async function storeItem(change, account, item) {
   if (item.kind === 'echo')
     return applyEcho(change, known ?? (await meetSender(change, account, item.customer)), item);
 
-  const conversation = known ?? (await referencedConversation(change, account, item));
+  const conversation = (await referencedConversation(change, account, item)) ?? known;
   if (!conversation) return;
   if (item.kind === 'receipt') return applyReceipt(change, conversation, item);
   if (item.kind === 'reaction') return storeReaction(change, account, conversation, item);

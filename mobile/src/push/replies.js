@@ -1,10 +1,13 @@
 import { t } from 'i18next';
 import { errorMessage } from '../i18n';
+import { selectConversation } from '../redux/conversations';
+import { selectOnScreenConversationId } from '../redux/presence';
 import { selectQueue, sendMessage } from '../redux/sendQueue';
 import { selectMe } from '../redux/session';
+import { toastShown } from '../redux/toast';
 import { unsentNotification } from './wording';
 
-/** Replies typed into a notification. No bubble is in sight, so one that is stuck is notified. */
+/** Sends replies typed into a notification, and tells of any reply that fails out of sight. */
 export function createReplies({ store, ready, sync }, gateway) {
   const awaited = new Set();
 
@@ -24,11 +27,19 @@ export function createReplies({ store, ready, sync }, gateway) {
       await gateway.show(unsentNotification(clientId, conversationId, reason));
     },
 
-    async noteState({ clientId, conversationId, state, failureCode, failureReason }) {
-      if (state === 'sending' || !awaited.delete(clientId)) return;
+    async noteState({ clientId, conversationId, sentBy, state, failureCode, failureReason }) {
+      const me = selectMe(store.getState());
+      if (sentBy !== me.id) return;
       const reason = errorMessage(t, { code: failureCode, message: failureReason });
       const notification = unsentNotification(clientId, conversationId, reason);
-      await (state === 'failed' ? gateway.show(notification) : gateway.clear(notification.id));
+      if (state === 'sent' && awaited.delete(clientId)) await gateway.clear(notification.id);
+      if (state !== 'failed' || selectOnScreenConversationId(store.getState()) === conversationId)
+        return;
+
+      const name = selectConversation(store.getState(), conversationId)?.customer.name;
+      store.dispatch(toastShown(t('push.unsentTo', { name: name ?? t('held.aCustomer') })));
+      if (me.pushEnabled) awaited.add(clientId);
+      if (awaited.has(clientId)) await gateway.show(notification);
     },
   };
 }

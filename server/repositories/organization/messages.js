@@ -44,6 +44,8 @@ export default function messages(scope) {
   const { db, orgId, now } = scope;
   const all = () => db.selectFrom('messages').selectAll().where('orgId', '=', orgId);
   const within = (conversationId) => all().where('conversationId', '=', conversationId);
+  const newest = (conversationId) =>
+    within(conversationId).where('kind', '=', 'message').orderBy('seq', 'desc').limit(1);
 
   return {
     get: (id) => rowWhere(scope, 'messages', { id }),
@@ -78,12 +80,10 @@ export default function messages(scope) {
         .execute(),
 
     /** The message that a conversation's row shows. */
-    newest: (conversationId) =>
-      within(conversationId)
-        .where('kind', '=', 'message')
-        .orderBy('seq', 'desc')
-        .limit(1)
-        .executeTakeFirst(),
+    newest: (conversationId) => newest(conversationId).executeTakeFirst(),
+
+    newestStanding: (conversationId) =>
+      newest(conversationId).where('state', '!=', 'failed').executeTakeFirst(),
 
     /** The newest page, oldest first within it. */
     async page(conversationId, { before, limit, cursor }) {
@@ -103,11 +103,7 @@ export default function messages(scope) {
     },
 
     newestReceived: (conversationId) =>
-      within(conversationId)
-        .where('direction', '=', 'in')
-        .orderBy('seq', 'desc')
-        .limit(1)
-        .executeTakeFirst(),
+      newest(conversationId).where('direction', '=', 'in').executeTakeFirst(),
 
     /** A reply after `seq` from anyone but `agentId`, the platform's own app included. */
     othersReplyAfter: (conversationId, seq, agentId) =>

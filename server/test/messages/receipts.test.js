@@ -47,6 +47,33 @@ test('a receipt under a number that we do not know is matched by our reference',
   expect((await reloaded(mai, message)).deliveredAt).toEqual(SOME_TIME);
 });
 
+test("a receipt under another chat's number is matched by our reference too", async () => {
+  const { mai, chat } = await openShop();
+  const [lina, bao] = [await chat('whatsapp'), await chat('whatsapp', { name: 'Bao' })];
+  const message = await answered(mai, lina, 'Hello?');
+
+  await tell(bao, lina.latest(), 'failed');
+
+  expect((await reloaded(mai, message)).state).toBe('failed');
+});
+
+test('a reply that fails reopens its chat, which waits until the reply goes after all', async () => {
+  const { mai, chat } = await openShop();
+  const lina = await chat('whatsapp');
+  const message = await answered(mai, lina, 'It ships today');
+  await mai.patch(`/conversations/${lina.id}`, { status: 'closed' });
+
+  await tell(lina, lina.latest(), 'failed');
+  expect(await mai.conversation(lina.id)).toMatchObject({
+    status: 'open',
+    waitingSince: SOME_TIME,
+  });
+  expect((await mai.messages(lina.id)).at(-1).content).toEqual({ type: 'undelivered' });
+
+  await retried(mai, message);
+  expect((await mai.conversation(lina.id)).waitingSince).toBeNull();
+});
+
 test('the failure of an old attempt does not fail its Retry, during or after it', async () => {
   const { mai, chat } = await openShop();
   const lina = await chat('whatsapp');

@@ -100,6 +100,7 @@ export const history = {
   reopened: 'Reopened by the customer',
   snoozed: '{{actor}} snoozed this until the customer writes',
   snoozedUntil: '{{actor}} snoozed this until {{until}}',
+  undelivered: 'Reopened because a reply failed',
   woke: 'The snooze ended',
   spam: '{{actor}} marked this as spam',
   notSpam: '{{actor}} marked this as not spam',

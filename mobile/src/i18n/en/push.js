@@ -11,6 +11,7 @@ export const push = {
   replyHint: 'Reply to the customer',
   send: 'Send',
   unsent: 'Your reply was not sent',
+  unsentTo: 'Your reply to {{name}} may not have arrived. Open the chat to see why.',
   unsentOffline: 'It goes out when the app next reaches the server.',
   channels: { chats: 'Chats', reminders: 'Task reminders' },
 

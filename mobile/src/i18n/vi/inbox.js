@@ -100,6 +100,7 @@ export const history = {
   reopened: 'Mở lại vì khách nhắn tin',
   snoozed: '{{actor}} đã tạm ẩn đến khi khách nhắn',
   snoozedUntil: '{{actor}} đã tạm ẩn đến {{until}}',
+  undelivered: 'Mở lại vì có tin trả lời gửi không thành công',
   woke: 'Hết thời gian tạm ẩn',
   spam: '{{actor}} đã đánh dấu tin rác',
   notSpam: '{{actor}} đã bỏ đánh dấu tin rác',

@@ -11,6 +11,7 @@ export const push = {
   replyHint: 'Trả lời khách',
   send: 'Gửi',
   unsent: 'Câu trả lời của bạn chưa được gửi',
+  unsentTo: 'Tin bạn trả lời {{name}} có thể chưa đến nơi. Mở cuộc trò chuyện để xem lý do.',
   unsentOffline: 'Tin sẽ được gửi khi ứng dụng kết nối lại với máy chủ.',
   channels: { chats: 'Cuộc trò chuyện', reminders: 'Nhắc việc' },
 

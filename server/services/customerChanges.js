@@ -2,13 +2,15 @@ import { withCustomer } from '../repositories/organization/conversations.js';
 import { announce } from './records.js';
 import { changeConversation } from './timeline.js';
 
+export const pointConversationAt = (change, conversation, customer) =>
+  changeConversation(change, withCustomer(conversation, customer), {
+    customerId: customer.id,
+    searchText: customer.searchText,
+  });
+
 async function pointConversationsAt(change, fromId, customer) {
-  for (const conversation of await change.conversations.ofCustomer(fromId)) {
-    await changeConversation(change, withCustomer(conversation, customer), {
-      customerId: customer.id,
-      searchText: customer.searchText,
-    });
-  }
+  for (const conversation of await change.conversations.ofCustomer(fromId))
+    await pointConversationAt(change, conversation, customer);
 }
 
 /** Saves changes to a customer and tells the team, inbox rows included. */

@@ -7,6 +7,12 @@ import { announce } from './records.js';
 const isCurrent = (conversation, id) =>
   Object.values(JSON.parse(conversation.address)).flat().includes(id);
 
+/** Whether a chat has another id than the sender's surest in that id's place: a second user id. */
+const isAnothers = (conversation, { ids: [surest], address }) =>
+  Object.entries(JSON.parse(conversation.address)).some(
+    ([key, id]) => address[key] === surest && id !== surest,
+  );
+
 /** The conversation with a sender on an account, if there is one, as `byIdentity` gives it. */
 export async function findConversation({ conversations }, account, sender, messageExternalId) {
   const [surest, ...others] = sender.ids;
@@ -15,7 +21,7 @@ export async function findConversation({ conversations }, account, sender, messa
   for (const id of others) {
     const found = await conversations.byIdentity(account.id, id, messageExternalId);
     // A number that its owner gave up, under a user id we never saw, is somebody else now.
-    if (found && isCurrent(found, id)) return found;
+    if (found && isCurrent(found, id) && !isAnothers(found, sender)) return found;
   }
   return undefined;
 }
@@ -36,8 +42,17 @@ export async function addConversation(change, account, customer, { ids, address 
   return conversation;
 }
 
+/** Replies in the chat of a number's former owner must not go to its new one. */
+async function takeFromFormerOwner({ conversations }, account, id) {
+  const former = await conversations.byIdentity(account.id, id);
+  if (!former) return;
+  const kept = Object.entries(JSON.parse(former.address)).filter(([, held]) => held !== id);
+  await conversations.update(former, { address: JSON.stringify(Object.fromEntries(kept)) });
+}
+
 /** Makes the one lasting conversation with a new sender, and their customer if that is new too. */
 export async function meetSender(change, account, sender) {
+  for (const id of sender.ids.slice(1)) await takeFromFormerOwner(change, account, id);
   const known = sender.phone && (await change.customers.byPhone(sender.phone));
   const customer = known || (await addCustomer(change, account, sender));
   const conversation = await addConversation(change, account, customer, sender);

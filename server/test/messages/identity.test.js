@@ -102,6 +102,30 @@ test('a new number keeps the chat and the replies, and whoever gets the old one 
   expect([lina.replies(), stranger.replies()]).toEqual([['Noted'], []]);
 });
 
+test('a number that passes to somebody else unannounced does not take the chat with it', async () => {
+  const { mai, chat } = await openShop();
+  const lina = await chat('whatsapp', LINA);
+  lina.chat.waId = undefined;
+
+  const bao = await chat('whatsapp', { name: 'Bao', phone: LINA.phone });
+  await answered(mai, lina, 'For Lina');
+  await answered(mai, bao, 'For Bao');
+
+  expect([lina.replies(), bao.replies()]).toEqual([['For Lina'], ['For Bao']]);
+});
+
+test('a customer who has a number keeps it when one of their chats is linked to another', async () => {
+  const { mai, chat } = await openShop();
+  const { body: walkIn } = await addWalkIn(mai, 'Lina Tran', LINA.phone);
+  const niran = await chat('telegram', { name: 'Niran' });
+  await mai.patch(`/customers/${niran.customerId}`, { phone: '+66812345678' });
+
+  await niran.sharePhone(LINA.phone);
+
+  expect(await mai.inbox('q=lina')).toMatchObject([{ id: niran.id, customerId: walkIn.id }]);
+  expect((await mai.get(`/customers/${niran.customerId}`)).body.phoneE164).toBe('+66812345678');
+});
+
 test.each(['telegram', 'whatsapp'])(
   'asked on %s, the number that a customer shares as their own links the chat',
   async (kind) => {

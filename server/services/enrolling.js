@@ -9,6 +9,9 @@ import { openLine, openStoredLine, renewalTime } from './lines.js';
 // Tokens that were pasted in are taken to be fresh. If not, their first refusal renews them.
 const ASSUMED_TOKEN_MS = 24 * 3_600_000;
 
+// A poll that was just starting may remove the webhook that replaces it; a check sets it again.
+const AFTER_POLLING_MS = 5000;
+
 const AWAITING_CONSENT = {
   problem: 'consent',
   problemDetail: 'The owner has not allowed the app yet; "channel consent" prints a new link',
@@ -73,6 +76,8 @@ export async function enrol(context, orgId, { kind, name, settings, check, held,
     notes = await runForAdministrator(kind, line, () => channel.connect(line, options));
   }
 
+  const endsPolling = held && channel.isPolled?.(held.settings) && !channel.isPolled(settings);
+  const checkInMs = endsPolling ? AFTER_POLLING_MS : CHECK_EVERY_MS;
   const account = await context.store.change(orgId, async (change) => {
     const { channelAccounts, audit, events, now } = change;
     const latest = await channelAccounts.get(id);
@@ -82,7 +87,7 @@ export async function enrol(context, orgId, { kind, name, settings, check, held,
       settings: line.settings,
       removedAt: null,
       consentDigest: null,
-      ...(externalId ? { ...HEALTHY, checkAt: now + CHECK_EVERY_MS } : AWAITING_CONSENT),
+      ...(externalId ? { ...HEALTHY, checkAt: now + checkInMs } : AWAITING_CONSENT),
     };
     if (keepsTokens) {
       const { accessToken, refreshToken } = latest.settings;

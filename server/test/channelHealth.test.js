@@ -97,6 +97,20 @@ test.each(['telegram', 'tiktok'])(
   },
 );
 
+test('updates that Telegram fails to deliver to a running server are a problem', async () => {
+  const shop = await openPublicShop();
+  const failedAt = Math.round(Date.now() / 1000) + 120;
+  shop.atPlatform('telegram').webhookInfo = {
+    pending_update_count: 37,
+    last_error_date: failedAt,
+    last_error_message: 'SSL error',
+  };
+
+  shop.passTime(HOUR);
+
+  await expect.poll(() => shop.problemOf(shop.accounts.telegram.id)).toBe('subscription');
+});
+
 test("only the account's own faults count against it", async () => {
   const shop = await openPublicShop();
   let answer;

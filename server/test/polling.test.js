@@ -137,6 +137,8 @@ test('a revoked token is noticed by the poll, and polling resumes with the new o
 test('a running server follows a change of mode', async () => {
   const { shop, bot, id, niran } = await openPollingShop();
   const { context } = shop.server;
+  await niran.write('At first');
+  await expect.poll(() => previews(shop)).toEqual(['At first']);
   for (const mode of ['webhook', 'polling']) {
     await updateAccount(context, await shop.stored(id), { settings: { mode }, check: true });
     expect(Boolean(bot.webhook)).toBe(mode === 'webhook');
@@ -144,6 +146,17 @@ test('a running server follows a change of mode', async () => {
     await expect.poll(() => previews(shop)).toEqual([mode]);
   }
   expect(await shop.problemOf(id)).toBeNull();
+});
+
+test('a webhook that the last poll removes is set again', async () => {
+  const { shop, bot, id } = await openPollingShop();
+  const change = { settings: { mode: 'webhook' }, check: true };
+  await updateAccount(shop.server.context, await shop.stored(id), change);
+
+  bot.webhook = null;
+  shop.passTime(5000);
+
+  await expect.poll(() => bot.webhook?.url).toContain(id);
 });
 
 test('polling moves on when the process that did it dies', async () => {

@@ -57,6 +57,7 @@ export const accountMethods = {
       url: account.webhook?.url ?? '',
       has_custom_certificate: false,
       pending_update_count: account.updates?.length ?? 0,
+      ...account.webhookInfo,
     }),
 
   setWebhook({ world, account, body }) {

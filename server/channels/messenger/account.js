@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { accountSettings, listOf, numericId, secret } from '../fields.js';
+import { accountSettings, numericId, secret } from '../fields.js';
 import { adviceFor, appSecretQuestion, appSettings, proofOf } from '../meta/account.js';
 import { callGraph } from '../meta/graph.js';
 import { advising } from '../outcomes.js';
@@ -45,16 +45,11 @@ const advice = adviceFor(
   "pageId must be the Page's id, and pageToken that Page's own token with pages_messaging and pages_manage_metadata",
 );
 
-const hasOurFields = (app) =>
-  dashboardFields.every((field) => listOf(app.subscribed_fields).includes(field));
-
-export async function connect(line, { insist }) {
-  const query = proofOf(line.settings.pageToken, line.settings.appSecret);
-  const { data } = await subscriptions(line, { query }).catch(advising(advice));
-  if (insist || !listOf(data).some(hasOurFields)) {
-    const fields = { subscribed_fields: dashboardFields.join(',') };
-    await subscriptions(line, { method: 'POST', query: fields }).catch(advising(advice));
-  }
+/** The list of subscribed apps does not say which is ours, and subscribing twice is harmless. */
+export async function connect(line) {
+  const { pageToken, appSecret } = line.settings;
+  const query = { ...proofOf(pageToken, appSecret), subscribed_fields: dashboardFields.join(',') };
+  await subscriptions(line, { method: 'POST', query }).catch(advising(advice));
   return [];
 }
 

@@ -30,7 +30,7 @@ function filesIn(attachments) {
 
 const nameIn = (url) => unescape(new URL(url).pathname.split('/').pop());
 
-function contentOf(attachment) {
+function contentOf(attachment, text) {
   const { title, url, coordinates } = { ...attachment, ...attachment.payload };
   if (attachment.type === 'location' && coordinates)
     return {
@@ -40,7 +40,10 @@ function contentOf(attachment) {
       name: title,
     };
   if (LINKS.includes(attachment.type) && (url || title)) return { type: 'link', url, title };
-  return placeholder(attachment.type).content;
+  const products = listOf(attachment.payload?.product?.elements).map((product) => product.title);
+  if (products.length > 0) return { type: 'link', title: products.join(', ') };
+  // A link's preview can come empty, beside the text that holds the link.
+  return attachment.type === 'fallback' && text ? undefined : placeholder(attachment.type).content;
 }
 
 function quickReply(text, { payload }) {
@@ -57,7 +60,7 @@ function readMessage({ text, attachments, quick_reply: tapped }) {
   return {
     text,
     files: filesIn(listOf(attachments).filter(isFile)),
-    content: other && contentOf(other),
+    content: other && contentOf(other, text),
   };
 }
 

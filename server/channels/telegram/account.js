@@ -5,6 +5,7 @@ import { AccountRefused, advising } from '../outcomes.js';
 import { callBot } from './bot.js';
 
 const POLL_SECONDS = 25;
+const STARTING_MS = 60_000;
 // Left out, the list would stay as whatever last used this bot set it.
 const UPDATES = ['message', 'edited_message', 'message_reaction', 'my_chat_member'];
 
@@ -59,9 +60,13 @@ async function keepWebhook(line, { webhookUrl, insist }) {
     );
   }
   const isStuck = held.url === webhookUrl && held.pending_update_count && held.last_error_message;
-  return isStuck
-    ? [`${held.pending_update_count} updates wait at Telegram: ${held.last_error_message}`]
-    : [];
+  if (!isStuck) return [];
+  const note = `${held.pending_update_count} updates wait at Telegram: ${held.last_error_message}`;
+  // An older failure may only mean that the server was not running.
+  if (insist || held.last_error_date * 1000 < performance.timeOrigin + STARTING_MS) return [note];
+  throw Object.assign(new AccountRefused('subscription', note), {
+    advice: 'Telegram cannot deliver to PUBLIC_URL',
+  });
 }
 
 export async function connect(line, { webhookUrl, insist }) {

@@ -9,8 +9,11 @@ function listenError(error, { host, port }) {
   return error.syscall ? new SetupError(`Cannot listen on ${host}:${port} (${error.code})`) : error;
 }
 
-/** Migrates, serves and starts the workers. `stop` finishes what is in flight first. */
-export async function startServer(settings, options) {
+/**
+ * Migrates, serves and, after any `beforeWork(context)`, starts the workers. `stop` finishes what is
+ * in flight first.
+ */
+export async function startServer(settings, { beforeWork, ...options } = {}) {
   const context = await openContext(settings, { ...options, exclusive: true });
   const app = await buildApp(context);
   const url = await app
@@ -20,6 +23,7 @@ export async function startServer(settings, options) {
       await context.close();
       throw listenError(error, settings);
     });
+  await beforeWork?.(context);
   const workers = await startWorkers(context);
 
   return {

@@ -6,7 +6,12 @@ import { asRefusal } from './errors.js';
 import { createAllowance, UNSENT_BYTES, WAITING_FRAMES } from './socketLimits.js';
 
 const AUTH_MS = 5000;
-const CLOSE_CODES = { sign_in_required: 4401, account_disabled: 4403 };
+const CLOSE_CODES = {
+  sign_in_required: 4401,
+  password_change_required: 4401,
+  two_step_setup_required: 4401,
+  account_disabled: 4403,
+};
 const TRY_AGAIN = 1011;
 const SILENT_BEATS = 3;
 const AS_TEXT = { binary: false };

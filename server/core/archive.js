@@ -42,6 +42,11 @@ export async function writeArchive(file, passphrase, entries) {
     fd: openFile('write', file, draft, 'wx', 0o600),
     flush: true,
   });
+  function abandon(signal) {
+    fs.rmSync(draft, { force: true });
+    process.kill(process.pid, signal);
+  }
+  process.once('SIGINT', abandon).once('SIGTERM', abandon);
   try {
     const encrypted = await encrypter.encrypt(Readable.toWeb(gzip));
     await Promise.all([fill(), pipeline(pack, gzip), pipeline(encrypted, output)]);
@@ -50,6 +55,8 @@ export async function writeArchive(file, passphrase, entries) {
     pack.destroy(error);
     fs.rmSync(draft, { force: true });
     throw error;
+  } finally {
+    process.off('SIGINT', abandon).off('SIGTERM', abandon);
   }
 }
 

@@ -17,7 +17,13 @@ const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) address' }).optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .regex(
+      /^(true|false|(loopback|linklocal|uniquelocal|[\da-f.:/, ])+)$/i,
+      "must be true, a number of hops or the proxies' IP addresses",
+    )
+    .optional(),
   ACCESS_TOKEN_SECONDS: seconds.default(900),
   PLATFORM_TIMEOUT_SECONDS: seconds.default(20),
   HEARTBEAT_SECONDS: seconds.default(15),

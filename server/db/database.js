@@ -33,7 +33,7 @@ export async function openDatabase(settings, log) {
     close,
     dump: (use) => dump(kysely, engine, use),
     load: (contents, finish) => write('migrations', (db) => load(db, engine, contents, finish)),
-    /** Refuses while a server has a database that only one may serve. */
+    /** Refuses while a server has a database that only one may serve, or that `isTarget` of a load. */
     claim: engine.claim,
   };
 }

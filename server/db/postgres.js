@@ -41,6 +41,23 @@ async function* batchesOf(db, table, size) {
   await sql`close batches`.execute(db);
 }
 
+// A server, and nothing else, keeps a connection under this name to listen for signals.
+const SERVER = 'team-inbox server';
+
+async function requireNoServer(pool) {
+  const { rowCount } = await pool.query(
+    'select from pg_stat_activity where datname = current_database() and application_name = $1',
+    [SERVER],
+  );
+  if (rowCount > 0)
+    throw new SetupError('A Team Inbox server is already running on DATABASE_URL; stop it first');
+}
+
+async function requireUtf8(pool) {
+  const [{ server_encoding: encoding }] = (await pool.query('show server_encoding')).rows;
+  if (encoding !== 'UTF8') throw new Error(`its encoding is ${encoding}; create it as UTF8`);
+}
+
 export async function openPostgres(connectionString, log) {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
   // Compiling a query takes longer than any of ours runs.
@@ -51,13 +68,13 @@ export async function openPostgres(connectionString, log) {
   // The pool listens only to idle clients, and an unheard error would end the process.
   pool.on('connect', (client) => client.on('error', dropped));
 
-  await pool.query('select 1').catch(async (error) => {
+  await requireUtf8(pool).catch(async (error) => {
     await pool.end();
     throw new SetupError(
       `Cannot open the database in DATABASE_URL: ${error.message || error.code}`,
     );
   });
-  const signals = postgresSignals({ config, pool, log });
+  const signals = postgresSignals({ config: { ...config, application_name: SERVER }, pool, log });
 
   return {
     dialect: new PostgresDialect({ pool }),
@@ -69,8 +86,8 @@ export async function openPostgres(connectionString, log) {
     searchIndex: postgresSearchIndex,
     beginSnapshot: 'begin isolation level repeatable read, read only',
     batchesOf,
-    // Any number of servers may share it.
-    claim() {},
+    // Any number of servers may share it, but one would keep its old key over newly loaded data.
+    claim: ({ isTarget }) => isTarget && requireNoServer(pool),
     signals,
     close: signals.close,
   };

@@ -43,8 +43,12 @@ export async function resetPassword(context, organization, email, password) {
   return { ...reset, temporaryPassword };
 }
 
-export const resetTwoStep = (context, organization, email) =>
-  administerAndSignOut(context, organization, email, 'two_step.reset', clearTwoStep);
+export async function resetTwoStep(context, organization, email) {
+  const action = 'two_step.reset';
+  const reset = await administerAndSignOut(context, organization, email, action, clearTwoStep);
+  await forgetMisses(context, organization.code, reset.email);
+  return reset;
+}
 
 export const signOutEverywhere = (context, organization, email) =>
   administerAndSignOut(context, organization, email, 'sign_out.everywhere', (_, agent) => agent);

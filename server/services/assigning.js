@@ -1,4 +1,5 @@
 import { mayAssign, mayManageInbox } from '../../rules/conversations.js';
+import { mentionedIn } from '../../rules/notes.js';
 import { conflict, forbidden, found, invalid } from '../core/errors.js';
 import { recordChange } from './history.js';
 import { appendNote } from './notes.js';
@@ -39,7 +40,10 @@ export async function assign(change, agent, conversation, { assigneeId, seenAssi
   await checkAssignee(change, assigneeId);
 
   const given = await giveTo(change, conversation, assigneeId, agent.id);
-  return note ? (await appendNote(change, given, agent, { text: note })).conversation : given;
+  if (!note) return given;
+  const team = (await change.agents.list()).filter(({ disabledAt }) => disabledAt === null);
+  const written = { text: note, mentions: mentionedIn(note, team) };
+  return (await appendNote(change, given, agent, written)).conversation;
 }
 
 async function moveBatch(change, fromId, ...how) {

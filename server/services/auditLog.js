@@ -8,7 +8,7 @@ const filters = z.object({
   agent: z.string().optional(),
   action: z.string().trim().toLowerCase().optional(),
   since: z.iso.date('give a day such as 2027-01-31').optional(),
-  limit: z.coerce.number('give a number').int().min(1).max(10_000).default(50),
+  limit: z.coerce.number('give a number from 1 to 10000').int().min(1).max(10_000).default(50),
   cursor: z.string().optional(),
 });
 

@@ -5,6 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import { readArchive, writeArchive } from '../core/archive.js';
 import { writeKey } from '../core/dataFolder.js';
 import { SetupError } from '../core/errors.js';
+import { pathOf } from '../core/mediaFolder.js';
 import { changeSecretKey } from './keys.js';
 
 const FORMAT = 1;
@@ -41,17 +42,13 @@ export async function requireData({ store, settings }) {
   throw new SetupError(`${place} holds no organization; is that the right place?`);
 }
 
-// With PostgreSQL the rows are found whatever DATA_DIR says, and the backup would only look whole.
-function requireMedia({ dataDir }) {
-  if (fs.existsSync(join(dataDir, MEDIA))) return;
-  throw new SetupError(`This data has media files, but ${dataDir} has none; is DATA_DIR right?`);
-}
-
 /** Writes the database, the media and the key to one encrypted file, while a server keeps running. */
 export async function backUp(context, file, passphrase) {
   const { store, settings } = context;
   await requireData(context);
-  const written = { file: resolve(file), rows: 0, files: 0 };
+  const written = { file: resolve(file), rows: 0, files: 0, missingFiles: 0 };
+  const isMissing = ({ id, discardAt }) =>
+    (discardAt ?? Infinity) > context.clock() && !fs.existsSync(pathOf(settings, id));
 
   // Media is read after the snapshot is taken, so it holds every file that the snapshot names.
   async function* entries({ migrations, batches }) {
@@ -59,12 +56,17 @@ export async function backUp(context, file, passphrase) {
     for await (const batch of batches) {
       yield jsonEntry(`rows/${written.rows}.json`, batch);
       written.rows += batch.rows.length;
-      if (batch.table === 'media') requireMedia(settings);
+      if (batch.table === 'media') written.missingFiles += batch.rows.filter(isMissing).length;
     }
     for await (const entry of mediaEntries(settings.dataDir)) {
       yield entry;
       written.files += 1;
     }
+    // With PostgreSQL the rows are found whatever DATA_DIR says, and the backup would only look whole.
+    if (written.files === 0 && written.missingFiles > 0)
+      throw new SetupError(
+        `This data has media files, but ${settings.dataDir} has none; is DATA_DIR right?`,
+      );
   }
 
   await store.dump((contents) => writeArchive(file, passphrase, entries(contents)));

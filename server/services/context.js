@@ -19,7 +19,7 @@ export async function openContext(
   const database = await openDatabase(settings, log);
 
   try {
-    if (exclusive) database.claim();
+    if (exclusive) await database.claim({ isTarget });
     const locked = createStore({ database, clock });
     if (isTarget) return { settings, store: locked, close: database.close };
     const { secretKey, dataKey } = await unlock(locked, settings);

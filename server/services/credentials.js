@@ -5,12 +5,14 @@ import { judgeGuess, tallyOf } from './guessing.js';
 import { codeIsRight, spendCode } from './oneTimeCodes.js';
 import { beginSignIn } from './signingIn.js';
 
-function opensAccount({ settings }, agent, typed) {
-  if (settings.isStandIn) return Boolean(agent);
+export function isPasswordOf(agent, typed) {
   // A temporary password has no capitals or spaces; those come from copying it out of a message.
   const password = agent?.mustChangePassword ? typed.trim().toLowerCase() : typed;
   return passwordMatches(agent?.passwordHash, password);
 }
+
+const opensAccount = ({ settings }, agent, typed) =>
+  settings.isStandIn ? Boolean(agent) : isPasswordOf(agent, typed);
 
 /** What is told only to someone who has the right password. */
 function obstacleOf(agent, code, now) {

@@ -1,7 +1,6 @@
 import { invalid, notFound } from '../core/errors.js';
-import { passwordMatches } from '../core/passwords.js';
 import { changeAgent, hashNewPassword } from './agents.js';
-import { confirmPassword } from './credentials.js';
+import { confirmPassword, isPasswordOf } from './credentials.js';
 import { changeOwnAccount, describeAgent, endSignIn, endSignInsOf, prolong } from './signingIn.js';
 
 export async function describeMe({ store }, me) {
@@ -19,7 +18,7 @@ export const rename = (context, me, displayName) =>
 export async function changePassword(context, me, { password, newPassword }) {
   // A temporary password was given minutes ago, to open this sign-in.
   if (!me.mustChangePassword) await confirmPassword(context, me, password);
-  if (await passwordMatches(me.passwordHash, newPassword)) {
+  if (await isPasswordOf(me, newPassword)) {
     throw invalid('password_unchanged', { field: 'newPassword' });
   }
   const passwordHash = await hashNewPassword(newPassword, me.email);

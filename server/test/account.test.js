@@ -30,12 +30,13 @@ test('a temporary password is replaced before anything opens, the socket include
     await shopWithTemporaryPassword();
   const socket = await openSocket(url);
   socket.send('auth', { token: mai.accessToken });
-  await socket.closed;
+  expect(await socket.closed).toBe(4401);
   expect(socket.frames).toEqual([]);
   expect(granted.nextStep).toBe('password');
 
   const replace = (newPassword) => mai.post('/me/password', { newPassword });
-  expect((await replace(temporaryPassword)).body.code).toBe('password_unchanged');
+  for (const same of [temporaryPassword, temporaryPassword.toUpperCase()])
+    expect((await replace(same)).body.code).toBe('password_unchanged');
   expect((await replace(NEW_PASSWORD)).body.nextStep).toBeNull();
   expect((await mai.get('/me')).status).toBe(200);
   expect((await replace('yet another phrase')).body.code).toBe('password_required');

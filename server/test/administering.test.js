@@ -57,6 +57,7 @@ test('role, unlock, reset-two-step and sign-out act on a running server', async 
     [somchai.email, 'Somchai', 'lead', 'active', 'on', '1'],
   ]);
 
+  for (let miss = 0; miss < 10; miss++) await attempt('somchai', { code: 'not a code' });
   await Promise.all([
     json(`agent unlock lotus ${dara.email}`),
     json(`agent reset-two-step lotus ${somchai.email}`),

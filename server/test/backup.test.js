@@ -118,6 +118,8 @@ test('a wrong path is named, and no backup is made without its media', async () 
     'error: Cannot read a.age (no such file or folder)\n',
   );
   fs.rmSync(join(shop.storage.env.DATA_DIR, 'media'), { recursive: true });
+  // What a share that is not mounted leaves.
+  fs.mkdirSync(join(shop.storage.env.DATA_DIR, 'media'));
   expect(await refusal('backup', 'a.age')).toMatch(/is DATA_DIR right\?\n$/);
   expect(fs.readdirSync(shop.storage.folder)).toEqual(['data']);
 });

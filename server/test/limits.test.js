@@ -40,3 +40,15 @@ test('a body or a page past its limit is refused', async () => {
     body: { field: 'limit' },
   });
 });
+
+test('a short list comes whole, or in pages when a limit is given', async () => {
+  const { mai } = await openShop();
+  const { body: whole } = await mai.get('/agents');
+  const { body: first } = await mai.get('/agents?limit=2');
+  const { body: rest } = await mai.get(`/agents?limit=2&cursor=${first.nextCursor}`);
+
+  expect([first.items.length, rest.nextCursor, whole.nextCursor]).toEqual([2, null, null]);
+  expect([...first.items, ...rest.items]).toEqual(whole.items);
+  for (const query of ['limit=101', 'cursor=zz'])
+    expect((await mai.get(`/agents?${query}`)).status).toBe(400);
+});

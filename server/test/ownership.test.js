@@ -55,16 +55,16 @@ test('an agent takes a free chat and gives away only their own; a lead does anyt
 });
 
 test('a hand-off leaves its note once, even when the request is repeated', async () => {
-  const { mai, dara, chat } = await openShop();
+  const { mai, dara, somchai, chat } = await openShop();
   const lina = await chat('telegram');
   await patchChat(mai, lina, { assigneeId: mai.id });
 
-  const handOff = () => patchChat(mai, lina, { assigneeId: dara.id, note: 'She wants size M' });
+  const handOff = () => patchChat(mai, lina, { assigneeId: dara.id, note: 'Size M, ask @Somchai' });
   expect([(await handOff()).status, (await handOff()).status]).toEqual([200, 200]);
 
   expect((await mai.messages(lina.id)).slice(2)).toMatchObject([
     { kind: 'activity', content: { assigneeId: dara.id, fromId: mai.id }, sentBy: mai.id },
-    { kind: 'note', text: 'She wants size M', sentBy: mai.id },
+    { kind: 'note', text: 'Size M, ask @Somchai', sentBy: mai.id, mentions: [somchai.id] },
   ]);
 });
 

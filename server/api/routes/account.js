@@ -5,6 +5,7 @@ import { removePhoto, setPhoto } from '../../services/agentPhotos.js';
 import * as account from '../../services/ownAccount.js';
 import * as twoStep from '../../services/twoStep.js';
 import { servingStep } from '../guard.js';
+import { shortList } from '../shortLists.js';
 
 const PHOTO_REQUEST_BYTES = 4 * 1024 * 1024;
 
@@ -35,7 +36,7 @@ export default function accountRoutes(app, context) {
     ({ agent, body }) => account.changePassword(context, agent, body),
   );
 
-  app.get('/me/devices', ({ agent }) => account.listDevices(context, agent));
+  app.get('/me/devices', shortList(), ({ agent }) => account.listDevices(context, agent));
   app.delete(
     '/me/devices',
     withNoContent(({ agent }) => account.signOutOtherDevices(context, agent)),

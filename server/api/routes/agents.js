@@ -2,9 +2,10 @@ import { idParameter } from '../../../rules/fields.js';
 import { photoById } from '../../services/agentPhotos.js';
 import { listAgents } from '../../services/agents.js';
 import { open } from '../guard.js';
+import { shortList } from '../shortLists.js';
 
 export default function agentRoutes(app, context) {
-  app.get('/agents', ({ agent }) => listAgents(context, agent.orgId));
+  app.get('/agents', shortList(), ({ agent }) => listAgents(context, agent.orgId));
 
   // An image tag sends no token, so the address itself is the secret.
   app.get('/photos/:id', { ...open, schema: { params: idParameter } }, async (request, reply) => {

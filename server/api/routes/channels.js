@@ -1,5 +1,6 @@
 import { listChannels } from '../../services/health.js';
+import { shortList } from '../shortLists.js';
 
 export default function channelRoutes(app, context) {
-  app.get('/channels', ({ agent }) => listChannels(context, agent.orgId));
+  app.get('/channels', shortList(), ({ agent }) => listChannels(context, agent.orgId));
 }

@@ -14,6 +14,7 @@ import {
   mergeCustomers,
 } from '../../services/contacts.js';
 import { recordRoutes } from '../recordRoutes.js';
+import { shortList } from '../shortLists.js';
 
 export default function customerRoutes(app, context) {
   recordRoutes(app, context, 'customers', {
@@ -26,7 +27,7 @@ export default function customerRoutes(app, context) {
 
   app.get('/customers/count', ({ agent }) => countCustomers(context, agent));
 
-  app.get('/customers/:id/conversations', { schema: { params } }, (request) =>
+  app.get('/customers/:id/conversations', shortList({ params }), (request) =>
     conversationsOfCustomer(context, request.agent, request.params.id),
   );
 

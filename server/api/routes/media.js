@@ -46,7 +46,10 @@ export default async function mediaRoutes(app, context) {
     suppressWarning: true,
   });
 
-  app.post('/media', async (request, reply) => {
+  // What is left of a failed upload would block the next request on its connection.
+  const onError = async ({ raw }) => void raw.unpipe().resume();
+
+  app.post('/media', { onError }, async (request, reply) => {
     if (request.headers['content-length'] > LARGEST_FILE + MB) throw fileTooLarge();
     // A form that cannot be parsed holds no file either.
     const part = await request.file().catch(() => undefined);

@@ -5,6 +5,7 @@ import { acknowledge } from '../../services/alerting.js';
 import { describeAlerts, offerLinkCode, unlinkAlerts } from '../../services/alertLinking.js';
 import { alertLanguages } from '../../services/alertTexts.js';
 import { changeNotifications, listReminders } from '../../services/notificationSettings.js';
+import { shortList } from '../shortLists.js';
 
 const seen = z.object({
   cursor: z.int().min(0).optional(),
@@ -23,7 +24,7 @@ export default function notificationRoutes(app, context) {
     return reply.code(204).send();
   });
 
-  app.get('/me/reminders', ({ agent }) => listReminders(context, agent));
+  app.get('/me/reminders', shortList(), ({ agent }) => listReminders(context, agent));
 
   app.get('/me/telegram-alerts', ({ agent }) => describeAlerts(context, agent));
 

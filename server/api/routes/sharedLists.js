@@ -4,10 +4,11 @@ import { labelFields } from '../../../rules/labels.js';
 import { savedReplyFields } from '../../../rules/savedReplies.js';
 import { deleteLabel, setLabel } from '../../services/labelling.js';
 import { deleteSavedReply, labelList, savedReplyList } from '../../services/sharedLists.js';
+import { shortList } from '../shortLists.js';
 
 export default function sharedListRoutes(app, context) {
   function serveList(path, body, { list, save }, remove) {
-    app.get(path, ({ agent }) => list(context, agent));
+    app.get(path, shortList(), ({ agent }) => list(context, agent));
 
     app.post(path, { schema: { body } }, async (request, answer) =>
       answer.code(201).send(await save(context, request.agent, request.body)),

@@ -3,11 +3,12 @@ import { clientId, id, idParameter as params } from '../../../rules/fields.js';
 import { templateChoice } from '../../../rules/templates.js';
 import { startConversation } from '../../services/starting.js';
 import { listTemplates } from '../../services/templates.js';
+import { shortList } from '../shortLists.js';
 
 const firstMessage = z.object({ accountId: id, clientId, template: templateChoice });
 
 export default function templateRoutes(app, context) {
-  app.get('/channels/:id/templates', { schema: { params } }, (request) =>
+  app.get('/channels/:id/templates', shortList({ params }), (request) =>
     listTemplates(context, request.agent, request.params.id),
   );
 

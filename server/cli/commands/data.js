@@ -26,7 +26,9 @@ export default function dataCommands(program) {
     administer(
       async (context, file) =>
         (await backups()).backUp(context, file, await passphrase({ twice: true })),
-      ({ file, rows, files }) => `Saved ${rows} rows and ${files} media files to ${file}`,
+      ({ file, rows, files, missingFiles }) =>
+        `Saved ${rows} rows and ${files} media files to ${file}` +
+        (missingFiles > 0 ? `, but DATA_DIR lacks ${missingFiles} more that the data names` : ''),
     ),
   );
 
@@ -54,7 +56,7 @@ export default function dataCommands(program) {
     administer(
       async (context) => (await import('../../services/moving.js')).moveToPostgres(context),
       () => 'Moved. Serve with the same DATABASE_URL and SECRET_KEY; media stays in DATA_DIR.',
-      { isTarget: true },
+      { exclusive: true, isTarget: true },
     ),
   );
 }

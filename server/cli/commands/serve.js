@@ -13,14 +13,16 @@ const serveStandIn = async () => (await import('../demo/standIn.js')).serveStand
 async function serve({ demo, standIn }) {
   const starting = standIn ? serveStandIn() : demo ? serveDemo() : servePlain();
   // A signal that comes during the start waits for it, and then stops the server in order.
-  let stopping = null;
-  const stop = () => starting.then((server) => server.stop()).then(() => process.exit(0));
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
+  const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
-  await starting;
+  const server = await starting;
   const { hasWebBuild } = await import('../../api/webApp.js');
   if (!hasWebBuild())
     console.log('There is no web build, so /app/ is not served; make one with: npm run build');
+
+  await signalled;
+  await server.stop();
+  process.exit(0);
 }
 
 export default function serveCommand(program) {
@@ -29,5 +31,6 @@ export default function serveCommand(program) {
     .description('Serve the API, the socket, the webhooks and the web app')
     .option('--demo', 'also run the simulator and a demo organization, kept in ./demo-data')
     .option('--stand-in', 'the demo in memory, accepting any password; for this machine only')
+    .addHelpText('after', '\nExample:\n  PORT=4000 team-inbox serve')
     .action(serve);
 }

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { Client, fetch, FormData } from 'undici';
+import { expect, onTestFinished, test } from 'vitest';
 import { openShop } from '../support/index.js';
 import { serveApart } from '../support/kills.js';
 
@@ -22,4 +23,18 @@ test('a webhook that the disk refuses gets a 5xx, and is stored when it comes ag
   await shop.restart();
   expect(await lina.post(body)).toBe(200);
   expect(await shop.mai.messages(lina.id)).toHaveLength(acknowledged + 1);
+});
+
+test('an upload that the disk refuses leaves its connection usable', async () => {
+  const shop = await openShop();
+  await serveApart(shop, { through: SMALL_DISK });
+  const dispatcher = new Client(shop.url);
+  onTestFinished(() => dispatcher.destroy());
+  const headers = { authorization: `Bearer ${shop.mai.accessToken}` };
+  const body = new FormData();
+  body.set('file', new Blob([Buffer.alloc(8_000_000)]), 'large.bin');
+
+  const refused = await fetch(`${shop.url}/media`, { dispatcher, headers, method: 'POST', body });
+  expect((await refused.json()).code).toBe('server_error');
+  expect((await fetch(`${shop.url}/me`, { dispatcher, headers })).status).toBe(200);
 });

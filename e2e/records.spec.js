@@ -57,6 +57,12 @@ test('changes made after a save whose answer was lost are not dropped in silence
   await field(mai, 'Quantity').fill('3');
   await button(mai, 'Save').click();
   await expect(shown(mai, /^Your first attempt was saved/)).toBeVisible();
+  await button(mai, 'See my changes').click();
+  await expect(field(mai, 'Quantity')).toHaveValue('3');
+
+  await button(mai, 'Save').click();
+  await button(mai, 'Leave as saved').click();
+  await expect(button(mai, 'Record order')).toBeVisible();
   expect(await listOf(shop.mai, '/orders')).toHaveLength(1);
 });
 

@@ -107,3 +107,12 @@ test('saving for a customer whom a colleague has just deleted says so', async ({
   await expect(shown(mai, /^This customer has been deleted/)).toBeVisible();
   await expect(field(mai, 'Title')).toHaveValue('Call back');
 });
+
+test('a number that a search did not find is filled in for Add customer', async ({ phoneOf }) => {
+  const mai = await phoneOf('mai');
+  await openTab(mai, 'Contacts');
+  await mai.getByRole('searchbox').fill('090 123 4567');
+  await button(mai, 'Add customer').click();
+
+  await expect(field(mai, 'Phone')).toHaveValue('090 123 4567');
+});

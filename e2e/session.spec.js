@@ -49,6 +49,15 @@ test('the draft is wiped when someone else signs in', async ({ phoneOf, shop }) 
   await expect.poll(() => stored(page)).not.toContain('Le Loi');
 });
 
+test('the draft is wiped when its writer turns out to be disabled', async ({ phoneOf, shop }) => {
+  const page = await expireWithDraft({ phoneOf, shop });
+  await disableAgent(shop.server.context, shop.organization, shop.mai.email);
+  await fillSignIn(page, shop.credentials('mai'));
+
+  await expect(page.getByRole('alert')).toHaveText('Your access was removed');
+  await expect.poll(() => stored(page)).not.toContain('Le Loi');
+});
+
 test('a disabled agent is told, wiped, and loses their four open chats', async ({
   phoneOf,
   shop,

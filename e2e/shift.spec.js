@@ -157,6 +157,8 @@ test("a lead's saved reply and label reach an agent, who uses them", async ({ sh
   await button(mai, '/hello, Hello Lina!').click();
   await button(mai, 'Send').click();
   await lina.untilReply('Hello Lina!');
+  await sendReply(mai, '/he');
+  await expect(replyBox(mai)).toHaveValue('Hello Lina!');
   await button(mai, 'Conversation options').click();
   await button(mai, 'Labels').click();
   await mai.getByRole('checkbox', { name: 'VIP' }).click();

@@ -4,11 +4,12 @@ import Header from './Header';
 import InlineError from './InlineError';
 import LeaveGuard from './LeaveGuard';
 import OnlineButton from './OnlineButton';
+import Question from './Question';
 
 /** A record's form over `saving`, from `useSaving`. `summary` is pinned above Save. */
 export default function Editor({ title, subtitle, saving, summary, children }) {
   const { t } = useTranslation();
-  const { submit, error, isBusy, hasUnsaved } = saving;
+  const { submit, error, earlier, isBusy, hasUnsaved } = saving;
   const mayPass = error?.status === 0 || error?.status >= 500;
   const customerGone = error?.status === 404 && { message: t('editor.customerGone') };
 
@@ -25,6 +26,16 @@ export default function Editor({ title, subtitle, saving, summary, children }) {
     >
       {children}
       <LeaveGuard when={hasUnsaved} />
+      {earlier && !isBusy ? (
+        <Question
+          title={t('editor.savedEarlierTitle')}
+          text={t('editor.savedEarlier')}
+          confirmLabel={t('editor.keepSaved')}
+          cancelLabel={t('editor.seeChanges')}
+          onConfirm={() => saving.finish(earlier)}
+          onCancel={saving.forgetEarlier}
+        />
+      ) : null}
     </FormScreen>
   );
 }

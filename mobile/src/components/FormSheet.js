@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import LeaveGuard from './LeaveGuard';
 import Question from './Question';
 import Sheet from './Sheet';
 
@@ -11,6 +12,7 @@ export default function FormSheet({ isDirty, onClose, children, ...sheet }) {
   return (
     <Sheet {...sheet} onClose={isDirty ? () => setIsAsking(true) : onClose}>
       {children}
+      <LeaveGuard when={isDirty} />
       {isAsking ? (
         <Question
           danger

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useUnloadQuestion } from '../hooks/useUnloadQuestion';
 import Question from './Question';
 
-/** Asks before the screen is left, `when` it holds something typed and not saved. */
-export default function LeaveGuard({ when }) {
+/** Asks before the screen is left, `when` it holds something typed. `wording` replaces `Question`'s. */
+export default function LeaveGuard({ when, ...wording }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
@@ -19,6 +19,7 @@ export default function LeaveGuard({ when }) {
       text={t('editor.discardText')}
       confirmLabel={t('editor.discard')}
       cancelLabel={t('editor.keepEditing')}
+      {...wording}
       onConfirm={() => {
         setHeldAction(null);
         navigation.dispatch(heldAction);

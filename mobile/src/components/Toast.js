@@ -27,6 +27,7 @@ export default function Toast() {
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: sizes.tabBar + 16, maxWidth: sizes.column, alignSelf: 'center' },
-  toast: { borderRadius: radius.field },
+  // Above the composer, and above a button that floats over the tab bar.
+  place: { bottom: sizes.tabBar + sizes.field + 32, maxWidth: sizes.column, alignSelf: 'center' },
+  toast: { borderRadius: radius.field, pointerEvents: 'none' },
 });

@@ -20,6 +20,7 @@ export function useSaving(form, { id, save, savedText, onSaved }) {
   const [clientId] = useState(() => nanoid());
   const [error, setError] = useState(null);
   const [saved, setSaved] = useState(null);
+  const [earlier, setEarlier] = useState(null);
   const { dirtyFields, isDirty, isSubmitting } = form.formState;
 
   // After the render that lets go of the screen, or leaving would ask about the typed text.
@@ -31,12 +32,6 @@ export function useSaving(form, { id, save, savedText, onSaved }) {
 
   const finish = (record) => setSaved((first) => first ?? record);
 
-  function noticeFor(created, values) {
-    if (created.existing) return t('contacts.exists');
-    // An attempt whose answer was lost had got through, and the form has been changed since.
-    return differs(created, values) ? t('editor.savedEarlier') : savedText;
-  }
-
   const submit = form.handleSubmit(async (values) => {
     const changes = Object.entries(values).filter(([name]) => dirtyFields[name]);
     setError(null);
@@ -44,7 +39,9 @@ export function useSaving(form, { id, save, savedText, onSaved }) {
       const record = await save(
         id ? { id, ...Object.fromEntries(changes) } : { clientId, ...values },
       );
-      const notice = id ? savedText : noticeFor(record, values);
+      // An attempt whose answer was lost had got through, and the form has been changed since.
+      if (!id && !record.existing && differs(record, values)) return setEarlier(record);
+      const notice = record.existing ? t('contacts.exists') : savedText;
       if (notice) dispatch(toastShown(notice));
       finish(record);
     } catch (problem) {
@@ -57,6 +54,8 @@ export function useSaving(form, { id, save, savedText, onSaved }) {
   return {
     submit,
     finish,
+    earlier,
+    forgetEarlier: () => setEarlier(null),
     error,
     clearError: () => setError(null),
     isBusy: isSubmitting || isSaved,

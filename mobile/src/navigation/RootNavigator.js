@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { selectMe } from '../redux/session';
 import { navigationTheme } from '../theme/libraries';
 import { covering } from './covering';
-import { pushedScreens, tabScreens } from './screens';
+import { loadEntry, pushedScreens, tabScreens } from './screens';
 import Tabs from './Tabs';
 import { useSignInUpkeep } from './useSignInUpkeep';
 import { useWantedScreen } from './wantedScreen';
@@ -67,10 +67,7 @@ export default function RootNavigator({ onReady }) {
             ))}
           </>
         ) : (
-          <Stack.Screen
-            name="SignIn"
-            getComponent={() => require('../screens/signIn/EntryScreen').default}
-          />
+          <Stack.Screen name="SignIn" getComponent={() => loadEntry().default} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

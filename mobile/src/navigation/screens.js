@@ -56,3 +56,5 @@ export const pushedScreens = [
   ...recordScreens,
   ...accountScreens,
 ];
+
+export const loadEntry = () => require('../screens/signIn/EntryScreen');

@@ -3,6 +3,7 @@ import { tellOtherTabs } from '../device/signInNews';
 import {
   cacheWiped,
   profileReceived,
+  selectEmail,
   selectMe,
   selectUnfinishedSignOuts,
   signedIn,
@@ -40,7 +41,14 @@ export const signIn =
     const url = server ?? device.serverUrl();
     const isMoving = url !== device.serverUrl();
     const deviceKey = isMoving ? null : getState().session.deviceKey;
-    const granted = await http.signIn(url, { ...form, deviceKey, deviceName: deviceName() });
+    const granted = await http
+      .signIn(url, { ...form, deviceKey, deviceName: deviceName() })
+      .catch((problem) => {
+        // An agent who was disabled after their sign-in had ended learns of it only here.
+        const isTheirDevice = form.email.trim().toLowerCase() === selectEmail(getState());
+        if (problem.code === 'account_disabled' && isTheirDevice) dispatch(writingWiped());
+        throw problem;
+      });
     if (isMoving) {
       device.chooseServer(url);
       dispatch(writingWiped());

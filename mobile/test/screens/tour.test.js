@@ -23,7 +23,7 @@ async function show({ name, path }, ids) {
   const isTab = tabScreens.some((tab) => tab.name === name);
   const route = isTab ? { name: 'Tabs', state: { routes: [{ name }] } } : { name, params };
   await act(async () => resetRoot({ routes: [route] }));
-  const discard = screen.queryByRole('button', { name: 'Discard' });
+  const [discard] = screen.queryAllByRole('button', { name: 'Discard' });
   if (discard) fireEvent.press(discard);
   await screen.findAllByRole('heading');
 }

@@ -1,6 +1,9 @@
 export const editor = {
   title: 'Title',
   needsConnection: 'This needs a connection.',
+  savedEarlierTitle: 'Already saved',
+  keepSaved: 'Leave as saved',
+  seeChanges: 'See my changes',
   savedEarlier: 'Your first attempt was saved, without the changes you made after it.',
   gone: 'This record no longer exists',
   customerGone: 'This customer has been deleted, so this cannot be saved.',
@@ -50,7 +53,7 @@ export const customer = {
   askLead:
     '{{name}} already has this number. If they are the same person, ask a lead to merge them.',
   delete: 'Delete customer',
-  cannotDelete: 'Delete is not available',
+  deleteNeedsConnection: 'Deleting a customer needs a connection',
   deleteTitle: 'Delete {{name}}?',
   deleteText: 'Their deals and tasks are deleted too. This cannot be undone.',
   confirmDelete: 'Delete',

@@ -1,6 +1,9 @@
 export const editor = {
   title: 'Tiêu đề',
   needsConnection: 'Việc này cần kết nối mạng.',
+  savedEarlierTitle: 'Đã lưu trước đó',
+  keepSaved: 'Giữ bản đã lưu',
+  seeChanges: 'Xem thay đổi',
   savedEarlier: 'Lần lưu đầu đã thành công, nhưng không gồm các thay đổi sau đó.',
   gone: 'Mục này không còn nữa',
   customerGone: 'Khách hàng này đã bị xóa nên không lưu được.',
@@ -48,7 +51,7 @@ export const customer = {
     'Gộp {{name}} vào {{survivor}}? Mọi cuộc trò chuyện, cơ hội, công việc và đơn hàng sẽ chuyển sang đó, và {{survivor}} giữ nguyên tên. Không thể hoàn tác.',
   askLead: '{{name}} đã dùng số này. Nếu là cùng một người, hãy nhờ trưởng nhóm gộp lại.',
   delete: 'Xóa khách hàng',
-  cannotDelete: 'Không thể xóa',
+  deleteNeedsConnection: 'Cần có kết nối để xóa khách hàng',
   deleteTitle: 'Xóa {{name}}?',
   deleteText: 'Các cơ hội và công việc của khách cũng bị xóa. Không thể hoàn tác.',
   confirmDelete: 'Xóa',

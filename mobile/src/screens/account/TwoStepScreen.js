@@ -8,6 +8,7 @@ import EmptyState from '../../components/EmptyState';
 import FormScreen from '../../components/FormScreen';
 import Header from '../../components/Header';
 import InlineError from '../../components/InlineError';
+import LeaveGuard from '../../components/LeaveGuard';
 import OnlineButton from '../../components/OnlineButton';
 import Row from '../../components/Row';
 import SkeletonRows from '../../components/SkeletonRows';
@@ -78,6 +79,13 @@ export default function TwoStepScreen() {
       {answer?.recoveryCodes ? (
         <RecoveryCodes codes={answer.recoveryCodes} onDone={() => setAnswer(null)} />
       ) : null}
+      <LeaveGuard
+        when={Boolean(answer?.recoveryCodes)}
+        title={t('twoStep.codesTitle')}
+        text={t('twoStep.codesText')}
+        confirmLabel={t('twoStep.codesSaved')}
+        cancelLabel={t('common.cancel')}
+      />
       {data && !answer ? <Standing {...data} onChoose={setChoice} /> : null}
       {choice ? (
         <PasswordSheet

@@ -11,14 +11,17 @@ import { useCustomersInfiniteQuery, useSaveCustomerMutation } from '../../redux/
 import { selectOrganization } from '../../redux/session';
 import CustomerFields from './CustomerFields';
 
-export default function AddCustomerScreen({ navigation }) {
+/** What was searched for in vain is most likely who is being added. */
+const fromSearch = (sought = '') => ({ [/\p{L}/u.test(sought) ? 'name' : 'phone']: sought });
+
+export default function AddCustomerScreen({ navigation, route }) {
   const { t } = useTranslation();
   const country = useSelector(selectOrganization)?.country;
   const contacts = useCustomersInfiniteQuery({}).currentData;
   const [saveCustomer] = useSaveCustomerMutation();
   const form = useForm({
     resolver: zodResolver(customerForm(country)),
-    defaultValues: { name: '', phone: '', source: '' },
+    defaultValues: { name: '', phone: '', source: '', ...fromSearch(route.params?.sought) },
   });
 
   // The device knows only the contacts it has loaded; the server checks them all.

@@ -30,6 +30,7 @@ export default function ContactsScreen({ navigation }) {
     useCustomersInfiniteQuery({}),
     (customer) => terms.length === 0 || matchesSearch(customer, terms),
   );
+  const isNotFound = terms.length > 0 && list.data.length === 0;
 
   return (
     <Screen>
@@ -51,7 +52,9 @@ export default function ContactsScreen({ navigation }) {
       <Button
         icon={Plus}
         label={t('contacts.add')}
-        onPress={() => navigation.navigate('AddCustomer')}
+        onPress={() =>
+          navigation.navigate('AddCustomer', isNotFound ? { sought: search.trim() } : undefined)
+        }
         style={[styles.add, { bottom }]}
       />
     </Screen>

@@ -13,6 +13,7 @@ import { BackButton } from '../../components/Header';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import Tappable from '../../components/Tappable';
+import { useAccountName } from '../../hooks/useAccountName';
 import { useToastOnError } from '../../hooks/useToastOnError';
 import { selectIsOffline } from '../../redux/connection';
 import { useUpdateConversationMutation } from '../../redux/endpoints/conversations';
@@ -22,8 +23,10 @@ import ConversationControls from './ConversationControls';
 import AssignSheet from './sheets/AssignSheet';
 import ChoicesSheet from './sheets/ChoicesSheet';
 
-function CustomerLink({ conversation: { customer, channel } }) {
+function CustomerLink({ conversation }) {
   const { t } = useTranslation();
+  const { customer, channel } = conversation;
+  const account = useAccountName(conversation) ?? channelLimits[channel].label;
   const navigation = useNavigation();
   return (
     <Tappable
@@ -41,7 +44,7 @@ function CustomerLink({ conversation: { customer, channel } }) {
           <Icon of={ChevronRight} size={16} color="muted" />
         </View>
         <AppText variant="caption" color="muted" numberOfLines={1}>
-          {[channelLimits[channel].label, customer.phoneE164].filter(Boolean).join(' · ')}
+          {[account, customer.phoneE164].filter(Boolean).join(' · ')}
         </AppText>
       </View>
     </Tappable>

@@ -4,14 +4,30 @@ import { channelLimits } from '../../../../rules/channels.js';
 import ChannelMark from '../../components/ChannelMark';
 import Row from '../../components/Row';
 import StatusPill from '../../components/StatusPill';
+import { useAccountName } from '../../hooks/useAccountName';
 import { shortMoment } from '../../i18n/dates';
 import { useCustomerChatsQuery } from '../../redux/endpoints/records';
 import Section from './Section';
 import StartChat from './StartChat';
 
+function ChatRow({ chat }) {
+  const navigation = useNavigation();
+  const { id, channel, status, lastMessageAt } = chat;
+  return (
+    <Row
+      opens
+      leading={<ChannelMark channel={channel} size={28} />}
+      label={channelLimits[channel].label}
+      detail={[useAccountName(chat), shortMoment(lastMessageAt)].filter(Boolean).join(' · ')}
+      onPress={() => navigation.navigate('Conversation', { conversationId: id })}
+    >
+      <StatusPill status={status} />
+    </Row>
+  );
+}
+
 export default function ChatsSection({ customer, chats }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = useCustomerChatsQuery(customer.id, { refetchOnMountOrArgChange: true });
 
   return (
@@ -21,17 +37,8 @@ export default function ChatsSection({ customer, chats }) {
       empty={t('customer.noChats')}
       footer={<StartChat customer={customer} chats={chats} />}
     >
-      {chats.map(({ id, channel, status, lastMessageAt }) => (
-        <Row
-          key={id}
-          opens
-          leading={<ChannelMark channel={channel} size={28} />}
-          label={channelLimits[channel].label}
-          detail={shortMoment(lastMessageAt)}
-          onPress={() => navigation.navigate('Conversation', { conversationId: id })}
-        >
-          <StatusPill status={status} />
-        </Row>
+      {chats.map((chat) => (
+        <ChatRow key={chat.id} chat={chat} />
       ))}
     </Section>
   );

@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Question from '../../components/Question';
 import Row from '../../components/Row';
@@ -41,15 +42,19 @@ export default function DeleteCard({ customer, problem }) {
   const { t } = useTranslation();
   const isOffline = useSelector(selectIsOffline);
   const [isAsking, setIsAsking] = useState(false);
-  const reason = problem ? t(`errors.${problem}`) : isOffline && t('editor.needsConnection');
+  const reason = problem
+    ? t(`errors.${problem}`)
+    : isOffline && t('customer.deleteNeedsConnection');
 
+  if (reason && !isAsking)
+    return (
+      <AppText variant="caption" color="muted" centered>
+        {reason}
+      </AppText>
+    );
   return (
     <Card>
-      {reason ? (
-        <Row label={t('customer.cannotDelete')} detail={reason} />
-      ) : (
-        <Row danger icon={Trash} label={t('customer.delete')} onPress={() => setIsAsking(true)} />
-      )}
+      <Row danger icon={Trash} label={t('customer.delete')} onPress={() => setIsAsking(true)} />
       {isAsking ? <DeleteQuestion customer={customer} onCancel={() => setIsAsking(false)} /> : null}
     </Card>
   );

@@ -18,6 +18,8 @@ const STAGE_TONES = { new: 'cyan', negotiating: 'orange', won: 'green', lost: 'r
 
 const joined = (...parts) => parts.filter(Boolean).join(' · ');
 
+const unbroken = (text) => text.replace(/ /g, '\u00a0');
+
 export function DealsSection({ customerId }) {
   const { t } = useTranslation();
   const { money } = useMoney();
@@ -37,7 +39,10 @@ export function DealsSection({ customerId }) {
           key={id}
           opens
           label={title}
-          detail={joined(money(amount), expectedClose && fullDate(parseISO(expectedClose)))}
+          detail={joined(
+            money(amount),
+            expectedClose && unbroken(fullDate(parseISO(expectedClose))),
+          )}
           onPress={() => navigation.navigate('DealEditor', { customerId, dealId: id })}
         >
           <Pill label={t(`deal.stages.${stage}`)} tone={STAGE_TONES[stage]} />

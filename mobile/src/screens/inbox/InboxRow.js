@@ -11,6 +11,7 @@ import CountBadge from '../../components/CountBadge';
 import Pill from '../../components/Pill';
 import StatusPill from '../../components/StatusPill';
 import Tappable from '../../components/Tappable';
+import { useAccountName } from '../../hooks/useAccountName';
 import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
 import { shortMoment } from '../../i18n/dates';
@@ -43,6 +44,7 @@ function InboxRow({ conversation, isChosen, onOpen }) {
   const { t } = useTranslation();
   const { id, customer, channel, unreadCount, lastMessageAt } = conversation;
   const assignee = useAgent(conversation.assigneeId);
+  const account = useAccountName(conversation);
   const labels = useLabels(conversation.labelIds);
   const company = useCompany(id);
   const wait = useWait(conversation.waitingSince);
@@ -54,6 +56,7 @@ function InboxRow({ conversation, isChosen, onOpen }) {
   const spoken = [
     customer.name,
     channelLimits[channel].label,
+    account,
     isUnread && t('inbox.unread', { count: unreadCount }),
     unsent && t(unsent.word),
     preview,
@@ -84,6 +87,11 @@ function InboxRow({ conversation, isChosen, onOpen }) {
           >
             {customer.name}
           </AppText>
+          {account ? (
+            <AppText variant="caption" color="muted" numberOfLines={1} style={styles.account}>
+              {account}
+            </AppText>
+          ) : null}
           <AppText variant="caption" color={isUnread ? 'accent' : 'muted'}>
             {shortMoment(lastMessageAt)}
           </AppText>
@@ -138,4 +146,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   details: { minHeight: 20, marginTop: 3 },
   grow: { flex: 1 },
+  account: { maxWidth: '30%' },
 });

@@ -5,7 +5,7 @@ import { importFolder } from '../core/modules.js';
 import { closePromptly, finishWork } from './closing.js';
 import { answerError } from './errors.js';
 import { guardRoutes } from './guard.js';
-import { acceptJson } from './input.js';
+import { acceptJson, compilersFactory } from './input.js';
 import { limitRequestRate } from './requestRate.js';
 import { serveSocket } from './socket.js';
 import { serveWebApp } from './webApp.js';
@@ -17,6 +17,7 @@ export async function buildApp(context, { beforeRoutes } = {}) {
   const app = Fastify({
     trustProxy: context.settings.trustProxy,
     requestTimeout: SLOWEST_UPLOAD_MS,
+    schemaController: { compilersFactory },
   });
   app.setErrorHandler(answerError(context));
   app.setNotFoundHandler(() => {

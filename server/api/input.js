@@ -1,15 +1,25 @@
 import { invalid, parse } from '../core/errors.js';
 
-/** Routes declare their input as zod schemas, and get it parsed. */
-export function acceptJson(app) {
-  app.setValidatorCompiler(({ schema }) => (input) => {
+const validatorOf =
+  ({ schema }) =>
+  (input) => {
     try {
       return { value: parse(schema, input ?? {}) };
     } catch (error) {
       return { error };
     }
-  });
+  };
 
+/**
+ * Routes declare their input as zod schemas, and get it parsed. Given both of these, Fastify does
+ * not load its own, which are some 450 files.
+ */
+export const compilersFactory = {
+  buildValidator: () => validatorOf,
+  buildSerializer: () => () => JSON.stringify,
+};
+
+export function acceptJson(app) {
   // Many clients send the JSON content type on a POST that has no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>

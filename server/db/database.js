@@ -7,7 +7,7 @@ import { createWriter } from './writer.js';
 async function openEngine({ databaseUrl, dataDir, isStandIn }, log) {
   if (databaseUrl) return (await import('./postgres.js')).openPostgres(databaseUrl, log);
   const file = isStandIn ? ':memory:' : join(dataDir, 'team-inbox.sqlite');
-  return (await import('./sqlite.js')).openSqlite(file);
+  return (await import('./sqlite.js')).openSqlite(file, log);
 }
 
 /** Opens and migrates the database. Nothing outside this folder knows which kind it is. */

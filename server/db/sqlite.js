@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { SetupError } from '../core/errors.js';
+import { checkpointAside, LOG_PAGES } from './sqliteCheckpoints.js';
 import { fixQueryPlans } from './sqlitePlans.js';
 import { sqliteSearchIndex } from './sqliteSearchIndex.js';
 import { preparingOnce } from './sqliteStatements.js';
@@ -45,17 +46,18 @@ async function* batchesOf(db, table, size) {
   if (batch.length > 0) yield batch;
 }
 
-export async function openSqlite(file) {
+export async function openSqlite(file, log) {
   const database = new Database(file, { timeout: BUSY_MS });
   await useWal(database);
   // A reopened WAL database comes up as NORMAL, which can lose commits in a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  // Savepoints journal to memory, and the pause to fold the log back comes every 16 MB, not 4.
+  // Savepoints journal to memory.
   database.pragma('temp_store = MEMORY');
-  database.pragma('wal_autocheckpoint = 4000');
+  database.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
   const emitter = new EventEmitter();
   let lock = null;
+  let stopCheckpoints = null;
 
   return {
     dialect: new SqliteDialect({ database: preparingOnce(database) }),
@@ -74,8 +76,13 @@ export async function openSqlite(file) {
     beginSnapshot: 'begin',
     batchesOf,
     claim() {
-      if (!database.memory) lock = lockBeside(file);
+      if (database.memory) return;
+      lock = lockBeside(file);
+      stopCheckpoints = checkpointAside(database, log);
     },
-    close: async () => lock?.close(),
+    async close() {
+      await stopCheckpoints?.();
+      lock?.close();
+    },
   };
 }

@@ -9,8 +9,8 @@ export function createConnections({ store, log }) {
   const rooms = new Map();
   const queued = new Set();
   const writes = new Set();
-  const clientsOf = (orgId) => [...(rooms.get(orgId) ?? [])];
-  const has = (client) => rooms.get(client.agent.orgId)?.has(client);
+  const clientsOf = (orgId) => [...(rooms.get(orgId)?.clients ?? [])];
+  const has = (client) => rooms.get(client.agent.orgId)?.clients.has(client);
   const isOnlySocket = ({ agent }) =>
     clientsOf(agent.orgId).filter((client) => client.agent.id === agent.id).length === 1;
 
@@ -32,7 +32,14 @@ export function createConnections({ store, log }) {
     writes.add(write);
   }
 
-  const timer = setInterval(() => [...rooms.keys()].forEach(record), RENEW_MS);
+  // Each has its own timer, or every organization's write would hold up messages at the same moment.
+  const openRoom = (orgId) =>
+    rooms.set(orgId, { clients: new Set(), timer: setInterval(record, RENEW_MS, orgId).unref() });
+
+  function closeRoom(orgId) {
+    clearInterval(rooms.get(orgId).timer);
+    rooms.delete(orgId);
+  }
 
   return {
     clientsOf,
@@ -40,7 +47,8 @@ export function createConnections({ store, log }) {
 
     add(client) {
       const { orgId } = client.agent;
-      rooms.set(orgId, (rooms.get(orgId) ?? new Set()).add(client));
+      if (!rooms.has(orgId)) openRoom(orgId);
+      rooms.get(orgId).clients.add(client);
       if (isOnlySocket(client)) record(orgId);
     },
 
@@ -48,14 +56,15 @@ export function createConnections({ store, log }) {
       const { orgId } = client.agent;
       if (!has(client)) return;
       if (isOnlySocket(client)) record(orgId);
-      rooms.get(orgId).delete(client);
-      if (rooms.get(orgId).size === 0) rooms.delete(orgId);
+      const { clients } = rooms.get(orgId);
+      if (clients.delete(client) && clients.size === 0) closeRoom(orgId);
     },
 
     async stop() {
-      clearInterval(timer);
-      [...rooms.keys()].forEach(record);
-      rooms.clear();
+      for (const orgId of [...rooms.keys()]) {
+        record(orgId);
+        closeRoom(orgId);
+      }
       await Promise.all(writes);
     },
   };

@@ -13,7 +13,7 @@ export const execute = (db, query) => (pipelines.get(db)?.connection ?? db).exec
 
 /**
  * Runs a statement whose result nobody reads. Where waiting would cost a round trip, it travels
- * with the next statement instead, and the `answered` around it throws if it fails.
+ * with the next statement instead, and only `firstFailure` tells if it fails.
  */
 export function send(db, query) {
   const pipeline = pipelines.get(db);
@@ -23,12 +23,12 @@ export function send(db, query) {
   pipeline.unanswered.push(answer);
 }
 
-/** Runs `work` and waits for all that it sent. The first failure is the cause of any later one. */
-export async function answered(db, work) {
+/** Of the statements sent since this was last asked: `{error}` of the first that fails, or null. */
+export function firstFailure(db) {
   const { unanswered } = pipelines.get(db);
-  try {
-    return await work();
-  } finally {
-    if (unanswered.length > 0) await Promise.all(unanswered.splice(0));
-  }
+  if (unanswered.length === 0) return null;
+  return Promise.all(unanswered.splice(0)).then(
+    () => null,
+    (error) => ({ error }),
+  );
 }

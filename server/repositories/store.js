@@ -34,6 +34,7 @@ export function createStore({ database, vault, clock }) {
       orgId,
       now: clock(),
       signal,
+      versions: new Map(),
       searchIndex: database.searchIndex,
     });
 
@@ -46,18 +47,18 @@ export function createStore({ database, vault, clock }) {
      * `signal(topic, payload)` is published once that is committed.
      */
     async change(orgId, work) {
-      const signals = [];
-      const result = await database.write(orgId, async (db, beforeCommit) => {
+      const { value, signals } = await database.write(orgId, async (db, beforeCommit) => {
+        const signals = [];
         const scope = within(db, orgId, (...signal) => signals.push(signal));
         const value = await work(scope);
         if (scope.events.pending.length > 0) {
           beforeCommit(appendEvents, scope.events.pending);
           signals.push(['events', orgId]);
         }
-        return value;
+        return { value, signals };
       });
       for (const signal of signals) database.signals.publish(...signal);
-      return result;
+      return value;
     },
 
     /** The repositories that span organizations, for reading. */

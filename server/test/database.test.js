@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openShop } from './support/index.js';
 
@@ -47,7 +48,8 @@ test('a write that fails as the last step of a change fails just that change, ev
   const { store } = shop.server.context;
   const orgId = shop.organization.id;
   const add = (seq, text) =>
-    store.change(orgId, async ({ messages, events }) => {
+    store.change(orgId, async ({ conversations, messages, events }) => {
+      await conversations.get(id);
       events.add('noted', text);
       await messages.add(note(id, seq, text));
     });
@@ -95,4 +97,54 @@ test('a new message is given back just as it is stored', async () => {
     const added = await messages.add({ ...note(id, 2, 'Hi'), sentBy: undefined });
     expect(added).toStrictEqual(await messages.get(added.id));
   });
+});
+
+test('a conversation changed twice from one reading is announced with its stored version', async () => {
+  const shop = await openShop();
+  const { id } = await shop.chat('telegram');
+
+  await shop.server.context.store.change(shop.organization.id, async ({ conversations }) => {
+    const read = await conversations.get(id);
+    await conversations.update(read, { lastMessagePreview: 'One' });
+    const { version } = await conversations.update(read, { lastMessagePreview: 'Two' });
+    expect(version).toBe((await conversations.get(id)).version);
+  });
+});
+
+test('whichever changes of a commit fail, and however, just the others are stored', async () => {
+  const shop = await openShop();
+  const { id } = await shop.chat('telegram');
+  const { store } = shop.server.context;
+  const orgId = shop.organization.id;
+  const steps = {
+    read: ({ conversations }) => conversations.get(id),
+    write: ({ identities }, chat) => identities.add(chat, ['another']),
+    clash: ({ messages }) => messages.add(note(id, 1, 'clash')),
+    refuse: () => Promise.reject(new Error('refused')),
+  };
+  const chat = await steps.read(store.read(orgId));
+  const plan = fc.array(fc.constantFrom('read', 'write', ...Object.keys(steps)), { maxLength: 3 });
+  let seq = 1;
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(plan, { minLength: 1, maxLength: 6 }), async (plans) => {
+      const notes = plans.map(() => ({ ...note(id, (seq += 1), 'Hi'), clientId: String(seq) }));
+      const outcomes = await Promise.allSettled(
+        plans.map((names, at) =>
+          store.change(orgId, async (change) => {
+            await change.messages.add(notes[at]);
+            for (const name of names) await steps[name](change, chat);
+          }),
+        ),
+      );
+      const stored = notes.map(({ clientId }) =>
+        store.read(orgId).messages.byClientId(id, clientId),
+      );
+
+      const sound = plans.map((names) => !names.includes('clash') && !names.includes('refuse'));
+      expect(outcomes.map(({ status }) => status === 'fulfilled')).toEqual(sound);
+      expect((await Promise.all(stored)).map(Boolean)).toEqual(sound);
+    }),
+    { seed: 1, numRuns: 150 },
+  );
 });

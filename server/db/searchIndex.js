@@ -18,7 +18,7 @@ const firstPieces = (terms) => terms.map((term) => piecesOf(term, LONGEST)[0]);
 
 /**
  * The number of candidates from which reading down a list fills a page sooner than sorting them.
- * The one takes time by the customers for each candidate, and the other by the candidates.
+ * Sorting slows with their number and reading with their rarity, so the two meet at a square root.
  */
 export const tooManyIn = (orgId) =>
   sql`(select cast(sqrt(3 * "customerCount") as integer) + 20 from organizations where id = ${orgId})`;

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -24,7 +24,7 @@ import { useAskOwner } from './useAskOwner';
 import { useDraft } from './useDraft';
 import { useSuggestions } from './useSuggestions';
 
-export default function Composer({ conversation }) {
+function Composer({ conversation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const input = useRef(null);
@@ -120,6 +120,8 @@ export default function Composer({ conversation }) {
     </View>
   );
 }
+
+export default memo(Composer);
 
 const styles = StyleSheet.create({
   bar: {

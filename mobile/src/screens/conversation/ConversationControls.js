@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shelfOf } from '../../../../rules/conversations.js';
@@ -15,7 +16,7 @@ import { useLabels } from '../../hooks/useLabels';
 import { space, tones } from '../../theme/tokens';
 
 /** Assign, Status and New order, which always fit the screen, then the chat's labels. */
-export default function ConversationControls({ conversation, disabled, onOpen }) {
+function ConversationControls({ conversation, disabled, onOpen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: conversationId, customerId } = conversation;
@@ -71,6 +72,8 @@ export default function ConversationControls({ conversation, disabled, onOpen })
     </ChipBar>
   );
 }
+
+export default memo(ConversationControls);
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', columnGap: space.sm },

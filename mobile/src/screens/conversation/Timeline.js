@@ -83,7 +83,7 @@ export default function Timeline({ conversation }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, overflow: 'hidden' },
   error: { margin: space.sm },
   rows: { paddingBottom: space.sm },
 });

@@ -27,7 +27,8 @@ test('a webhook that the disk refuses gets a 5xx, and is stored when it comes ag
 
 test('an upload that the disk refuses leaves its connection usable', async () => {
   const shop = await openShop();
-  await serveApart(shop, { through: SMALL_DISK });
+  const server = await serveApart(shop, { through: SMALL_DISK });
+  onTestFinished(() => server.stop());
   const dispatcher = new Client(shop.url);
   onTestFinished(() => dispatcher.destroy());
   const headers = { authorization: `Bearer ${shop.mai.accessToken}` };

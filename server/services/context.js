@@ -8,7 +8,8 @@ import { unlock } from './keys.js';
 /**
  * What every service is handed first. Creates the data folder, key and tables if missing. With
  * `exclusive`, no server may be running on the same SQLite folder. With `isTarget`, the database
- * is only to be loaded with other data, so no key is made for it or asked of it.
+ * is only to be loaded with other data, so no key is made for it or asked of it, and `exclusive`
+ * holds for PostgreSQL too.
  */
 export async function openContext(
   settings,

@@ -130,9 +130,12 @@ test('a quote leads back to its message', async ({ shop, phoneOf }) => {
   await lina.write({ text: 'As I said', quoteId: first.id });
   const mai = await openChat(await phoneOf('mai'), 'Lina Tran');
 
-  await button(mai, /Replying to Lina Tran/).click();
-
-  await expect(shown(mai, 'Line 1')).toBeInViewport();
+  // For its first 100 ms, sooner than a person taps, the list keeps returning to its end.
+  await expect(async () => {
+    await button(mai, /Replying to Lina Tran/).click();
+    await expect(shown(mai, 'Line 1')).toBeInViewport({ timeout: 10_000 });
+  }).toPass();
+  await expect(button(mai, 'Go to the newest')).toBeVisible();
 });
 
 test('a customer without a number is asked for it', async ({ shop, phoneOf }) => {

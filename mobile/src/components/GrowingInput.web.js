@@ -10,10 +10,14 @@ export default function GrowingInput({ ref, onKey, ...input }) {
   useImperativeHandle(ref, () => box.current, []);
 
   function fit() {
-    const { style } = box.current;
-    style.height = 'auto';
+    const { style, parentElement: frame } = box.current;
     // An empty box would otherwise grow to fit its placeholder.
-    if (input.value) style.height = `${box.current.scrollHeight}px`;
+    if (!input.value) return void (style.height = 'auto');
+    // Were the frame to shrink for the measuring, a list above it would lose its place.
+    frame.style.minHeight = `${frame.offsetHeight}px`;
+    style.height = 'auto';
+    style.height = `${box.current.scrollHeight}px`;
+    frame.style.minHeight = '';
   }
   useLayoutEffect(fit, [input.value]);
 

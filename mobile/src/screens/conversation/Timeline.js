@@ -37,7 +37,7 @@ function useFirstUnread({ unreadCount, readSeq }, messages) {
 export default function Timeline({ conversation }) {
   const { t } = useTranslation();
   const { messages, isLoading, error, retry, loadOlder } = useTimeline(conversation.id);
-  const { list, onResize, toEnd } = useFollowEnd(conversation.id, messages);
+  const { list, frame, toEnd, toMessage } = useFollowEnd(conversation.id, messages);
   const firstUnread = useFirstUnread(conversation, messages);
 
   const rows = useMemo(
@@ -48,22 +48,15 @@ export default function Timeline({ conversation }) {
     [messages, firstUnread],
   );
 
-  const { ref } = list;
   const customerName = conversation.customer.name;
   const renderRow = useCallback(
-    ({ item }) => {
-      function jumpTo(id) {
-        const index = ref.current.props.data.findIndex(({ message }) => message.id === id);
-        ref.current.scrollToIndex({ index, animated: true });
-      }
-      return <TimelineRow {...item} customerName={customerName} onJump={jumpTo} />;
-    },
-    [ref, customerName],
+    ({ item }) => <TimelineRow {...item} customerName={customerName} onJump={toMessage} />,
+    [customerName, toMessage],
   );
 
   if (isLoading) return <ActivityIndicator aria-label={t('common.loading')} style={styles.fill} />;
   return (
-    <View style={styles.fill} onLayout={onResize}>
+    <View {...frame} style={styles.fill}>
       <InlineError error={error} onRetry={retry} style={styles.error} />
       <LongList
         {...list}

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { channelKinds } from '../../../rules/channels.js';
 import { Answer } from '../../../simulator/faults.js';
 import { openRecorder } from '../support/accounts.js';
+import { readBody } from '../../channels/messenger/readBody.js';
 import { openShop } from '../support/index.js';
 import { answered, pdf, upload } from '../support/messages.js';
 
@@ -42,4 +43,12 @@ test("an uploaded file's name keeps its quotation marks", async () => {
   const { body } = await upload(await openShop(), { ...pdf, name: 'Báo giá 15".pdf' });
 
   expect(body.name).toBe('Báo giá 15".pdf');
+});
+
+test("Messenger's empty link preview leaves the text alone, and a product keeps its title", () => {
+  const product = { type: 'template', payload: { product: { elements: [{ title: 'Kettle' }] } } };
+  const linked = readBody({ text: 'example.com', attachments: [{ type: 'fallback' }] });
+
+  expect([linked.text, linked.content]).toEqual(['example.com', undefined]);
+  expect(readBody({ attachments: [product] }).content).toMatchObject({ title: 'Kettle' });
 });

@@ -6,6 +6,30 @@ import { phoneRules } from './scripts/phone-lint.js';
 const server = (...folders) => folders.map((folder) => `./server/${folder}`);
 const app = (...folders) => folders.map((folder) => `./mobile/src/${folder}`);
 
+// A service folder imports only from the rows above its own.
+const serviceRows = [
+  ['shared', 'auth', 'channelAccounts', 'events', 'media', 'installation'],
+  ['agents', 'conversations', 'savedReplies', 'orders', 'followUps'],
+  ['customers', 'labels', 'messages', 'notifications', 'admin'],
+  ['outbound', 'reports', 'spreadsheets', 'erasure'],
+  ['autoReplies'],
+  ['inbound'],
+];
+const serviceLayers = serviceRows.flatMap((row, at) =>
+  row.map((folder) => ({
+    target: server(`services/${folder}`),
+    from: './server/services',
+    except: [folder, ...serviceRows.slice(0, at).flat()].map((name) => `./${name}`),
+  })),
+);
+const servicesBut = (name) =>
+  server(
+    ...serviceRows
+      .flat()
+      .filter((folder) => folder !== name)
+      .map((folder) => `services/${folder}`),
+  );
+
 // Imports run one way. Each target may not import from the folders named for it.
 const layers = [
   { target: './rules', from: ['./server', './mobile', './simulator'] },
@@ -26,7 +50,21 @@ const layers = [
   { target: './mobile/src', from: ['./server', './simulator'] },
   { target: app('components', 'hooks'), from: app('screens', 'navigation') },
   { target: app('redux', 'realtime'), from: app('screens', 'navigation', 'components', 'hooks') },
+  ...serviceLayers,
+  { target: servicesBut('installation'), from: server('db') },
+  { target: server('services', 'repositories', 'core'), from: server('db/sqlite', 'db/postgres') },
+  { target: app('redux'), from: app('realtime') },
+  { target: app('push'), from: app('screens') },
+  { target: './mobile/src/components/*.js', from: app('redux') },
 ];
+
+const roleComparison = {
+  selector: [
+    'BinaryExpression[operator=/^[!=]==?$/] > Literal[value="lead"]',
+    'BinaryExpression[operator=/^[!=]==?$/][left.property.name="role"][right.value="agent"]',
+  ].join(),
+  message: 'Ask rules/permissions.js.',
+};
 
 // Importing one of these by its root pulls all of it into the bundle.
 const heavyRoots = [
@@ -49,6 +87,7 @@ export default defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones: layers }],
+      'no-restricted-syntax': ['error', roleComparison],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'prefer-const': 'error',
     },
@@ -66,8 +105,13 @@ export default defineConfig([
   {
     files: ['mobile/src/**', 'rules/**'],
     ignores: ['**/*.web.js', 'rules/test/**'],
-    rules: phoneRules,
+    rules: {
+      ...phoneRules,
+      'no-restricted-syntax': [...phoneRules['no-restricted-syntax'], roleComparison],
+    },
   },
+  { files: ['rules/permissions.js'], rules: phoneRules },
+  { files: ['simulator/**'], rules: { 'import/no-cycle': 'error' } },
   {
     ignores: ['mobile/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'expo/no-dynamic-env-var': 'off' },

@@ -6,6 +6,7 @@ const on = (name) => ({
   ...patient,
   name,
   include: ['server/test/**/*.test.js'],
+  setupFiles: ['server/test/support/contract.js'],
   exclude: [`server/test/${name === 'sqlite' ? 'postgres' : 'sqlite'}/**`],
 });
 

@@ -1,8 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { tour } from './tour.js';
-import { addAgent } from '../server/services/agents.js';
-import { changeOrganization } from '../server/services/organizations.js';
-import { furnish } from '../server/test/support/furnishing.js';
+import { addAgent } from '../server/services/agents/agents.js';
+import { updateOrganization } from '../server/services/admin/organizations.js';
+import { seedShop } from '../server/test/support/seed.js';
 import { turnOnTwoStep } from '../server/test/support/twoStep.js';
 import { button } from './records.js';
 import { expect, fillSignIn, inboxRow, openTab, test } from './support.js';
@@ -56,22 +56,24 @@ const SETTINGS = [
 ];
 
 for (const { on, texts, ...viewport } of SETTINGS) {
-  test(`every screen, sheet and dialog is accessible on ${on}`, async ({ shop, phoneOf }) => {
-    test.setTimeout(900_000);
-    const ids = await furnish(shop);
-    const page = await phoneOf('somchai', { viewport });
-    const origins = watchOrigins(page);
-    if (texts === vi) {
-      await openTab(page, 'Settings');
-      await page.getByRole('radio', { name: 'Tiếng Việt' }).click();
-    }
+  for (const screen of Object.keys(tour)) {
+    test(`${screen}, with its sheets and dialogs, is accessible on ${on}`, async ({
+      shop,
+      phoneOf,
+    }) => {
+      const ids = await seedShop(shop);
+      const page = await phoneOf('somchai', { viewport });
+      const origins = watchOrigins(page);
+      if (texts === vi) {
+        await openTab(page, 'Settings');
+        await page.getByRole('radio', { name: 'Tiếng Việt' }).click();
+      }
 
-    for (const screen of Object.keys(tour)) {
       const address = addressOf(shop, ids, screen);
       await visit(page, { address, screen, texts }, (place) => expectAccessible(page, place));
-    }
-    expect([...origins]).toEqual([shop.url]);
-  });
+      expect([...origins]).toEqual([shop.url]);
+    });
+  }
 }
 
 test('each step of signing in is accessible', async ({ page, shop }) => {
@@ -83,7 +85,7 @@ test('each step of signing in is accessible', async ({ page, shop }) => {
     await expectAccessible(page, place);
   }
   await turnOnTwoStep(shop, shop.mai);
-  await changeOrganization(context, shop.organization, { requireTwoStep: 'on' });
+  await updateOrganization(context, shop.organization, { requireTwoStep: 'on' });
   const email = 'an@lotus.example';
   const added = await addAgent(context, shop.organization.id, { email, displayName: 'An' });
 

@@ -2,7 +2,7 @@ import { expect, inboxRow, sendReply, shown, test } from './support.js';
 
 const BANNER = 'Messenger needs reconnecting';
 
-test('a revoked token shows everyone a banner, which goes once it is mended', async ({
+test('a revoked token shows everyone a banner, which goes once it is fixed', async ({
   shop,
   phoneOf,
   page: platform,

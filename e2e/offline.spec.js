@@ -121,7 +121,7 @@ test('after a reset, the open screens load again by themselves', async ({ shop, 
   await expect(banner(page)).toHaveCount(1);
   await lina.write('And jasmine?');
   const { cursor } = (await shop.mai.get('/events/latest')).body;
-  await shop.server.context.store.change(shop.organization.id, ({ events }) =>
+  await shop.server.context.store.transaction(shop.organization.id, ({ events }) =>
     events.removeThrough(cursor),
   );
 

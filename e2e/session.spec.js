@@ -1,4 +1,4 @@
-import { disableAgent } from '../server/services/agentAccess.js';
+import { disableAgent } from '../server/services/admin/agentAccounts.js';
 import { expect, fillSignIn, inboxRow, openTab, sendReply, shown, test } from './support.js';
 
 const DAY = 86_400_000;

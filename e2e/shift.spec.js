@@ -120,9 +120,9 @@ test('a note written offline arrives as a note and changes nothing else', async 
 
   await choose(dara, 'Note');
   const box = dara.getByRole('textbox', { name: 'Note for the team' });
-  await box.fill('Refused delivery twice @so');
+  await box.fill('PlatformRejection delivery twice @so');
   await box.press('Enter');
-  await expect(box).toHaveValue('Refused delivery twice @Somchai ');
+  await expect(box).toHaveValue('PlatformRejection delivery twice @Somchai ');
   await box.press('Enter');
   await shop.restart();
 

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
-import * as access from '../server/services/agentAccess.js';
-import { addAgent } from '../server/services/agents.js';
-import { changeOrganization } from '../server/services/organizations.js';
+import * as access from '../server/services/admin/agentAccounts.js';
+import { addAgent } from '../server/services/agents/agents.js';
+import { updateOrganization } from '../server/services/admin/organizations.js';
 import { codeFor, turnOnTwoStep } from '../server/test/support/twoStep.js';
 import { expect, fillSignIn, openTab, shown, test } from './support.js';
 
@@ -50,7 +50,7 @@ test('a temporary password leads to its replacement, then to required two-step, 
   const { context } = shop.server;
   const email = 'an@lotus.example';
   const added = await addAgent(context, shop.organization.id, { email, displayName: 'An' });
-  await changeOrganization(context, shop.organization, { requireTwoStep: 'on' });
+  await updateOrganization(context, shop.organization, { requireTwoStep: 'on' });
   await page.goto(shop.url);
   await fillSignIn(page, { orgCode: 'lotus', email, password: added.temporaryPassword });
 

@@ -8,15 +8,14 @@ const require = createRequire(import.meta.url);
 export const en = require('../mobile/src/i18n/en');
 export const vi = require('../mobile/src/i18n/vi');
 
-const navigation = new URL('../mobile/src/navigation/', import.meta.url);
+const source = new URL('../mobile/src/', import.meta.url);
 
 /** The address of each screen, read as text since Node cannot load the screens themselves. */
 export const paths = Object.fromEntries(
-  readdirSync(navigation)
+  readdirSync(source, { recursive: true })
+    .filter((file) => /\b(routes|screens)\.js$/.test(file))
     .flatMap((file) => [
-      ...readFileSync(new URL(file, navigation), 'utf8').matchAll(
-        /name: '(\w+)',\s+path: '(.+?)'/g,
-      ),
+      ...readFileSync(new URL(file, source), 'utf8').matchAll(/name: '(\w+)',\s+path: '(.+?)'/g),
     ])
     .map(([, name, path]) => [name, path]),
 );

@@ -75,12 +75,4 @@ export function assigneeShown({ view, assigneeId }, agent) {
 export const readingClearsUnread = (agent, conversation) =>
   conversation.assigneeId === null || conversation.assigneeId === agent.id;
 
-export const mayManageInbox = (agent) => agent.role === 'lead';
-
-/** An agent takes an unassigned chat, and releases or hands off their own. A lead does anything. */
-export const mayAssign = (agent, conversation, assigneeId) =>
-  mayManageInbox(agent) ||
-  conversation.assigneeId === agent.id ||
-  (conversation.assigneeId === null && assigneeId === agent.id);
-
 export const isColleaguesChat = (agent, conversation) => !readingClearsUnread(agent, conversation);

@@ -37,8 +37,6 @@ export function customerForm(country, customer) {
   return fields.extend({ phone, ...(customer && { source: z.string() }) });
 }
 
-export const mayMerge = (agent, customer) => agent.role === 'lead' || customer.phoneE164 === null;
-
 /** Why a customer cannot be deleted, as an error code; null when they can. */
 export function deletionProblem({ hasOrders, hasConversations }) {
   if (hasOrders) return 'customer_has_orders';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { codePoints } from './text.js';
 
-export const MOST_LABELS = 100;
+export const MAX_LABELS = 100;
 export const labelTones = ['cyan', 'green', 'orange', 'rose', 'grey'];
 
 export const labelFields = z.object({

@@ -3,6 +3,7 @@ import { channelLimits } from './channels.js';
 import { clientId, id, optionalParameter, pageQuery } from './fields.js';
 import { teamworkFields } from './notes.js';
 import { templateChoice } from './templates.js';
+import { firstCodePoints } from './text.js';
 
 export const PREVIEW_LENGTH = 100;
 
@@ -28,3 +29,14 @@ export function textProblem(text, channel, hasFile = false) {
   if (text.trim() === '' && !hasFile) return { code: 'text_required' };
   return text.length > limit ? { code: 'text_too_long', limit } : null;
 }
+
+/** A message in one line: its words, or else the name of its kind. */
+export const summaryOf = (t, { text, type }) =>
+  text || (type ? t([`message.kinds.${type}`, 'message.kinds.unsupported']) : '');
+
+export const asQuote = ({ id, direction, text, attachments, content, referral }) => ({
+  id,
+  direction,
+  text: firstCodePoints(text ?? '', PREVIEW_LENGTH),
+  type: attachments[0]?.type ?? content?.type ?? (referral ? 'referral' : null),
+});

@@ -4,7 +4,7 @@ import { clientId, id, optionalParameter, pageQuery, shortText } from './fields.
 import { fitsLimit, typedMoney, unitPrice } from './money.js';
 import { asciiDigits, codePoints } from './text.js';
 
-export const MOST_ITEMS = 100;
+export const MAX_ITEMS = 100;
 
 export const orderStatuses = ['active', 'cancelled'];
 export const orderSources = ['chat', 'outside'];
@@ -17,9 +17,6 @@ export const totalOf = (items) =>
     .toFixed(2, Big.roundHalfUp);
 
 export const pointsFor = (total) => Big(total).round(0, Big.roundDown).toNumber();
-
-export const mayCancelOrder = (agent, order) =>
-  agent.role === 'lead' || order.createdBy === agent.id;
 
 const qty = z.int('qty_invalid').min(1, 'qty_invalid').max(999, 'qty_invalid');
 
@@ -35,7 +32,7 @@ const orderWith = (quantityAndPrice) =>
     items: z
       .array(z.unknown(), 'items_required')
       .min(1, 'items_required')
-      .max(MOST_ITEMS, 'too_many_items')
+      .max(MAX_ITEMS, 'too_many_items')
       .pipe(z.array(z.object({ name: shortText('item_name_required'), ...quantityAndPrice })))
       .pipe(z.custom((items) => fitsLimit(totalOf(items)), 'total_too_large')),
     deliveryNote: z

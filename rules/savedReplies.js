@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { channelKinds, placeholderStart } from './channels.js';
 import { fold } from './search.js';
 
-export const MOST_SAVED_REPLIES = 300;
+export const MAX_SAVED_REPLIES = 300;
 export const NAME_SLOT = '{name}';
 
 export const savedReplyFields = z.object({

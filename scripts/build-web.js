@@ -11,6 +11,7 @@ const FILES = [
   'mobile/App.js',
   'mobile/index.js',
   'mobile/app.config.js',
+  'mobile/babel.config.js',
   'mobile/metro.config.js',
 ];
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gzipSync } from 'node:zlib';
 import { readSettings } from '../server/core/settings.js';
-import { openContext } from '../server/services/context.js';
+import { openContext } from '../server/services/installation/context.js';
 import { command, serveProcess } from '../server/test/support/command.js';
 import { LEAD, readEverything, RELEASES } from '../server/test/support/releaseData.js';
 import { emptyStorage } from '../server/test/support/storage.js';
@@ -26,7 +26,7 @@ await demo.stop();
 // The simulator is gone, and its port may be anybody's by the time this data is opened.
 const context = await openContext(readSettings({ DATA_DIR: data }));
 const { id } = await context.store.installation().organizations.byCode('demo');
-await context.store.change(id, async ({ channelAccounts }) => {
+await context.store.transaction(id, async ({ channelAccounts }) => {
   for (const { id: accountId, settings } of await channelAccounts.list()) {
     await channelAccounts.update(accountId, {
       settings: { ...settings, apiBase: 'http://127.0.0.1:1' },

@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { STATUS_CODES } from 'node:http';
 import swagger from '@fastify/swagger';
 import * as z from 'zod';
 import { buildApp } from '../server/api/app.js';
@@ -12,7 +13,7 @@ const frame = {
   info: {
     title: 'Team Inbox',
     version,
-    description: 'Records and socket frames are described in api.md.',
+    description: 'Socket frames are described in api.md.',
   },
   components: {
     securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } },
@@ -26,13 +27,30 @@ const frame = {
   },
 };
 
-const responses = {
-  '2XX': { description: 'The record, the page of records, or no content' },
-  default: {
-    description: 'A refusal',
-    content: { 'application/json': { schema: { $ref: '#/components/schemas/Error' } } },
-  },
+const asJson = (schema) => ({ content: { 'application/json': { schema } } });
+const errorResponse = {
+  description: 'An error',
+  ...asJson({ $ref: '#/components/schemas/Error' }),
 };
+
+/** Describes a route's answers, and adds the records that they name to `schemas`. */
+function describeResponses(response, schemas) {
+  const described = Object.entries(response).map(([status, schema]) => {
+    const description = STATUS_CODES[status];
+    if (schema instanceof z.ZodUndefined) return [status, { description }];
+    const text = JSON.stringify(z.toJSONSchema(z.array(schema)), withoutImpliedBounds);
+    const { items, $defs } = JSON.parse(text.replaceAll('#/$defs/', '#/components/schemas/'));
+    Object.assign(schemas, $defs);
+    return [status, { description, ...asJson(items) }];
+  });
+  return { ...Object.fromEntries(described), default: errorResponse };
+}
+
+/** Leaves out what a `format` or the type `integer` already says. */
+function withoutImpliedBounds(key, value) {
+  const isImplied = key === 'pattern' ? this.format : Math.abs(value) === Number.MAX_SAFE_INTEGER;
+  return isImplied ? undefined : value;
+}
 
 /** A list whose length is checked before its items says what they are only in its second step. */
 function describeItems({ zodSchema, jsonSchema }) {
@@ -70,13 +88,24 @@ function describeRoute({ schema = {}, url, route }) {
 
 /** The OpenAPI document, made from the routes' own schemas. */
 export async function describeApi(context) {
-  const beforeRoutes = (app) => app.register(swagger, { openapi: frame, transform: describeRoute });
+  const responses = new Map();
+  function transform(declared) {
+    const { route, url, schema } = declared;
+    const path = url.replace(/:(\w+)/g, '{$1}');
+    responses.set(`${route.method} ${path}`.toLowerCase(), schema?.response ?? {});
+    return describeRoute(declared);
+  }
+  const beforeRoutes = (app) => app.register(swagger, { openapi: frame, transform });
   const app = await buildApp(context, { beforeRoutes });
   await app.ready();
   const document = JSON.parse(JSON.stringify(app.swagger()));
   await app.close();
 
-  for (const operation of Object.values(document.paths).flatMap(Object.values))
-    operation.responses = responses;
+  for (const [path, operations] of Object.entries(document.paths)) {
+    for (const [method, operation] of Object.entries(operations)) {
+      const response = responses.get(`${method} ${path}`.toLowerCase());
+      operation.responses = describeResponses(response, document.components.schemas);
+    }
+  }
   return document;
 }

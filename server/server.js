@@ -1,6 +1,6 @@
 import { buildApp } from './api/app.js';
 import { SetupError } from './core/errors.js';
-import { openContext } from './services/context.js';
+import { openContext } from './services/installation/context.js';
 import { startWorkers } from './workers/index.js';
 
 function listenError(error, { host, port }) {

@@ -49,7 +49,7 @@ export function actAsCustomer(world, chat) {
     write: (written) => tell(compose(written)),
 
     /** Sends any body once, signed as the platform would. Resolves to the status. */
-    post: (payload) => post(account, payload),
+    post: (payload) => post(world, account, payload),
 
     /** The body of one of the platform's other events, such as `receiptEvent`, for `post`. */
     eventOf,

@@ -17,7 +17,7 @@ async function listen(app, port) {
 }
 
 /**
- * The four platforms' side of the wire, on one loopback port. A server reaches it only through an
+ * The four platforms' own side, on one loopback port. A server reaches it only through an
  * account's `apiBase`. With `stateFile`, its accounts and chats outlast a restart.
  */
 export async function startSimulator({
@@ -26,7 +26,7 @@ export async function startSimulator({
   agents,
   clock = () => Date.now(),
 } = {}) {
-  const world = createWorld({ stateFile, clock });
+  const world = createWorld({ platforms, stateFile, clock });
   const app = Fastify({ forceCloseConnections: true });
   await app.register(multipart, {
     attachFieldsToBody: 'keyValues',

@@ -1,5 +1,4 @@
 import { loseAnswer, startStep } from './faults.js';
-import { platforms } from './platforms/index.js';
 import { postUntilTaken } from './webhooks.js';
 
 /** The shop's message reaches the customer's phone, or is read there, and the platform says so. */
@@ -7,19 +6,29 @@ export async function acknowledge(world, chat, message, status) {
   const account = world.accounts.get(chat.accountId);
   if (message.status !== 'read') message.status = status;
   world.changed();
-  const event = platforms[account.kind].receiptEvent?.(account, chat, message, status, world.now());
+  const event = world.platforms[account.kind].receiptEvent?.(
+    account,
+    chat,
+    message,
+    status,
+    world.now(),
+  );
   if (event) await postUntilTaken(world, account, event);
 }
 
 async function tellOfSend(world, account, chat, message) {
-  await postUntilTaken(world, account, platforms[account.kind].sentEvent(account, chat, message));
+  await postUntilTaken(
+    world,
+    account,
+    world.platforms[account.kind].sentEvent(account, chat, message),
+  );
   if (chat.isOnline && !message.failure) await acknowledge(world, chat, message, 'delivered');
 }
 
 /** Takes a message that has passed its platform's checks, with the webhooks and faults that follow. */
 export async function takeSend(world, chat, fields) {
   const account = world.accounts.get(chat.accountId);
-  const { faultAnswers, sentEvent } = platforms[account.kind];
+  const { faultAnswers, sentEvent } = world.platforms[account.kind];
   const fault = await startStep(world, chat.id, 'send', faultAnswers);
 
   const message = world.record(chat, 'business', fields);

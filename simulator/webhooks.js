@@ -1,12 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { request } from 'undici';
-import { platforms } from './platforms/index.js';
 
 const RETRY_MS = [500, 1000, 2000, 4000, 8000, 16_000, 32_000];
 
 /** Resolves to the server's status (200 if kept for its next poll), or 0 when it was not reached. */
-export async function post(account, payload) {
-  const { sign, keepForPoll } = platforms[account.kind];
+export async function post(world, account, payload) {
+  const { sign, keepForPoll } = world.platforms[account.kind];
   if (!account.webhook) {
     keepForPoll?.(account, payload);
     return keepForPoll ? 200 : 0;
@@ -29,12 +28,12 @@ export async function post(account, payload) {
 async function keepTrying(world, account, payload) {
   for (const waitMs of RETRY_MS) {
     await sleep(waitMs, undefined, { ref: false });
-    if (world.closed.aborted || (await post(account, payload)) === 200) return;
+    if (world.closed.aborted || (await post(world, account, payload)) === 200) return;
   }
 }
 
 export async function postUntilTaken(world, account, payload) {
-  const status = await post(account, payload);
+  const status = await post(world, account, payload);
   if (status !== 200) keepTrying(world, account, payload);
   return status;
 }

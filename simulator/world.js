@@ -2,12 +2,11 @@ import { EventEmitter } from 'node:events';
 import fs from 'node:fs';
 import { createFaults } from './faults.js';
 import { createFiles } from './files.js';
-import { platforms } from './platforms/index.js';
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
 /** Everything the platforms know: accounts, their customers' chats, and faults waiting to happen. */
-export function createWorld({ stateFile, clock }) {
+export function createWorld({ platforms, stateFile, clock }) {
   const saved = stateFile && fs.existsSync(stateFile) ? JSON.parse(fs.readFileSync(stateFile)) : {};
   const accounts = byId(saved.accounts ?? []);
   const chats = byId(saved.chats ?? []);
@@ -30,6 +29,7 @@ export function createWorld({ stateFile, clock }) {
   }
 
   return {
+    platforms,
     accounts,
     chats,
     changes,

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 import { device } from './device';
-import { createAppStore } from './redux/store';
+import { createAppStore } from './createAppStore';
 
 /** The one store, shared by the screens and by what runs without them. */
 export const app = createAppStore(device);

@@ -4,10 +4,11 @@ import { selectIsLive } from '../src/redux/connection';
 import { selectConversation } from '../src/redux/conversations';
 import { selectMessages } from '../src/redux/messages';
 import { queuedMessageDiscarded } from '../src/redux/sendQueue';
-import { eventually, openPocketBehindNetwork } from './support/pocket';
+import { eventually, openHeadlessAppBehindNetwork } from './support/headlessApp';
 import { openRemoteShop } from './support/remoteShop';
 
 const SCHEDULES = 200;
+const PER_TEST = 25;
 const TOO_LONG = 'x'.repeat(4001);
 
 const WEIGHTS = {
@@ -120,26 +121,32 @@ async function expectSettled(shop, phones, chats) {
   }
 }
 
-test(`after each of ${SCHEDULES} bad days every phone equals the server, and nothing went out twice`, async () => {
-  const shop = await openRemoteShop({
-    env: { HEARTBEAT_SECONDS: '0.1', REQUESTS_PER_MINUTE: '1000000' },
-  });
-  const impatient = { connectMs: 300, answerMs: 100 };
-  const phones = [
-    await openPocketBehindNetwork(shop, 'mai', impatient),
-    await openPocketBehindNetwork(shop, 'dara', impatient),
-  ];
-  const newChat = async () => ({ ...(await shop.chat('telegram')), sent: [] });
-  let chats = [null, await newChat()];
+const schedules = [...fc.sample(aSchedule, { seed: 2027, numRuns: SCHEDULES }).entries()];
+const firsts = schedules.map(([n]) => n).filter((n) => n % PER_TEST === 0);
 
-  for (const [n, schedule] of fc.sample(aSchedule, { seed: 2027, numRuns: SCHEDULES }).entries()) {
-    chats = [chats[1], await newChat()];
-    for (const [at, { what, phone, chat, pauseMs }] of schedule.entries()) {
-      await act({ shop, phone: phones[phone], chat: chats[chat], text: `${n}.${at}` }, what);
-      if (pauseMs) await sleep(pauseMs);
-    }
-    await expectSettled(shop, phones, chats).catch((error) => {
-      throw new Error(`Schedule ${n}: ${JSON.stringify(schedule)}\n${error.message}`);
+test.each(firsts)(
+  'after each bad day from number %i on, every phone equals the server and nothing went out twice',
+  async (first) => {
+    const shop = await openRemoteShop({
+      env: { HEARTBEAT_SECONDS: '0.1', REQUESTS_PER_MINUTE: '1000000' },
     });
-  }
-}, 900_000);
+    const impatient = { connectMs: 300, answerMs: 100 };
+    const phones = [
+      await openHeadlessAppBehindNetwork(shop, 'mai', impatient),
+      await openHeadlessAppBehindNetwork(shop, 'dara', impatient),
+    ];
+    const newChat = async () => ({ ...(await shop.chat('telegram')), sent: [] });
+    let chats = [null, await newChat()];
+
+    for (const [n, schedule] of schedules.slice(first, first + PER_TEST)) {
+      chats = [chats[1], await newChat()];
+      for (const [at, { what, phone, chat, pauseMs }] of schedule.entries()) {
+        await act({ shop, phone: phones[phone], chat: chats[chat], text: `${n}.${at}` }, what);
+        if (pauseMs) await sleep(pauseMs);
+      }
+      await expectSettled(shop, phones, chats).catch((error) => {
+        throw new Error(`Schedule ${n}: ${JSON.stringify(schedule)}\n${error.message}`);
+      });
+    }
+  },
+);

@@ -7,12 +7,13 @@ import {
 } from '../src/redux/conversations';
 import '../src/redux/endpoints/agents';
 import '../src/redux/endpoints/media';
-import '../src/redux/endpoints/records';
+import '../src/redux/endpoints/customers';
+import '../src/redux/endpoints/orders';
 import { messagesReceived, selectMessages } from '../src/redux/messages';
 import { selectMe } from '../src/redux/session';
-import { leave } from '../src/redux/signingIn';
+import { leave } from '../src/redux/signIn';
 import { selectToast } from '../src/redux/toast';
-import { eventually, openPocket } from './support/pocket';
+import { eventually, openHeadlessApp } from './support/headlessApp';
 import { openStandIn } from './support/standInServer';
 
 const row = (n, more) => ({
@@ -35,7 +36,7 @@ const range = (length) => Array.from({ length }, (_, n) => n);
 
 async function openPhone(timings) {
   const server = openStandIn();
-  const mai = await openPocket(server, 'mai', server.newDevice(), timings);
+  const mai = await openHeadlessApp(server, 'mai', server.newDevice(), timings);
   const { storage } = mai.device;
   const cacheKeys = async () =>
     (await storage.getAllKeys()).filter((key) => key.startsWith('cache/'));

@@ -1,10 +1,11 @@
 import { api } from '../src/redux/api';
 import { selectIsConnected, selectIsLive, selectIsOffline } from '../src/redux/connection';
 import { selectConversation } from '../src/redux/conversations';
-import '../src/redux/endpoints/records';
+import '../src/redux/endpoints/customers';
+import '../src/redux/endpoints/orders';
 import { queuedMessageDiscarded, queuedMessageResent } from '../src/redux/sendQueue';
 import { selectMe } from '../src/redux/session';
-import { eventually, openPocketBehindNetwork } from './support/pocket';
+import { eventually, openHeadlessAppBehindNetwork } from './support/headlessApp';
 import { openRemoteShop } from './support/remoteShop';
 
 const PHOTO = {
@@ -17,7 +18,7 @@ const NEVER = 3_600_000;
 
 async function openDay({ env, timings } = {}) {
   const shop = await openRemoteShop({ env });
-  const mai = await openPocketBehindNetwork(shop, 'mai', timings);
+  const mai = await openHeadlessAppBehindNetwork(shop, 'mai', timings);
   const lina = await shop.chat('telegram');
   await eventually(() => expect(mai.texts(lina)).toEqual(['Hello']));
   const goOffline = () => (mai.network.set('down'), mai.until(selectIsOffline));
@@ -140,11 +141,11 @@ test("a refusal pauses only its own chat, while the server's own failure is trie
   });
 
   await shop.run(({ server: { context } }) => {
-    const { change } = context.store;
+    const { transaction } = context.store;
     let failures = 3;
     context.log.level = 'silent';
-    context.store.change = (...values) =>
-      failures-- > 0 ? Promise.reject(new Error('The database is away')) : change(...values);
+    context.store.transaction = (...values) =>
+      failures-- > 0 ? Promise.reject(new Error('The database is away')) : transaction(...values);
   });
   mai.dispatch(queuedMessageResent({ clientId, changes: { text: 'First' } }));
   await expectReplies('First', 'Second');

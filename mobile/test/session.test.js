@@ -3,7 +3,7 @@ import axios from 'axios';
 import { selectIsLive } from '../src/redux/connection';
 import { draftChanged, selectDraft } from '../src/redux/drafts';
 import { selectMe, selectUnfinishedSignOuts } from '../src/redux/session';
-import { finishSignOuts, signIn, signOut } from '../src/redux/signingIn';
+import { finishSignOuts, signIn, signOut } from '../src/redux/signIn';
 import { newDevice, startApp } from './support/phone';
 import { openRemoteShop } from './support/remoteShop';
 

@@ -5,7 +5,8 @@ export const messageErrors = {
   file_type_refused: '{{channel}} does not take this kind of file',
   file_missing: 'That file is no longer on the server; attach it again',
   photos_only: '{{channel}} takes photos only',
-  photo_unreadable: 'That photo is damaged or too large to open',
+  photo_unreadable:
+    'That photo is damaged or too large to open. Choose a JPEG, PNG or WebP picture.',
   link_expired: 'That address has expired; open the message again',
   quote_missing: 'That message cannot be quoted',
   one_thing_at_a_time: 'Send a file, a template and a phone request as separate messages',

@@ -20,7 +20,6 @@ export const signInErrors = {
   two_step_already_on: 'Two-step sign-in is already on',
   two_step_not_on: 'Two-step sign-in is not set up',
   two_step_enforced: 'Your organization requires two-step sign-in',
-  photo_unreadable: 'Choose a JPEG, PNG or WebP picture',
   password_mismatch: 'The two passwords differ',
   server_invalid: 'Enter your server address, such as inbox.example.com',
   server_not_https: 'The address must start with https://',

@@ -1,4 +1,4 @@
-import { authenticate } from '../services/signingIn.js';
+import { authenticate } from '../services/auth/sessions.js';
 
 /** Route options for the few routes that need no sign-in. */
 export const open = { config: { isOpen: true } };

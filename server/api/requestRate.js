@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import { Refusal } from '../core/errors.js';
+import { ApiError } from '../core/errors.js';
 
 /** Limits each agent's requests. Webhooks come from no agent, so they are never turned away. */
 export async function limitRequestRate(app, { settings }) {
@@ -13,6 +13,6 @@ export async function limitRequestRate(app, { settings }) {
   app.addHook('onRequest', async (request) => {
     if (!request.agent) return;
     const { isExceeded, ttlInSeconds } = await count(request);
-    if (isExceeded) throw new Refusal(429, 'too_many_requests', { retryAfter: ttlInSeconds });
+    if (isExceeded) throw new ApiError(429, 'too_many_requests', { retryAfter: ttlInSeconds });
   });
 }

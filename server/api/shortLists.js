@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { optionalParameter, pageLimit } from '../../rules/fields.js';
+import { ok, pageOf } from './responses/fields.js';
 
 const querystring = z.object({
   limit: pageLimit(null),
@@ -7,8 +8,8 @@ const querystring = z.object({
 });
 
 /** Route options for a list short enough to come whole, which is paged only if `limit` asks. */
-export const shortList = (schema) => ({
-  schema: { ...schema, querystring },
+export const shortList = (item, schema) => ({
+  schema: { ...schema, querystring, response: ok(pageOf(item)) },
   async preSerialization({ query: { limit, cursor = 0 } }, _reply, answer) {
     if (!answer.items) return answer;
     const end = Number(cursor) + (limit ?? Infinity);

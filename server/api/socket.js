@@ -1,6 +1,6 @@
 import websocket from '@fastify/websocket';
 import { importFolder } from '../core/modules.js';
-import { createFeed } from '../services/feed.js';
+import { createFeed } from '../services/events/feed.js';
 import { open } from './guard.js';
 import { attendSocket } from './socketClient.js';
 import { createSeats, FRAME_BYTES } from './socketLimits.js';

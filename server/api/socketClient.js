@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { invalid, parse, unauthorized } from '../core/errors.js';
-import { eventCount, isVisibleTo } from '../services/eventLog.js';
-import { authenticate, reauthenticate } from '../services/signingIn.js';
-import { asRefusal } from './errors.js';
+import { eventCount, isVisibleTo } from '../services/events/eventLog.js';
+import { authenticate, reauthenticate } from '../services/auth/sessions.js';
+import { asApiError } from './errors.js';
 import { createAllowance, UNSENT_BYTES, WAITING_FRAMES } from './socketLimits.js';
 
 const AUTH_MS = 5000;
@@ -30,10 +30,10 @@ function readFrame(bytes) {
   }
 }
 
-/** One device's socket, from its `auth` frame to its close. `wire` is the connection under it. */
+/** One device's socket, from its `auth` frame to its close. `stream` is the connection under it. */
 export function attendSocket(
   socket,
-  wire,
+  stream,
   { context, feed, features, handlers, seats, finishing },
 ) {
   const { heartbeatMs } = context.settings;
@@ -54,7 +54,7 @@ export function attendSocket(
   }
 
   function shut(error) {
-    const { code } = asRefusal(context, error);
+    const { code } = asApiError(context, error);
     socket.close(CLOSE_CODES[code] ?? TRY_AGAIN, code);
   }
 
@@ -76,7 +76,7 @@ export function attendSocket(
     drained: () => new Promise((resolve) => socket.ping(undefined, undefined, resolve)),
     onEvents(events) {
       // One system call for all of them.
-      wire.cork();
+      stream.cork();
       for (const event of events) {
         if (follower.isEnded || !isVisibleTo(event, client.agent.id)) continue;
         if (event.type === 'signIn.ended' && JSON.parse(event.data).id === client.agent.signInId) {
@@ -86,7 +86,7 @@ export function attendSocket(
           write(event.frame);
         }
       }
-      wire.uncork();
+      stream.uncork();
     },
     onGap: () => socket.close(TRY_AGAIN, 'events_expired'),
     onReset: () => client.send('reset'),
@@ -117,10 +117,10 @@ export function attendSocket(
       await checkSignIn();
       await handler.handle(client, parse(handler.schema, data ?? {}));
     } catch (error) {
-      const refusal = asRefusal(context, error);
-      if (refusal.code in CLOSE_CODES) throw refusal;
+      const apiError = asApiError(context, error);
+      if (apiError.code in CLOSE_CODES) throw apiError;
       const clientId = data?.clientId ?? null;
-      client.send('error', { ...refusal.toJSON(), status: refusal.status, clientId });
+      client.send('error', { ...apiError.toJSON(), status: apiError.status, clientId });
     }
   }
 

@@ -1,4 +1,4 @@
-import { Refusal } from '../core/errors.js';
+import { ApiError } from '../core/errors.js';
 
 export const FRAME_BYTES = 64 * 1024;
 export const FRAMES_AT_ONCE = 1200;
@@ -18,7 +18,7 @@ export function createAllowance() {
     const now = performance.now();
     left = Math.min(FRAMES_AT_ONCE, left + ((now - countedAt) * FRAMES_A_SECOND) / 1000);
     countedAt = now;
-    if (left < 1) throw new Refusal(429, 'too_many_frames', { retryAfter: 1 });
+    if (left < 1) throw new ApiError(429, 'too_many_frames', { retryAfter: 1 });
     left -= 1;
   };
 }

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import helmet from '@fastify/helmet';
 import files from '@fastify/static';
-import { Refusal } from '../core/errors.js';
+import { ApiError } from '../core/errors.js';
 import { open } from './guard.js';
 
 const root = fileURLToPath(new URL('../../web/', import.meta.url));
@@ -39,7 +39,7 @@ export async function serveWebApp(app) {
   app.get('/app/*', page, (request, reply) => {
     const path = request.params['*'];
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, FOR_EVER);
-    if (!hasWebBuild()) throw new Refusal(404, 'no_web_build');
+    if (!hasWebBuild()) throw new ApiError(404, 'no_web_build');
     // Any other address is a screen of the app.
     return reply.sendFile(LOOSE_FILES.includes(path) ? path : 'index.html');
   });

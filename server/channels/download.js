@@ -1,9 +1,9 @@
 import { request } from 'undici';
-import { networkFault, Refused } from './outcomes.js';
+import { networkFault, PlatformRejection } from './outcomes.js';
 
-const MOST_REDIRECTS = 3;
+const MAX_REDIRECTS = 3;
 
-/** The host said that it has no such file, which a new address or a little time sometimes mends. */
+/** The host said that it has no such file, which a new address or a little time sometimes fixes. */
 export class NotThere extends Error {}
 
 /** An account with `apiBase` keeps to that origin, and any other to its platform's own domains. */
@@ -18,10 +18,10 @@ export function mayDownload(address, { apiBase }, domains) {
 /** Opens a file that a channel's `locate` found. Its headers go to the first origin only. */
 export async function download({ url, headers, domains }, { settings, timeoutMs, signal }) {
   let address = url;
-  for (let redirects = 0; redirects <= MOST_REDIRECTS; redirects += 1) {
+  for (let redirects = 0; redirects <= MAX_REDIRECTS; redirects += 1) {
     if (!mayDownload(address, settings, domains)) {
       const host = URL.canParse(address) ? new URL(address).host : 'no host';
-      throw new Refused(`the file is not on the platform's own hosts (${host})`);
+      throw new PlatformRejection(`the file is not on the platform's own hosts (${host})`);
     }
     const isFirstOrigin = new URL(address).origin === new URL(url).origin;
     const answer = await request(address, {
@@ -39,5 +39,5 @@ export async function download({ url, headers, domains }, { settings, timeoutMs,
     if (status >= 400 || !location) throw new NotThere(`the file's host answered ${status}`);
     address = new URL(location, address).href;
   }
-  throw new Refused('the file is behind too many redirects');
+  throw new PlatformRejection('the file is behind too many redirects');
 }

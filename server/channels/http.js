@@ -1,5 +1,5 @@
 import { request } from 'undici';
-import { networkFault, NotTaken } from './outcomes.js';
+import { networkFault, RetryableError } from './outcomes.js';
 
 function encoded(body) {
   if (!body || body[Symbol.toStringTag] === 'FormData') return { body };
@@ -31,5 +31,5 @@ export async function callJson(url, { method, headers, query, body: given, timeo
   } finally {
     clearTimeout(timer);
   }
-  throw new NotTaken('Too many requests', answer.headers['retry-after'] * 1000 || undefined);
+  throw new RetryableError('Too many requests', answer.headers['retry-after'] * 1000 || undefined);
 }

@@ -4,21 +4,21 @@ import * as tiktok from './tiktok/index.js';
 import * as whatsapp from './whatsapp/index.js';
 
 /**
- * Each channel knows its platform's wire and nothing of the database:
+ * Each channel knows its platform's API and nothing of the database:
  *
  * - `settings`: the zod schema of an account's settings, and `questions` to ask for them
  * - `externalIdOf(settings)`: the platform's id of the account
- * - `connect(line, {webhookUrl, insist})`: checks the settings, subscribes, and gives notes for the
- *   administrator. It takes a webhook from another program only on `insist`. See services/lines.js
+ * - `connect(client, {webhookUrl, insist})`: checks the settings, subscribes, and gives notes for the
+ *   administrator. It takes a webhook from another program only on `insist`. See services/channelAccounts/client.js
  * - `setsWebhook(settings)` where the address is set by a call, or `dashboardFields` where by hand
  * - `disconnect`, `poll`, `consentUrl`, `redeem` and `renew`, where the platform has them
  * - `handshake(settings, query)`, where the platform has one
  * - `isSigned(settings, {headers, body})`: checks a webhook's raw bytes
  * - `read(payload)`: the neutral items of items.js
- * - `send(line, {address, text, file, quotes, template, asksPhone, phoneButton, reference, silenceMs})`:
+ * - `send(client, {address, text, file, quotes, template, asksPhone, phoneButton, reference, silenceMs})`:
  *   sends one message, and gives `{externalId}` or throws as in outcomes.js
- * - `locate(line, file)`: where to download a file of an item from, for download.js
- * - `nameOf(line, address)`, `replyWindowMs(settings)`, `listTemplates(line)` and
+ * - `locate(client, file)`: where to download a file of an item from, for download.js
+ * - `nameOf(client, address)`, `replyWindowMs(settings)`, `listTemplates(client)` and
  *   `templateMessage(template, values)`, where the platform needs them
  */
 export const channels = { messenger, telegram, tiktok, whatsapp };

@@ -1,7 +1,7 @@
 // How a call to a platform can fail. Any other error means that nobody knows what it did.
 
 /** The platform said no, and would again. The message is its reason; `code` and `subcode` are its own. */
-export class Refused extends Error {
+export class PlatformRejection extends Error {
   constructor(message, { code, subcode } = {}) {
     super(message);
     this.code = code;
@@ -13,7 +13,7 @@ export class Refused extends Error {
  * A refusal that is the account's fault, not one message's. `problem` is `credentials`, `restricted`
  * (it may not send), `subscription`, or `conflict` (another program gets its messages).
  */
-export class AccountRefused extends Refused {
+export class AccountRejection extends PlatformRejection {
   constructor(problem, message, codes) {
     super(message, codes);
     this.problem = problem;
@@ -21,7 +21,7 @@ export class AccountRefused extends Refused {
 }
 
 /** The platform certainly did not take the call, so making it again cannot double anything. */
-export class NotTaken extends Error {
+export class RetryableError extends Error {
   constructor(message, retryAfterMs) {
     super(message);
     this.retryAfterMs = retryAfterMs;
@@ -35,12 +35,12 @@ export function networkFault(error) {
   const code = typeof error?.code === 'string' ? error.code : (error?.type ?? error?.name);
   const neverConnected = NEVER_CONNECTED.test(code) || error?.syscall === 'connect';
   return neverConnected
-    ? new NotTaken(`could not connect (${code})`)
+    ? new RetryableError(`could not connect (${code})`)
     : new Error(`no usable answer (${code})`);
 }
 
 /** For a promise's `catch`: adds to a refusal what the administrator should do about it. */
 export const advising = (adviceFor) => (error) => {
-  if (error instanceof Refused) error.advice ??= adviceFor(error);
+  if (error instanceof PlatformRejection) error.advice ??= adviceFor(error);
   throw error;
 };

@@ -1,5 +1,5 @@
 import { FormData } from 'undici';
-import { NotTaken, Refused } from './outcomes.js';
+import { RetryableError, PlatformRejection } from './outcomes.js';
 
 /** A multipart body with one file under `name`. Objects go as JSON, as all the platforms ask. */
 export function formWith(name, file, fields) {
@@ -13,5 +13,7 @@ export function formWith(name, file, fields) {
 
 /** For an upload's `catch`: whatever became of the file, no message has gone yet. */
 export function nothingWasSent(error) {
-  throw error instanceof Refused || error instanceof NotTaken ? error : new NotTaken(error.message);
+  throw error instanceof PlatformRejection || error instanceof RetryableError
+    ? error
+    : new RetryableError(error.message);
 }

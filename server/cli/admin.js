@@ -1,6 +1,6 @@
 import { text } from 'node:stream/consumers';
 import { readSettings } from '../core/settings.js';
-import { openContext } from '../services/context.js';
+import { openContext } from '../services/installation/context.js';
 import { demoSettings } from './demo/settings.js';
 
 /** Adds a command with what every administrator's command has: `--json`, `--demo` and an example. */

@@ -1,7 +1,7 @@
 import { errorText, errorTexts } from '../../rules/errors/index.js';
 
-/** A request that is turned down. Its body on the wire is `{code, message, ...details}`. */
-export class Refusal extends Error {
+/** A request that is turned down. Its body is `{code, message, ...details}`. */
+export class ApiError extends Error {
   constructor(status, code, details = {}) {
     super(errorText(code, details));
     this.status = status;
@@ -14,13 +14,13 @@ export class Refusal extends Error {
   }
 }
 
-export const invalid = (code, details) => new Refusal(400, code, details);
-export const unauthorized = (code = 'sign_in_required') => new Refusal(401, code);
-export const forbidden = (code, details) => new Refusal(403, code, details);
-export const notFound = () => new Refusal(404, 'not_found');
-export const conflict = (code, details) => new Refusal(409, code, details);
+export const invalid = (code, details) => new ApiError(400, code, details);
+export const unauthorized = (code = 'sign_in_required') => new ApiError(401, code);
+export const forbidden = (code, details) => new ApiError(403, code, details);
+export const notFound = () => new ApiError(404, 'not_found');
+export const conflict = (code, details) => new ApiError(409, code, details);
 
-/** Something for the administrator to mend, said in one line. */
+/** Something for the administrator to fix, said in one line. */
 export class SetupError extends Error {}
 
 export function found(row) {

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
-import { Refusal } from './errors.js';
+import { ApiError } from './errors.js';
 
 // Argon2id, the library's default algorithm, at OWASP's recommended cost.
 const COST = { memoryCost: 19_456, timeCost: 2, parallelism: 1 };
@@ -9,10 +9,10 @@ const UNMISTAKABLE = 'abcdefghjkmnpqrstuvwxyz23456789';
 
 // Half of Node's four worker threads, so that a flood of sign-ins leaves room for files and DNS.
 const hashing = pLimit(2);
-const MOST_WAITING = 500;
+const MAX_WAITING = 500;
 
 async function inTurn(work, password) {
-  if (hashing.pendingCount >= MOST_WAITING) throw new Refusal(429, 'sign_in_busy');
+  if (hashing.pendingCount >= MAX_WAITING) throw new ApiError(429, 'sign_in_busy');
   // Keyboards compose accents differently, so the same password can arrive in two forms.
   return hashing(work, password.normalize('NFKC'));
 }

@@ -1,7 +1,7 @@
 import { createCipheriv, createDecipheriv, createHmac, hkdfSync, randomBytes } from 'node:crypto';
 
 const CIPHER = 'aes-256-gcm';
-const MOST_OPENED = 1000;
+const MAX_OPENED = 1000;
 
 /** Encrypts what is stored and signs what is handed out, with keys derived from the secret key. */
 export function createVault(secretKey) {
@@ -28,7 +28,7 @@ export function createVault(secretKey) {
 
     open(sealed) {
       if (!opened.has(sealed)) {
-        if (opened.size === MOST_OPENED) opened.clear();
+        if (opened.size === MAX_OPENED) opened.clear();
         opened.set(sealed, decrypt(Buffer.from(sealed, 'base64')));
       }
       return JSON.parse(opened.get(sealed));

@@ -1,7 +1,7 @@
 import { execute, send } from './pipeline.js';
 
-const MOST_SHAPES = 200;
-const MOST_NAMED = 64;
+const MAX_SHAPES = 200;
+const MAX_NAMED = 64;
 
 class Slot {
   constructor(name, at) {
@@ -46,10 +46,10 @@ function compiler(build) {
     const key = keyOf(values, shape);
 
     if (!shapes.has(key)) {
-      if (shapes.size === MOST_SHAPES) shapes.clear();
+      if (shapes.size === MAX_SHAPES) shapes.clear();
       const compiled = build(db, slotsFor(values), shape).compile();
       shapes.set(key, compiled);
-      if (!statementNames.has(compiled.sql) && named++ < MOST_NAMED)
+      if (!statementNames.has(compiled.sql) && named++ < MAX_NAMED)
         statementNames.set(compiled.sql, `hot${statementNames.size}`);
     }
 

@@ -5,9 +5,9 @@ import { migrate } from './migrate.js';
 import { createWriter } from './writer.js';
 
 async function openEngine({ databaseUrl, dataDir, isStandIn }, log) {
-  if (databaseUrl) return (await import('./postgres.js')).openPostgres(databaseUrl, log);
+  if (databaseUrl) return (await import('./postgres/engine.js')).openPostgres(databaseUrl, log);
   const file = isStandIn ? ':memory:' : join(dataDir, 'team-inbox.sqlite');
-  return (await import('./sqlite.js')).openSqlite(file, log);
+  return (await import('./sqlite/engine.js')).openSqlite(file);
 }
 
 /** Opens and migrates the database. Nothing outside this folder knows which kind it is. */

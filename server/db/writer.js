@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
-import { attemptEach, MOST_PER_COMMIT } from './attempts.js';
+import { attemptEach, MAX_PER_COMMIT } from './savepoints.js';
 import { execute, firstFailure, openPipeline, send } from './pipeline.js';
 
 const { raw } = CompiledQuery;
@@ -44,7 +44,7 @@ export function createWriter(kysely, engine) {
   async function drain(lane, queue) {
     while (queue.length > 0) {
       await nextTurn();
-      const jobs = queue.splice(0, MOST_PER_COMMIT);
+      const jobs = queue.splice(0, MAX_PER_COMMIT);
       const outcomes = await commit(lane, jobs).catch((error) =>
         jobs.map(() => ({ failure: { error } })),
       );

@@ -48,7 +48,7 @@ export async function updateVersioned({ db, orgId }, table, row, changes) {
  * The same without waiting for the database, for a row that was read in this change. Under its lock
  * nobody else raises the version, so the scope's `versions` can keep count.
  */
-export async function updateHeld({ db, orgId, versions }, table, row, changes) {
+export async function updateStored({ db, orgId, versions }, table, row, changes) {
   const version = (versions.get(row.id) ?? row.version) + 1;
   versions.set(row.id, version);
   await updateUnread(db, { orgId, id: row.id, ...changes }, table);

@@ -1,3 +1,4 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
 import { importFolder } from '../core/modules.js';
 import { appendEvents } from './organization/events.js';
 
@@ -21,11 +22,25 @@ async function scopeOver(folder) {
 const OrganizationScope = await scopeOver('./organization/');
 const InstallationScope = await scopeOver('./installation/');
 
-/**
- * The way to all stored data. Inside a change, use only the repositories handed to it and wait on
- * nothing else: SQLite has one connection, so a `store.read` there would wait for ever.
- */
+const running = new AsyncLocalStorage();
+
+// SQLite has one connection, so this would wait for ever on the transaction around it.
+function requireNoTransaction() {
+  if (running.getStore()?.isOpen)
+    throw new Error('Inside a transaction, use the repositories handed to it and not the store');
+}
+
+/** The way to all stored data. Inside a transaction, wait on nothing but its own repositories. */
 export function createStore({ database, vault, clock }) {
+  function write(lock, work) {
+    requireNoTransaction();
+    return database.write(lock, (...parts) => {
+      const transaction = { isOpen: true };
+      const outcome = running.run(transaction, async () => work(...parts));
+      return outcome.finally(() => (transaction.isOpen = false));
+    });
+  }
+
   const across = (db) => new InstallationScope({ db, vault, now: clock() });
   const within = (db, orgId, signal) =>
     new OrganizationScope({
@@ -40,14 +55,17 @@ export function createStore({ database, vault, clock }) {
 
   return {
     /** One organization's repositories, for reading. */
-    read: (orgId) => within(database.kysely, orgId),
+    read(orgId) {
+      requireNoTransaction();
+      return within(database.kysely, orgId);
+    },
 
     /**
      * Runs `work` in one transaction with its events, holding the organization's lock. The scope's
      * `signal(topic, payload)` is published once that is committed.
      */
-    async change(orgId, work) {
-      const { value, signals } = await database.write(orgId, async (db, beforeCommit) => {
+    async transaction(orgId, work) {
+      const { value, signals } = await write(orgId, async (db, beforeCommit) => {
         const signals = [];
         const scope = within(db, orgId, (...signal) => signals.push(signal));
         const value = await work(scope);
@@ -62,9 +80,12 @@ export function createStore({ database, vault, clock }) {
     },
 
     /** The repositories that span organizations, for reading. */
-    installation: () => across(database.kysely),
+    installation() {
+      requireNoTransaction();
+      return across(database.kysely);
+    },
 
-    changeInstallation: (work) => database.write('installation', (db) => work(across(db))),
+    installationTransaction: (work) => write('installation', (db) => work(across(db))),
 
     /** Calls `use` with everything stored, as it stood at one moment. */
     dump: database.dump,

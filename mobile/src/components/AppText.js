@@ -1,24 +1,30 @@
 import { StyleSheet, Text } from 'react-native';
-import { faces, type } from '../theme/fonts';
+import { fonts, type } from '../theme/fonts';
 import { colors } from '../theme/tokens';
 
 // The largest type is large already, and a long total must still fit across a phone.
-const MOST_GROWTH = { display: 1.3 };
+const MAX_GROWTH = { display: 1.3 };
 
-/** All text. `variant` is a key of `type`, `color` of `colors` and `face` of `faces`. */
+/** All text. `variant` is a key of `type`, `color` of `colors` and `font` of `fonts`. */
 export default function AppText({
   variant = 'body',
   color = 'text',
-  face,
+  font,
   centered,
   style,
   ...props
 }) {
   return (
     <Text
-      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      maxFontSizeMultiplier={MAX_GROWTH[variant]}
       {...props}
-      style={[variants[variant], inks[color], families[face], centered && styles.centered, style]}
+      style={[
+        variants[variant],
+        textColors[color],
+        families[font],
+        centered && styles.centered,
+        style,
+      ]}
     />
   );
 }
@@ -30,6 +36,6 @@ const sheetOf = (property, values) =>
   );
 
 const variants = StyleSheet.create(type);
-const inks = sheetOf('color', colors);
-const families = sheetOf('fontFamily', faces);
+const textColors = sheetOf('color', colors);
+const families = sheetOf('fontFamily', fonts);
 const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

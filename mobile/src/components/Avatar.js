@@ -13,7 +13,7 @@ function Avatar({ name, photo, size = 52, channel, ring }) {
     <View aria-hidden style={[styles.circle, ring && styles.ring, { width: size, height: size }]}>
       <AppText
         color="accent"
-        face="bold"
+        font="bold"
         allowFontScaling={false}
         style={{ fontSize: Math.max(11, size * 0.35), lineHeight: size * 0.8 }}
       >

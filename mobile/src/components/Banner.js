@@ -5,11 +5,11 @@ import Icon from './Icon';
 
 /** A notice in one of the `tones`. Children are its actions. */
 export default function Banner({ text, icon, tone = 'orange', role = 'alert', style, children }) {
-  const { fill, text: ink } = tones[tone];
+  const { fill, text: color } = tones[tone];
   return (
     <View role={role} style={[styles.banner, { backgroundColor: fill }, style]}>
-      {icon ? <Icon of={icon} size={18} color={ink} /> : null}
-      <AppText variant="small" style={[styles.text, { color: ink }]}>
+      {icon ? <Icon of={icon} size={18} color={color} /> : null}
+      <AppText variant="small" style={[styles.text, { color: color }]}>
         {text}
       </AppText>
       {children}

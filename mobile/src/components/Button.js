@@ -35,7 +35,7 @@ export default function Button({
     >
       {busy ? <ActivityIndicator size={18} color={colors[INK[kind]]} aria-hidden /> : null}
       {icon && !busy ? <Icon of={icon} size={18} color={INK[kind]} /> : null}
-      <AppText variant="name" face="bold" color={INK[kind]} centered style={styles.label}>
+      <AppText variant="name" font="bold" color={INK[kind]} centered style={styles.label}>
         {label}
       </AppText>
     </Tappable>

@@ -5,12 +5,12 @@ import Icon from './Icon';
 import Tappable from './Tappable';
 
 export function Chip({ label, icon, chosen, ...props }) {
-  const ink = chosen ? 'onAccent' : 'muted';
+  const color = chosen ? 'onAccent' : 'muted';
   return (
     <Tappable {...props}>
       <View style={[styles.chip, chosen && styles.chosen]}>
-        {icon ? <Icon of={icon} size={15} color={ink} /> : null}
-        <AppText variant="label" face={chosen ? 'bold' : undefined} color={ink}>
+        {icon ? <Icon of={icon} size={15} color={color} /> : null}
+        <AppText variant="label" font={chosen ? 'bold' : undefined} color={color}>
           {label}
         </AppText>
       </View>

@@ -7,7 +7,7 @@ export default function CountBadge({ count, style }) {
     <AppText
       aria-hidden
       variant="tiny"
-      face="bold"
+      font="bold"
       color="onAccent"
       centered
       maxFontSizeMultiplier={1.3}

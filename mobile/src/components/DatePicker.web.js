@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { faces } from '../theme/fonts';
+import { fonts } from '../theme/fonts';
 import { colors, radius, sizes, space } from '../theme/tokens';
 
 const DAY = { type: 'date', max: '9999-12-31', pattern: 'yyyy-MM-dd' };
@@ -44,6 +44,6 @@ const look = {
   borderRadius: radius.field,
   backgroundColor: colors.field,
   color: colors.text,
-  fontFamily: faces.regular,
+  fontFamily: fonts.regular,
   fontSize: 16,
 };

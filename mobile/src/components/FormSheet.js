@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import LeaveGuard from './LeaveGuard';
-import Question from './Question';
+import ConfirmDialog from './ConfirmDialog';
 import Sheet from './Sheet';
 
 /** A sheet that asks before closing on what was typed in it. */
@@ -14,7 +14,7 @@ export default function FormSheet({ isDirty, onClose, children, ...sheet }) {
       {children}
       <LeaveGuard when={isDirty} />
       {isAsking ? (
-        <Question
+        <ConfirmDialog
           danger
           title={t('editor.discardTitle')}
           confirmLabel={t('editor.discard')}

@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnloadQuestion } from '../hooks/useUnloadQuestion';
-import Question from './Question';
+import ConfirmDialog from './ConfirmDialog';
 
 /** Asks before the screen is left, `when` it holds something typed. `wording` replaces `Question`'s. */
 export default function LeaveGuard({ when, ...wording }) {
@@ -13,7 +13,7 @@ export default function LeaveGuard({ when, ...wording }) {
   useUnloadQuestion(when);
 
   return heldAction ? (
-    <Question
+    <ConfirmDialog
       danger
       title={t('editor.discardTitle')}
       text={t('editor.discardText')}

@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
-import { usePaced } from '../hooks/usePaced';
+import { useThrottledValue } from '../hooks/useThrottledValue';
 import { useTabBarRoom } from '../hooks/useTabBarRoom';
 import { colors, space } from '../theme/tokens';
-import InlineError from './InlineError';
+import InlineError from './shared/InlineError';
 import LongList from './LongList';
 import SkeletonRows from './SkeletonRows';
 
@@ -19,7 +19,7 @@ const idOf = (item) => item.id;
 export default function PagedList({ query, empty, keyOf = idOf, onPull, ...list }) {
   const [isPulled, setIsPulled] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
-  const data = usePaced(list.data, isScrolled ? SCROLLED_PACE_MS : 0);
+  const data = useThrottledValue(list.data, isScrolled ? SCROLLED_PACE_MS : 0);
   const paddingBottom = useTabBarRoom();
   // At the top it holds the first place and not the row in it, so that a new row shows.
   const keyAt = useCallback((item, index) => (index === 0 ? 'first' : keyOf(item)), [keyOf]);

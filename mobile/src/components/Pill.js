@@ -6,7 +6,7 @@ export default function Pill({ label, tone = 'grey' }) {
   const { fill, border, text } = tones[tone];
   return (
     <View style={[styles.pill, { backgroundColor: fill, borderColor: border }]}>
-      <AppText variant="tiny" face="semibold" numberOfLines={1} style={{ color: text }}>
+      <AppText variant="tiny" font="semibold" numberOfLines={1} style={{ color: text }}>
         {label}
       </AppText>
     </View>

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes } from '../theme/tokens';
-import OfflineBanner from './OfflineBanner';
+import OfflineBanner from './shared/OfflineBanner';
 
 /** The page under every screen: clear of the status bar, and one readable column unless `wide`. */
 export default function Screen({ wide, children }) {

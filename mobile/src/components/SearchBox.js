@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { faces } from '../theme/fonts';
+import { fonts } from '../theme/fonts';
 import { colors, radius, space } from '../theme/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: 46,
     color: colors.text,
-    fontFamily: faces.regular,
+    fontFamily: fonts.regular,
     fontSize: 16,
   },
 });

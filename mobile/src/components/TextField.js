@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { faces } from '../theme/fonts';
+import { fonts } from '../theme/fonts';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import Field from './Field';
 import Icon from './Icon';
@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.field,
     color: colors.text,
-    fontFamily: faces.regular,
+    fontFamily: fonts.regular,
     fontSize: 16,
   },
   lines: { minHeight: 96, paddingVertical: space.md, textAlignVertical: 'top' },

@@ -4,7 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { sizeOfFile } from './mediaFiles';
 
 // A budget of pixels, not a longest side, so that a long screenshot stays readable.
-const MOST_PIXELS = 4_000_000;
+const MAX_PIXELS = 4_000_000;
 const PHOTO = /^image\/(jpeg|png|webp|hei[cf])$/;
 const ONLY_PHOTOS = { mediaTypes: ['images'] };
 
@@ -13,7 +13,7 @@ async function redraw({ uri, name, mimeType }) {
   const isPng = mimeType === 'image/png';
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
-  const scale = Math.sqrt(MOST_PIXELS / (image.width * image.height));
+  const scale = Math.sqrt(MAX_PIXELS / (image.width * image.height));
   if (scale < 1)
     image = await context.resize({ width: Math.floor(image.width * scale) }).renderAsync();
   const saved = await image.saveAsync({

@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { selectLabelsQuery } from '../redux/endpoints/teamwork';
+import { selectLabelsQuery } from '../redux/endpoints/labels';
 
 /** Some of the labels, which `useTeamLists` keeps loaded. */
 export const useLabels = (ids) =>

@@ -1,6 +1,7 @@
 import { useAgentsQuery } from '../redux/endpoints/agents';
 import { useChannelsQuery } from '../redux/endpoints/channels';
-import { useLabelsQuery, useSavedRepliesQuery } from '../redux/endpoints/teamwork';
+import { useSavedRepliesQuery } from '../redux/endpoints/savedReplies';
+import { useLabelsQuery } from '../redux/endpoints/labels';
 
 const QUIETLY = { selectFromResult: () => ({}) };
 

@@ -4,7 +4,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { KeyboardProvider } from '../components/AboveKeyboard';
-import Toast from '../components/Toast';
+import Toast from '../components/shared/Toast';
 import { paperTheme } from '../theme/libraries';
 import GestureRoot from './GestureRoot';
 

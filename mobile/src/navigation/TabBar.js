@@ -5,13 +5,13 @@ import AppText from '../components/AppText';
 import CountBadge from '../components/CountBadge';
 import Icon from '../components/Icon';
 import Tappable from '../components/Tappable';
-import { useInboxCountsQuery } from '../redux/endpoints/teamwork';
+import { useInboxCountsQuery } from '../redux/endpoints/inboxSettings';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import { tabScreens } from './screens';
 
 const Tab = memo(function Tab({ name, icon, params, count, isCurrent, isRail, navigation }) {
   const { t } = useTranslation();
-  const ink = isCurrent ? 'accent' : 'muted';
+  const color = isCurrent ? 'accent' : 'muted';
 
   return (
     <Tappable
@@ -22,11 +22,11 @@ const Tab = memo(function Tab({ name, icon, params, count, isCurrent, isRail, na
       onPress={() => navigation.navigate(name, params)}
       style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
     >
-      <Icon of={icon} size={23} color={ink} />
+      <Icon of={icon} size={23} color={color} />
       <AppText
         variant="tiny"
-        face={isCurrent ? 'bold' : undefined}
-        color={ink}
+        font={isCurrent ? 'bold' : undefined}
+        color={color}
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
       >

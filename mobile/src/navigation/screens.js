@@ -3,8 +3,14 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Settings from 'lucide-react-native/icons/settings';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
-import { accountScreens } from './accountScreens';
-import { recordScreens } from './recordScreens';
+import { accountRoutes } from '../screens/account/routes';
+import { contactRoutes } from '../screens/contacts/routes';
+import { conversationRoutes } from '../screens/conversation/routes';
+import { customerRoutes } from '../screens/customer/routes';
+import { followUpRoutes } from '../screens/followUps/routes';
+import { labelRoutes } from '../screens/labels/routes';
+import { orderRoutes } from '../screens/orders/routes';
+import { savedReplyRoutes } from '../screens/savedReplies/routes';
 
 /** A screen's code runs when `load` is first called, so the start pays for the Inbox alone. */
 export const tabScreens = [
@@ -42,19 +48,14 @@ export const tabScreens = [
 
 /** Screens that open over the tabs. Each `path` is its address under /app/. */
 export const pushedScreens = [
-  {
-    name: 'Conversation',
-    path: 'conversations/:conversationId',
-    load: () => require('../screens/conversation/ConversationScreen'),
-  },
-  { name: 'Labels', path: 'labels', load: () => require('../screens/teamwork/LabelsScreen') },
-  {
-    name: 'SavedReplies',
-    path: 'saved-replies',
-    load: () => require('../screens/teamwork/SavedRepliesScreen'),
-  },
-  ...recordScreens,
-  ...accountScreens,
+  ...conversationRoutes,
+  ...labelRoutes,
+  ...savedReplyRoutes,
+  ...contactRoutes,
+  ...customerRoutes,
+  ...followUpRoutes,
+  ...orderRoutes,
+  ...accountRoutes,
 ];
 
 export const loadEntry = () => require('../screens/signIn/EntryScreen');

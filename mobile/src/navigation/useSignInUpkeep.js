@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { onSignInNews } from '../device/signInNews';
 import { selectIsLive } from '../redux/connection';
 import { selectUnfinishedSignOuts } from '../redux/session';
-import { checkSignIn, finishSignOuts, followOtherTab } from '../redux/signingIn';
+import { checkSignIn, finishSignOuts, followOtherTab } from '../redux/signIn';
 
 const RETRY_MS = 5000;
 

@@ -2,7 +2,7 @@ import { CommonActions, getActionFromState, getStateFromPath } from '@react-navi
 import { useEffect, useSyncExternalStore } from 'react';
 import { Linking } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { checkSignIn } from '../redux/signingIn';
+import { checkSignIn } from '../redux/signIn';
 
 // Outside React, because a tapped notification can arrive before any screen exists.
 const listeners = new Set();

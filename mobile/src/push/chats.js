@@ -4,10 +4,10 @@ import { firstCodePoints } from '../../../rules/text.js';
 import { selectConversation, selectConversationsById } from '../redux/conversations';
 import { selectOnScreenConversationId } from '../redux/presence';
 import { selectMe } from '../redux/session';
-import { asQuote, summaryOf } from '../screens/message/kinds';
+import { asQuote, summaryOf } from '../../../rules/messages.js';
 import { chatNotification, chatNotificationId, SUMMARY, summaryNotification } from './wording';
 
-const [MOST_LINES, MOST_NAMES, LINE_LENGTH] = [5, 5, 300];
+const [MAX_LINES, MAX_NAMES, LINE_LENGTH] = [5, 5, 300];
 const FROM_CUSTOMER = { kind: 'message', direction: 'in' };
 
 const chatsOf = (notices) => [...new Set(notices.map(({ conversationId }) => conversationId))];
@@ -35,13 +35,13 @@ export function createChatNotifier({ getState }, gateway) {
   const isShown = ({ conversationId, seq }) =>
     [SUMMARY, chatNotificationId(conversationId)]
       .flatMap((id) => shown.get(id) ?? [])
-      .some((held) => held.conversationId === conversationId && held.seq >= seq);
+      .some((existing) => existing.conversationId === conversationId && existing.seq >= seq);
 
   const stillUnder = (id) => (shown.get(id) ?? []).filter(isNews);
 
   async function showChat(conversationId, fresh) {
     const id = chatNotificationId(conversationId);
-    const notices = [...stillUnder(id), ...fresh].filter(isNews).slice(-MOST_LINES);
+    const notices = [...stillUnder(id), ...fresh].filter(isNews).slice(-MAX_LINES);
     if (notices.length === 0 || !rowOf(conversationId)) return;
     shown.set(id, notices);
     await gateway.show(chatNotification(me(), rowOf(conversationId), notices));
@@ -53,7 +53,7 @@ export function createChatNotifier({ getState }, gateway) {
     const names = notices.flatMap((notice) => rowOf(notice.conversationId)?.customer.name ?? []);
     const isQuiet = shown.has(SUMMARY) && fresh.every((notice) => notice.isHandover);
     shown.set(SUMMARY, notices);
-    await gateway.show(summaryNotification(notices, names.slice(-MOST_NAMES), isQuiet));
+    await gateway.show(summaryNotification(notices, names.slice(-MAX_NAMES), isQuiet));
   }
 
   async function showDue(notices) {

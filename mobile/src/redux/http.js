@@ -29,51 +29,52 @@ export function createHttp({ serverUrl, tokenStore }, onRefused) {
   }
 
   /** Waits for `work`, whose outcome is dropped if the sign-in has ended meanwhile. */
-  async function within(held, work) {
-    if (!held || held !== current) throw SIGNED_OUT;
+  async function within(signIn, work) {
+    if (!signIn || signIn !== current) throw SIGNED_OUT;
     const [{ status, value, reason }] = await Promise.allSettled([work()]);
-    if (held !== current) throw SIGNED_OUT;
+    if (signIn !== current) throw SIGNED_OUT;
     if (status === 'fulfilled') return value;
     if (reason.code === 'account_disabled') onRefused(reason.code);
     throw reason;
   }
 
-  async function keep(held, { accessToken, refreshToken, agent }) {
-    Object.assign(held, { agentId: agent.id, tokens: { accessToken, refreshToken } });
-    await tokenStore.write(held.tokens);
+  async function keep(signIn, { accessToken, refreshToken, agent }) {
+    Object.assign(signIn, { agentId: agent.id, tokens: { accessToken, refreshToken } });
+    await tokenStore.write(signIn.tokens);
     return accessToken;
   }
 
-  async function refresh(held, wasJustRefused) {
-    const data = { refreshToken: held.tokens?.refreshToken, cookie };
-    const ask = () => within(held, () => send({ method: 'POST', url: '/auth/refresh', data }));
+  async function refresh(signIn, wasJustRefused) {
+    const data = { refreshToken: signIn.tokens?.refreshToken, cookie };
+    const ask = () => within(signIn, () => send({ method: 'POST', url: '/auth/refresh', data }));
     try {
       // The server was there a moment ago, so silence is likely a lost answer, and it is safe to repeat.
       const granted = await ask().catch((problem) =>
         wasJustRefused && problem.status === 0 ? ask() : Promise.reject(problem),
       );
       // Tabs share the cookie, and another of them may have signed in as somebody else.
-      if (granted.agent.id !== (held.agentId ?? granted.agent.id)) throw SIGNED_OUT;
-      return await keep(held, granted);
+      if (granted.agent.id !== (signIn.agentId ?? granted.agent.id)) throw SIGNED_OUT;
+      return await keep(signIn, granted);
     } catch (problem) {
       // Only our server's own refusal signs out; a proxy's or a dead network's does not.
-      if (problem.code === SIGNED_OUT.code && held === current) onRefused(problem.code);
+      if (problem.code === SIGNED_OUT.code && signIn === current) onRefused(problem.code);
       throw problem;
     } finally {
-      held.renewing = null;
+      signIn.renewing = null;
     }
   }
 
   /** A token other than the refused one. All who ask at once share one refresh. */
-  async function tokenOf(held, refusedToken) {
-    const stored = await within(held, async () => held.tokens ?? tokenStore.read());
-    held.tokens ??= stored;
-    if (held.tokens && held.tokens.accessToken !== refusedToken) return held.tokens.accessToken;
-    return (held.renewing ??= refresh(held, Boolean(refusedToken)));
+  async function tokenOf(signIn, refusedToken) {
+    const stored = await within(signIn, async () => signIn.tokens ?? tokenStore.read());
+    signIn.tokens ??= stored;
+    if (signIn.tokens && signIn.tokens.accessToken !== refusedToken)
+      return signIn.tokens.accessToken;
+    return (signIn.renewing ??= refresh(signIn, Boolean(refusedToken)));
   }
 
-  const sendWith = (held, token, config) =>
-    within(held, () =>
+  const sendWith = (signIn, token, config) =>
+    within(signIn, () =>
       send({ ...config, headers: { ...config.headers, Authorization: `Bearer ${token}` } }),
     );
 
@@ -82,13 +83,13 @@ export function createHttp({ serverUrl, tokenStore }, onRefused) {
     renew: (refusedToken) => tokenOf(current, refusedToken),
 
     async request(config) {
-      const held = current;
-      const token = await tokenOf(held);
+      const signIn = current;
+      const token = await tokenOf(signIn);
       try {
-        return await sendWith(held, token, config);
+        return await sendWith(signIn, token, config);
       } catch (problem) {
         if (problem.status !== 401) throw problem;
-        return sendWith(held, await tokenOf(held, token), config);
+        return sendWith(signIn, await tokenOf(signIn, token), config);
       }
     },
 

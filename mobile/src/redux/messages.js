@@ -2,14 +2,14 @@ import { createSlice, original } from '@reduxjs/toolkit';
 import { fromServer, isNewer } from './serverFrames';
 
 const NONE = [];
-const MOST_UNPLACED = 100;
+const MAX_UNPLACED = 100;
 
 function merge(state, messages) {
   if (messages.length === 0) return;
   const [{ conversationId }] = messages;
   const { byConversation, unplaced } = original(state);
-  const held = byConversation[conversationId] ?? NONE;
-  const bySeq = new Map(held.map((message) => [message.seq, message]));
+  const existing = byConversation[conversationId] ?? NONE;
+  const bySeq = new Map(existing.map((message) => [message.seq, message]));
   const fresh = messages.filter((message) => isNewer(message, bySeq.get(message.seq)));
   if (fresh.length === 0) return;
   for (const message of fresh) {
@@ -37,7 +37,7 @@ export const messagesSlice = createSlice({
       .addCase(fromServer('message.state'), (state, { payload }) => {
         const { byConversation, unplaced } = original(state);
         if (payload.seq >= byConversation[payload.conversationId]?.[0].seq) merge(state, [payload]);
-        else state.unplaced = [...unplaced, payload].slice(-MOST_UNPLACED);
+        else state.unplaced = [...unplaced, payload].slice(-MAX_UNPLACED);
       }),
   selectors: {
     selectMessages: (state, conversationId) => state.byConversation[conversationId] ?? NONE,

@@ -30,7 +30,7 @@ export const { conversationShown, conversationHidden } = presenceSlice.actions;
 export const { selectOnScreenConversationId } = presenceSlice.selectors;
 
 /** The colleagues typing in a chat or, if none is, those viewing it. Compare with `shallowEqual`. */
-export function selectCompany(state, conversationId) {
+export function selectViewers(state, conversationId) {
   const myId = selectMe(state)?.id;
   const here = (selectIsLive(state) ? state.presence.items : []).filter(
     (item) => item.conversationId === conversationId && item.agentId !== myId,

@@ -14,4 +14,4 @@ export const frameAction = ({ type, data, cursor }, isCatchUp = false) => ({
 });
 
 /** Responses and events can cross on the way, so an older copy never replaces a newer one. */
-export const isNewer = (record, held) => !held || record.version > held.version;
+export const isNewer = (record, existing) => !existing || record.version > existing.version;

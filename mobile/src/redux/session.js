@@ -4,7 +4,7 @@ import { fromServer, isNewer } from './serverFrames';
 /** Clears everything loaded from the server. */
 export const cacheWiped = createAction('device/cacheWiped');
 /** Clears what the agent wrote and has not sent: drafts and the send queue. */
-export const writingWiped = createAction('device/writingWiped');
+export const unsentCleared = createAction('device/unsentCleared');
 
 function takeAgent(state, agent) {
   if (agent.id === state.agent?.id && isNewer(agent, state.agent)) state.agent = agent;

@@ -7,10 +7,10 @@ import { messagesSlice } from './messages';
 import { presenceSlice } from './presence';
 import { pushDeviceSlice } from './pushDevice';
 import { quotingSlice } from './quoting';
-import { savedQueriesSlice } from './savedQueries';
+import { savedQueriesSlice } from './storage/savedQueries';
 import { seenSlice } from './seen';
 import { sendQueueSlice, withFileAddress } from './sendQueue';
-import { cacheWiped, sessionSlice, writingWiped } from './session';
+import { cacheWiped, sessionSlice, unsentCleared } from './session';
 import { toastSlice } from './toast';
 
 /**
@@ -20,14 +20,14 @@ import { toastSlice } from './toast';
  */
 export const slices = [
   { slice: sessionSlice, stored: true },
-  { slice: draftsSlice, records: 'byConversation', wipedBy: writingWiped },
-  { slice: sendQueueSlice, records: 'byClientId', revive: withFileAddress, wipedBy: writingWiped },
+  { slice: draftsSlice, records: 'byConversation', wipedBy: unsentCleared },
+  { slice: sendQueueSlice, records: 'byClientId', revive: withFileAddress, wipedBy: unsentCleared },
   { slice: connectionSlice },
   { slice: conversationsSlice, wipedBy: cacheWiped },
   { slice: messagesSlice, wipedBy: cacheWiped },
   { slice: savedQueriesSlice, wipedBy: cacheWiped },
-  { slice: inboxFiltersSlice, stored: true, wipedBy: writingWiped },
-  { slice: quotingSlice, records: 'byConversation', wipedBy: writingWiped },
+  { slice: inboxFiltersSlice, stored: true, wipedBy: unsentCleared },
+  { slice: quotingSlice, records: 'byConversation', wipedBy: unsentCleared },
   { slice: presenceSlice },
   { slice: seenSlice },
   { slice: languageSlice, stored: true },

@@ -5,7 +5,7 @@ import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 
 export const fontFiles = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
-export const faces = {
+export const fonts = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',
@@ -13,10 +13,10 @@ export const faces = {
 };
 
 // Lines are half as tall again as their letters, so stacked Thai and Khmer marks are not cut.
-const style = (fontSize, face) => ({
+const style = (fontSize, font) => ({
   fontSize,
   lineHeight: Math.round(fontSize * 1.5),
-  fontFamily: faces[face],
+  fontFamily: fonts[font],
 });
 
 export const type = {

@@ -2,12 +2,12 @@ import { DarkTheme } from '@react-navigation/native';
 import { configureFonts } from 'react-native-paper';
 // Paper's Babel plugin has no path for this one, and would bundle every component.
 import { MD3DarkTheme } from 'react-native-paper/lib/module/styles/themes';
-import { faces } from './fonts';
+import { fonts } from './fonts';
 import { colors } from './tokens';
 
 export const paperTheme = {
   ...MD3DarkTheme,
-  fonts: configureFonts({ config: { fontFamily: faces.regular } }),
+  fonts: configureFonts({ config: { fontFamily: fonts.regular } }),
   colors: {
     ...MD3DarkTheme.colors,
     primary: colors.accent,

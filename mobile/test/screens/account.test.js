@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { openScreen } from '../../src/navigation/wantedScreen';
 import { draftChanged, selectDraft } from '../../src/redux/drafts';
-import { leave, signIn } from '../../src/redux/signingIn';
+import { leave, signIn } from '../../src/redux/signIn';
 import { newDevice, openApp, startApp } from '../support/phone';
 import { openRemoteShop } from '../support/remoteShop';
 

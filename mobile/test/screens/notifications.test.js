@@ -5,7 +5,7 @@ import { Linking, Platform } from 'react-native';
 import Providers from '../../src/navigation/Providers';
 import { startPush } from '../../src/push';
 import { selectIsLive } from '../../src/redux/connection';
-import { signIn, signOut } from '../../src/redux/signingIn';
+import { signIn, signOut } from '../../src/redux/signIn';
 import FirstSignIn from '../../src/screens/notifications/FirstSignIn';
 import { newDevice, openApp, startApp } from '../support/phone';
 import { openRemoteShop } from '../support/remoteShop';

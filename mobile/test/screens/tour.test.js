@@ -28,23 +28,33 @@ async function show({ name, path }, ids) {
   await screen.findAllByRole('heading');
 }
 
-test('every screen, sheet and dialog renders on a phone, and its errors are spoken', async () => {
+async function walkThrough(route) {
   const shop = await openRemoteShop();
-  const ids = await shop.run((remote) => remote.furnish());
+  const ids = await shop.run((remote) => remote.seedShop());
   await openApp(shop, 'somchai');
   await screen.findByRole('tab', { name: 'Inbox' });
 
-  for (const route of [...tabScreens, ...pushedScreens]) {
-    const stops = Object.values(tour[route.name]);
-    for (const steps of stops.length > 0 ? stops : [[]]) {
-      await show(route, ids);
-      for (const step of steps) await take(step);
-    }
+  const stops = Object.values(tour[route.name]);
+  for (const steps of stops.length > 0 ? stops : [[]]) {
+    await show(route, ids);
+    for (const step of steps) await take(step);
   }
+}
+
+test.each([...tabScreens, ...pushedScreens])(
+  '$name renders on a phone, with its sheets and dialogs',
+  async (route) => {
+    await walkThrough(route);
+    expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
+  },
+);
+
+test("a form's errors are spoken", async () => {
+  await walkThrough(pushedScreens.find(({ name }) => name === 'OrderEditor'));
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     expect.stringMatching(/^Item name: \w/),
   );
-}, 900_000);
+});
 
 test.each([
   ['เกศินี ใจดี', 'กจ'],

@@ -5,8 +5,8 @@ import WebSocket from 'ws';
 import { timings } from '../../src/device/timings';
 import Providers from '../../src/navigation/Providers';
 import RootNavigator from '../../src/navigation/RootNavigator';
-import { signIn } from '../../src/redux/signingIn';
-import { createAppStore } from '../../src/redux/store';
+import { signIn } from '../../src/redux/signIn';
+import { createAppStore } from '../../src/createAppStore';
 
 /** A phone's storage and network. Starting the app twice on one of these is a restart. */
 export function newDevice(shop) {

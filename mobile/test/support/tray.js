@@ -48,7 +48,7 @@ export function watchTray() {
     getTriggerNotificationIds: () => [...triggers.keys()],
     cancelDisplayedNotification: (id) => displayed.delete(id),
     cancelTriggerNotifications: (ids) => ids.forEach((id) => triggers.delete(id)),
-    cancelAllNotifications: () => [displayed, triggers].forEach((held) => held.clear()),
+    cancelAllNotifications: () => [displayed, triggers].forEach((existing) => existing.clear()),
     setBadgeCount: (count) => (tray.badge = count),
     getInitialNotification: () => null,
     getNotificationSettings: () => testNotificationSettings,

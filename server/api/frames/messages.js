@@ -1,6 +1,6 @@
 import { id } from '../../../rules/fields.js';
 import { outgoingMessage } from '../../../rules/messages.js';
-import { reply } from '../../services/replying.js';
+import { reply } from '../../services/outbound/reply.js';
 
 export default function messageFrames(context) {
   return {

@@ -1,12 +1,12 @@
 import { presenceReport } from '../../../rules/presence.js';
-import { createConnections } from '../../services/connections.js';
-import { createPresence } from '../../services/presence.js';
+import { createOnlineAgents } from '../../services/events/onlineAgents.js';
+import { createPresence } from '../../services/events/presence.js';
 
 // Changes within this time share one frame, so a busy team cannot flood its own sockets.
 const GATHER_MS = 100;
 
 export default function presenceFrames(context) {
-  const connections = createConnections(context);
+  const connections = createOnlineAgents(context);
   const gathering = new Set();
 
   const presence = createPresence(context, (orgId) => {

@@ -1,15 +1,23 @@
 import * as z from 'zod';
 import { idParameter } from '../../../rules/fields.js';
 import { passwordChange, passwordForm, profileForm, twoStepForm } from '../../../rules/signIn.js';
-import { removePhoto, setPhoto } from '../../services/agentPhotos.js';
-import * as account from '../../services/ownAccount.js';
-import * as twoStep from '../../services/twoStep.js';
+import { removePhoto, setPhoto } from '../../services/agents/photos.js';
+import * as account from '../../services/agents/profile.js';
+import * as twoStep from '../../services/auth/twoStep.js';
 import { servingStep } from '../guard.js';
 import { shortList } from '../shortLists.js';
+import { agentSchema, meSchema } from '../responses/agents.js';
+import {
+  authenticatorKeySchema,
+  deviceSchema,
+  recoveryCodesSchema,
+  signInStateSchema,
+  twoStepStateSchema,
+  twoStepTurnedOnSchema,
+} from '../responses/auth.js';
+import { noContent, ok } from '../responses/fields.js';
 
 const PHOTO_REQUEST_BYTES = 4 * 1024 * 1024;
-
-const taking = (body, options) => ({ ...options, schema: { body } });
 
 const withNoContent = (act) => async (request, reply) => {
   await act(request);
@@ -17,51 +25,78 @@ const withNoContent = (act) => async (request, reply) => {
 };
 
 export default function accountRoutes(app, context) {
-  app.get('/me', ({ agent }) => account.describeMe(context, agent));
+  app.get('/me', { schema: { response: ok(meSchema) } }, ({ agent }) =>
+    account.describeMe(context, agent),
+  );
 
-  app.patch('/me', taking(profileForm), ({ agent, body }) =>
-    account.rename(context, agent, body.displayName),
+  app.patch(
+    '/me',
+    { schema: { body: profileForm, response: ok(agentSchema) } },
+    ({ agent, body }) => account.rename(context, agent, body.displayName),
   );
 
   app.put(
     '/me/photo',
-    taking(z.object({ base64: z.string() }), { bodyLimit: PHOTO_REQUEST_BYTES }),
+    {
+      bodyLimit: PHOTO_REQUEST_BYTES,
+      schema: { body: z.object({ base64: z.string() }), response: ok(agentSchema) },
+    },
     ({ agent, body }) => setPhoto(context, agent, Buffer.from(body.base64, 'base64')),
   );
-  app.delete('/me/photo', ({ agent }) => removePhoto(context, agent));
+  app.delete('/me/photo', { schema: { response: ok(agentSchema) } }, ({ agent }) =>
+    removePhoto(context, agent),
+  );
 
   app.post(
     '/me/password',
-    taking(passwordChange.partial({ password: true }), servingStep('password')),
+    {
+      ...servingStep('password'),
+      schema: { body: passwordChange.partial({ password: true }), response: ok(signInStateSchema) },
+    },
     ({ agent, body }) => account.changePassword(context, agent, body),
   );
 
-  app.get('/me/devices', shortList(), ({ agent }) => account.listDevices(context, agent));
+  app.get('/me/devices', shortList(deviceSchema), ({ agent }) =>
+    account.listDevices(context, agent),
+  );
   app.delete(
     '/me/devices',
+    { schema: { response: noContent } },
     withNoContent(({ agent }) => account.signOutOtherDevices(context, agent)),
   );
   app.delete(
     '/me/devices/:id',
-    { schema: { params: idParameter } },
+    { schema: { params: idParameter, response: noContent } },
     withNoContent(({ agent, params }) => account.signOutDevice(context, agent, params.id)),
   );
 
-  app.get('/me/two-step', ({ agent }) => twoStep.describeTwoStep(context, agent));
+  app.get('/me/two-step', { schema: { response: ok(twoStepStateSchema) } }, ({ agent }) =>
+    twoStep.describeTwoStep(context, agent),
+  );
   app.post(
     '/me/two-step/key',
-    taking(passwordForm.partial(), servingStep('twoStep')),
+    {
+      ...servingStep('twoStep'),
+      schema: { body: passwordForm.partial(), response: ok(authenticatorKeySchema) },
+    },
     ({ agent, body }) => twoStep.startTwoStep(context, agent, body.password),
   );
-  app.post('/me/two-step', taking(twoStepForm, servingStep('twoStep')), ({ agent, body }) =>
-    twoStep.confirmTwoStep(context, agent, body.code),
+  app.post(
+    '/me/two-step',
+    {
+      ...servingStep('twoStep'),
+      schema: { body: twoStepForm, response: ok(twoStepTurnedOnSchema) },
+    },
+    ({ agent, body }) => twoStep.confirmTwoStep(context, agent, body.code),
   );
-  app.post('/me/two-step/recovery-codes', taking(passwordForm), ({ agent, body }) =>
-    twoStep.renewRecoveryCodes(context, agent, body.password),
+  app.post(
+    '/me/two-step/recovery-codes',
+    { schema: { body: passwordForm, response: ok(recoveryCodesSchema) } },
+    ({ agent, body }) => twoStep.renewRecoveryCodes(context, agent, body.password),
   );
   app.post(
     '/me/two-step/off',
-    taking(passwordForm),
+    { schema: { body: passwordForm, response: noContent } },
     withNoContent(({ agent, body }) => twoStep.turnOffTwoStep(context, agent, body.password)),
   );
 }

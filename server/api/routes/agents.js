@@ -1,18 +1,46 @@
-import { idParameter } from '../../../rules/fields.js';
-import { photoById } from '../../services/agentPhotos.js';
-import { listAgents } from '../../services/agents.js';
+import * as z from 'zod';
+import { setAway } from '../../services/agents/profile.js';
+import { reassignChatsOf } from '../../services/conversations/assignment.js';
+import { id, idParameter } from '../../../rules/fields.js';
+import { photoById } from '../../services/agents/photos.js';
+import { listAgents } from '../../services/agents/agents.js';
 import { open } from '../guard.js';
 import { shortList } from '../shortLists.js';
+import { agentSchema, movedSchema } from '../responses/agents.js';
+import { notJson, ok } from '../responses/fields.js';
 
 export default function agentRoutes(app, context) {
-  app.get('/agents', shortList(), ({ agent }) => listAgents(context, agent.orgId));
+  app.get('/agents', shortList(agentSchema), ({ agent }) => listAgents(context, agent.orgId));
+
+  app.put(
+    '/me/away',
+    { schema: { body: z.object({ away: z.boolean() }), response: ok(agentSchema) } },
+    ({ agent, body }) => setAway(context, agent, body.away),
+  );
+
+  app.post(
+    '/agents/:id/reassign',
+    {
+      schema: {
+        params: idParameter,
+        body: z.object({ assigneeId: id.nullable() }),
+        response: ok(movedSchema),
+      },
+    },
+    (request) =>
+      reassignChatsOf(context, request.agent, request.params.id, request.body.assigneeId),
+  );
 
   // An image tag sends no token, so the address itself is the secret.
-  app.get('/photos/:id', { ...open, schema: { params: idParameter } }, async (request, reply) => {
-    const jpeg = await photoById(context, request.params.id);
-    return reply
-      .type('image/jpeg')
-      .header('cache-control', 'private, max-age=604800, immutable')
-      .send(jpeg);
-  });
+  app.get(
+    '/photos/:id',
+    { ...open, schema: { params: idParameter, response: notJson } },
+    async (request, reply) => {
+      const jpeg = await photoById(context, request.params.id);
+      return reply
+        .type('image/jpeg')
+        .header('cache-control', 'private, max-age=604800, immutable')
+        .send(jpeg);
+    },
+  );
 }

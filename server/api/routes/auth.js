@@ -2,13 +2,15 @@ import rateLimit from '@fastify/rate-limit';
 import * as z from 'zod';
 import { signInForm, twoStepCode } from '../../../rules/signIn.js';
 import { firstCodePoints } from '../../../rules/text.js';
-import { signIn } from '../../services/credentials.js';
-import { tooManyAttempts } from '../../services/guessing.js';
-import { IDLE_MS, refresh, signInIdOf, signOut, signOutBy } from '../../services/signingIn.js';
+import { signIn } from '../../services/auth/signIn.js';
+import { tooManyAttempts } from '../../services/auth/throttle.js';
+import { IDLE_MS, refresh, signInIdOf, signOut, signOutBy } from '../../services/auth/sessions.js';
 import { open, servingStep } from '../guard.js';
+import { newSignInSchema, renewedSignInSchema } from '../responses/auth.js';
+import { noContent, ok } from '../responses/fields.js';
 
 // A whole shop shares one address, so this only bounds how many accounts one stranger can try.
-const MISSES_PER_ADDRESS = { max: 120, timeWindow: 60_000, allowList: null };
+const FAILURES_PER_ADDRESS = { max: 120, timeWindow: 60_000, allowList: null };
 
 /** What a browser keeps where scripts cannot read it, by the field that it replaces. */
 const COOKIES = {
@@ -31,7 +33,7 @@ const loginBody = signInForm.extend({
 
 export default function authRoutes(app, context) {
   const countAttempt = app.createRateLimit({
-    ...MISSES_PER_ADDRESS,
+    ...FAILURES_PER_ADDRESS,
     keyGenerator: ({ ip }) => rateLimit.normalizeIP(ip),
   });
 
@@ -76,36 +78,52 @@ export default function authRoutes(app, context) {
     reply.header('cache-control', 'no-store');
   });
 
-  app.post('/auth/login', { ...open, schema: { body: loginBody } }, async (request, reply) => {
-    const granted = await signInFrom(request);
-    // The new cookie takes the old one's place, and nobody could sign that one out afterwards.
-    if (request.body.cookie) await signOutBy(context, cookieOf(request, 'refreshToken'), 'refresh');
-    return handOver(request, reply, granted);
-  });
-
-  const refreshBody = z.object({ refreshToken: z.string().nullish(), ...wantsCookie });
-  app.post('/auth/refresh', { ...open, schema: { body: refreshBody } }, async (request, reply) =>
-    handOver(
-      request,
-      reply,
-      await refresh(context, presented(request, 'refreshToken'), request.ip),
-    ),
+  app.post(
+    '/auth/login',
+    { ...open, schema: { body: loginBody, response: ok(newSignInSchema) } },
+    async (request, reply) => {
+      const granted = await signInFrom(request);
+      // The new cookie takes the old one's place, and nobody could sign that one out afterwards.
+      if (request.body.cookie)
+        await signOutBy(context, cookieOf(request, 'refreshToken'), 'refresh');
+      return handOver(request, reply, granted);
+    },
   );
 
-  app.post('/auth/logout', servingStep('password', 'twoStep'), async (request, reply) => {
-    await signOut(context, request.agent);
-    setCookie(request, reply, 'refreshToken', '');
-    return reply.code(204).send();
-  });
+  const refreshBody = z.object({ refreshToken: z.string().nullish(), ...wantsCookie });
+  app.post(
+    '/auth/refresh',
+    { ...open, schema: { body: refreshBody, response: ok(renewedSignInSchema) } },
+    async (request, reply) =>
+      handOver(
+        request,
+        reply,
+        await refresh(context, presented(request, 'refreshToken'), request.ip),
+      ),
+  );
+
+  app.post(
+    '/auth/logout',
+    { ...servingStep('password', 'twoStep'), schema: { response: noContent } },
+    async (request, reply) => {
+      await signOut(context, request.agent);
+      setCookie(request, reply, 'refreshToken', '');
+      return reply.code(204).send();
+    },
+  );
 
   const revokeBody = z.object({ signOutKey: z.string().max(200) });
-  app.post('/auth/revoke', { ...open, schema: { body: revokeBody } }, async (request, reply) => {
-    const endedId = await signOutBy(context, request.body.signOutKey, 'signOut');
-    // A late sign-out must leave alone whoever has signed in on that browser since.
-    if (endedId && endedId === (await signInIdOf(context, cookieOf(request, 'refreshToken')))) {
-      setCookie(request, reply, 'refreshToken', '');
-      reply.header('clear-site-data', '"cache"');
-    }
-    return reply.code(204).send();
-  });
+  app.post(
+    '/auth/revoke',
+    { ...open, schema: { body: revokeBody, response: noContent } },
+    async (request, reply) => {
+      const endedId = await signOutBy(context, request.body.signOutKey, 'signOut');
+      // A late sign-out must leave alone whoever has signed in on that browser since.
+      if (endedId && endedId === (await signInIdOf(context, cookieOf(request, 'refreshToken')))) {
+        setCookie(request, reply, 'refreshToken', '');
+        reply.header('clear-site-data', '"cache"');
+      }
+      return reply.code(204).send();
+    },
+  );
 }

@@ -12,12 +12,21 @@ import {
   deleteCustomer,
   editCustomer,
   mergeCustomers,
-} from '../../services/contacts.js';
+} from '../../services/customers/customers.js';
 import { recordRoutes } from '../recordRoutes.js';
 import { shortList } from '../shortLists.js';
+import { conversationSchema } from '../responses/conversations.js';
+import {
+  addedCustomerSchema,
+  customerCountSchema,
+  customerSchema,
+} from '../responses/customers.js';
+import { noContent, ok } from '../responses/fields.js';
 
 export default function customerRoutes(app, context) {
   recordRoutes(app, context, 'customers', {
+    record: customerSchema,
+    added: addedCustomerSchema,
     query: customersQuery,
     body: newCustomer,
     create: addCustomer,
@@ -25,18 +34,26 @@ export default function customerRoutes(app, context) {
     edit: editCustomer,
   });
 
-  app.get('/customers/count', ({ agent }) => countCustomers(context, agent));
+  app.get('/customers/count', { schema: { response: ok(customerCountSchema) } }, ({ agent }) =>
+    countCustomers(context, agent),
+  );
 
-  app.get('/customers/:id/conversations', shortList({ params }), (request) =>
+  app.get('/customers/:id/conversations', shortList(conversationSchema, { params }), (request) =>
     conversationsOfCustomer(context, request.agent, request.params.id),
   );
 
-  app.post('/customers/:id/merge', { schema: { params, body: mergeTarget } }, (request) =>
-    mergeCustomers(context, request.agent, request.params.id, request.body.intoId),
+  app.post(
+    '/customers/:id/merge',
+    { schema: { params, body: mergeTarget, response: ok(customerSchema) } },
+    (request) => mergeCustomers(context, request.agent, request.params.id, request.body.intoId),
   );
 
-  app.delete('/customers/:id', { schema: { params } }, async (request, answer) => {
-    await deleteCustomer(context, request.agent, request.params.id);
-    return answer.code(204).send();
-  });
+  app.delete(
+    '/customers/:id',
+    { schema: { params, response: noContent } },
+    async (request, answer) => {
+      await deleteCustomer(context, request.agent, request.params.id);
+      return answer.code(204).send();
+    },
+  );
 }

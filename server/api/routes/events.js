@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { optionalParameter, pageLimit } from '../../../rules/fields.js';
-import { eventCount, eventPage, latestCursor } from '../../services/eventLog.js';
+import { eventCount, eventPage, latestCursor } from '../../services/events/eventLog.js';
+import { eventPageSchema, latestCursorSchema } from '../responses/events.js';
+import { ok } from '../responses/fields.js';
 
 const querystring = z.object({
   since: eventCount.default(0),
@@ -9,11 +11,18 @@ const querystring = z.object({
 });
 
 export default function eventRoutes(app, context) {
-  app.get('/events', { schema: { querystring } }, async ({ agent, query }, reply) =>
-    reply.type('application/json').send(await eventPage(context, agent, query)),
+  app.get(
+    '/events',
+    { schema: { querystring, response: ok(eventPageSchema) } },
+    async ({ agent, query }, reply) =>
+      reply.type('application/json').send(await eventPage(context, agent, query)),
   );
 
-  app.get('/events/latest', async ({ agent }) => ({
-    cursor: await latestCursor(context, agent.orgId),
-  }));
+  app.get(
+    '/events/latest',
+    { schema: { response: ok(latestCursorSchema) } },
+    async ({ agent }) => ({
+      cursor: await latestCursor(context, agent.orgId),
+    }),
+  );
 }

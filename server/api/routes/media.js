@@ -1,12 +1,16 @@
 import multipart from '@fastify/multipart';
 import files from '@fastify/static';
+import { create as contentDisposition } from 'content-disposition';
 import * as z from 'zod';
 import { LARGEST_FILE, MB } from '../../../rules/channels.js';
 import { idParameter as params } from '../../../rules/fields.js';
 import { invalid } from '../../core/errors.js';
 import { mediaRoot, placeOf } from '../../core/mediaFolder.js';
-import { fileTooLarge, getMessage, linkedFile, uploadMedia } from '../../services/media.js';
+import { fileTooLarge, getMessage, linkedFile, uploadMedia } from '../../services/media/files.js';
 import { open } from '../guard.js';
+import { created, notJson, ok } from '../responses/fields.js';
+import { attachmentSchema } from '../responses/media.js';
+import { messageSchema } from '../responses/messages.js';
 
 // Types that a browser shows without running anything. All else is a download of plain bytes.
 const INERT = /^(image\/(jpeg|png|gif|webp)|(audio|video)\/[\w.-]+)$/;
@@ -14,15 +18,13 @@ const DOCUMENT = /^(application\/(pdf|zip|msword|vnd\.[\w.-]+)|text\/(plain|csv)
 
 const link = z.object({ expires: z.string().default(''), signature: z.string().default('') });
 
-const encodedName = (name) =>
-  encodeURIComponent(name).replace(/['()*]/g, (mark) => `%${mark.charCodeAt(0).toString(16)}`);
-
 function headersFor({ mimeType, name }) {
   const isInert = INERT.test(mimeType);
-  const saveAs = name ? `; filename*=UTF-8''${encodedName(name)}` : '';
   return {
     'content-type': isInert || DOCUMENT.test(mimeType) ? mimeType : 'application/octet-stream',
-    'content-disposition': (isInert ? 'inline' : 'attachment') + saveAs,
+    'content-disposition': contentDisposition(name ?? undefined, {
+      type: isInert ? 'inline' : 'attachment',
+    }),
     'content-security-policy': "sandbox; default-src 'none'; media-src 'self'",
     'x-content-type-options': 'nosniff',
     'cache-control': 'private, max-age=600',
@@ -49,18 +51,26 @@ export default async function mediaRoutes(app, context) {
   // What is left of a failed upload would block the next request on its connection.
   const onError = async ({ raw }) => void raw.unpipe().resume();
 
-  app.post('/media', { onError }, async (request, reply) => {
-    if (request.headers['content-length'] > LARGEST_FILE + MB) throw fileTooLarge();
-    // A form that cannot be parsed holds no file either.
-    const part = await request.file().catch(() => undefined);
-    if (part?.fieldname !== 'file') throw invalid('file_required');
-    // A form sends a quotation mark in a file's name as %22.
-    const name = part.filename?.replaceAll('%22', '"');
-    const upload = { stream: part.file, name, mimeType: part.mimetype };
-    return reply.code(201).send(await uploadMedia(context, request.agent, upload));
-  });
+  app.post(
+    '/media',
+    { onError, schema: { response: created(attachmentSchema) } },
+    async (request, reply) => {
+      if (request.headers['content-length'] > LARGEST_FILE + MB) throw fileTooLarge();
+      // A form that cannot be parsed holds no file either.
+      const part = await request.file().catch(() => undefined);
+      if (part?.fieldname !== 'file') throw invalid('file_required');
+      // A form sends a quotation mark in a file's name as %22.
+      const name = part.filename?.replaceAll('%22', '"');
+      const upload = { stream: part.file, name, mimeType: part.mimetype };
+      return reply.code(201).send(await uploadMedia(context, request.agent, upload));
+    },
+  );
 
-  const signed = { ...open, schema: { params, querystring: link }, errorHandler: passRangeError };
+  const signed = {
+    ...open,
+    schema: { params, querystring: link, response: notJson },
+    errorHandler: passRangeError,
+  };
 
   app.get('/media/:id', signed, async (request, reply) => {
     const file = await linkedFile(context, request.params.id, request.query);
@@ -74,7 +84,7 @@ export default async function mediaRoutes(app, context) {
       .sendFile(placeOf(id, { isThumbnail: true }));
   });
 
-  app.get('/messages/:id', { schema: { params } }, (request) =>
+  app.get('/messages/:id', { schema: { params, response: ok(messageSchema) } }, (request) =>
     getMessage(context, request.agent, request.params.id),
   );
 }

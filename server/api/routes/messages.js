@@ -1,19 +1,21 @@
 import { idParameter as params } from '../../../rules/fields.js';
 import { messagesQuery, outgoingMessage } from '../../../rules/messages.js';
-import { retryMessage } from '../../services/delivering.js';
-import { listMessages } from '../../services/inbox.js';
-import { reply } from '../../services/replying.js';
+import { retryMessage } from '../../services/outbound/delivery.js';
+import { listMessages } from '../../services/conversations/inbox.js';
+import { reply } from '../../services/outbound/reply.js';
+import { createdOnce, ok, pageOf } from '../responses/fields.js';
+import { messageSchema } from '../responses/messages.js';
 
 export default function messageRoutes(app, context) {
   app.get(
     '/conversations/:id/messages',
-    { schema: { params, querystring: messagesQuery } },
+    { schema: { params, querystring: messagesQuery, response: ok(pageOf(messageSchema)) } },
     (request) => listMessages(context, request.agent, request.params.id, request.query),
   );
 
   app.post(
     '/conversations/:id/messages',
-    { schema: { params, body: outgoingMessage } },
+    { schema: { params, body: outgoingMessage, response: createdOnce(messageSchema) } },
     async (request, answer) => {
       const { message, isNew } = await reply(
         context,
@@ -25,7 +27,7 @@ export default function messageRoutes(app, context) {
     },
   );
 
-  app.post('/messages/:id/retry', { schema: { params } }, (request) =>
+  app.post('/messages/:id/retry', { schema: { params, response: ok(messageSchema) } }, (request) =>
     retryMessage(context, request.agent, request.params.id),
   );
 }

@@ -1,11 +1,19 @@
 import * as z from 'zod';
 import { id } from '../../../rules/fields.js';
 import { notificationChanges } from '../../../rules/notifications.js';
-import { acknowledge } from '../../services/alerting.js';
-import { describeAlerts, offerLinkCode, unlinkAlerts } from '../../services/alertLinking.js';
-import { alertLanguages } from '../../services/alertTexts.js';
-import { changeNotifications, listReminders } from '../../services/notificationSettings.js';
+import { acknowledge } from '../../services/notifications/alertQueue.js';
+import {
+  describeAlerts,
+  offerLinkCode,
+  unlinkAlerts,
+} from '../../services/notifications/telegramLinks.js';
+import { alertLanguages } from '../../services/notifications/alertTexts.js';
+import { saveNotifications, listReminders } from '../../services/notifications/settings.js';
 import { shortList } from '../shortLists.js';
+import { agentSchema } from '../responses/agents.js';
+import { created, noContent, ok } from '../responses/fields.js';
+import { taskSchema } from '../responses/followUps.js';
+import { linkCodeSchema, telegramAlertsSchema } from '../responses/notifications.js';
 
 const seen = z.object({
   cursor: z.int().min(0).optional(),
@@ -15,28 +23,40 @@ const seen = z.object({
 const codeRequest = z.object({ language: z.enum(alertLanguages).default('en') });
 
 export default function notificationRoutes(app, context) {
-  app.patch('/me/notifications', { schema: { body: notificationChanges } }, ({ agent, body }) =>
-    changeNotifications(context, agent, body),
+  app.patch(
+    '/me/notifications',
+    { schema: { body: notificationChanges, response: ok(agentSchema) } },
+    ({ agent, body }) => saveNotifications(context, agent, body),
   );
 
-  app.post('/me/notifications/seen', { schema: { body: seen } }, async ({ agent, body }, reply) => {
-    await acknowledge(context, agent, body);
-    return reply.code(204).send();
-  });
+  app.post(
+    '/me/notifications/seen',
+    { schema: { body: seen, response: noContent } },
+    async ({ agent, body }, reply) => {
+      await acknowledge(context, agent, body);
+      return reply.code(204).send();
+    },
+  );
 
-  app.get('/me/reminders', shortList(), ({ agent }) => listReminders(context, agent));
+  app.get('/me/reminders', shortList(taskSchema), ({ agent }) => listReminders(context, agent));
 
-  app.get('/me/telegram-alerts', ({ agent }) => describeAlerts(context, agent));
+  app.get('/me/telegram-alerts', { schema: { response: ok(telegramAlertsSchema) } }, ({ agent }) =>
+    describeAlerts(context, agent),
+  );
 
   app.post(
     '/me/telegram-alerts/code',
-    { schema: { body: codeRequest } },
+    { schema: { body: codeRequest, response: created(linkCodeSchema) } },
     async ({ agent, body }, reply) =>
       reply.code(201).send(await offerLinkCode(context, agent, body.language)),
   );
 
-  app.delete('/me/telegram-alerts', async ({ agent }, reply) => {
-    await unlinkAlerts(context, agent);
-    return reply.code(204).send();
-  });
+  app.delete(
+    '/me/telegram-alerts',
+    { schema: { response: noContent } },
+    async ({ agent }, reply) => {
+      await unlinkAlerts(context, agent);
+      return reply.code(204).send();
+    },
+  );
 }

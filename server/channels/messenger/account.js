@@ -34,11 +34,11 @@ export const dashboardFields = [
 
 export const externalIdOf = ({ pageId }) => pageId;
 
-export const call = (line, path, options) =>
-  callGraph(line, line.settings.pageToken, path, options);
+export const call = (client, path, options) =>
+  callGraph(client, client.settings.pageToken, path, options);
 
-const subscriptions = (line, options) =>
-  call(line, `${line.settings.pageId}/subscribed_apps`, options);
+const subscriptions = (client, options) =>
+  call(client, `${client.settings.pageId}/subscribed_apps`, options);
 
 const advice = adviceFor(
   'pageToken',
@@ -46,11 +46,11 @@ const advice = adviceFor(
 );
 
 /** The list of subscribed apps does not say which is ours, and subscribing twice is harmless. */
-export async function connect(line) {
-  const { pageToken, appSecret } = line.settings;
+export async function connect(client) {
+  const { pageToken, appSecret } = client.settings;
   const query = { ...proofOf(pageToken, appSecret), subscribed_fields: dashboardFields.join(',') };
-  await subscriptions(line, { method: 'POST', query }).catch(advising(advice));
+  await subscriptions(client, { method: 'POST', query }).catch(advising(advice));
   return [];
 }
 
-export const disconnect = (line) => subscriptions(line, { method: 'DELETE' });
+export const disconnect = (client) => subscriptions(client, { method: 'DELETE' });

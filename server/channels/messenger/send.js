@@ -21,15 +21,15 @@ function messageOf({ text, file, asksPhone }) {
   return { text, ...(asksPhone && { quick_replies: [{ content_type: 'user_phone_number' }] }) };
 }
 
-export async function send(line, outgoing) {
+export async function send(client, outgoing) {
   const { address, file, quotes, reference, silenceMs } = outgoing;
   const fields = {
     recipient: { id: address.psid },
-    ...messagingType(line.settings, silenceMs),
+    ...messagingType(client.settings, silenceMs),
     message: { ...messageOf(outgoing), metadata: reference },
     reply_to: quotes && { mid: quotes },
   };
-  const answer = await call(line, `${line.settings.pageId}/messages`, {
+  const answer = await call(client, `${client.settings.pageId}/messages`, {
     body: file ? formWith('filedata', file, fields) : fields,
   });
   if (!answer.message_id) throw new Error('no usable answer (no message id)');

@@ -1,5 +1,5 @@
 import { callJson } from '../http.js';
-import { AccountRefused, NotTaken, Refused } from '../outcomes.js';
+import { AccountRejection, RetryableError, PlatformRejection } from '../outcomes.js';
 
 const DEFAULT_VERSION = 'v26.0';
 // Meta throttles with HTTP 400, so only the code tells.
@@ -20,12 +20,12 @@ function graphFault(error, isSend) {
   const reason = error.error_data?.details ?? error.error_user_msg ?? error.message;
   const codes = { code: error.code, subcode: error.error_subcode };
   if (UNEXPLAINED.has(codes.code)) return new Error(reason);
-  if (BAD_TOKEN.has(codes.code)) return new AccountRefused('credentials', reason, codes);
+  if (BAD_TOKEN.has(codes.code)) return new AccountRejection('credentials', reason, codes);
   if ((THROTTLED.has(codes.code) && codes.subcode !== TAG_ABUSE) || error.is_transient)
-    return new NotTaken(reason);
+    return new RetryableError(reason);
   // A sound account may lack the permission for a lookup, such as a customer's name.
-  if (isSend && isBarred(codes)) return new AccountRefused('restricted', reason, codes);
-  return new Refused(reason, codes);
+  if (isSend && isBarred(codes)) return new AccountRejection('restricted', reason, codes);
+  return new PlatformRejection(reason, codes);
 }
 
 export async function callGraph({ settings, timeoutMs, signal, ruleOut }, token, path, options) {

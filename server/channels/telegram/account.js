@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { randomToken, sameSecret } from '../../core/secrets.js';
 import { accountSettings, secret } from '../fields.js';
-import { AccountRefused, advising } from '../outcomes.js';
+import { AccountRejection, advising } from '../outcomes.js';
 import { callBot } from './bot.js';
 
 const POLL_SECONDS = 25;
@@ -39,45 +39,47 @@ export const isSigned = ({ webhookSecret }, { headers }) =>
   sameSecret(headers['x-telegram-bot-api-secret-token'], webhookSecret);
 
 /** Telegram answers no poll while a webhook is set. */
-export const makeWayForPolls = (line) => callBot(line, (api) => api.deleteWebhook());
+export const makeWayForPolls = (client) => callBot(client, (api) => api.deleteWebhook());
 
 /** A webhook that another program has set since is left alone. */
-export async function disconnect(line, webhookPath) {
-  if (!setsWebhook(line.settings)) return;
-  await callBot(line, async (api) => {
+export async function disconnect(client, webhookPath) {
+  if (!setsWebhook(client.settings)) return;
+  await callBot(client, async (api) => {
     if ((await api.getWebhookInfo()).url.endsWith(webhookPath)) await api.deleteWebhook();
   });
 }
 
-async function keepWebhook(line, { webhookUrl, insist }) {
-  const held = await callBot(line, (api) => api.getWebhookInfo());
-  if (!insist && held.url && held.url !== webhookUrl)
-    throw new AccountRefused('conflict', "the bot's webhook is set to another address");
-  if (insist || !held.url) {
-    const options = { secret_token: line.settings.webhookSecret, allowed_updates: UPDATES };
-    await callBot(line, (api) => api.setWebhook(webhookUrl, options)).catch(
+async function keepWebhook(client, { webhookUrl, insist }) {
+  const existing = await callBot(client, (api) => api.getWebhookInfo());
+  if (!insist && existing.url && existing.url !== webhookUrl)
+    throw new AccountRejection('conflict', "the bot's webhook is set to another address");
+  if (insist || !existing.url) {
+    const options = { secret_token: client.settings.webhookSecret, allowed_updates: UPDATES };
+    await callBot(client, (api) => api.setWebhook(webhookUrl, options)).catch(
       advising(() => 'Telegram needs PUBLIC_URL to be HTTPS on port 443, 80, 88 or 8443'),
     );
   }
-  const isStuck = held.url === webhookUrl && held.pending_update_count && held.last_error_message;
+  const isStuck =
+    existing.url === webhookUrl && existing.pending_update_count && existing.last_error_message;
   if (!isStuck) return [];
-  const note = `${held.pending_update_count} updates wait at Telegram: ${held.last_error_message}`;
+  const note = `${existing.pending_update_count} updates wait at Telegram: ${existing.last_error_message}`;
   // An older failure may only mean that the server was not running.
-  if (insist || held.last_error_date * 1000 < performance.timeOrigin + STARTING_MS) return [note];
-  throw Object.assign(new AccountRefused('subscription', note), {
+  if (insist || existing.last_error_date * 1000 < performance.timeOrigin + STARTING_MS)
+    return [note];
+  throw Object.assign(new AccountRejection('subscription', note), {
     advice: 'Telegram cannot deliver to PUBLIC_URL',
   });
 }
 
-export async function connect(line, { webhookUrl, insist }) {
-  const { username } = await callBot(line, (api) => api.getMe()).catch(
+export async function connect(client, { webhookUrl, insist }) {
+  const { username } = await callBot(client, (api) => api.getMe()).catch(
     advising(() => 'botToken is wrong or revoked; @BotFather shows the current one'),
   );
   const notes = [`Customers write to https://t.me/${username}`];
-  if (setsWebhook(line.settings)) {
-    if (webhookUrl) notes.push(...(await keepWebhook(line, { webhookUrl, insist })));
+  if (setsWebhook(client.settings)) {
+    if (webhookUrl) notes.push(...(await keepWebhook(client, { webhookUrl, insist })));
   } else if (insist) {
-    await makeWayForPolls(line);
+    await makeWayForPolls(client);
   }
   return notes;
 }
@@ -86,12 +88,13 @@ export async function connect(line, { webhookUrl, insist }) {
  * Waits for updates. Passing the `next` of one answer to the following call makes Telegram forget
  * that answer for good. After an empty answer there is no `next`: ids start anew after a quiet week.
  */
-export async function poll(line, { next, wait }) {
+export async function poll(client, { next, wait }) {
   const timeout = wait ? POLL_SECONDS : 0;
-  const updates = await callBot({ ...line, timeoutMs: line.timeoutMs + timeout * 1000 }, (api) =>
-    api.getUpdates({ offset: next, timeout, allowed_updates: UPDATES }),
+  const updates = await callBot(
+    { ...client, timeoutMs: client.timeoutMs + timeout * 1000 },
+    (api) => api.getUpdates({ offset: next, timeout, allowed_updates: UPDATES }),
   );
-  line.ruleOut('conflict');
-  line.ruleOut('unreachable');
+  client.ruleOut('conflict');
+  client.ruleOut('unreachable');
   return { updates, next: updates.length > 0 ? updates.at(-1).update_id + 1 : undefined };
 }

@@ -1,11 +1,11 @@
-import { AccountRefused, networkFault, NotTaken, Refused } from '../outcomes.js';
+import { AccountRejection, networkFault, RetryableError, PlatformRejection } from '../outcomes.js';
 
 const PROBLEMS = { 401: 'credentials', 404: 'credentials', 409: 'conflict' };
 
 function botFault({ error_code: code, description, parameters }) {
-  if (code === 429) return new NotTaken(description, (parameters.retry_after ?? 1) * 1000);
-  if (PROBLEMS[code]) return new AccountRefused(PROBLEMS[code], description, { code });
-  return code < 500 ? new Refused(description, { code }) : new Error(description);
+  if (code === 429) return new RetryableError(description, (parameters.retry_after ?? 1) * 1000);
+  if (PROBLEMS[code]) return new AccountRejection(PROBLEMS[code], description, { code });
+  return code < 500 ? new PlatformRejection(description, { code }) : new Error(description);
 }
 
 /**

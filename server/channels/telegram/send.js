@@ -11,13 +11,13 @@ const phoneKeyboard = (text = 'Share my number') => ({
 const goesAsPhoto = ({ type, width, height }) =>
   type === 'photo' && Math.max(width / height, height / width) <= LONGEST_PHOTO_RATIO;
 
-export async function send(line, { address, text, file, quotes, asksPhone, phoneButton }) {
+export async function send(client, { address, text, file, quotes, asksPhone, phoneButton }) {
   const chatId = Number(address.chatId);
   const options = {
     reply_parameters: quotes && { message_id: Number(quotes), allow_sending_without_reply: true },
     reply_markup: asksPhone ? phoneKeyboard(phoneButton) : undefined,
   };
-  const sent = await callBot(line, (api, { InputFile }) => {
+  const sent = await callBot(client, (api, { InputFile }) => {
     if (!file) return api.sendMessage(chatId, text, options);
     // grammy writes the name into its header bare, where a space or semicolon would break it.
     const upload = new InputFile(() => file.blob.stream(), `"${file.name.replaceAll('"', "'")}"`);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { accountSettings, secret } from '../fields.js';
-import { AccountRefused, advising } from '../outcomes.js';
+import { AccountRejection, advising } from '../outcomes.js';
 import { call, callAsApp } from './api.js';
 
 export { consentUrl, disconnect, redeem, renew } from './tokens.js';
@@ -32,25 +32,30 @@ const accountAdvice = ({ problem }) =>
     ? 'The tokens are wrong, expired or revoked; "channel consent" gets new ones'
     : 'The account must be a Business Account from a region with Business Messaging, and the app approved for it';
 
-async function keepWebhook(line, { webhookUrl, insist }) {
-  const { appId, appSecret } = line.settings;
+async function keepWebhook(client, { webhookUrl, insist }) {
+  const { appId, appSecret } = client.settings;
   const app = { app_id: appId, secret: appSecret, event_type: 'DIRECT_MESSAGE' };
   if (!insist) {
-    const { callback_url: held } = await callAsApp(line, 'business/webhook/list', { query: app });
+    const { callback_url: existing } = await callAsApp(client, 'business/webhook/list', {
+      query: app,
+    });
     // An app has one address, which may be that of any of its accounts on this server.
-    if (held?.startsWith(new URL('.', webhookUrl).href)) return;
-    if (held) throw new AccountRefused('conflict', "the app's webhook is set to another address");
+    if (existing?.startsWith(new URL('.', webhookUrl).href)) return;
+    if (existing)
+      throw new AccountRejection('conflict', "the app's webhook is set to another address");
   }
-  await callAsApp(line, 'business/webhook/update', { body: { ...app, callback_url: webhookUrl } });
+  await callAsApp(client, 'business/webhook/update', {
+    body: { ...app, callback_url: webhookUrl },
+  });
 }
 
-export async function connect(line, { webhookUrl, insist }) {
+export async function connect(client, { webhookUrl, insist }) {
   // Consent succeeds even in a region without messaging; only a messaging call tells.
-  await call(line, 'business/message/conversation/list', {
-    query: { business_id: line.settings.businessId, conversation_type: 'SINGLE', limit: 1 },
+  await call(client, 'business/message/conversation/list', {
+    query: { business_id: client.settings.businessId, conversation_type: 'SINGLE', limit: 1 },
   }).catch(advising(accountAdvice));
   if (webhookUrl) {
-    await keepWebhook(line, { webhookUrl, insist }).catch(
+    await keepWebhook(client, { webhookUrl, insist }).catch(
       advising(({ problem }) => (problem ? null : 'appId, appSecret or PUBLIC_URL is wrong')),
     );
   }

@@ -1,5 +1,5 @@
 import { callJson } from '../http.js';
-import { AccountRefused, NotTaken, Refused } from '../outcomes.js';
+import { AccountRejection, RetryableError, PlatformRejection } from '../outcomes.js';
 
 const THROTTLED = new Set([40100, 40016]);
 const STALE_TOKEN = new Set([40102, 40104, 40105]);
@@ -13,20 +13,23 @@ export async function callAsApp({ settings, timeoutMs, signal }, path, options) 
     ...options,
   });
   if (code === 0) return data;
-  if (THROTTLED.has(code)) throw new NotTaken(message);
-  if (STALE_TOKEN.has(code)) throw new AccountRefused('credentials', message, { code });
-  throw code < 50_000 ? new Refused(message, { code }) : new Error(message);
+  if (THROTTLED.has(code)) throw new RetryableError(message);
+  if (STALE_TOKEN.has(code)) throw new AccountRejection('credentials', message, { code });
+  throw code < 50_000 ? new PlatformRejection(message, { code }) : new Error(message);
 }
 
 /** A call for the account. One whose token is turned down is made once more, with a renewed token. */
-export async function call(line, path, options) {
+export async function call(client, path, options) {
   const attempt = () =>
-    callAsApp(line, path, { ...options, headers: { 'access-token': line.settings.accessToken } });
+    callAsApp(client, path, {
+      ...options,
+      headers: { 'access-token': client.settings.accessToken },
+    });
   const data = await attempt().catch(async (error) => {
-    if (!(error instanceof AccountRefused)) throw error;
-    await line.renew();
+    if (!(error instanceof AccountRejection)) throw error;
+    await client.renew();
     return attempt();
   });
-  line.ruleOut('credentials');
+  client.ruleOut('credentials');
   return data;
 }

@@ -12,25 +12,25 @@ const domains = [
   'ibytedtos.com',
 ];
 
-export async function locate(line, { type, source, address, externalId }) {
+export async function locate(client, { type, source, address, externalId }) {
   if (type === 'sticker') return { url: source, domains };
-  const { download_url: url } = await call(line, 'business/message/media/download', {
+  const { download_url: url } = await call(client, 'business/message/media/download', {
     body: {
-      business_id: line.settings.businessId,
+      business_id: client.settings.businessId,
       conversation_id: address.conversationId,
       message_id: externalId,
       media_id: source,
       media_type: type === 'video' ? 'VIDEO' : 'IMAGE',
     },
   });
-  return { url, domains, headers: { 'x-user': line.settings.accessToken } };
+  return { url, domains, headers: { 'x-user': client.settings.accessToken } };
 }
 
 /** Webhooks carry only the username. */
-export async function nameOf(line, { conversationId }) {
+export async function nameOf(client, { conversationId }) {
   if (!conversationId) return undefined;
-  const { participants } = await call(line, 'business/message/content/list', {
-    query: { business_id: line.settings.businessId, conversation_id: conversationId },
+  const { participants } = await call(client, 'business/message/content/list', {
+    query: { business_id: client.settings.businessId, conversation_id: conversationId },
   });
   return participants?.find(({ role }) => role === 'PERSONAL_ACCOUNT')?.display_name;
 }

@@ -1,27 +1,28 @@
-import { Refused } from '../outcomes.js';
+import { PlatformRejection } from '../outcomes.js';
 import { formWith, nothingWasSent } from '../uploads.js';
 import { call } from './api.js';
 
-async function contentOf(line, { text, file, quotes }) {
+async function contentOf(client, { text, file, quotes }) {
   if (!file) {
     const quote = quotes && { referenced_message_id: quotes };
     return { message_type: 'TEXT', text: { body: text }, referenced_message_info: quote };
   }
-  const { media_id: mediaId } = await call(line, 'business/message/media/upload', {
-    body: formWith('file', file, { business_id: line.settings.businessId, media_type: 'IMAGE' }),
+  const { media_id: mediaId } = await call(client, 'business/message/media/upload', {
+    body: formWith('file', file, { business_id: client.settings.businessId, media_type: 'IMAGE' }),
   }).catch(nothingWasSent);
   return { message_type: 'IMAGE', image: { media_id: mediaId } };
 }
 
-export async function send(line, outgoing) {
+export async function send(client, outgoing) {
   const { conversationId } = outgoing.address;
-  if (!conversationId) throw new Refused('TikTok takes an answer to this only in its own app');
-  const { message } = await call(line, 'business/message/send', {
+  if (!conversationId)
+    throw new PlatformRejection('TikTok takes an answer to this only in its own app');
+  const { message } = await call(client, 'business/message/send', {
     body: {
-      business_id: line.settings.businessId,
+      business_id: client.settings.businessId,
       recipient_type: 'CONVERSATION',
       recipient: conversationId,
-      ...(await contentOf(line, outgoing)),
+      ...(await contentOf(client, outgoing)),
     },
   });
   return { externalId: message.message_id };

@@ -1,13 +1,13 @@
-import { AccountRefused, advising, NotTaken, Refused } from '../outcomes.js';
+import { AccountRejection, advising, RetryableError, PlatformRejection } from '../outcomes.js';
 import { callAsApp } from './api.js';
 
 const NEEDED_SCOPES = ['message.list.read', 'message.list.send', 'message.list.manage'];
 const SCOPES = [...NEEDED_SCOPES, 'user.account.type'];
 
 // Never cut short by a stop: TikTok may have spent the old token by then.
-const callOauth = (line, path, body) =>
-  callAsApp(line, `tt_user/oauth2/${path}`, {
-    body: { client_id: line.settings.appId, client_secret: line.settings.appSecret, ...body },
+const callOauth = (client, path, body) =>
+  callAsApp(client, `tt_user/oauth2/${path}`, {
+    body: { client_id: client.settings.appId, client_secret: client.settings.appSecret, ...body },
     signal: null,
   });
 
@@ -31,8 +31,8 @@ export function consentUrl({ appId, apiBase = 'https://www.tiktok.com' }, { redi
 }
 
 /** Trades the code of a consent for the account's id and tokens. */
-export async function redeem(line, { code, redirectUrl }) {
-  const data = await callOauth(line, 'token', {
+export async function redeem(client, { code, redirectUrl }) {
+  const data = await callOauth(client, 'token', {
     grant_type: 'authorization_code',
     auth_code: code,
     redirect_uri: redirectUrl,
@@ -41,7 +41,7 @@ export async function redeem(line, { code, redirectUrl }) {
   const granted = data.scope.split(',').map((scope) => scope.trim());
   const missing = NEEDED_SCOPES.filter((scope) => !granted.includes(scope));
   if (missing.length > 0) {
-    throw Object.assign(new Refused(`not granted: ${missing.join(', ')}`), {
+    throw Object.assign(new PlatformRejection(`not granted: ${missing.join(', ')}`), {
       advice: "Leave every permission switched on at TikTok's page",
     });
   }
@@ -49,16 +49,17 @@ export async function redeem(line, { code, redirectUrl }) {
   return { tokens: { ...tokens, businessId: data.open_id }, lastsMs };
 }
 
-export async function renew(line) {
-  const body = { grant_type: 'refresh_token', refresh_token: line.settings.refreshToken };
+export async function renew(client) {
+  const body = { grant_type: 'refresh_token', refresh_token: client.settings.refreshToken };
   try {
-    return grantOf(await callOauth(line, 'refresh_token', body));
+    return grantOf(await callOauth(client, 'refresh_token', body));
   } catch (error) {
-    if (error instanceof Refused) throw new AccountRefused('credentials', error.message, error);
+    if (error instanceof PlatformRejection)
+      throw new AccountRejection('credentials', error.message, error);
     // Whatever became of the renewal, the call that waits for it was not taken.
-    throw new NotTaken(error.message);
+    throw new RetryableError(error.message);
   }
 }
 
-export const disconnect = (line) =>
-  callOauth(line, 'revoke', { access_token: line.settings.accessToken });
+export const disconnect = (client) =>
+  callOauth(client, 'revoke', { access_token: client.settings.accessToken });

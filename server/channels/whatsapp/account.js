@@ -21,8 +21,8 @@ export const dashboardFields = ['messages', 'smb_message_echoes'];
 
 export const externalIdOf = ({ phoneNumberId }) => phoneNumberId;
 
-export const call = (line, path, options) =>
-  callGraph(line, line.settings.accessToken, path, options);
+export const call = (client, path, options) =>
+  callGraph(client, client.settings.accessToken, path, options);
 
 const numberAdvice = adviceFor(
   'accessToken',
@@ -33,12 +33,12 @@ const accountAdvice = adviceFor(
   "businessAccountId must be the WhatsApp Business Account's id, and accessToken needs whatsapp_business_management",
 );
 
-export async function connect(line) {
-  const { phoneNumberId, businessAccountId, accessToken, appSecret } = line.settings;
+export async function connect(client) {
+  const { phoneNumberId, businessAccountId, accessToken, appSecret } = client.settings;
   const query = proofOf(accessToken, appSecret);
-  const number = await call(line, phoneNumberId, { query }).catch(advising(numberAdvice));
+  const number = await call(client, phoneNumberId, { query }).catch(advising(numberAdvice));
   // The list of subscribed apps does not say which is ours, and subscribing twice is harmless.
-  await call(line, `${businessAccountId}/subscribed_apps`, { method: 'POST' }).catch(
+  await call(client, `${businessAccountId}/subscribed_apps`, { method: 'POST' }).catch(
     advising(accountAdvice),
   );
   return number.display_phone_number ? [`Customers write to ${number.display_phone_number}`] : [];

@@ -2,7 +2,7 @@ import { domains } from '../meta/domains.js';
 import { call } from './account.js';
 
 /** An address lasts five minutes, so each try asks for a new one. */
-export async function locate(line, { source }) {
-  const { url } = await call(line, encodeURIComponent(source));
-  return { url, domains, headers: { authorization: `Bearer ${line.settings.accessToken}` } };
+export async function locate(client, { source }) {
+  const { url } = await call(client, encodeURIComponent(source));
+  return { url, domains, headers: { authorization: `Bearer ${client.settings.accessToken}` } };
 }

@@ -4,7 +4,7 @@ import { eachOf } from '../items.js';
 import { call } from './account.js';
 
 // An account has at most 6,000 templates.
-const MOST_PAGES = 30;
+const MAX_PAGES = 30;
 const PLAIN_BUTTONS = ['QUICK_REPLY', 'URL', 'PHONE_NUMBER'];
 
 /** Each part numbers its slots from 1, so all but the body's are told apart by a prefix. */
@@ -46,13 +46,13 @@ function readTemplate({ name, language, status, parameter_format: format, compon
 }
 
 /** The approved templates that an agent can complete by typing. */
-export async function listTemplates(line) {
-  const path = `${line.settings.businessAccountId}/message_templates`;
+export async function listTemplates(client) {
+  const path = `${client.settings.businessAccountId}/message_templates`;
   const listed = [];
   let after;
-  for (let page = 0; page < MOST_PAGES; page += 1) {
+  for (let page = 0; page < MAX_PAGES; page += 1) {
     const query = { limit: 200, ...(after && { after }) };
-    const { data, paging } = await call(line, path, { query });
+    const { data, paging } = await call(client, path, { query });
     listed.push(...listOf(data));
     if (!paging?.next) break;
     after = paging.cursors.after;

@@ -21,8 +21,8 @@ export async function readGivenSettings(file) {
   }
 }
 
-/** Asks on standard error, so that `--json` stays clean. With `held` settings, Enter keeps one. */
-export async function askSettings(questions, held, terminal = { output: process.stderr }) {
+/** Asks on standard error, so that `--json` stays clean. With `existing` settings, Enter keeps one. */
+export async function askSettings(questions, existing, terminal = { output: process.stderr }) {
   if (!(terminal.input ?? process.stdin).isTTY)
     throw new SetupError(
       'There is no terminal to ask in; give --settings FILE, or - for standard input',
@@ -30,15 +30,15 @@ export async function askSettings(questions, held, terminal = { output: process.
   const { confirm, input, password, select } = await import('@inquirer/prompts');
 
   function ask({ setting, message, choices, isYesNo, isSecret, faultOf }) {
-    const current = held?.[setting];
+    const current = existing?.[setting];
     if (choices) return select({ message, choices, default: current }, terminal);
     if (isYesNo) return confirm({ message, default: current ?? false }, terminal);
     const validate = (answer) => {
-      const fault = (answer || !held) && faultOf(answer);
+      const fault = (answer || !existing) && faultOf(answer);
       return fault ? `It ${fault}` : true;
     };
     if (!isSecret) return input({ message, default: current, validate }, terminal);
-    const hint = held ? ' (Enter keeps it)' : '';
+    const hint = existing ? ' (Enter keeps it)' : '';
     return password({ message: message + hint, mask: true, validate }, terminal);
   }
 

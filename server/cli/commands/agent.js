@@ -1,6 +1,6 @@
-import * as access from '../../services/agentAccess.js';
-import { addAgent } from '../../services/agents.js';
-import { organizationByCode } from '../../services/organizations.js';
+import * as access from '../../services/admin/agentAccounts.js';
+import { addAgent } from '../../services/agents/agents.js';
+import { organizationByCode } from '../../services/admin/organizations.js';
 import { adminCommand, administer, standardInput } from '../admin.js';
 import { askSecret } from '../asking.js';
 import { asTable } from '../table.js';

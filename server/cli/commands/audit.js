@@ -1,4 +1,4 @@
-import { organizationByCode } from '../../services/organizations.js';
+import { organizationByCode } from '../../services/admin/organizations.js';
 import { adminCommand, administer } from '../admin.js';
 import { asTable } from '../table.js';
 
@@ -22,7 +22,7 @@ function describe({ items, nextCursor }) {
 }
 
 async function read(context, code, options) {
-  const { readAuditLog } = await import('../../services/auditLog.js');
+  const { readAuditLog } = await import('../../services/admin/auditLog.js');
   return readAuditLog(context, await organizationByCode(context, code), options);
 }
 

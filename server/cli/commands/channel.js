@@ -1,12 +1,12 @@
 import { Argument } from 'commander';
 import { channelKinds } from '../../../rules/channels.js';
-import { organizationByCode } from '../../services/organizations.js';
+import { organizationByCode } from '../../services/admin/organizations.js';
 import { adminCommand, administer } from '../admin.js';
 import { askSettings, readGivenSettings } from '../channel/settings.js';
 import { consentSteps, describeChange, describeList, titleOf } from '../channel/wording.js';
 
 // Loaded on use, since the channels would slow every other command's start.
-const accounts = () => import('../../services/channelAccounts.js');
+const accounts = () => import('../../services/channelAccounts/accounts.js');
 
 const SETTINGS = [
   '--settings <file>',
@@ -19,8 +19,8 @@ const orgIdOf = async (context, code) => (await organizationByCode(context, code
 const accountOf = async (context, code, given) =>
   (await accounts()).findAccount(context, await orgIdOf(context, code), given);
 
-const settingsOf = async (kind, file, held) =>
-  file ? readGivenSettings(file) : askSettings((await accounts()).questionsFor(kind), held);
+const settingsOf = async (kind, file, existing) =>
+  file ? readGivenSettings(file) : askSettings((await accounts()).questionsFor(kind), existing);
 
 async function add(context, code, kind, { name, settings: file, check }) {
   const orgId = await orgIdOf(context, code);
@@ -32,7 +32,7 @@ const list = async (context, code) =>
   (await accounts()).listAccounts(context, await orgIdOf(context, code));
 
 async function checkAll(context, code, given) {
-  const { checkAccounts } = await import('../../services/checking.js');
+  const { checkAccounts } = await import('../../services/channelAccounts/healthChecks.js');
   const only = given && (await accountOf(context, code, given));
   // The findings are printed below, so the log need not repeat them.
   context.log.level = 'error';
@@ -47,15 +47,15 @@ async function checkAll(context, code, given) {
 }
 
 async function update(context, code, given, { name, settings: file, check }) {
-  const { id, kind, settings: held } = await accountOf(context, code, given);
-  const settings = name === undefined || file ? await settingsOf(kind, file, held) : undefined;
+  const { id, kind, settings: existing } = await accountOf(context, code, given);
+  const settings = name === undefined || file ? await settingsOf(kind, file, existing) : undefined;
   // Read again, as tokens may have been renewed while the questions were answered.
   const account = await accountOf(context, code, id);
   return (await accounts()).updateAccount(context, account, { name, settings, check });
 }
 
 async function consent(context, code, given) {
-  const { offerConsent } = await import('../../services/consenting.js');
+  const { offerConsent } = await import('../../services/channelAccounts/oauth.js');
   return offerConsent(context, await accountOf(context, code, given));
 }
 

@@ -14,7 +14,7 @@ async function passphrase({ twice }) {
   return typed;
 }
 
-const backups = () => import('../../services/backups.js');
+const backups = () => import('../../services/installation/backups.js');
 
 export default function dataCommands(program) {
   adminCommand(
@@ -54,7 +54,8 @@ export default function dataCommands(program) {
     'move-to-postgres',
   ).action(
     administer(
-      async (context) => (await import('../../services/moving.js')).moveToPostgres(context),
+      async (context) =>
+        (await import('../../services/installation/moveToPostgres.js')).moveToPostgres(context),
       () => 'Moved. Serve with the same DATABASE_URL and SECRET_KEY; media stays in DATA_DIR.',
       { exclusive: true, isTarget: true },
     ),

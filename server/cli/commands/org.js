@@ -1,11 +1,11 @@
 import { SetupError } from '../../core/errors.js';
 import {
   addOrganization,
-  changeOrganization,
+  updateOrganization,
   listOrganizations,
   organizationByCode,
   removeOrganization,
-} from '../../services/organizations.js';
+} from '../../services/admin/organizations.js';
 import { adminCommand, administer } from '../admin.js';
 import { askText } from '../asking.js';
 import { asTable } from '../table.js';
@@ -32,13 +32,13 @@ async function confirm({ code }, warning, given) {
   }
 }
 
-async function change(context, code, options) {
+async function tx(context, code, options) {
   const organization = await organizationByCode(context, code);
   if (options.currency && options.currency.trim().toUpperCase() !== organization.currency) {
     const warning = `Amounts in ${organization.currency} are not converted: they keep their numbers.`;
     await confirm(organization, warning, options.confirm);
   }
-  return changeOrganization(context, organization, options);
+  return updateOrganization(context, organization, options);
 }
 
 async function remove(context, code, options) {
@@ -87,7 +87,7 @@ export default function orgCommands(program) {
     'change <code>',
     "Change an organization's settings",
     'org change lotus --require-two-step on',
-  ).action(administer(change, (changed) => describeAll([changed])));
+  ).action(administer(tx, (changed) => describeAll([changed])));
   for (const field of FIELDS) changing.option(...field);
   changing
     .option('--require-two-step <on|off>', 'on signs out the agents who have not set it up')

@@ -1,11 +1,8 @@
 import { firstCompiledOnce } from '../../db/compiledOnce.js';
-import { sharedRead } from '../../db/sharedRead.js';
 import { unsealAccount } from '../organization/channelAccounts.js';
 
-const byAddress = sharedRead(
-  firstCompiledOnce((db, { kind, id }) =>
-    db.selectFrom('channelAccounts').selectAll().where('kind', '=', kind).where('id', '=', id),
-  ),
+const byAddress = firstCompiledOnce((db, { kind, id }) =>
+  db.selectFrom('channelAccounts').selectAll().where('kind', '=', kind).where('id', '=', id),
 );
 
 export default function channelAccounts({ db, vault, now }) {

@@ -3,7 +3,7 @@ export default function leases({ db, now }) {
     /** Takes or renews the right to do a named job in one place only. Tells whether it is held. */
     async hold(name, holder, forMs) {
       const lease = { holder, until: now + forMs };
-      const held = await db
+      const existing = await db
         .insertInto('leases')
         .values({ name, ...lease })
         .onConflict((conflict) =>
@@ -14,7 +14,7 @@ export default function leases({ db, now }) {
         )
         .returning('name')
         .executeTakeFirst();
-      return held !== undefined;
+      return existing !== undefined;
     },
 
     release: (name, holder) =>

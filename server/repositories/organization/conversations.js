@@ -1,7 +1,7 @@
 import { shelfOf, waitRankOf } from '../../../rules/conversations.js';
 import { firstCompiledOnce } from '../../db/compiledOnce.js';
 import { inboxPage, selectRows } from '../inboxPage.js';
-import { insertRow, isoTime, newId, updateHeld } from '../rows.js';
+import { insertRow, isoTime, newId, updateStored } from '../rows.js';
 import { labelIdsOf } from './labelled.js';
 
 export const withCustomer = (conversation, customer) => ({
@@ -79,7 +79,7 @@ export default function conversations(scope) {
       const indexed = { assigneeId, ...placeOf(after) };
       for (const name in indexed)
         if (indexed[name] !== conversation[name]) written[name] = indexed[name];
-      const changed = await updateHeld(scope, 'conversations', conversation, written);
+      const changed = await updateStored(scope, 'conversations', conversation, written);
       await scope.inboxCounts.follow(conversation, changed);
       await scope.labelled.follow(conversation, changed);
       return changed;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { compiledOnce, firstCompiledOnce, writeCompiledOnce } from '../../db/compiledOnce.js';
 
-const MOST_PER_INSERT = 16;
+const MAX_PER_INSERT = 16;
 
 const advanceCursor = firstCompiledOnce((db, { orgId, count }) =>
   db
@@ -41,7 +41,7 @@ export async function appendEvents(db, events) {
     const { cursor: last } = await advanceCursor(db, { orgId, count: pending.length });
     while (pending.length > 0) {
       const first = last - pending.length + 1;
-      const slice = pending.splice(0, MOST_PER_INSERT);
+      const slice = pending.splice(0, MAX_PER_INSERT);
       await insertEvents(db, {
         orgId,
         createdAt: slice.at(-1).createdAt,

@@ -72,7 +72,7 @@ export default function messages(scope) {
         .execute(),
 
     /** Replies that may or may not have gone out, latest first. */
-    inDoubt: (conversationId) =>
+    outcomeUnknown: (conversationId) =>
       within(conversationId)
         .where('failureCode', '=', 'outcome_unknown')
         .orderBy('seq', 'desc')

@@ -1,14 +1,14 @@
 export default function recoveryCodes({ db, orgId, vault }) {
   const whose = (query, agentId) => query.where('orgId', '=', orgId).where('agentId', '=', agentId);
-  const held = (agentId) => whose(db.selectFrom('recoveryCodes').select('hash'), agentId);
+  const existing = (agentId) => whose(db.selectFrom('recoveryCodes').select('hash'), agentId);
   const removal = (agentId) => whose(db.deleteFrom('recoveryCodes'), agentId);
   const hashOf = (code) => vault.sign(`recovery code ${code}`);
 
   return {
-    count: async (agentId) => (await held(agentId).execute()).length,
+    count: async (agentId) => (await existing(agentId).execute()).length,
 
     has: async (agentId, code) =>
-      Boolean(await held(agentId).where('hash', '=', hashOf(code)).executeTakeFirst()),
+      Boolean(await existing(agentId).where('hash', '=', hashOf(code)).executeTakeFirst()),
 
     spend: (agentId, code) => removal(agentId).where('hash', '=', hashOf(code)).execute(),
     removeAllOf: (agentId) => removal(agentId).execute(),

@@ -75,8 +75,8 @@ test('events, presence and sign-outs cross from one process to the other', async
 test('wrong passwords at both processes count towards one limit', async () => {
   const { anyone, far, credentials } = await twoProcesses();
   const guess = { ...credentials('somchai'), password: 'not the password' };
-  for (let miss = 0; miss < 10; miss += 1)
-    await [anyone, far.dara][miss % 2].post('/auth/login', guess);
+  for (let failure = 0; failure < 10; failure += 1)
+    await [anyone, far.dara][failure % 2].post('/auth/login', guess);
 
   expect(
     statusesOf([

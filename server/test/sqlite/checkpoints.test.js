@@ -1,15 +1,15 @@
 import { existsSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { LOG_PAGES } from '../../db/sqliteCheckpoints.js';
+import { LOG_PAGES } from '../../db/sqlite/engine.js';
 import { openShop } from '../support/index.js';
 
-test('the log is folded into the database without a commit doing it, and is gone after a stop', async () => {
+test('the log is folded into the database once it is full, and is gone after a stop', async () => {
   const shop = await openShop();
   const file = join(shop.storage.env.DATA_DIR, 'team-inbox.sqlite');
   const bytes = LOG_PAGES * 4096;
 
-  await shop.server.context.store.change(shop.organization.id, ({ events }) =>
+  await shop.server.context.store.transaction(shop.organization.id, ({ events }) =>
     events.add('noted', 'x'.repeat(bytes)),
   );
 

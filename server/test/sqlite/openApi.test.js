@@ -12,3 +12,14 @@ test('docs/openapi.json is what the routes declare (npm run openapi writes it)',
   expect(document.paths['/auth/login'].post.security).toEqual([]);
   expect(JSON.parse(readFileSync(openApiFile))).toEqual(document);
 });
+
+test('every route declares what it answers', async () => {
+  const { paths } = await describeApi((await openShop()).server.context);
+
+  const undeclared = Object.entries(paths).flatMap(([path, operations]) =>
+    Object.entries(operations)
+      .filter(([, { responses }]) => Object.keys(responses).length === 1)
+      .map(([method]) => `${method} ${path}`),
+  );
+  expect(undeclared).toEqual([]);
+});

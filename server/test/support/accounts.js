@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import { affectAccount } from '../../../simulator/accounts/controls.js';
-import { addAccount } from '../../services/channelAccounts.js';
+import { addAccount } from '../../services/channelAccounts/accounts.js';
 import { command } from './command.js';
 import { openShop } from './index.js';
 

@@ -1,13 +1,13 @@
 // A shop for the app's tests, which cannot load the server's modules into Jest.
 import { runInThisContext } from 'node:vm';
 import { command } from './command.js';
-import { furnish } from './furnishing.js';
+import { seedShop } from './seed.js';
 import { startShop } from './shop.js';
 
 const shop = await startShop(JSON.parse(process.argv[2]));
 shop.administer = async (line) =>
   (await command(shop.storage, [...line.split(' '), '--json'])).json;
-shop.furnish = () => furnish(shop);
+shop.seedShop = () => seedShop(shop);
 shop.chats = {};
 shop.keepChat = async (details) => {
   const chat = await shop.chat(...details);

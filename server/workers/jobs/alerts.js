@@ -1,5 +1,5 @@
-import { queueAlerts } from '../../services/alerting.js';
-import { forgetOldAlerts, sendDueAlerts } from '../../services/alertSending.js';
+import { queueAlerts } from '../../services/notifications/alertQueue.js';
+import { forgetOldAlerts, sendDueAlerts } from '../../services/notifications/telegramAlerts.js';
 import { repeat } from '../repeat.js';
 
 export default function alerts(context) {

@@ -1,5 +1,5 @@
 import { setMaxListeners } from 'node:events';
-import { checkDueAccounts, makeChecksDue } from '../../services/checking.js';
+import { checkDueAccounts, makeChecksDue } from '../../services/channelAccounts/healthChecks.js';
 import { repeat } from '../repeat.js';
 
 /** Checks every account at start, since Meta drops a subscription during an outage, then hourly. */

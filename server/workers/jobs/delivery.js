@@ -1,4 +1,8 @@
-import { deliver, dueDeliveries, failAbandonedDeliveries } from '../../services/delivering.js';
+import {
+  deliver,
+  dueDeliveries,
+  failAbandonedDeliveries,
+} from '../../services/outbound/delivery.js';
 import { workPerAccount } from '../perAccount.js';
 import { repeat } from '../repeat.js';
 

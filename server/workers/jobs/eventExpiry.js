@@ -1,4 +1,4 @@
-import { deleteExpiredEvents } from '../../services/eventLog.js';
+import { deleteExpiredEvents } from '../../services/events/eventLog.js';
 import { repeat } from '../repeat.js';
 
 export default function eventExpiry(context) {

@@ -1,5 +1,5 @@
 import { setMaxListeners } from 'node:events';
-import { dueLookups, lookUp } from '../../services/lookingUp.js';
+import { dueLookups, lookUp } from '../../services/inbound/downloads.js';
 import { workPerAccount } from '../perAccount.js';
 
 export default function lookups(context) {

@@ -1,4 +1,4 @@
-import { removeDiscardedMedia } from '../../services/media.js';
+import { removeDiscardedMedia } from '../../services/media/files.js';
 import { repeat } from '../repeat.js';
 
 export default function mediaCleanUp(context) {

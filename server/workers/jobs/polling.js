@@ -4,13 +4,13 @@ import {
   pollAccount,
   polledAccounts,
   releasePolling,
-} from '../../services/polling.js';
+} from '../../services/inbound/polling.js';
 import { repeat } from '../repeat.js';
 
 const LEASE_MS = 6000;
 const RENEW_MS = 2000;
 
-/** New settings, or a problem just mended, should not wait for the old poll or its back-off. */
+/** New settings, or a problem just fixed, should not wait for the old poll or its back-off. */
 const needsRestart = (was, now) =>
   was.sealedSettings !== now.sealedSettings || (was.problem && !now.problem);
 

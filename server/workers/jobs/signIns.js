@@ -1,4 +1,4 @@
-import { dropSpentRows, endLapsedSignIns } from '../../services/signInUpkeep.js';
+import { dropSpentRows, endLapsedSignIns } from '../../services/auth/cleanup.js';
 import { repeat } from '../repeat.js';
 
 export default function signIns(context) {

@@ -1,4 +1,4 @@
-import { wakeSnoozed } from '../../services/shelving.js';
+import { wakeSnoozed } from '../../services/conversations/status.js';
 import { repeat } from '../repeat.js';
 
 export default function snoozes(context) {

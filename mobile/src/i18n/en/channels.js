@@ -13,5 +13,3 @@ export const channelHealth = {
     removed: 'You can read this chat, but {{name}} can no longer reply.',
   },
 };
-
-export const language = { title: 'Language', device: 'Same as this device' };

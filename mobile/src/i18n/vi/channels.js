@@ -13,5 +13,3 @@ export const channelHealth = {
     removed: 'Bạn vẫn đọc được cuộc trò chuyện này, nhưng {{name}} không thể trả lời nữa.',
   },
 };
-
-export const language = { title: 'Ngôn ngữ', device: 'Theo thiết bị' };

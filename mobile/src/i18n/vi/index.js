@@ -1,8 +1,15 @@
 export * from './channels';
-export { common, deviceErrors, tabs } from './common';
+export * from './common';
+export * from './conversation';
+export * from './customers';
+export * from './followUps';
+export * from './forms';
 export * from './inbox';
+export * from './labels';
 export * from './messages';
+export * from './orders';
 export * from './push';
-export * from './records';
+export * from './savedReplies';
+export * from './settings';
 export * from './signIn';
 export { errors } from './errors';

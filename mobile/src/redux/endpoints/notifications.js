@@ -8,7 +8,7 @@ export const {
   useUnlinkAlertsMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    changeNotifications: build.mutation({
+    saveNotifications: build.mutation({
       async queryFn(data, { dispatch }, _options, request) {
         const answer = await request({ method: 'PATCH', url: '/me/notifications', data });
         // The switch must not jump back while the event is still on its way.

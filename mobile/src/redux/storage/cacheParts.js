@@ -1,7 +1,7 @@
 import { selectQueue } from '../sendQueue';
 import { selectMe } from '../session';
 
-const MOST_CONVERSATIONS = 500;
+const MAX_CONVERSATIONS = 500;
 const MESSAGES_EACH = 30;
 
 /**
@@ -60,11 +60,11 @@ function mostNeeded(state) {
   const latest = Object.values(byId).sort((a, b) => (a.lastMessageAt < b.lastMessageAt ? 1 : -1));
   const needed = new Set([
     ...selectQueue(state).flatMap((entry) => byId[entry.conversationId] ?? []),
-    ...latest.slice(0, MOST_CONVERSATIONS / 2),
+    ...latest.slice(0, MAX_CONVERSATIONS / 2),
     ...latest.filter((row) => row.assigneeId === myId && row.status === 'open'),
-    ...latest.slice(0, MOST_CONVERSATIONS),
+    ...latest.slice(0, MAX_CONVERSATIONS),
   ]);
-  return [...needed].slice(0, MOST_CONVERSATIONS);
+  return [...needed].slice(0, MAX_CONVERSATIONS);
 }
 
 /** What is worth keeping of the state, as each part's name and its items' JSON. */

@@ -8,9 +8,9 @@ import { twoStepForm } from '../../../../rules/signIn.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import InlineError from '../../components/InlineError';
-import OnlineButton from '../../components/OnlineButton';
-import { useAttempt } from '../../hooks/useAttempt';
+import InlineError from '../../components/shared/InlineError';
+import OnlineButton from '../../components/shared/OnlineButton';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { postSecret } from '../../redux/endpoints/account';
 import { toastShown } from '../../redux/toast';
 import { sizes, space } from '../../theme/tokens';
@@ -25,7 +25,7 @@ export default function AuthenticatorSetup({ secret: { key, uri }, onDone }) {
   // A phone cannot scan its own screen.
   const isPhone = useWindowDimensions().width < sizes.wide;
   const form = useForm({ resolver: zodResolver(twoStepForm), defaultValues: { code: '' } });
-  const { submit, error, isBusy } = useAttempt(form, async (values) =>
+  const { submit, error, isBusy } = useFormSubmit(form, async (values) =>
     onDone(await dispatch(postSecret('/me/two-step', values))),
   );
   const openApp = () => Linking.openURL(uri).catch(() => dispatch(toastShown(t('twoStep.noApp'))));

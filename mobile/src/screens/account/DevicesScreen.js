@@ -7,10 +7,10 @@ import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
-import InlineError from '../../components/InlineError';
-import OnlineButton from '../../components/OnlineButton';
+import InlineError from '../../components/shared/InlineError';
+import OnlineButton from '../../components/shared/OnlineButton';
 import Pill from '../../components/Pill';
-import Question from '../../components/Question';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/Row';
 import SkeletonRows from '../../components/SkeletonRows';
 import { dateAndTime, fullDate } from '../../i18n/dates';
@@ -46,7 +46,7 @@ function SignOutQuestion({ id, title, onDone, onCancel }) {
   const { t } = useTranslation();
   const [signOutDevice, { error, isLoading }] = useSignOutDeviceMutation();
   return (
-    <Question
+    <ConfirmDialog
       danger
       title={title}
       text={t('devices.question')}

@@ -5,9 +5,9 @@ import { useDispatch, useSelector } from 'react-redux';
 import * as z from 'zod';
 import { passwordChange } from '../../../../rules/signIn.js';
 import CredentialsForm from '../../components/CredentialsForm';
-import InlineError from '../../components/InlineError';
-import OnlineButton from '../../components/OnlineButton';
-import { useAttempt } from '../../hooks/useAttempt';
+import InlineError from '../../components/shared/InlineError';
+import OnlineButton from '../../components/shared/OnlineButton';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { postSecret } from '../../redux/endpoints/account';
 import { selectEmail } from '../../redux/session';
 import { PasswordField } from '../signIn/fields';
@@ -31,7 +31,7 @@ export default function NewPasswordForm({ isTemporary, onDone }) {
     defaultValues: { password: '', newPassword: '', repeated: '' },
   });
   const { control, setFocus } = form;
-  const { submit, error, isBusy } = useAttempt(form, async ({ password, newPassword }) =>
+  const { submit, error, isBusy } = useFormSubmit(form, async ({ password, newPassword }) =>
     onDone(await dispatch(postSecret('/me/password', { password, newPassword }))),
   );
 

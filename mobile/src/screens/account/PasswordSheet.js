@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { passwordForm } from '../../../../rules/signIn.js';
 import CredentialsForm from '../../components/CredentialsForm';
-import InlineError from '../../components/InlineError';
-import OnlineButton from '../../components/OnlineButton';
+import InlineError from '../../components/shared/InlineError';
+import OnlineButton from '../../components/shared/OnlineButton';
 import Sheet from '../../components/Sheet';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { postSecret } from '../../redux/endpoints/account';
 import { selectEmail } from '../../redux/session';
 import { space } from '../../theme/tokens';
@@ -20,7 +20,7 @@ export default function PasswordSheet({ title, url, onDone, onClose }) {
   const dispatch = useDispatch();
   const email = useSelector(selectEmail);
   const form = useForm({ resolver: zodResolver(passwordForm), defaultValues: { password: '' } });
-  const { submit, error, isBusy } = useAttempt(form, async (values) =>
+  const { submit, error, isBusy } = useFormSubmit(form, async (values) =>
     onDone(await dispatch(postSecret(url, values))),
   );
 

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
-import InlineError from '../../components/InlineError';
+import InlineError from '../../components/shared/InlineError';
 import { choosePortrait } from '../../device/portrait';
 import { selectIsOffline } from '../../redux/connection';
 import { changeProfile } from '../../redux/endpoints/account';

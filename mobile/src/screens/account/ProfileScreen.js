@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { profileForm } from '../../../../rules/signIn.js';
-import Editor from '../../components/Editor';
+import RecordForm from '../../components/shared/RecordForm';
 import TextField from '../../components/TextField';
-import { useSaving } from '../../hooks/useSaving';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { changeProfile } from '../../redux/endpoints/account';
 import { selectMe } from '../../redux/session';
 import PhotoChooser from './PhotoChooser';
@@ -19,7 +19,7 @@ export default function ProfileScreen({ navigation }) {
     resolver: zodResolver(profileForm),
     defaultValues: { displayName: me?.displayName },
   });
-  const saving = useSaving(form, {
+  const saving = useSaveRecord(form, {
     save: (data) => dispatch(changeProfile({ method: 'PATCH', url: '/me', data })),
     savedText: t('account.saved'),
     onSaved: () => navigation.goBack(),
@@ -27,7 +27,7 @@ export default function ProfileScreen({ navigation }) {
   if (!me) return null;
 
   return (
-    <Editor title={t('account.profile')} saving={saving}>
+    <RecordForm title={t('account.profile')} saving={saving}>
       <PhotoChooser me={me} />
       <TextField
         control={form.control}
@@ -38,6 +38,6 @@ export default function ProfileScreen({ navigation }) {
         autoComplete="name"
         onSubmitEditing={() => saving.submit()}
       />
-    </Editor>
+    </RecordForm>
   );
 }

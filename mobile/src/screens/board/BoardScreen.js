@@ -9,7 +9,7 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useMoney } from '../../hooks/useMoney';
-import { useBoardQuery } from '../../redux/endpoints/records';
+import { useBoardQuery } from '../../redux/endpoints/orders';
 import BoardRow from './BoardRow';
 
 const renderRow = ({ item }) => <BoardRow standing={item} />;

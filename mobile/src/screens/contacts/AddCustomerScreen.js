@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { customerForm } from '../../../../rules/customers.js';
 import { normalisePhone } from '../../../../rules/phone.js';
-import Editor from '../../components/Editor';
-import { useSaving } from '../../hooks/useSaving';
+import RecordForm from '../../components/shared/RecordForm';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { rowsOf } from '../../redux/cachedLists';
-import { useCustomersInfiniteQuery, useSaveCustomerMutation } from '../../redux/endpoints/records';
+import {
+  useCustomersInfiniteQuery,
+  useSaveCustomerMutation,
+} from '../../redux/endpoints/customers';
 import { selectOrganization } from '../../redux/session';
 import CustomerFields from './CustomerFields';
 
@@ -31,14 +34,14 @@ export default function AddCustomerScreen({ navigation, route }) {
     return known ? { ...known, existing: true } : saveCustomer(body).unwrap();
   }
 
-  const saving = useSaving(form, {
+  const saving = useSaveRecord(form, {
     save,
     onSaved: ({ id }) => navigation.popTo('Customer', { customerId: id }),
   });
 
   return (
-    <Editor title={t('contacts.add')} saving={saving}>
+    <RecordForm title={t('contacts.add')} saving={saving}>
       <CustomerFields form={form} withSource />
-    </Editor>
+    </RecordForm>
   );
 }

@@ -10,10 +10,10 @@ import Header from '../../components/Header';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import SearchBox from '../../components/SearchBox';
-import { useSettled } from '../../hooks/useSettled';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { narrowedList } from '../../redux/cachedLists';
-import { useCustomerCountQuery, useCustomersInfiniteQuery } from '../../redux/endpoints/records';
+import { useCustomerCountQuery, useCustomersInfiniteQuery } from '../../redux/endpoints/customers';
 import { sizes, space } from '../../theme/tokens';
 import ContactRow from './ContactRow';
 
@@ -26,7 +26,7 @@ export default function ContactsScreen({ navigation }) {
   const terms = searchTerms(search);
   const count = useCustomerCountQuery().data?.count;
   const list = narrowedList(
-    useCustomersInfiniteQuery({ q: useSettled(search.trim()) || undefined }),
+    useCustomersInfiniteQuery({ q: useDebouncedValue(search.trim()) || undefined }),
     useCustomersInfiniteQuery({}),
     (customer) => terms.length === 0 || matchesSearch(customer, terms),
   );

@@ -3,11 +3,12 @@ import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { contactSources, customerForm, mayMerge } from '../../../../rules/customers.js';
-import Editor from '../../components/Editor';
-import Question from '../../components/Question';
-import { useSaving } from '../../hooks/useSaving';
-import { useMergeCustomerMutation, useSaveCustomerMutation } from '../../redux/endpoints/records';
+import { contactSources, customerForm } from '../../../../rules/customers.js';
+import { mayMerge } from '../../../../rules/permissions.js';
+import RecordForm from '../../components/shared/RecordForm';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
+import { useMergeCustomerMutation, useSaveCustomerMutation } from '../../redux/endpoints/customers';
 import { selectMe, selectOrganization } from '../../redux/session';
 import WithCustomer from '../customer/WithCustomer';
 import CustomerFields from './CustomerFields';
@@ -22,7 +23,7 @@ function MergeOffer({ customer, holder, onMerged, onCancel }) {
   }
 
   return (
-    <Question
+    <ConfirmDialog
       title={t('errors.phone_taken', { name: holder.name })}
       text={t('customer.mergeText', { name: customer.name, survivor: holder.name })}
       confirmLabel={t('customer.merge')}
@@ -47,7 +48,7 @@ function CustomerEditor({ customer, onSaved }) {
       source: customer.source,
     },
   });
-  const saving = useSaving(form, {
+  const saving = useSaveRecord(form, {
     id: customer.id,
     save: (body) => saveCustomer({ ...body, phone: body.phone?.trim() || undefined }).unwrap(),
     onSaved,
@@ -63,7 +64,10 @@ function CustomerEditor({ customer, onSaved }) {
   }, [askLead, holder, form]);
 
   return (
-    <Editor title={t('customer.edit')} saving={{ ...saving, error: holder ? null : saving.error }}>
+    <RecordForm
+      title={t('customer.edit')}
+      saving={{ ...saving, error: holder ? null : saving.error }}
+    >
       <CustomerFields form={form} withSource={contactSources.includes(customer.source)} />
       {offersMerge ? (
         <MergeOffer
@@ -73,7 +77,7 @@ function CustomerEditor({ customer, onSaved }) {
           onCancel={saving.clearError}
         />
       ) : null}
-    </Editor>
+    </RecordForm>
   );
 }
 

@@ -8,7 +8,7 @@ import { mentionedIn, noteProblem } from '../../../../rules/notes.js';
 import Button from '../../components/Button';
 import GrowingInput from '../../components/GrowingInput';
 import IconButton from '../../components/IconButton';
-import InlineError from '../../components/InlineError';
+import InlineError from '../../components/shared/InlineError';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
 import { sendReply } from '../../redux/quoting';
 import { currentSeenSeq } from '../../redux/seen';

@@ -7,32 +7,32 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Tappable from '../../components/Tappable';
 import { space, tones } from '../../theme/tokens';
-import Company from './Company';
-import { useCompany } from './useCompany';
+import ViewersLine from './ViewersLine';
+import { useViewers } from './useViewers';
 
 const KINDS = [
-  { kind: 'message', icon: MessageCircle, ink: tones.cyan.text },
-  { kind: 'note', icon: Lock, ink: tones.note.text },
+  { kind: 'message', icon: MessageCircle, color: tones.cyan.text },
+  { kind: 'note', icon: Lock, color: tones.note.text },
 ];
 
 /** Reply or Note, and beside them whoever else is in the chat. */
 function ComposerTabs({ conversationId, kind: chosen, onChange }) {
   const { t } = useTranslation();
-  const company = useCompany(conversationId);
+  const company = useViewers(conversationId);
 
   return (
     <View style={styles.bar}>
       <View role="radiogroup" aria-label={t('composer.kind')} style={styles.tabs}>
-        {KINDS.map(({ kind, icon, ink }) => (
+        {KINDS.map(({ kind, icon, color }) => (
           <Tappable
             key={kind}
             role="radio"
             aria-checked={kind === chosen}
             onPress={() => onChange(kind)}
           >
-            <View style={[styles.tab, kind === chosen && { borderBottomColor: ink }]}>
-              <Icon of={icon} size={14} color={kind === chosen ? ink : 'muted'} />
-              <AppText variant="label" color="muted" style={kind === chosen && { color: ink }}>
+            <View style={[styles.tab, kind === chosen && { borderBottomColor: color }]}>
+              <Icon of={icon} size={14} color={kind === chosen ? color : 'muted'} />
+              <AppText variant="label" color="muted" style={kind === chosen && { color: color }}>
                 {t(`composer.kinds.${kind}`)}
               </AppText>
             </View>
@@ -40,7 +40,7 @@ function ComposerTabs({ conversationId, kind: chosen, onChange }) {
         ))}
       </View>
       <View aria-live="polite" style={styles.company}>
-        {company ? <Company company={company} /> : null}
+        {company ? <ViewersLine company={company} /> : null}
       </View>
     </View>
   );

@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import AboveKeyboard from '../../components/AboveKeyboard';
-import ChannelHealth from '../../components/ChannelHealth';
+import ChannelHealth from '../../components/shared/ChannelHealth';
 import Header from '../../components/Header';
-import InlineError from '../../components/InlineError';
+import InlineError from '../../components/shared/InlineError';
 import SkeletonRows from '../../components/SkeletonRows';
 import { useHasPainted } from '../../hooks/useHasPainted';
 import { selectConversation } from '../../redux/conversations';

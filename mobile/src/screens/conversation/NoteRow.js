@@ -26,7 +26,7 @@ export default function NoteRow({ note }) {
     <View style={styles.note}>
       <View style={styles.head}>
         <Icon of={Lock} size={13} color={tones.note.text} />
-        <AppText variant="caption" face="semibold" style={styles.title}>
+        <AppText variant="caption" font="semibold" style={styles.title}>
           {t('notes.title')}
         </AppText>
       </View>

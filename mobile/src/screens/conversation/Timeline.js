@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import InlineError from '../../components/InlineError';
+import InlineError from '../../components/shared/InlineError';
 import LongList from '../../components/LongList';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { space } from '../../theme/tokens';

@@ -7,7 +7,7 @@ import { isHeld } from '../../redux/heldReplies';
 import { colors, space } from '../../theme/tokens';
 import MessageRow from '../message/MessageRow';
 import HeldReply from './HeldReply';
-import HistoryLine from './HistoryLine';
+import ActivityRow from './ActivityRow';
 import NoteRow from './NoteRow';
 
 function NewMessagesLine() {
@@ -15,7 +15,7 @@ function NewMessagesLine() {
   return (
     <View style={styles.unread}>
       <View style={styles.rule} />
-      <AppText variant="caption" face="semibold" color="accent">
+      <AppText variant="caption" font="semibold" color="accent">
         {t('conversation.newMessages')}
       </AppText>
       <View style={styles.rule} />
@@ -28,12 +28,12 @@ export default function TimelineRow({ isFirstUnread, ...row }) {
   return (
     <>
       {previous && isSameDay(previous.createdAt, message.createdAt) ? null : (
-        <AppText variant="caption" face="semibold" color="muted" centered style={styles.day}>
+        <AppText variant="caption" font="semibold" color="muted" centered style={styles.day}>
           {dayName(message.createdAt)}
         </AppText>
       )}
       {isFirstUnread ? <NewMessagesLine /> : null}
-      {message.kind === 'activity' ? <HistoryLine line={message} /> : null}
+      {message.kind === 'activity' ? <ActivityRow line={message} /> : null}
       {message.kind === 'note' ? <NoteRow note={message} /> : null}
       {message.kind === 'message' ? <MessageRow {...row} /> : null}
       {isHeld(message.queued) ? <HeldReply entry={message.queued} /> : null}

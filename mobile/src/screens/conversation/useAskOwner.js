@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { isColleaguesChat } from '../../../../rules/conversations.js';
-import Question from '../../components/Question';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import { useAgent } from '../../hooks/useAgent';
 import { selectMe } from '../../redux/session';
 
@@ -30,7 +30,7 @@ export function useAskOwner(conversation) {
   }
 
   const question = waiting && (
-    <Question
+    <ConfirmDialog
       title={t('composer.colleaguesChat', { name })}
       text={t('composer.ownerStays', { name })}
       confirmLabel={t('composer.sendReply')}

@@ -3,10 +3,10 @@ import { useSelector } from 'react-redux';
 import { agentsToMention, finishMention } from '../../../../rules/notes.js';
 import { fillSavedReply, savedRepliesFor } from '../../../../rules/savedReplies.js';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
-import { selectSavedRepliesQuery } from '../../redux/endpoints/teamwork';
+import { selectSavedRepliesQuery } from '../../redux/endpoints/savedReplies';
 import { selectMe } from '../../redux/session';
 
-const MOST = 20;
+const MAX = 20;
 
 /** Saved replies after `/`, or in a note colleagues after `@`. Each has the `text` it leads to. */
 export function useSuggestions({ kind, text, setText }, customer) {
@@ -30,7 +30,7 @@ export function useSuggestions({ kind, text, setText }, customer) {
           label: `/${reply.shortcut}`,
           text: fillSavedReply(reply, customer),
         }));
-  const items = at === null ? [] : found.slice(0, MOST);
+  const items = at === null ? [] : found.slice(0, MAX);
 
   /** Tells whether the key was the list's. */
   function onKey(key) {

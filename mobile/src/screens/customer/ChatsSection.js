@@ -6,7 +6,7 @@ import Row from '../../components/Row';
 import StatusPill from '../../components/StatusPill';
 import { useAccountName } from '../../hooks/useAccountName';
 import { shortMoment } from '../../i18n/dates';
-import { useCustomerChatsQuery } from '../../redux/endpoints/records';
+import { useCustomerChatsQuery } from '../../redux/endpoints/customers';
 import Section from './Section';
 import StartChat from './StartChat';
 

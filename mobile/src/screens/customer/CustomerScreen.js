@@ -10,7 +10,7 @@ import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import { rowsOf } from '../../redux/cachedLists';
 import { selectConversationsById } from '../../redux/conversations';
-import { useOrdersInfiniteQuery } from '../../redux/endpoints/records';
+import { useOrdersInfiniteQuery } from '../../redux/endpoints/orders';
 import OrderRow from '../orders/OrderRow';
 import ChatsSection from './ChatsSection';
 import CustomerHead from './CustomerHead';

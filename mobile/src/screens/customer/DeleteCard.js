@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import Question from '../../components/Question';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/Row';
 import { selectIsOffline } from '../../redux/connection';
-import { useDeleteCustomerMutation } from '../../redux/endpoints/records';
+import { useDeleteCustomerMutation } from '../../redux/endpoints/customers';
 import { toastShown } from '../../redux/toast';
 
 function DeleteQuestion({ customer, onCancel }) {
@@ -24,7 +24,7 @@ function DeleteQuestion({ customer, onCancel }) {
   }
 
   return (
-    <Question
+    <ConfirmDialog
       danger
       title={t('customer.deleteTitle', { name: customer.name })}
       text={t('customer.deleteText')}

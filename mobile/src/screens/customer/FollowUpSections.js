@@ -11,7 +11,7 @@ import { rowsOf } from '../../redux/cachedLists';
 import {
   useCustomerDealsInfiniteQuery,
   useCustomerTasksInfiniteQuery,
-} from '../../redux/endpoints/records';
+} from '../../redux/endpoints/followUps';
 import Section from './Section';
 
 const STAGE_TONES = { new: 'cyan', negotiating: 'orange', won: 'green', lost: 'rose' };

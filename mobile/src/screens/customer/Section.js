@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import InlineError from '../../components/InlineError';
+import InlineError from '../../components/shared/InlineError';
 import { space } from '../../theme/tokens';
 
 /** One of the Customer page's lists: its rows, as children, and the state of their `query`. */

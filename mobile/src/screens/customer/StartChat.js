@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Row from '../../components/Row';
 import { useChannelsQuery } from '../../redux/endpoints/channels';
-import { useStartChatMutation } from '../../redux/endpoints/records';
+import { useStartChatMutation } from '../../redux/endpoints/customers';
 import TemplatePicker from '../message/compose/TemplatePicker';
 
 function FirstMessage({ customerId, accountId, onClose }) {

@@ -1,6 +1,6 @@
-import Loaded from '../../components/Loaded';
-import { useCustomerQuery } from '../../redux/endpoints/records';
+import RecordLoader from '../../components/shared/RecordLoader';
+import { useCustomerQuery } from '../../redux/endpoints/customers';
 
 export default function WithCustomer({ id, ...screen }) {
-  return <Loaded {...screen} id={id} query={useCustomerQuery(id)} listedIn="customers" />;
+  return <RecordLoader {...screen} id={id} query={useCustomerQuery(id)} listedIn="customers" />;
 }

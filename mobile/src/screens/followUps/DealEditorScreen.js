@@ -6,11 +6,11 @@ import { dealForm, stages } from '../../../../rules/followUps.js';
 import { asTyped } from '../../../../rules/money.js';
 import ChoiceField from '../../components/ChoiceField';
 import DateField from '../../components/DateField';
-import Editor from '../../components/Editor';
-import Loaded from '../../components/Loaded';
+import RecordForm from '../../components/shared/RecordForm';
+import RecordLoader from '../../components/shared/RecordLoader';
 import TextField from '../../components/TextField';
 import { useMoney } from '../../hooks/useMoney';
-import { useDealQuery, useSaveDealMutation } from '../../redux/endpoints/records';
+import { useDealQuery, useSaveDealMutation } from '../../redux/endpoints/followUps';
 import { useFollowUpSaving } from './useFollowUpSaving';
 
 function DealEditor({ deal }) {
@@ -29,7 +29,7 @@ function DealEditor({ deal }) {
   const editor = useFollowUpSaving(form, deal, useSaveDealMutation());
 
   return (
-    <Editor title={t(deal ? 'deal.edit' : 'deal.add')} {...editor}>
+    <RecordForm title={t(deal ? 'deal.edit' : 'deal.add')} {...editor}>
       <TextField
         control={control}
         name="title"
@@ -51,7 +51,7 @@ function DealEditor({ deal }) {
         labelOf={(stage) => t(`deal.stages.${stage}`)}
       />
       <DateField optional control={control} name="expectedClose" label={t('deal.expectedClose')} />
-    </Editor>
+    </RecordForm>
   );
 }
 
@@ -62,8 +62,8 @@ export default function DealEditorScreen({ route }) {
   if (!dealId) return <DealEditor />;
 
   return (
-    <Loaded title={t('deal.edit')} query={query} id={dealId} listedIn="customerDeals">
+    <RecordLoader title={t('deal.edit')} query={query} id={dealId} listedIn="customerDeals">
       {(deal) => <DealEditor deal={deal} />}
-    </Loaded>
+    </RecordLoader>
   );
 }

@@ -9,11 +9,11 @@ import { useSelector } from 'react-redux';
 import { taskForm } from '../../../../rules/followUps.js';
 import Card from '../../components/Card';
 import DateField from '../../components/DateField';
-import Editor from '../../components/Editor';
-import Loaded from '../../components/Loaded';
+import RecordForm from '../../components/shared/RecordForm';
+import RecordLoader from '../../components/shared/RecordLoader';
 import { SwitchRow } from '../../components/Row';
 import TextField from '../../components/TextField';
-import { useSaveTaskMutation, useTaskQuery } from '../../redux/endpoints/records';
+import { useSaveTaskMutation, useTaskQuery } from '../../redux/endpoints/followUps';
 import { selectMe } from '../../redux/session';
 import AssigneeField from './AssigneeField';
 import { useFollowUpSaving } from './useFollowUpSaving';
@@ -36,7 +36,7 @@ function TaskEditor({ task }) {
   const editor = useFollowUpSaving(form, task, useSaveTaskMutation());
 
   return (
-    <Editor title={t(task ? 'task.edit' : 'task.add')} {...editor}>
+    <RecordForm title={t(task ? 'task.edit' : 'task.add')} {...editor}>
       <TextField control={control} name="title" label={t('editor.title')} />
       <DateField
         withTime
@@ -49,7 +49,7 @@ function TaskEditor({ task }) {
       <Card>
         <SwitchRow label={t('task.done')} value={done.value} onChange={done.onChange} />
       </Card>
-    </Editor>
+    </RecordForm>
   );
 }
 
@@ -60,8 +60,8 @@ export default function TaskEditorScreen({ route }) {
   if (!taskId) return <TaskEditor />;
 
   return (
-    <Loaded title={t('task.edit')} query={query} id={taskId} listedIn="customerTasks">
+    <RecordLoader title={t('task.edit')} query={query} id={taskId} listedIn="customerTasks">
       {(task) => <TaskEditor task={task} />}
-    </Loaded>
+    </RecordLoader>
   );
 }

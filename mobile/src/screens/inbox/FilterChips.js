@@ -8,7 +8,7 @@ import { ChipBar, ChipChoice } from '../../components/Chips';
 import MenuChip from '../../components/MenuChip';
 import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
-import { useInboxCountsQuery } from '../../redux/endpoints/teamwork';
+import { useInboxCountsQuery } from '../../redux/endpoints/inboxSettings';
 import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
 import { space } from '../../theme/tokens';
 

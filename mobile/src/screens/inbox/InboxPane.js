@@ -2,7 +2,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import ChannelHealth from '../../components/ChannelHealth';
+import ChannelHealth from '../../components/shared/ChannelHealth';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import MenuChip from '../../components/MenuChip';

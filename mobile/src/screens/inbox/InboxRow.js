@@ -19,8 +19,8 @@ import { selectMessages } from '../../redux/messages';
 import { selectOnScreenConversationId } from '../../redux/presence';
 import { selectQueue } from '../../redux/sendQueue';
 import { colors, space } from '../../theme/tokens';
-import Company from '../conversation/Company';
-import { useCompany } from '../conversation/useCompany';
+import ViewersLine from '../conversation/ViewersLine';
+import { useViewers } from '../conversation/useViewers';
 import { selectDraftText } from '../conversation/useDraft';
 import { useClosingSoon } from '../message/compose/replyWindow';
 import { previewOf } from '../message/kinds';
@@ -46,7 +46,7 @@ function InboxRow({ conversation, isChosen, onOpen }) {
   const assignee = useAgent(conversation.assigneeId);
   const account = useAccountName(conversation);
   const labels = useLabels(conversation.labelIds);
-  const company = useCompany(id);
+  const company = useViewers(id);
   const wait = useWait(conversation.waitingSince);
   const closing = useClosingSoon(conversation);
   const unsent = useSelector((state) => selectUnsent(state, id), shallowEqual);
@@ -80,7 +80,7 @@ function InboxRow({ conversation, isChosen, onOpen }) {
         <View style={styles.line}>
           <AppText
             variant="name"
-            face={isUnread ? 'bold' : undefined}
+            font={isUnread ? 'bold' : undefined}
             color={isUnread ? 'text' : 'soft'}
             numberOfLines={1}
             style={styles.grow}
@@ -114,7 +114,7 @@ function InboxRow({ conversation, isChosen, onOpen }) {
         </View>
         <View style={[styles.line, styles.details]}>
           <View style={[styles.line, styles.grow]}>
-            {company ? <Company company={company} /> : null}
+            {company ? <ViewersLine company={company} /> : null}
             {closing ? <Pill label={closing} tone="rose" /> : null}
             {wait && !company && !closing ? <Wait text={wait} /> : null}
             <RowLabels labels={labels} />

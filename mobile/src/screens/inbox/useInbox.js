@@ -1,11 +1,11 @@
 import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { inboxRows } from '../../../../rules/inboxRows.js';
-import { useSettled } from '../../hooks/useSettled';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { selectIsOffline } from '../../redux/connection';
 import { selectConversationsById } from '../../redux/conversations';
 import { useInboxInfiniteQuery } from '../../redux/endpoints/conversations';
-import { useLabelsQuery } from '../../redux/endpoints/teamwork';
+import { useLabelsQuery } from '../../redux/endpoints/labels';
 import { filtersChanged } from '../../redux/inboxFilters';
 import { selectMe } from '../../redux/session';
 
@@ -31,7 +31,7 @@ export function useInbox(filters, search) {
   const me = useSelector(selectMe);
   const byId = useSelector(selectConversationsById);
   const isOffline = useSelector(selectIsOffline);
-  const settled = useSettled(search);
+  const settled = useDebouncedValue(search);
   const query = useInboxInfiniteQuery(withSearch(filters, settled));
   const { hasNextPage, isFetching, error, fetchNextPage } = query;
   const isCut = hasNextPage && !isOffline && settled === search;

@@ -5,9 +5,9 @@ import { useSelector } from 'react-redux';
 import Tappable from '../../components/Tappable';
 import { selectMessages } from '../../redux/messages';
 import { radius, space } from '../../theme/tokens';
-import { BubbleContext, looks } from './bubbleContext';
+import { BubbleContext, palettes } from './bubbleContext';
 import Content, { Referral } from './Content';
-import { asQuote } from './kinds';
+import { asQuote } from '../../../../rules/messages.js';
 import LinkedText from './LinkedText';
 import Attachment from './media/Attachment';
 import { PICTURE_WIDTH } from './media/Picture';
@@ -44,7 +44,7 @@ function Deleted() {
   return <Remark icon={Ban} text={t('message.deleted')} />;
 }
 
-function Parts({ message, customerName, look, onLongPress, onJump }) {
+function Parts({ message, customerName, palette, onLongPress, onJump }) {
   const { text, attachments, referral, quote, quoteId } = message;
   const content = contentOf(message);
 
@@ -62,8 +62,8 @@ function Parts({ message, customerName, look, onLongPress, onJump }) {
         <LinkedText
           text={text}
           variant="message"
-          color={look.ink}
-          linkColor={look.strong}
+          color={palette.color}
+          linkColor={palette.strong}
           onLongPress={onLongPress}
           style={styles.text}
         />
@@ -75,12 +75,12 @@ function Parts({ message, customerName, look, onLongPress, onJump }) {
 /** Everything that a message holds, on its side's colour. */
 export default function Bubble({ message, customerName, startsRun, onLongPress, onJump }) {
   const { direction, attachments, text, quote, deletedAt } = message;
-  const look = looks[direction];
+  const palette = palettes[direction];
   const [{ type, state } = {}] = deletedAt ? [] : attachments;
   const isBare = type === 'sticker' && state === 'ready' && !text && !quote;
 
   return (
-    <BubbleContext value={{ message, look, onLongPress }}>
+    <BubbleContext value={{ message, palette, onLongPress }}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -89,11 +89,11 @@ export default function Bubble({ message, customerName, startsRun, onLongPress, 
           styles.bubble,
           styles[direction],
           !startsRun && joins[direction],
-          !isBare && { backgroundColor: look.fill },
+          !isBare && { backgroundColor: palette.fill },
           type === 'photo' && styles.asWideAsPicture,
         ]}
       >
-        <Parts {...{ message, customerName, look, onLongPress, onJump }} />
+        <Parts {...{ message, customerName, palette, onLongPress, onJump }} />
       </Pressable>
     </BubbleContext>
   );

@@ -8,13 +8,13 @@ import { useBubble } from './bubbleContext';
 
 /** The round icon at the start of a card. */
 export function Disc({ icon, busy }) {
-  const { look } = useBubble();
+  const { palette } = useBubble();
   return (
-    <View style={[styles.disc, { backgroundColor: colors[look.strong] }]}>
+    <View style={[styles.disc, { backgroundColor: colors[palette.strong] }]}>
       {busy ? (
-        <ActivityIndicator size={18} color={colors[look.onStrong]} aria-hidden />
+        <ActivityIndicator size={18} color={colors[palette.onStrong]} aria-hidden />
       ) : (
-        <Icon of={icon} size={20} color={look.onStrong} />
+        <Icon of={icon} size={20} color={palette.onStrong} />
       )}
     </View>
   );
@@ -22,7 +22,7 @@ export function Disc({ icon, busy }) {
 
 /** A file, place, person or link within a bubble. `action` says what pressing it does. */
 export default function BubbleCard({ icon, title, detail, action, busy, onPress, role }) {
-  const { look, onLongPress } = useBubble();
+  const { palette, onLongPress } = useBubble();
   const Frame = onPress ? Tappable : View;
   const press = onPress && { role, onPress, onLongPress, 'aria-busy': busy };
 
@@ -30,16 +30,16 @@ export default function BubbleCard({ icon, title, detail, action, busy, onPress,
     <Frame {...press} style={styles.card}>
       <Disc icon={icon} busy={busy} />
       <View style={styles.texts}>
-        <AppText variant="name" color={look.ink} numberOfLines={3}>
+        <AppText variant="name" color={palette.color} numberOfLines={3}>
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="caption" color={look.softInk} numberOfLines={3}>
+          <AppText variant="caption" color={palette.softColor} numberOfLines={3}>
             {detail}
           </AppText>
         ) : null}
         {action ? (
-          <AppText variant="label" color={look.strong}>
+          <AppText variant="label" color={palette.strong}>
             {action}
           </AppText>
         ) : null}

@@ -52,7 +52,7 @@ const priceOf = ({ unitPrice, currency }, language) =>
 
 function Cart({ content: { items } }) {
   const { t, i18n } = useTranslation();
-  const { look } = useBubble();
+  const { palette } = useBubble();
   return (
     <>
       <BubbleCard
@@ -60,13 +60,13 @@ function Cart({ content: { items } }) {
         title={t('message.kinds.cart')}
         detail={t('message.items', { count: items.reduce((sum, { qty }) => sum + qty, 0) })}
       />
-      <View style={[styles.items, { backgroundColor: look.inset }]}>
+      <View style={[styles.items, { backgroundColor: palette.inset }]}>
         {items.map((item, at) => (
           <View key={at} style={styles.item}>
-            <AppText variant="small" color={look.ink} style={styles.name}>
+            <AppText variant="small" color={palette.color} style={styles.name}>
               {item.name}
             </AppText>
-            <AppText variant="small" color={look.softInk}>
+            <AppText variant="small" color={palette.softColor}>
               {`${item.qty} × ${item.unitPrice === null ? '?' : priceOf(item, i18n.language)}`}
             </AppText>
           </View>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import Question from '../../components/Question';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import { errorMessage } from '../../i18n';
 import { useRetryMessageMutation } from '../../redux/endpoints/messages';
 import { queuedMessageDiscarded, queuedMessageResent } from '../../redux/sendQueue';
@@ -36,7 +36,7 @@ export default function FailedSend({
         />
       </View>
       {isAsking ? (
-        <Question
+        <ConfirmDialog
           danger
           title={t('message.discardQuestion')}
           confirmLabel={t('message.discard')}

@@ -10,7 +10,7 @@ import { dateAndTime } from '../../i18n/dates';
 import { quoteChosen } from '../../redux/quoting';
 import { queuedMessageDiscarded } from '../../redux/sendQueue';
 import { toastShown } from '../../redux/toast';
-import { asQuote } from './kinds';
+import { asQuote } from '../../../../rules/messages.js';
 
 // Only what the platform holds can be quoted there.
 const canQuote = ({ state }) => state === 'received' || state === 'sent';

@@ -13,11 +13,11 @@ import FailedSend from './FailedSend';
 import { stageOf } from './runs';
 
 const MARKS = {
-  sending: { icon: Clock, ink: 'muted' },
-  sent: { icon: Check, ink: 'muted' },
-  delivered: { icon: CheckCheck, ink: 'muted' },
-  read: { icon: CheckCheck, ink: 'accent' },
-  failed: { icon: CircleAlert, ink: 'danger' },
+  sending: { icon: Clock, color: 'muted' },
+  sent: { icon: Check, color: 'muted' },
+  delivered: { icon: CheckCheck, color: 'muted' },
+  read: { icon: CheckCheck, color: 'accent' },
+  failed: { icon: CircleAlert, color: 'danger' },
 };
 
 /** Who sent a message and when (if `isSigned`), and how far it has got (if `isMarked`). */
@@ -45,8 +45,8 @@ export default function MessageFooter({ message, isSigned, isMarked }) {
         </AppText>
         {mark ? (
           <>
-            <Icon of={mark.icon} size={13} color={mark.ink} />
-            <AppText variant="tiny" color={mark.ink}>
+            <Icon of={mark.icon} size={13} color={mark.color} />
+            <AppText variant="tiny" color={mark.color}>
               {t(`message.${stage}`)}
             </AppText>
           </>

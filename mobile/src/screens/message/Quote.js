@@ -4,26 +4,32 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import { colors, radius, space } from '../../theme/tokens';
 import { useBubble } from './bubbleContext';
-import { kindIcons, summaryOf } from './kinds';
+import { kindIcons } from './kinds';
+import { summaryOf } from '../../../../rules/messages.js';
 
 /** The message being answered, in a bubble or above the composer. */
 export default function Quote({ quote, customerName, lines = 2, style }) {
   const { t } = useTranslation();
-  const { look } = useBubble();
+  const { palette } = useBubble();
   const icon = kindIcons[quote.type];
 
   return (
-    <View style={[styles.quote, { backgroundColor: look.inset }, style]}>
-      <View style={[styles.edge, { backgroundColor: colors[look.strong] }]} />
+    <View style={[styles.quote, { backgroundColor: palette.inset }, style]}>
+      <View style={[styles.edge, { backgroundColor: colors[palette.strong] }]} />
       <View style={styles.texts}>
-        <AppText variant="caption" face="semibold" color={look.strong} numberOfLines={1}>
+        <AppText variant="caption" font="semibold" color={palette.strong} numberOfLines={1}>
           {quote.direction === 'out'
             ? t('message.replyingToTeam')
             : t('message.replyingTo', { name: customerName })}
         </AppText>
         <View style={styles.line}>
-          {icon ? <Icon of={icon} size={14} color={look.softInk} /> : null}
-          <AppText variant="small" color={look.softInk} numberOfLines={lines} style={styles.words}>
+          {icon ? <Icon of={icon} size={14} color={palette.softColor} /> : null}
+          <AppText
+            variant="small"
+            color={palette.softColor}
+            numberOfLines={lines}
+            style={styles.words}
+          >
             {summaryOf(t, quote) || t('message.earlier')}
           </AppText>
         </View>

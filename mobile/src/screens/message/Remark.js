@@ -6,11 +6,11 @@ import { useBubble } from './bubbleContext';
 
 /** A line of the app's own within a bubble, set apart from what a person wrote. */
 export default function Remark({ icon, text, isAboveText, role }) {
-  const { look } = useBubble();
+  const { palette } = useBubble();
   return (
     <View style={[styles.line, isAboveText && styles.aboveText]}>
-      <Icon of={icon} size={14} color={look.softInk} />
-      <AppText role={role} variant="small" color={look.softInk} style={styles.text}>
+      <Icon of={icon} size={14} color={palette.softColor} />
+      <AppText role={role} variant="small" color={palette.softColor} style={styles.text}>
         {text}
       </AppText>
     </View>

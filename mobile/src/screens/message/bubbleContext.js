@@ -2,26 +2,26 @@ import { createContext, use } from 'react';
 import { colors, tones } from '../../theme/tokens';
 
 /** By direction: the bubble's `fill`, an `inset` within it, and keys of `colors` for what is on them. */
-export const looks = {
+export const palettes = {
   in: {
     fill: colors.incoming,
     inset: colors.composerField,
-    ink: 'text',
-    softInk: 'soft',
+    color: 'text',
+    softColor: 'soft',
     strong: 'accent',
     onStrong: 'onAccent',
   },
   out: {
     fill: colors.accent,
     inset: tones.cyan.text,
-    ink: 'onAccent',
-    softInk: 'onAccent',
+    color: 'onAccent',
+    softColor: 'onAccent',
     strong: 'onAccent',
     onStrong: 'accent',
   },
 };
 
-export const BubbleContext = createContext({ look: looks.in });
+export const BubbleContext = createContext({ palette: palettes.in });
 
-/** `{message, look, onLongPress}`. A part that takes presses must pass the long one on. */
+/** `{message, palette, onLongPress}`. A part that takes presses must pass the long one on. */
 export const useBubble = () => use(BubbleContext);

@@ -12,8 +12,7 @@ import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import Sticker from 'lucide-react-native/icons/sticker';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Video from 'lucide-react-native/icons/video';
-import { PREVIEW_LENGTH } from '../../../../rules/messages.js';
-import { firstCodePoints } from '../../../../rules/text.js';
+import { summaryOf } from '../../../../rules/messages.js';
 
 export const kindIcons = {
   photo: ImageIcon,
@@ -32,17 +31,6 @@ export const kindIcons = {
   unsupported: CircleQuestionMark,
 };
 
-/** A message in one line: its words, or else the name of its kind. */
-export const summaryOf = (t, { text, type }) =>
-  text || (type ? t([`message.kinds.${type}`, 'message.kinds.unsupported']) : '');
-
 /** The same for a conversation's newest message. */
 export const previewOf = (t, { lastMessagePreview, lastMessageType }) =>
   summaryOf(t, { text: lastMessagePreview, type: lastMessageType });
-
-export const asQuote = ({ id, direction, text, attachments, content, referral }) => ({
-  id,
-  direction,
-  text: firstCodePoints(text ?? '', PREVIEW_LENGTH),
-  type: attachments[0]?.type ?? content?.type ?? (referral ? 'referral' : null),
-});

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import Question from '../../components/Question';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import { background } from '../../push/background';
 import { pushGateway } from '../../push/pushGateway';
 import { pushDeviceChanged, selectPushDevice } from '../../redux/pushDevice';
@@ -29,7 +29,7 @@ export default function FirstSignIn() {
   if (!wantsPush || !wasAsked || staysConnected !== null || !background.canStayConnected)
     return null;
   return (
-    <Question
+    <ConfirmDialog
       title={t('push.stay.question')}
       text={t('push.stay.explanation')}
       confirmLabel={t('push.stay.accept')}

@@ -6,7 +6,7 @@ import { Linking, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import InlineError from '../../components/InlineError';
+import InlineError from '../../components/shared/InlineError';
 import Sheet from '../../components/Sheet';
 import { timeOfDay } from '../../i18n/dates';
 import { useAlertCodeMutation } from '../../redux/endpoints/notifications';

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { notificationKinds } from '../../../../rules/notifications.js';
 import Card from '../../components/Card';
-import InlineError from '../../components/InlineError';
+import InlineError from '../../components/shared/InlineError';
 import { SwitchRow } from '../../components/Row';
 import { selectIsOffline } from '../../redux/connection';
 import { useChangeNotificationsMutation } from '../../redux/endpoints/notifications';

@@ -2,7 +2,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import Question from '../../components/Question';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/Row';
 import { selectIsOffline } from '../../redux/connection';
 import {
@@ -32,7 +32,7 @@ export default function TelegramAlertsRow() {
       />
       {step === 'link' ? <LinkTelegramSheet linkedTo={linkedTo} onClose={close} /> : null}
       {step === 'unlink' ? (
-        <Question
+        <ConfirmDialog
           danger
           title={t('push.telegram.unlinkQuestion')}
           text={t('push.telegram.unlinkText')}

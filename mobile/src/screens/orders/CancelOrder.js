@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import OnlineButton from '../../components/OnlineButton';
-import Question from '../../components/Question';
-import { useCancelOrderMutation } from '../../redux/endpoints/records';
+import OnlineButton from '../../components/shared/OnlineButton';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import { useCancelOrderMutation } from '../../redux/endpoints/orders';
 
 export default function CancelOrder({ order }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export default function CancelOrder({ order }) {
     <>
       <OnlineButton kind="plain" label={t('orders.cancel')} onPress={() => setIsAsking(true)} />
       {isAsking && !isSuccess ? (
-        <Question
+        <ConfirmDialog
           danger
           title={t('orders.cancelTitle')}
           text={t('orders.cancelText')}

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MOST_ITEMS } from '../../../../rules/orders.js';
+import { MAX_ITEMS } from '../../../../rules/orders.js';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
@@ -61,7 +61,7 @@ export default function ItemFields({ form: { control, setFocus }, currency }) {
           </View>
         </Card>
       ))}
-      {fields.length < MOST_ITEMS ? (
+      {fields.length < MAX_ITEMS ? (
         <Button
           compact
           kind="plain"

@@ -3,12 +3,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { fitsLimit } from '../../../../rules/money.js';
 import { orderForm, typedTotal } from '../../../../rules/orders.js';
-import Editor from '../../components/Editor';
-import InlineError from '../../components/InlineError';
+import RecordForm from '../../components/shared/RecordForm';
+import InlineError from '../../components/shared/InlineError';
 import TextField from '../../components/TextField';
 import { useMoney } from '../../hooks/useMoney';
-import { useSaving } from '../../hooks/useSaving';
-import { useCustomerQuery, useSaveOrderMutation } from '../../redux/endpoints/records';
+import { useSaveRecord } from '../../hooks/useSaveRecord';
+import { useSaveOrderMutation } from '../../redux/endpoints/orders';
+import { useCustomerQuery } from '../../redux/endpoints/customers';
 import ItemFields, { BLANK_ITEM } from './ItemFields';
 import Total from './Total';
 
@@ -40,14 +41,14 @@ export default function OrderEditorScreen({ navigation, route }) {
     else navigation.goBack();
   }
 
-  const saving = useSaving(form, {
+  const saving = useSaveRecord(form, {
     save: (body) => saveOrder({ ...body, customerId, conversationId }).unwrap(),
     savedText: t('orders.saved'),
     onSaved: leave,
   });
 
   return (
-    <Editor
+    <RecordForm
       title={t(conversationId ? 'orders.new' : 'orders.record')}
       subtitle={customer?.name}
       saving={saving}
@@ -60,6 +61,6 @@ export default function OrderEditorScreen({ navigation, route }) {
         name="deliveryNote"
         label={t('orders.deliveryNote')}
       />
-    </Editor>
+    </RecordForm>
   );
 }

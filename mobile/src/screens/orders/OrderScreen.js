@@ -7,18 +7,18 @@ import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { mayCancelOrder } from '../../../../rules/orders.js';
+import { mayCancelOrder } from '../../../../rules/permissions.js';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
 import Header from '../../components/Header';
-import InlineError from '../../components/InlineError';
-import Loaded from '../../components/Loaded';
+import InlineError from '../../components/shared/InlineError';
+import RecordLoader from '../../components/shared/RecordLoader';
 import Row from '../../components/Row';
 import { useAgent } from '../../hooks/useAgent';
 import { useMoney } from '../../hooks/useMoney';
 import { dateAndTime } from '../../i18n/dates';
-import { useOrderQuery } from '../../redux/endpoints/records';
+import { useOrderQuery } from '../../redux/endpoints/orders';
 import { selectMe } from '../../redux/session';
 import { space } from '../../theme/tokens';
 import CancelOrder from './CancelOrder';
@@ -116,9 +116,9 @@ export default function OrderScreen({ route }) {
   const { orderId } = route.params;
   const query = useOrderQuery(orderId);
   return (
-    <Loaded title={t('orders.title')} query={query} id={orderId} listedIn="orders">
+    <RecordLoader title={t('orders.title')} query={query} id={orderId} listedIn="orders">
       {(order) => <OrderDetail order={order} query={query} />}
-    </Loaded>
+    </RecordLoader>
   );
 }
 

@@ -9,7 +9,7 @@ import ListCard from '../../components/ListCard';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { narrowedList } from '../../redux/cachedLists';
-import { useOrdersInfiniteQuery } from '../../redux/endpoints/records';
+import { useOrdersInfiniteQuery } from '../../redux/endpoints/orders';
 import OrderRow from './OrderRow';
 
 const renderRow = ({ item }) => (

@@ -4,7 +4,7 @@ import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { space } from '../../theme/tokens';
-import InboxCard from '../teamwork/InboxCard';
+import InboxCard from './InboxCard';
 import NotificationCards from '../notifications/NotificationCards';
 import AccountCard from './AccountCard';
 import LanguageCard from './LanguageCard';

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Card from '../../components/Card';
-import Question from '../../components/Question';
+import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/Row';
 import { selectQueue } from '../../redux/sendQueue';
-import { signOut } from '../../redux/signingIn';
+import { signOut } from '../../redux/signIn';
 
 export default function SignOutCard() {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export default function SignOutCard() {
     <Card>
       <Row danger icon={LogOut} label={t('account.signOut')} onPress={() => setIsAsking(true)} />
       {isAsking ? (
-        <Question
+        <ConfirmDialog
           danger
           title={t('account.signOutQuestion')}
           text={count ? t('account.unsent', { count }) : t('account.signOutClears')}

@@ -6,9 +6,9 @@ import { useDispatch } from 'react-redux';
 import { twoStepForm } from '../../../../rules/signIn.js';
 import Button from '../../components/Button';
 import CredentialsForm from '../../components/CredentialsForm';
-import InlineError from '../../components/InlineError';
-import { useAttempt } from '../../hooks/useAttempt';
-import { signIn } from '../../redux/signingIn';
+import InlineError from '../../components/shared/InlineError';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { signIn } from '../../redux/signIn';
 import EntryPage from './EntryPage';
 import { CodeField } from './fields';
 
@@ -18,7 +18,7 @@ export default function CodeStep({ credentials, onBack }) {
   const dispatch = useDispatch();
   const [isRecovery, setIsRecovery] = useState(false);
   const form = useForm({ resolver: zodResolver(twoStepForm), defaultValues: { code: '' } });
-  const { submit, error, isBusy } = useAttempt(form, ({ code }) =>
+  const { submit, error, isBusy } = useFormSubmit(form, ({ code }) =>
     dispatch(signIn({ ...credentials, code })),
   );
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { selectNextStep } from '../../redux/session';
-import { proceed, signOut } from '../../redux/signingIn';
+import { proceed, signOut } from '../../redux/signIn';
 import NewPasswordForm from '../account/NewPasswordForm';
 import EntryPage from './EntryPage';
 import RequiredTwoStep from './RequiredTwoStep';
@@ -12,7 +12,7 @@ export default function EntryScreen() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const nextStep = useSelector(selectNextStep);
-  const onDone = (standing) => dispatch(proceed(standing));
+  const onDone = (signInState) => dispatch(proceed(signInState));
   const onBack = () => dispatch(signOut());
 
   if (!nextStep) return <SignInScreen />;

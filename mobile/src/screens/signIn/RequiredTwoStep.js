@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import InlineError from '../../components/InlineError';
+import InlineError from '../../components/shared/InlineError';
 import { postSecret } from '../../redux/endpoints/account';
 import AuthenticatorSetup from '../account/AuthenticatorSetup';
 import RecoveryCodes from '../account/RecoveryCodes';

@@ -11,11 +11,11 @@ import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import CredentialsForm from '../../components/CredentialsForm';
-import InlineError from '../../components/InlineError';
+import InlineError from '../../components/shared/InlineError';
 import TextField from '../../components/TextField';
-import { useAttempt } from '../../hooks/useAttempt';
+import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { selectEmail, selectOrganization, selectSignInNotice } from '../../redux/session';
-import { serverChoice, signIn } from '../../redux/signingIn';
+import { serverChoice, signIn } from '../../redux/signIn';
 import CodeStep from './CodeStep';
 import EntryPage from './EntryPage';
 import { PasswordField, VERBATIM } from './fields';
@@ -44,7 +44,7 @@ export default function SignInScreen() {
   });
   const { control, setFocus } = form;
 
-  const { submit, error, isBusy } = useAttempt(form, (credentials) =>
+  const { submit, error, isBusy } = useFormSubmit(form, (credentials) =>
     dispatch(signIn(credentials)).catch((problem) => {
       if (problem.code !== 'two_step_required') throw problem;
       setAwaitingCode(credentials);

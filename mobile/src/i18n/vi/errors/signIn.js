@@ -19,7 +19,6 @@ export default {
   two_step_already_on: 'Đăng nhập hai bước đã được bật',
   two_step_not_on: 'Đăng nhập hai bước chưa được thiết lập',
   two_step_enforced: 'Tổ chức của bạn yêu cầu đăng nhập hai bước',
-  photo_unreadable: 'Hãy chọn ảnh JPEG, PNG hoặc WebP',
   password_mismatch: 'Hai mật khẩu không giống nhau',
   server_invalid: 'Hãy nhập địa chỉ máy chủ, ví dụ inbox.example.com',
   server_not_https: 'Địa chỉ phải bắt đầu bằng https://',

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Icon from '../../../components/Icon';
-import InlineError from '../../../components/InlineError';
+import InlineError from '../../../components/shared/InlineError';
 import { ChoiceRow } from '../../../components/Row';
 import { useSetLabelMutation } from '../../../redux/endpoints/conversations';
-import { useLabelsQuery } from '../../../redux/endpoints/teamwork';
+import { useLabelsQuery } from '../../../redux/endpoints/labels';
 import { space, tones } from '../../../theme/tokens';
 
 export default function LabelChoices({ conversation: { id, labelIds }, onClose }) {

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import DatePicker from '../../../components/DatePicker';
-import InlineError from '../../../components/InlineError';
+import InlineError from '../../../components/shared/InlineError';
 import Row from '../../../components/Row';
 import { dateAndTime } from '../../../i18n/dates';
 import { space } from '../../../theme/tokens';

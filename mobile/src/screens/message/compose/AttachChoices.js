@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { channelLimits, fileProblem, MB } from '../../../../../rules/channels.js';
-import InlineError from '../../../components/InlineError';
+import InlineError from '../../../components/shared/InlineError';
 import Row from '../../../components/Row';
 import { chooseFile, choosePhoto, takePhoto } from '../../../device/picking';
 import { space } from '../../../theme/tokens';

@@ -7,7 +7,7 @@ import { fillTemplate, templateValue } from '../../../../../rules/templates.js';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Field from '../../../components/Field';
-import InlineError from '../../../components/InlineError';
+import InlineError from '../../../components/shared/InlineError';
 import TextField from '../../../components/TextField';
 import { colors, radius, space } from '../../../theme/tokens';
 import { fieldLabel, inWords, withBlanks } from './templateWords';

@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { fold } from '../../../../../rules/search.js';
 import { firstCodePoints } from '../../../../../rules/text.js';
 import EmptyState from '../../../components/EmptyState';
-import InlineError from '../../../components/InlineError';
+import InlineError from '../../../components/shared/InlineError';
 import Row from '../../../components/Row';
 import SearchBox from '../../../components/SearchBox';
 import SkeletonRows from '../../../components/SkeletonRows';

@@ -36,14 +36,14 @@ export default function WindowNotice({ conversation, onTemplates }) {
       />
     );
 
-  const ink = minutes <= CLOSING_MINUTES ? 'warning' : 'muted';
+  const color = minutes <= CLOSING_MINUTES ? 'warning' : 'muted';
   return (
     <View style={styles.line}>
-      <Icon of={Hourglass} size={12} color={ink} />
-      <AppText variant="caption" color={ink}>
+      <Icon of={Hourglass} size={12} color={color} />
+      <AppText variant="caption" color={color}>
         {t('replyWindow.of', { channel: label })}
       </AppText>
-      <AppText variant="caption" face="semibold" color={ink}>
+      <AppText variant="caption" font="semibold" color={color}>
         {timeLeft(t, minutes)}
       </AppText>
     </View>

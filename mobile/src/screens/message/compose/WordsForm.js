@@ -2,7 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { textProblem } from '../../../../../rules/messages.js';
 import Button from '../../../components/Button';
-import InlineError from '../../../components/InlineError';
+import InlineError from '../../../components/shared/InlineError';
 import TextField from '../../../components/TextField';
 import { space } from '../../../theme/tokens';
 import LengthCounter from './LengthCounter';

@@ -16,7 +16,7 @@ const clockOf = (seconds) =>
 /** A voice message or audio file. One that this device cannot play is offered as a file. */
 export default function Recording({ attachment, title }) {
   const { t } = useTranslation();
-  const { look, onLongPress } = useBubble();
+  const { palette, onLongPress } = useBubble();
   const { playing, currentTime, duration, isBusy, hasFailed, error, toggle } =
     usePlayback(attachment);
   const name = attachment.type === 'voice' ? t('message.kinds.voice') : title;
@@ -35,10 +35,10 @@ export default function Recording({ attachment, title }) {
       >
         <Disc icon={playing ? Pause : Play} busy={isBusy} />
         <View style={styles.progress}>
-          <View style={[styles.track, { backgroundColor: look.inset }]}>
-            <View style={{ width: `${played * 100}%`, backgroundColor: colors[look.strong] }} />
+          <View style={[styles.track, { backgroundColor: palette.inset }]}>
+            <View style={{ width: `${played * 100}%`, backgroundColor: colors[palette.strong] }} />
           </View>
-          <AppText variant="caption" color={look.softInk} numberOfLines={1}>
+          <AppText variant="caption" color={palette.softColor} numberOfLines={1}>
             {duration > 0 ? `${clockOf(currentTime)} / ${clockOf(Math.round(duration))}` : name}
           </AppText>
         </View>

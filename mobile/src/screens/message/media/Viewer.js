@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
-import InlineError from '../../../components/InlineError';
+import InlineError from '../../../components/shared/InlineError';
 import Overlay from '../../../components/Overlay';
 import { dateAndTime } from '../../../i18n/dates';
 import { colors, space } from '../../../theme/tokens';

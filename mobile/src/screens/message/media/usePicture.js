@@ -10,16 +10,18 @@ export function usePicture(attachment, wantedField) {
   const { message } = useBubble();
   const isLive = useSelector(selectIsLive);
   const field = attachment[wantedField] ? wantedField : 'url';
-  const held = attachment[field];
+  const existing = attachment[field];
   // A new address from the server, or the connection's return, starts afresh.
-  const situation = `${held} ${isLive}`;
+  const situation = `${existing} ${isLive}`;
   const [last, setLast] = useState({});
   const { renewed, hasFailed } = last.situation === situation ? last : {};
 
   function onError() {
     const fail = () => setLast({ situation, hasFailed: true });
     const keep = (address) =>
-      address === dispatch(fullAddress(held)) ? fail() : setLast({ situation, renewed: address });
+      address === dispatch(fullAddress(existing))
+        ? fail()
+        : setLast({ situation, renewed: address });
     if (renewed) fail();
     else dispatch(renewAddress(message.id, attachment, field)).then(keep, fail);
   }
@@ -27,7 +29,7 @@ export function usePicture(attachment, wantedField) {
   // Cached by id, so that a picture once seen shows offline and after its address has expired.
   const cacheKey = attachment.id && `${attachment.id}.${field}`;
   return {
-    image: { source: { uri: renewed ?? dispatch(fullAddress(held)), cacheKey }, onError },
+    image: { source: { uri: renewed ?? dispatch(fullAddress(existing)), cacheKey }, onError },
     hasFailed,
     retry: () => setLast({}),
   };

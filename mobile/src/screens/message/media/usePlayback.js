@@ -13,15 +13,15 @@ function playAlone(player) {
 
 /** Plays a recording. A chat may hold hundreds, so the player is made at the first press. */
 export function usePlayback(attachment) {
-  const held = useRef({ player: null, isGone: false });
+  const playback = useRef({ player: null, isGone: false });
   const [status, setStatus] = useState({ currentTime: 0, duration: 0 });
 
   function onStatus({ playing, isLoaded, currentTime, duration, didJustFinish, error }) {
-    const { player } = held.current;
+    const { player } = playback.current;
     if (didJustFinish) return setStatus({ currentTime: 0, duration, hasEnded: true });
     // Started only once loaded, as a browser throws when told to play what it cannot.
-    if (isLoaded && held.current.isWaiting) {
-      held.current.isWaiting = false;
+    if (isLoaded && playback.current.isWaiting) {
+      playback.current.isWaiting = false;
       playAlone(player);
     }
     setStatus((before) => ({
@@ -36,15 +36,15 @@ export function usePlayback(attachment) {
 
   const loading = useWithAddress(attachment, async (getAddress) => {
     const [uri] = await Promise.all([getAddress(), setAudioModeAsync({ playsInSilentMode: true })]);
-    if (held.current.isGone) return;
+    if (playback.current.isGone) return;
     const player = createAudioPlayer({ uri }, { updateInterval: 200 });
-    Object.assign(held.current, { player, isWaiting: true });
+    Object.assign(playback.current, { player, isWaiting: true });
     setStatus({ currentTime: 0, duration: 0, isLoading: true });
     player.addListener('playbackStatusUpdate', onStatus);
   });
 
   useEffect(() => {
-    const mine = held.current;
+    const mine = playback.current;
     mine.isGone = false;
     return () => {
       mine.isGone = true;
@@ -55,7 +55,7 @@ export function usePlayback(attachment) {
   }, []);
 
   async function toggle() {
-    const { player } = held.current;
+    const { player } = playback.current;
     if (!player) return loading.start();
     if (status.playing) return player.pause();
     if (status.hasEnded) await player.seekTo(0);

@@ -1,0 +1,17 @@
+export const editor = {
+  title: 'Title',
+  needsConnection: 'This needs a connection.',
+  savedEarlierTitle: 'Already saved',
+  keepSaved: 'Leave as saved',
+  seeChanges: 'See my changes',
+  savedEarlier: 'Your first attempt was saved, without the changes you made after it.',
+  gone: 'This record no longer exists',
+  customerGone: 'This customer has been deleted, so this cannot be saved.',
+  discardTitle: 'Discard your changes?',
+  discardText: 'What you typed has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  chooseDate: 'Choose a date',
+  useDate: 'Use this date',
+  clearDate: 'Clear date',
+};

@@ -1,0 +1,25 @@
+export const entry = {
+  delete: 'Delete',
+  deleteTitle: 'Delete “{{name}}”?',
+};
+
+export const teamwork = {
+  title: 'Inbox',
+  away: 'Away',
+  awayMeaning: 'New and reopened conversations go to the others',
+  youAreAway: 'You are away.',
+  imBack: 'I am back',
+  roundRobin: 'Round-robin',
+  roundRobinMeaning: 'Share new conversations among agents who are connected and not away',
+  reassign: 'Reassign conversations',
+  reassignFrom: 'Whose conversations?',
+  reassignTo: 'Give the conversations of {{name}} to',
+  nobodyHasChats: 'Nobody has a conversation that is not closed.',
+  chats_one: '{{count}} conversation',
+  chats_other: '{{count}} conversations',
+  move: 'Reassign',
+  moved_one: '{{count}} conversation reassigned',
+  moved_other: '{{count}} conversations reassigned',
+};
+
+export const language = { title: 'Language', device: 'Same as this device' };

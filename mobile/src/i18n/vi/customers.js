@@ -1,0 +1,41 @@
+export const contacts = {
+  empty: 'Chưa có khách hàng — hãy thêm người đầu tiên',
+  search: 'Tìm khách hàng',
+  count_other: '{{count, number}} khách hàng',
+  add: 'Thêm khách hàng',
+  exists: 'Khách hàng đã tồn tại',
+};
+
+export const customer = {
+  title: 'Khách hàng',
+  name: 'Tên',
+  phone: 'Số điện thoại',
+  phoneHint: 'Với số nước ngoài, hãy bắt đầu bằng + và mã quốc gia.',
+  noPhone: 'Chưa có số điện thoại',
+  call: 'Gọi {{phone}}',
+  cannotCall: 'Thiết bị này không gọi điện được',
+  source: 'Khách liên hệ qua',
+  sources: {
+    phone_call: 'Gọi điện',
+    walk_in: 'Đến cửa hàng',
+    own_facebook: 'Facebook riêng',
+    own_telegram: 'Telegram riêng',
+    own_tiktok: 'TikTok riêng',
+  },
+  chats: 'Cuộc trò chuyện',
+  noChats: 'Chưa có cuộc trò chuyện nào',
+  startChat: 'Bắt đầu nhắn WhatsApp',
+  notLoaded: 'Chưa tải được',
+  showMore: 'Xem thêm',
+  edit: 'Sửa khách hàng',
+  merge: 'Gộp',
+  mergeText:
+    'Gộp {{name}} vào {{survivor}}? Mọi cuộc trò chuyện, cơ hội, công việc và đơn hàng sẽ chuyển sang đó, và {{survivor}} giữ nguyên tên. Không thể hoàn tác.',
+  askLead: '{{name}} đã dùng số này. Nếu là cùng một người, hãy nhờ trưởng nhóm gộp lại.',
+  delete: 'Xóa khách hàng',
+  deleteNeedsConnection: 'Cần có kết nối để xóa khách hàng',
+  deleteTitle: 'Xóa {{name}}?',
+  deleteText: 'Các cơ hội và công việc của khách cũng bị xóa. Không thể hoàn tác.',
+  confirmDelete: 'Xóa',
+  deleted: 'Đã xóa khách hàng',
+};

@@ -1,0 +1,17 @@
+export const editor = {
+  title: 'Tiêu đề',
+  needsConnection: 'Việc này cần kết nối mạng.',
+  savedEarlierTitle: 'Đã lưu trước đó',
+  keepSaved: 'Giữ bản đã lưu',
+  seeChanges: 'Xem thay đổi',
+  savedEarlier: 'Lần lưu đầu đã thành công, nhưng không gồm các thay đổi sau đó.',
+  gone: 'Mục này không còn nữa',
+  customerGone: 'Khách hàng này đã bị xóa nên không lưu được.',
+  discardTitle: 'Bỏ các thay đổi?',
+  discardText: 'Nội dung bạn nhập chưa được lưu.',
+  discard: 'Bỏ',
+  keepEditing: 'Sửa tiếp',
+  chooseDate: 'Chọn ngày',
+  useDate: 'Dùng ngày này',
+  clearDate: 'Xóa ngày',
+};

@@ -1,0 +1,34 @@
+import { api } from '../api';
+
+export const {
+  useInboxCountsQuery,
+  useInboxSettingsQuery,
+  useSaveInboxSettingsMutation,
+  useSetAwayMutation,
+  useReassignChatsMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    inboxCounts: build.query({
+      query: (params) => ({ url: '/conversations/counts', params }),
+      providesTags: ['conversation'],
+    }),
+    inboxSettings: build.query({
+      query: () => '/inbox-settings',
+      providesTags: ['inboxSettings'],
+    }),
+    saveInboxSettings: build.mutation({
+      query: (data) => ({ method: 'PUT', url: '/inbox-settings', data }),
+      invalidatesTags: ['inboxSettings'],
+    }),
+    setAway: build.mutation({
+      query: (away) => ({ method: 'PUT', url: '/me/away', data: { away } }),
+    }),
+    reassignChats: build.mutation({
+      query: ({ fromId, ...data }) => ({
+        method: 'POST',
+        url: `/agents/${fromId}/reassign`,
+        data,
+      }),
+    }),
+  }),
+});

@@ -1,0 +1,7 @@
+export const conversationRoutes = [
+  {
+    name: 'Conversation',
+    path: 'conversations/:conversationId',
+    load: () => require('./ConversationScreen'),
+  },
+];

@@ -1,0 +1,3 @@
+export const customerRoutes = [
+  { name: 'Customer', path: 'customers/:customerId', load: () => require('./CustomerScreen') },
+];

@@ -1,0 +1,3 @@
+export const labelRoutes = [
+  { name: 'Labels', path: 'labels', load: () => require('./LabelsScreen') },
+];

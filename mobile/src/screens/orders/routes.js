@@ -1,0 +1,8 @@
+export const orderRoutes = [
+  {
+    name: 'OrderEditor',
+    path: 'customers/:customerId/order',
+    load: () => require('./OrderEditorScreen'),
+  },
+  { name: 'Order', path: 'orders/:orderId', load: () => require('./OrderScreen') },
+];

@@ -1,0 +1,3 @@
+export const savedReplyRoutes = [
+  { name: 'SavedReplies', path: 'saved-replies', load: () => require('./SavedRepliesScreen') },
+];

@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../../components/Button';
+import FormSheet from '../../components/FormSheet';
+import InlineError from '../../components/shared/InlineError';
+import OnlineButton from '../../components/shared/OnlineButton';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import { space } from '../../theme/tokens';
+
+/** Adds, edits or deletes one entry of a `SharedListScreen`. */
+export default function EntrySheet({ entry, texts, schema, Fields, rowOf, onClose, ...mutations }) {
+  const { t } = useTranslation();
+  const { useSave, useDelete } = mutations;
+  const [save, saving] = useSave();
+  const [remove, deleting] = useDelete();
+  const [isAsking, setIsAsking] = useState(false);
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: entry,
+  });
+
+  const submit = handleSubmit(async (values) => {
+    const { error } = await save({ id: entry.id, ...values });
+    if (!error) onClose();
+    else if (error.field) setError(error.field, { message: error.code });
+  });
+
+  async function confirmDelete() {
+    const { error } = await remove(entry.id);
+    if (!error) onClose();
+  }
+
+  const footer = (
+    <>
+      <InlineError error={!saving.error?.field && saving.error} />
+      <OnlineButton compact label={t('common.save')} busy={saving.isLoading} onPress={submit} />
+      {entry.id ? (
+        <Button compact kind="plain" label={t('entry.delete')} onPress={() => setIsAsking(true)} />
+      ) : null}
+    </>
+  );
+  return (
+    <FormSheet
+      title={t(`${texts}.${entry.id ? 'edit' : 'add'}`)}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={footer}
+    >
+      <View style={styles.fields}>
+        <Fields control={control} />
+      </View>
+      {isAsking ? (
+        <ConfirmDialog
+          danger
+          title={t('entry.deleteTitle', { name: rowOf(entry).label })}
+          text={t(`${texts}.deleteText`)}
+          confirmLabel={t('entry.delete')}
+          busy={deleting.isLoading}
+          error={deleting.error}
+          onConfirm={confirmDelete}
+          onCancel={() => setIsAsking(false)}
+        />
+      ) : null}
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.md, paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

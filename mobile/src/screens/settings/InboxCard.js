@@ -1,0 +1,87 @@
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Moon from 'lucide-react-native/icons/moon';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Tag from 'lucide-react-native/icons/tag';
+import Zap from 'lucide-react-native/icons/zap';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { mayManageInbox } from '../../../../rules/permissions.js';
+import Card from '../../components/Card';
+import Row, { SwitchRow } from '../../components/Row';
+import { useToastOnError } from '../../hooks/useToastOnError';
+import { selectIsOffline } from '../../redux/connection';
+import {
+  useInboxSettingsQuery,
+  useSaveInboxSettingsMutation,
+  useSetAwayMutation,
+} from '../../redux/endpoints/inboxSettings';
+import { selectMe } from '../../redux/session';
+import ReassignSheet from './ReassignSheet';
+
+function LeadRows({ isOffline }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toastOnError = useToastOnError();
+  const { data: settings } = useInboxSettingsQuery();
+  const [saveSettings] = useSaveInboxSettingsMutation();
+  const [isReassigning, setIsReassigning] = useState(false);
+
+  return (
+    <>
+      <SwitchRow
+        icon={Repeat}
+        label={t('teamwork.roundRobin')}
+        detail={t('teamwork.roundRobinMeaning')}
+        value={settings?.roundRobin ?? false}
+        disabled={isOffline || !settings}
+        onChange={(roundRobin) => toastOnError(saveSettings({ roundRobin }))}
+      />
+      <Row
+        opens
+        icon={Zap}
+        label={t('savedReplies.title')}
+        onPress={() => navigation.navigate('SavedReplies')}
+      />
+      <Row
+        opens
+        icon={Tag}
+        label={t('labels.title')}
+        onPress={() => navigation.navigate('Labels')}
+      />
+      <Row
+        opens
+        icon={ArrowRightLeft}
+        label={t('teamwork.reassign')}
+        disabled={isOffline}
+        onPress={() => setIsReassigning(true)}
+      />
+      {isReassigning ? <ReassignSheet onClose={() => setIsReassigning(false)} /> : null}
+    </>
+  );
+}
+
+/** The Away switch, and for a lead how the team's inbox is run. */
+export default function InboxCard() {
+  const { t } = useTranslation();
+  const me = useSelector(selectMe);
+  const isOffline = useSelector(selectIsOffline);
+  const toastOnError = useToastOnError();
+  const [setAway] = useSetAwayMutation();
+  if (!me) return null;
+
+  return (
+    <Card title={t('teamwork.title')}>
+      <SwitchRow
+        icon={Moon}
+        label={t('teamwork.away')}
+        detail={t('teamwork.awayMeaning')}
+        value={me.away}
+        disabled={isOffline}
+        onChange={(away) => toastOnError(setAway(away))}
+      />
+      {mayManageInbox(me) ? <LeadRows isOffline={isOffline} /> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,16 @@
+// Who may do what. The button and the server both ask here, and nothing else compares a role.
+
+export const isLead = (agent) => agent.role === 'lead';
+
+/** Labels, saved replies, the Inbox's settings and other people's chats. */
+export const mayManageInbox = (agent) => isLead(agent);
+
+/** An agent takes an unassigned chat, and releases or hands off their own. A lead does anything. */
+export const mayAssign = (agent, conversation, assigneeId) =>
+  mayManageInbox(agent) ||
+  conversation.assigneeId === agent.id ||
+  (conversation.assigneeId === null && assigneeId === agent.id);
+
+export const mayMerge = (agent, customer) => isLead(agent) || customer.phoneE164 === null;
+
+export const mayCancelOrder = (agent, order) => isLead(agent) || order.createdBy === agent.id;

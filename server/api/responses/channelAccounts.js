@@ -1,0 +1,19 @@
+import * as z from 'zod';
+import { channelKinds } from '../../../rules/channels.js';
+import { id, record } from './fields.js';
+
+export const channelAccountSchema = record(
+  {
+    id,
+    kind: z.enum(channelKinds),
+    name: z.string(),
+    problem: z.string().nullable(),
+    removed: z.boolean(),
+  },
+  'ChannelAccount',
+);
+
+export const templateSchema = record(
+  { name: z.string(), language: z.string(), text: z.string(), fields: z.array(z.string()) },
+  'Template',
+);

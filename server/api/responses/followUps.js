@@ -1,0 +1,28 @@
+import * as z from 'zod';
+import { customerRecordFields } from './customers.js';
+import { id, money, record, time } from './fields.js';
+
+export const dealSchema = record(
+  {
+    ...customerRecordFields,
+    title: z.string(),
+    amount: money,
+    stage: z.enum(['new', 'negotiating', 'won', 'lost']),
+    expectedClose: z.iso.date().nullable(),
+    ownerId: id,
+  },
+  'Deal',
+);
+
+export const taskSchema = record(
+  {
+    ...customerRecordFields,
+    title: z.string(),
+    dueAt: time,
+    remindAt: time.nullable(),
+    assigneeId: id,
+    done: z.boolean(),
+    doneAt: time.nullable(),
+  },
+  'Task',
+);

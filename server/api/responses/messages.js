@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { attachmentSchema } from './media.js';
+import { id, record, time, version } from './fields.js';
+
+const direction = z.enum(['in', 'out']);
+
+export const messageSchema = record(
+  {
+    id,
+    conversationId: id,
+    seq: z.int(),
+    kind: z.enum(['message', 'note', 'activity']),
+    direction,
+    text: z.string(),
+    content: z.looseObject({ type: z.string() }).nullable(),
+    attachments: z.array(attachmentSchema),
+    attachmentUrl: z.string().nullable(),
+    mentions: z.array(id),
+    referral: z.looseObject({}).nullable(),
+    quote: record({
+      id: id.nullable(),
+      direction: direction.nullable(),
+      text: z.string().nullable(),
+      type: z.string().nullable(),
+    }).nullable(),
+    reactions: z.array(z.string()),
+    editedAt: time.nullable(),
+    deletedAt: time.nullable(),
+    sentBy: id.nullable(),
+    clientId: z.string().nullable(),
+    state: z.enum(['sending', 'sent', 'failed', 'received']),
+    failureCode: z.string().nullable(),
+    failureReason: z.string().nullable(),
+    deliveredAt: time.nullable(),
+    readAt: time.nullable(),
+    createdAt: time,
+    version,
+  },
+  'Message',
+);

@@ -1,0 +1,83 @@
+import { EventEmitter } from 'node:events';
+import { dirname } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import Database from 'better-sqlite3';
+import { SqliteDialect } from 'kysely';
+import { SetupError } from '../../core/errors.js';
+import { fixQueryPlans } from './plans.js';
+import { sqliteSearchIndex } from './searchIndex.js';
+import { preparingOnce } from './statements.js';
+
+const BUSY_MS = 10_000;
+// 16 MB. With SQLite's own 4 MB, the pages that every message changes are folded four times as often.
+export const LOG_PAGES = 4000;
+
+// Two processes turning a new file to WAL at once get SQLITE_BUSY without the busy timeout.
+async function useWal(database) {
+  for (const deadline = Date.now() + BUSY_MS; ; await sleep(20)) {
+    try {
+      return database.pragma('journal_mode = WAL');
+    } catch (error) {
+      if (!error.code?.startsWith('SQLITE_BUSY') || Date.now() > deadline) throw error;
+    }
+  }
+}
+
+/** A lock on a file beside the database. The system lifts it when its process dies. */
+function lockBeside(file) {
+  const lock = new Database(`${file}.lock`, { timeout: 0 });
+  try {
+    return lock.exec('pragma journal_mode = memory; begin exclusive');
+  } catch (error) {
+    lock.close();
+    if (error.code !== 'SQLITE_BUSY') throw error;
+    throw new SetupError(
+      `A Team Inbox server is already running on ${dirname(file)}; stop it first`,
+    );
+  }
+}
+
+async function* batchesOf(db, table, size) {
+  let batch = [];
+  for await (const row of db.selectFrom(table).selectAll().stream()) {
+    if (batch.push(row) < size) continue;
+    yield batch;
+    batch = [];
+  }
+  if (batch.length > 0) yield batch;
+}
+
+export async function openSqlite(file) {
+  const database = new Database(file, { timeout: BUSY_MS });
+  await useWal(database);
+  // A reopened WAL database comes up as NORMAL, which can lose commits in a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  // Savepoints journal to memory.
+  database.pragma('temp_store = MEMORY');
+  database.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
+  const emitter = new EventEmitter();
+  let lock = null;
+
+  return {
+    dialect: new SqliteDialect({ database: preparingOnce(database) }),
+    types: { key: 'text', integer: 'integer' },
+    // One writer at a time holds the whole file, so every lock is the same lock.
+    laneOf: () => 'file',
+    begin: () => 'begin immediate',
+    // Every open savepoint slows each later write.
+    releasesSavepoints: true,
+    signals: {
+      publish: (topic, payload) => emitter.emit(topic, payload),
+      subscribe: (topic, listener) => emitter.on(topic, listener),
+    },
+    searchIndex: sqliteSearchIndex(database),
+    afterMigrating: fixQueryPlans,
+    beginSnapshot: 'begin',
+    batchesOf,
+    claim() {
+      if (!database.memory) lock = lockBeside(file);
+    },
+    close: () => lock?.close(),
+  };
+}

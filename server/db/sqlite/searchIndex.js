@@ -1,0 +1,92 @@
+import { sql } from 'kysely';
+import { firstCompiledOnce } from '../compiledOnce.js';
+import { piecesOfText, searchIndexOver, tooManyIn } from '../searchIndex.js';
+
+// FTS5 gives its matches in rowid order. So that this is roughly the alphabet's, a rowid is the
+// first letters of the search text, its section, and then a serial number within that section.
+const SECTION_LETTERS = 3;
+const ALPHABET = 2 ** 13;
+const SERIAL_BITS = 24;
+const FIRST_BY_NAME = 50;
+
+function sectionOf(text) {
+  const codes = Array.from(text, (letter) => letter.codePointAt(0));
+  const beyond = codes.findIndex((code) => code >= ALPHABET - 1);
+  if (beyond !== -1) codes.splice(beyond, Infinity, ALPHABET - 1);
+  let section = 0;
+  for (let at = 0; at < SECTION_LETTERS; at += 1) section = section * ALPHABET + (codes[at] ?? 0);
+  return section;
+}
+
+/** The least text in a section. */
+function startOf(section) {
+  const codes = Array.from(
+    { length: SECTION_LETTERS },
+    (_, at) => Math.floor(section / ALPHABET ** (SECTION_LETTERS - 1 - at)) % ALPHABET,
+  );
+  return String.fromCodePoint(...codes.slice(0, codes.findLastIndex(Boolean) + 1));
+}
+
+// Hex keeps FTS5 from reading anything into a piece, and the prefix gives each organization its own.
+const asTokens = (orgId, pieces) =>
+  [...new Set(pieces)]
+    .map((piece) => orgId.slice(-6) + Buffer.from(piece).toString('hex'))
+    .join(' ');
+
+const SECTION_START = `(search_section(new.searchText) << ${SERIAL_BITS})`;
+const placeOf = (row) => `(select place from searchKeys where id = ${row}.id)`;
+const ADD = `insert into searchKeys (place, id)
+    select 1 + max(${SECTION_START}, coalesce(max(place), 0)), new.id
+    from searchKeys where place < ${SECTION_START} + (1 << ${SERIAL_BITS});
+  insert into searchIndex (rowid, pieces)
+    values (${placeOf('new')}, search_pieces(new.orgId, new.searchText));`;
+const REMOVE = `delete from searchIndex where rowid = ${placeOf('old')};
+  delete from searchKeys where id = old.id;`;
+
+const SCHEMA = [
+  'create table if not exists searchKeys (place integer primary key, id text not null unique)',
+  `create virtual table if not exists searchIndex using fts5 (pieces, content = '',
+    contentless_delete = 1, detail = none, tokenize = ascii)`,
+  `create trigger indexNewCustomer after insert on customers begin ${ADD} end`,
+  `create trigger unindexCustomer after delete on customers begin ${REMOVE} end`,
+  `create trigger reindexCustomer after update of searchText on customers
+    when new.searchText <> old.searchText begin ${REMOVE} ${ADD} end`,
+];
+
+const gathered = (db, matches) =>
+  db
+    .selectFrom(matches.as('matches'))
+    .select([sql`json_group_array(place)`.as('candidates'), sql`count(*)`.as('count')]);
+
+const upToTooMany = firstCompiledOnce((db, { orgId, tokens }) =>
+  gathered(
+    db,
+    sql`(select rowid as place from searchIndex where searchIndex match ${tokens} limit ${tooManyIn(orgId)})`,
+  ).select(tooManyIn(orgId).as('tooMany')),
+);
+
+const firstFrom = firstCompiledOnce((db, { tokens, section }) => {
+  const bits = sql.lit(SERIAL_BITS);
+  return gathered(
+    db,
+    sql`(select rowid as place from searchIndex
+      where searchIndex match ${tokens} and rowid >= ${section} << ${bits}
+      order by rowid limit ${sql.lit(FIRST_BY_NAME)})`,
+  ).select(sql`max(place) >> ${bits}`.as('lastSection'));
+});
+
+export function sqliteSearchIndex(database) {
+  const pure = { deterministic: true };
+  database.function('search_pieces', pure, (orgId, text) => asTokens(orgId, piecesOfText(text)));
+  database.function('search_section', pure, sectionOf);
+
+  return searchIndexOver({
+    schema: SCHEMA,
+    upToTooMany: (db, orgId, pieces) => upToTooMany(db, { orgId, tokens: asTokens(orgId, pieces) }),
+    async firstByName(db, orgId, pieces, after) {
+      const values = { tokens: asTokens(orgId, pieces), section: sectionOf(after) };
+      const { candidates, count, lastSection } = await firstFrom(db, values);
+      return { candidates, restFrom: count === FIRST_BY_NAME ? startOf(lastSection) : null };
+    },
+  });
+}

@@ -1,0 +1,43 @@
+import { found, invalid } from '../../core/errors.js';
+import { randomToken } from '../../core/secrets.js';
+import { saveAgent } from './agents.js';
+import { ownAccountTransaction } from '../auth/sessions.js';
+
+const SIDE = 320;
+const MAX_PIXELS = 50_000_000;
+const TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+/** Drawn anew as a small square, which also drops where and when it was taken. */
+async function asPortrait(bytes) {
+  const [{ fileTypeFromBuffer }, { default: sharp }] = await Promise.all([
+    import('file-type'),
+    import('sharp'),
+  ]);
+  if (!TYPES.includes((await fileTypeFromBuffer(bytes))?.mime)) throw new Error('Not a picture');
+  return sharp(bytes, { limitInputPixels: MAX_PIXELS, autoOrient: true })
+    .resize(SIDE, SIDE)
+    .flatten({ background: 'white' })
+    .jpeg()
+    .toBuffer();
+}
+
+/** Each photo has a random address of its own, which stops working when it is replaced. */
+const keepPhoto = (context, me, jpeg) =>
+  ownAccountTransaction(context, me, async (tx, agent) => {
+    const photoId = jpeg && randomToken();
+    await tx.agentPhotos.removeOf(agent.id);
+    if (jpeg) await tx.agentPhotos.add(photoId, agent.id, jpeg);
+    return tx.agents.view(await saveAgent(tx, agent, { photoId }));
+  });
+
+export async function setPhoto(context, me, bytes) {
+  const jpeg = await asPortrait(bytes).catch(() => {
+    throw invalid('photo_unreadable');
+  });
+  return keepPhoto(context, me, jpeg);
+}
+
+export const removePhoto = (context, me) => keepPhoto(context, me, null);
+
+export const photoById = async ({ store }, id) =>
+  found(await store.installation().agentPhotos.jpeg(id));

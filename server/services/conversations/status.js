@@ -1,0 +1,85 @@
+import { shelfOf } from '../../../rules/conversations.js';
+import { conflict, found, invalid } from '../../core/errors.js';
+import { isoTime } from '../../repositories/rows.js';
+import { assign, findOwner, releaseIfAbsent } from './assignment.js';
+import { recordActivity } from './activity.js';
+
+const DUE_AT_ONCE = 100;
+
+export const NOT_SNOOZED_OR_SPAM = { spam: 0, snoozed: 0, snoozedUntil: null };
+
+/** What a request changes and the history line that says so, or null if it changes nothing. */
+function moveFor(conversation, { status, snooze, spam }, now) {
+  if (snooze) {
+    const snoozedUntil = snooze.until && Date.parse(snooze.until);
+    if (snoozedUntil !== null && snoozedUntil <= now) throw invalid('snooze_in_past');
+    if (conversation.snoozed && conversation.snoozedUntil === snoozedUntil) return null;
+    return {
+      activity: { type: 'snoozed', until: isoTime(snoozedUntil) },
+      changes: { status: 'pending', snoozed: 1, snoozedUntil },
+    };
+  }
+  if (spam !== undefined) {
+    if (spam === Boolean(conversation.spam)) return null;
+    const silenced = { status: 'closed', spam: 1, unreadCount: 0, readSeq: conversation.lastSeq };
+    return { activity: { type: 'spam', spam }, changes: spam ? silenced : { status: 'open' } };
+  }
+  // Closing spam again must not let it back in.
+  if (!status || status === (conversation.spam ? 'closed' : shelfOf(conversation))) return null;
+  return { activity: { type: 'status', status }, changes: { status } };
+}
+
+async function shelve(tx, agent, conversation, input) {
+  const move = moveFor(conversation, input, tx.now);
+  if (!move) return conversation;
+
+  const hidesChat = input.status === 'closed' || input.snooze;
+  const seenSeq = Math.min(input.seenSeq ?? Infinity, conversation.lastSeq);
+  if (hidesChat && (await tx.messages.countReceivedAfter(conversation.id, seenSeq)) > 0) {
+    throw conflict('customer_wrote');
+  }
+
+  const isClosing = move.changes.status === 'closed';
+  const moved = await recordActivity(tx, conversation, agent.id, move.activity, {
+    ...NOT_SNOOZED_OR_SPAM,
+    ...move.changes,
+    ...(isClosing && { waitingSince: null }),
+  });
+  return isClosing ? moved : releaseIfAbsent(tx, moved, { orAway: false });
+}
+
+/** Changes a chat's owner, its status, or both; if either is refused, nothing changes. */
+export function updateConversation({ store }, agent, id, input) {
+  return store.transaction(agent.orgId, async (tx) => {
+    let conversation = found(await tx.conversations.get(id));
+    if (input.assigneeId !== undefined) {
+      conversation = await assign(tx, agent, conversation, input);
+    }
+    return tx.conversations.view(await shelve(tx, agent, conversation, input));
+  });
+}
+
+/** The changes that make a chat's newest customer message unread again. */
+export async function unreadAgain({ messages }, conversation) {
+  if (conversation.unreadCount > 0) return null;
+  const newest = await messages.newestReceived(conversation.id);
+  return newest ? { unreadCount: 1, readSeq: newest.seq - 1 } : null;
+}
+
+async function wake(tx, id) {
+  const conversation = await tx.conversations.get(id);
+  // Another process, an agent or the customer may have got there first.
+  if ((conversation.snoozedUntil ?? Infinity) > tx.now) return;
+  const changes = {
+    ...NOT_SNOOZED_OR_SPAM,
+    status: 'open',
+    ...(await unreadAgain(tx, conversation)),
+  };
+  await findOwner(tx, await recordActivity(tx, conversation, null, { type: 'woke' }, changes));
+}
+
+/** Opens the chats whose snooze has ended, unread so that somebody looks. */
+export async function wakeSnoozed({ store }) {
+  const due = await store.installation().snoozes.due(DUE_AT_ONCE);
+  await Promise.all(due.map(({ id, orgId }) => store.transaction(orgId, (tx) => wake(tx, id))));
+}

@@ -1,0 +1,61 @@
+import { PREVIEW_LENGTH } from '../../../rules/messages.js';
+import { firstCodePoints } from '../../../rules/text.js';
+import { fromJson } from '../../repositories/rows.js';
+
+function typeOf({ text, attachments, content, referral, deletedAt }) {
+  if (deletedAt) return 'deleted';
+  const type = fromJson(attachments)?.[0]?.type ?? fromJson(content)?.type;
+  return type ?? (referral && !text ? 'referral' : null);
+}
+
+/** A stored message in brief, for its conversation's row and for whatever quotes it. */
+const previewText = (message) => ({
+  text: firstCodePoints(message.text, PREVIEW_LENGTH),
+  type: typeOf(message),
+});
+
+export function previewOf(message) {
+  const { text, type } = previewText(message);
+  return { lastMessagePreview: text, lastMessageType: type };
+}
+
+/** The stored fields by which a message quotes `quoted`. */
+export const quoteOf = (quoted) => ({
+  quoteId: quoted.id,
+  quote: JSON.stringify({ id: quoted.id, direction: quoted.direction, ...previewText(quoted) }),
+});
+
+/** Saves changes to a conversation and tells the team. */
+export async function saveConversation({ conversations, events }, conversation, changes) {
+  const changed = await conversations.update(conversation, changes);
+  events.add('conversation.updated', conversations.view(changed));
+  return changed;
+}
+
+/** Saves changes to a message and tells the team. */
+export async function saveMessage({ messages, events }, message, changes) {
+  const changed = await messages.update(message, changes);
+  events.add('message.state', messages.view(changed));
+  return changed;
+}
+
+/**
+ * Puts a message at the end of a conversation, with the `effects` it has on that conversation.
+ * The row is announced first, so a device always knows the conversation of a message it is sent.
+ */
+export async function appendMessage(tx, conversation, fields, effects = {}) {
+  const seq = conversation.lastSeq + 1;
+  const message = await tx.messages.add({ conversationId: conversation.id, seq, ...fields });
+  const shownInRow = message.kind === 'message' && {
+    lastMessageAt: tx.now,
+    ...previewOf(message),
+  };
+
+  const changed = await saveConversation(tx, conversation, {
+    lastSeq: seq,
+    ...shownInRow,
+    ...effects,
+  });
+  tx.events.add('message.new', tx.messages.view(message));
+  return { message, conversation: changed };
+}

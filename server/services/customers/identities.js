@@ -1,0 +1,96 @@
+import { channels } from '../../channels/index.js';
+import { linkPhone } from './phoneLinks.js';
+import { looksUnnamed, nameCustomer, nameFor } from './names.js';
+import { announce } from '../shared/records.js';
+
+/** Ids that a person has left behind still lead to their chat, but are no longer in its address. */
+const isCurrent = (conversation, id) =>
+  Object.values(JSON.parse(conversation.address)).flat().includes(id);
+
+/** Whether a chat has another id than the sender's surest in that id's place: a second user id. */
+const isAnothers = (conversation, { ids: [surest], address }) =>
+  Object.entries(JSON.parse(conversation.address)).some(
+    ([key, id]) => address[key] === surest && id !== surest,
+  );
+
+/** The conversation with a sender on an account, if there is one, as `byIdentity` gives it. */
+export async function findConversation({ conversations }, account, sender, messageExternalId) {
+  const [surest, ...others] = sender.ids;
+  const known = await conversations.byIdentity(account.id, surest, messageExternalId);
+  if (known) return known;
+  for (const id of others) {
+    const found = await conversations.byIdentity(account.id, id, messageExternalId);
+    // A number that its owner gave up, under a user id we never saw, is somebody else now.
+    if (found && isCurrent(found, id) && !isAnothers(found, sender)) return found;
+  }
+  return undefined;
+}
+
+async function addCustomer(tx, account, sender) {
+  const customer = await tx.customers.add({
+    ...nameFor(account.kind, sender),
+    phoneE164: sender.phone ?? null,
+    source: account.kind,
+  });
+  announce(tx, 'customer', customer);
+  return customer;
+}
+
+export async function addConversation(tx, account, customer, { ids, address }) {
+  const conversation = await tx.conversations.add({ account, customer, address });
+  await tx.identities.claim(conversation, ids);
+  return conversation;
+}
+
+/** Replies in the chat of a number's former owner must not go to its new one. */
+async function takeFromFormerOwner({ conversations }, account, id) {
+  const former = await conversations.byIdentity(account.id, id);
+  if (!former) return;
+  const kept = Object.entries(JSON.parse(former.address)).filter(([, existing]) => existing !== id);
+  await conversations.update(former, { address: JSON.stringify(Object.fromEntries(kept)) });
+}
+
+/** Makes the one lasting conversation with a new sender, and their customer if that is new too. */
+export async function createFromSender(tx, account, sender) {
+  for (const id of sender.ids.slice(1)) await takeFromFormerOwner(tx, account, id);
+  const known = sender.phone && (await tx.customers.byPhone(sender.phone));
+  const customer = known || (await addCustomer(tx, account, sender));
+  const conversation = await addConversation(tx, account, customer, sender);
+  if (channels[account.kind].nameOf)
+    await tx.lookups.add(conversation, 'name', { replacing: customer.name });
+  return conversation;
+}
+
+async function readdress(tx, conversation, sender, address, formerPhone) {
+  await tx.identities.add(conversation, sender.ids);
+  await tx.conversations.update(conversation, { address: JSON.stringify(address) });
+  if (sender.phone) await linkPhone(tx, conversation, sender.phone, formerPhone);
+}
+
+async function usesFormerIds({ conversations }, conversation, [surest]) {
+  if (isCurrent(conversation, surest)) return false;
+  return Boolean(await conversations.byIdentity(conversation.accountId, surest));
+}
+
+/** Keeps what a message newly tells of its sender. Gives the conversation as it then stands. */
+export async function learnAboutSender(tx, conversation, sender, ownPhone) {
+  const stored = JSON.parse(conversation.address);
+  const news = Object.entries(sender.address).filter(([key, id]) => id && stored[key] !== id);
+  const isNamed = sender.name && looksUnnamed(conversation);
+  if (news.length === 0 && !isNamed && !ownPhone) return conversation;
+
+  if (isNamed) await nameCustomer(tx, conversation.customerId, sender.name);
+  if (news.length > 0 && !(await usesFormerIds(tx, conversation, sender.ids)))
+    await readdress(tx, conversation, sender, { ...stored, ...Object.fromEntries(news) });
+  // Each step can merge the customer away, so the next starts from what is stored.
+  const latest = () => tx.conversations.get(conversation.id);
+  if (ownPhone) await linkPhone(tx, await latest(), ownPhone);
+  return latest();
+}
+
+/** Follows a customer to a new number or user id, in the same conversation. */
+export async function followNewIds(tx, account, { customer: former, successor }) {
+  const conversation = await findConversation(tx, account, former);
+  if (!conversation || !former.ids.some((id) => isCurrent(conversation, id))) return;
+  await readdress(tx, conversation, successor, successor.address, former.phone);
+}

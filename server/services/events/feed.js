@@ -1,0 +1,108 @@
+import { eventsAfter, frameOf, latestCursor } from './eventLog.js';
+
+const PAGE = 200;
+const POLL_MS = 250;
+
+/**
+ * Follows the event log for this process's sockets. A signal or the poll only says "look now", so a
+ * lost one costs time and never an event.
+ */
+export function createFeed(context) {
+  const { store, signals, log } = context;
+  const rooms = new Map();
+
+  function handOut(followers, events) {
+    const framed = events.map((event) => ({ ...event, frame: Buffer.from(frameOf(event)) }));
+    for (const follower of followers) {
+      const isAllNew = framed[0]?.cursor > follower.cursor;
+      const unseen = isAllNew ? framed : framed.filter((event) => event.cursor > follower.cursor);
+      if (unseen.length === 0) continue;
+      if (unseen[0].cursor > follower.cursor + 1) {
+        follower.onGap();
+        continue;
+      }
+      follower.cursor = unseen.at(-1).cursor;
+      follower.onEvents(unseen);
+    }
+  }
+
+  async function readLog(orgId) {
+    const room = rooms.get(orgId);
+    if (!room) return;
+    room.isBehind = true;
+    if (room.isReading) return;
+
+    room.isReading = true;
+    try {
+      while (room.isBehind) {
+        room.isBehind = false;
+        const events = await store.read(orgId).events.after(room.cursor, PAGE);
+        room.cursor = events.at(-1)?.cursor ?? room.cursor;
+        room.isBehind ||= events.length === PAGE;
+        handOut(room.followers, events);
+      }
+    } catch (err) {
+      log.warn({ err }, 'could not read the event log');
+    } finally {
+      room.isReading = false;
+    }
+  }
+
+  async function poll() {
+    if (rooms.size === 0) return;
+    for (const { id, cursor } of await store.installation().organizations.cursors()) {
+      if (cursor > rooms.get(id)?.cursor) readLog(id);
+    }
+  }
+
+  /** Replays the log until the follower is level with the room, which it can then join. */
+  async function catchUp(orgId, follower, maxEvents) {
+    let isLevel = false;
+    while (!isLevel && follower.isOpen()) {
+      const events = await eventsAfter(context, orgId, { since: follower.cursor, maxEvents }, PAGE);
+      if (events) {
+        handOut([follower], events);
+        await follower.drained();
+      } else {
+        follower.cursor = await latestCursor(context, orgId);
+        follower.onReset();
+      }
+      isLevel = (events?.length ?? 0) < PAGE && follower.cursor >= (rooms.get(orgId)?.cursor ?? 0);
+      if (isLevel && follower.isOpen()) join(orgId, follower);
+    }
+  }
+
+  function join(orgId, follower) {
+    if (!rooms.has(orgId)) rooms.set(orgId, { cursor: follower.cursor, followers: new Set() });
+    rooms.get(orgId).followers.add(follower);
+    follower.onReady(follower.cursor);
+    readLog(orgId);
+  }
+
+  signals.subscribe('events', readLog);
+  const timer = setInterval(
+    () => poll().catch((err) => log.debug({ err }, 'could not poll')),
+    POLL_MS,
+  );
+
+  return {
+    /**
+     * Hands `follower` every event after `since`, or from now on without it, once and in order. It
+     * has `onEvents(events)`, `onReset()`, `onReady(cursor)`, `onGap()`, `isOpen()` and `drained()`.
+     */
+    async follow(orgId, { since, maxEvents }, follower) {
+      follower.cursor = since ?? (await latestCursor(context, orgId));
+      await catchUp(orgId, follower, maxEvents);
+    },
+
+    leave(orgId, follower) {
+      const room = rooms.get(orgId);
+      if (room?.followers.delete(follower) && room.followers.size === 0) rooms.delete(orgId);
+    },
+
+    stop() {
+      clearInterval(timer);
+      rooms.clear();
+    },
+  };
+}

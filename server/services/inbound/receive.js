@@ -1,0 +1,56 @@
+import { withoutAgentMessages } from '../notifications/telegramLinks.js';
+import { amend, applyEarlyAmendments, fillPlaceholder } from '../messages/edits.js';
+import {
+  findConversation,
+  followNewIds,
+  learnAboutSender,
+  createFromSender,
+} from '../customers/identities.js';
+import { incomingFields, timeOf, windowAfter } from '../messages/fromPlatform.js';
+import { applyEcho, applyReceipt, referencedConversation } from '../outbound/receipts.js';
+import { saveConversation } from '../conversations/timeline.js';
+import { appendFromCustomer } from '../conversations/waitingState.js';
+
+async function storeMessage(tx, account, known, item) {
+  if (known?.knownMessageId)
+    return fillPlaceholder(tx, known, await tx.messages.get(known.knownMessageId), item);
+
+  const met = known ?? (await createFromSender(tx, account, item.customer));
+  const conversation = await learnAboutSender(tx, met, item.customer, item.ownPhone);
+  const fields = await incomingFields(tx, conversation, item);
+  if (item.kind === 'edit') fields.editedAt = fields.createdAt;
+  const window = windowAfter(account, conversation, fields.createdAt);
+  await appendFromCustomer(tx, conversation, fields, window);
+  await applyEarlyAmendments(tx, conversation, item.externalId);
+}
+
+async function storeReaction(tx, account, conversation, item) {
+  await amend(tx, conversation, item);
+  // Only Messenger says that a reaction opens the reply window.
+  if (account.kind === 'messenger' && item.emojis.length > 0)
+    await saveConversation(tx, conversation, windowAfter(account, conversation, timeOf(tx, item)));
+}
+
+async function storeItem(tx, account, item) {
+  if (item.kind === 'newIds') return followNewIds(tx, account, item);
+  const known = await findConversation(tx, account, item.customer, item.externalId);
+  // An edit from a stranger is all that we have of their first message.
+  const isFirstWord = !known && item.kind === 'edit' && !item.isEcho;
+  if (item.kind === 'message' || isFirstWord) return storeMessage(tx, account, known, item);
+  if (item.kind === 'echo')
+    return applyEcho(tx, known ?? (await createFromSender(tx, account, item.customer)), item);
+
+  const conversation = (await referencedConversation(tx, account, item)) ?? known;
+  if (!conversation) return;
+  if (item.kind === 'receipt') return applyReceipt(tx, conversation, item);
+  if (item.kind === 'reaction') return storeReaction(tx, account, conversation, item);
+  return amend(tx, conversation, item);
+}
+
+/** Stores a channel's items in one transaction. One that was stored before changes nothing. */
+export async function receive(context, account, items) {
+  const fromCustomers = await withoutAgentMessages(context, account, items);
+  await context.store.transaction(account.orgId, async (tx) => {
+    for (const item of fromCustomers) await storeItem(tx, account, item);
+  });
+}

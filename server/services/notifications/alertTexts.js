@@ -1,0 +1,33 @@
+import { channelLimits } from '../../../rules/channels.js';
+
+// No alert quotes a customer, not even their name: it would leave the shop, and it could be a link.
+const texts = {
+  en: {
+    mine: 'A customer is waiting for you on {{channel}}.',
+    unassigned: 'A customer is waiting on {{channel}}, and nobody has taken the chat.',
+    assigned: 'A {{channel}} chat was assigned to you.',
+    handover: "A colleague's chats were moved to you.",
+    mention: 'You were mentioned in a {{channel}} chat.',
+    reminder: 'A task of yours is due.',
+    linked: 'Alerts are on. You will be told here when you miss a notification in Team Inbox.',
+    badCode: 'That code is wrong or has expired. Get a new one in Team Inbox, under Settings.',
+    alertsOnly: 'This chat only carries your alerts. Answer customers in Team Inbox.',
+  },
+  vi: {
+    mine: 'Có khách đang chờ bạn trên {{channel}}.',
+    unassigned: 'Có khách đang chờ trên {{channel}} và chưa ai nhận cuộc trò chuyện.',
+    assigned: 'Bạn vừa được giao một cuộc trò chuyện {{channel}}.',
+    handover: 'Các cuộc trò chuyện của một đồng nghiệp vừa được chuyển cho bạn.',
+    mention: 'Bạn được nhắc đến trong một cuộc trò chuyện {{channel}}.',
+    reminder: 'Một công việc của bạn đã đến hạn.',
+    linked: 'Đã bật cảnh báo. Khi bạn lỡ thông báo trong Team Inbox, tin sẽ được gửi vào đây.',
+    badCode: 'Mã không đúng hoặc đã hết hạn. Hãy lấy mã mới trong phần Cài đặt của Team Inbox.',
+    alertsOnly:
+      'Cuộc trò chuyện này chỉ dùng để nhận cảnh báo. Hãy trả lời khách trong Team Inbox.',
+  },
+};
+
+export const alertLanguages = Object.keys(texts);
+
+export const alertText = (language, name, channel) =>
+  texts[language][name].replace('{{channel}}', channelLimits[channel]?.label);

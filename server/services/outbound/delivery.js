@@ -1,0 +1,151 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { RetryableError, PlatformRejection } from '../../channels/outcomes.js';
+import { conflict, found } from '../../core/errors.js';
+import {
+  failed,
+  markSentLate,
+  isOutcomeUnknown,
+  markTaken,
+  nextPart,
+  NOT_FAILED,
+  partsOf,
+} from './messageParts.js';
+import { callPlatform, longestCallMs } from './sendToPlatform.js';
+import { reopenAfterFailure, endWait, failMessage } from './failures.js';
+import { applyEcho, applyReceipt } from './receipts.js';
+import { saveMessage } from '../conversations/timeline.js';
+
+const BACK_OFF_MS = [1000, 4000, 16_000, 60_000];
+const LONGEST_WAIT_MS = 5 * 60_000;
+// Time to record the outcome after the platform's own timeout has passed.
+const LEASE_MARGIN_MS = 5000;
+const RECORD_AGAIN_MS = [100, 500, 2000, 5000, 15_000];
+
+/** Takes the lease before the call, so that a crash in mid-call is never mistaken for no call. */
+const begin = ({ store, settings }, due) =>
+  store.transaction(
+    due.orgId,
+    async ({ deliveries, messages, conversations, channelAccounts, now }) => {
+      const message = await messages.get(due.messageId);
+      const conversation = await conversations.get(due.conversationId);
+      const part = message ? nextPart(message, conversation.channel) : -1;
+      if (part === -1) return null;
+
+      const callMs = longestCallMs(settings, partsOf(message, conversation.channel)[part]);
+      const delivery = await deliveries.lease(due, callMs + LEASE_MARGIN_MS);
+      return (
+        delivery && {
+          delivery,
+          message,
+          conversation,
+          part,
+          startedAt: now,
+          account: await channelAccounts.get(due.accountId),
+          quoted: message.quoteId && (await messages.get(message.quoteId)),
+        }
+      );
+    },
+  );
+
+async function applyHeld(tx, { held, conversationId }) {
+  for (const item of held) {
+    const apply = item.kind === 'echo' ? applyEcho : applyReceipt;
+    await apply(tx, await tx.conversations.get(conversationId), item);
+  }
+}
+
+/** What came during the call may already settle the outcome, so the team is told only after that. */
+async function recordUnknownOutcome(tx, ended, sentAt) {
+  const { messages, events } = tx;
+  await messages.update({ id: ended.messageId }, { ...failed('outcome_unknown'), sentAt });
+  await applyHeld(tx, ended);
+  const message = await messages.get(ended.messageId);
+  if (!isOutcomeUnknown(message)) return;
+  events.add('message.state', messages.view(message));
+  await reopenAfterFailure(tx, message);
+}
+
+function tryLater(tx, ended, message, { retryAfterMs }) {
+  const backOffMs = BACK_OFF_MS[ended.tries - 1];
+  return backOffMs === undefined || retryAfterMs > LONGEST_WAIT_MS
+    ? failMessage(tx, message, failed('platform_unreachable'))
+    : tx.deliveries.resume(ended, { tries: ended.tries, afterMs: retryAfterMs ?? backOffMs });
+}
+
+/** An answer that comes after the call was given up for lost still counts, unless Retry was faster. */
+async function recordLate(tx, { conversation, part, message: called }, { taken, error }) {
+  const message = await tx.messages.get(called.id);
+  if (!isOutcomeUnknown(message) || message.attempt !== called.attempt) return;
+  if (taken) await markSentLate(tx, conversation, message, part, taken.externalId);
+  else if (error instanceof PlatformRejection)
+    await failMessage(tx, message, failed('refused', error.message));
+}
+
+async function record(tx, call, outcome) {
+  const { taken, error } = outcome;
+  const ended = await tx.deliveries.end(call.delivery);
+  if (!ended) return recordLate(tx, call, outcome);
+
+  const message = await tx.messages.get(ended.messageId);
+  if (taken) {
+    const { conversation, part, startedAt: sentAt } = call;
+    const { state } = await markTaken(tx, conversation, message, part, { ...taken, sentAt });
+    if (state === 'sending') await tx.deliveries.resume(ended, { tries: 0, afterMs: 0 });
+  } else if (error instanceof PlatformRejection) {
+    await failMessage(tx, message, failed('refused', error.message));
+  } else if (error instanceof RetryableError) {
+    await tryLater(tx, ended, message, error);
+  } else {
+    return recordUnknownOutcome(tx, ended, call.startedAt);
+  }
+  await applyHeld(tx, ended);
+}
+
+/** Makes one call to the platform. It is tried again only if it certainly did not take the message. */
+export async function deliver(context, due) {
+  const call = await begin(context, due);
+  if (!call) return;
+
+  const outcome = await callPlatform(context, call).then(
+    (taken) => ({ taken }),
+    (error) => ({ error }),
+  );
+  const { error: err } = outcome;
+  if (err && !(err instanceof PlatformRejection || err instanceof RetryableError))
+    context.log.warn({ err, messageId: due.messageId }, 'a send has no known outcome');
+
+  // What the platform answered cannot be asked for again, so one failed write must not lose it.
+  const store = () => context.store.transaction(due.orgId, (tx) => record(tx, call, outcome));
+  await RECORD_AGAIN_MS.reduce(
+    (stored, waitMs) => stored.catch(() => sleep(waitMs).then(store)),
+    store(),
+  );
+}
+
+export const dueDeliveries = ({ store }, busyAccountIds, limit) =>
+  store.installation().deliveries.due(busyAccountIds, limit);
+
+export async function failAbandonedDeliveries({ store }) {
+  const giveUp = (delivery) =>
+    store.transaction(delivery.orgId, async (tx) => {
+      const ended = await tx.deliveries.end(delivery);
+      if (ended) await recordUnknownOutcome(tx, ended, ended.runAt);
+    });
+  await Promise.all((await store.installation().deliveries.abandoned(500)).map(giveUp));
+}
+
+/** Sends a failed message again, as the same message. A second tap while it goes changes nothing. */
+export function retryMessage({ store }, agent, messageId) {
+  return store.transaction(agent.orgId, async (tx) => {
+    const { messages, conversations, deliveries } = tx;
+    const message = found(await messages.get(messageId));
+    if (message.state === 'sending') return messages.view(message);
+    if (message.state !== 'failed') throw conflict('not_failed');
+
+    await deliveries.add(await conversations.get(message.conversationId), message.id);
+    const again = { ...NOT_FAILED, state: 'sending', attempt: message.attempt + 1 };
+    const sending = await saveMessage(tx, message, again);
+    await endWait(tx, sending);
+    return messages.view(sending);
+  });
+}

@@ -1,0 +1,48 @@
+import { conflict, found } from '../../core/errors.js';
+import { appendNote } from '../conversations/notes.js';
+import { composeOutgoing } from './compose.js';
+import { learnTemplate } from './templates.js';
+import { appendAnswer } from '../conversations/waitingState.js';
+
+/** Holds a reply that a colleague has overtaken since the last message its sender saw. */
+async function checkNotAnswered({ messages }, agent, conversation, seenSeq) {
+  if ((seenSeq ?? Infinity) >= conversation.lastSeq) return;
+  const answer = await messages.othersReplyAfter(conversation.id, seenSeq, agent.id);
+  if (answer) throw conflict('answered_meanwhile', { sentBy: answer.sentBy });
+}
+
+/**
+ * Stores a reply with its delivery and gives an unassigned chat to the replier. A `clientId` that
+ * is already known gets the first result, so a device can resend as often as it needs to.
+ */
+export async function storeReply(tx, agent, conversationId, input) {
+  const { conversations, messages, deliveries } = tx;
+  const conversation = found(await conversations.get(conversationId));
+  const known = await messages.byClientId(conversationId, input.clientId);
+  if (known) return { message: messages.view(known), isNew: false };
+
+  if (input.kind === 'note') {
+    const { message } = await appendNote(tx, conversation, agent, input);
+    return { message: messages.view(message), isNew: true };
+  }
+
+  await checkNotAnswered(tx, agent, conversation, input.seenSeq);
+  const fields = await composeOutgoing(tx, conversation, input);
+  const { message } = await appendAnswer(
+    tx,
+    conversation,
+    { ...fields, clientId: input.clientId, sentBy: agent.id, state: 'sending' },
+    { assigneeId: conversation.assigneeId ?? agent.id },
+  );
+  await deliveries.add(conversation, message.id);
+  return { message: messages.view(message), isNew: true };
+}
+
+export async function reply(context, agent, conversationId, input) {
+  const { store } = context;
+  if (input.template) {
+    const { accountId } = found(await store.read(agent.orgId).conversations.get(conversationId));
+    await learnTemplate(context, agent, accountId, input.template);
+  }
+  return store.transaction(agent.orgId, (tx) => storeReply(tx, agent, conversationId, input));
+}

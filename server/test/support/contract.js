@@ -1,0 +1,27 @@
+// Loaded before every server test: holds each answer against its route's response schema.
+import { subscribe } from 'node:diagnostics_channel';
+import { afterEach, expect } from 'vitest';
+import * as z from 'zod';
+
+const breaches = [];
+
+function breachOf({ routeOptions }, reply, payload) {
+  const declared = routeOptions.schema?.response;
+  if (!declared || reply.statusCode >= 300 || reply.statusCode === 206) return null;
+  const schema = declared[reply.statusCode];
+  if (!schema) return `status ${reply.statusCode} is not declared`;
+  const isJson = reply.getHeader('content-type')?.startsWith('application/json');
+  const { error } = schema.safeParse(isJson ? JSON.parse(payload) : undefined);
+  return error && z.prettifyError(error);
+}
+
+subscribe('fastify.initialization', ({ fastify }) =>
+  fastify.addHook('onSend', (request, reply, payload, done) => {
+    const hasReader = request.method !== 'HEAD' && !request.socket.destroyed;
+    const breach = hasReader && breachOf(request, reply, payload);
+    if (breach) breaches.push(`${request.method} ${request.routeOptions.url}: ${breach}`);
+    done();
+  }),
+);
+
+afterEach(() => expect([...new Set(breaches.splice(0))], 'answers off their schema').toEqual([]));

@@ -47,7 +47,7 @@ test.each(['messenger', 'whatsapp', 'tiktok'])(
     const other = await shop.addShop('orchid');
     const forOrchid = other.customer(kind).compose('Signed by the wrong app');
 
-    expect(await post(shop.atPlatform(kind), forOrchid)).toBe(200);
+    expect(await post(shop.simulator.world, shop.atPlatform(kind), forOrchid)).toBe(200);
     expect(await other.mai.inbox()).toEqual([]);
     expect(await shop.mai.inbox()).toEqual([]);
   },

@@ -64,7 +64,11 @@ test('a stop finishes a frame whose socket has closed', async () => {
 test('a socket that is opened during a stop does not hold it up', async () => {
   const shop = await openShop();
   const held = gate();
-  vi.spyOn(shop.server.context.store, 'transaction').mockImplementationOnce(() => held.wait());
+  const { store } = shop.server.context;
+  const { transaction } = store;
+  vi.spyOn(store, 'transaction').mockImplementationOnce((...given) =>
+    held.wait().then(() => transaction(...given)),
+  );
   const renaming = shop.mai.patch('/me', { displayName: 'Mai Nguyễn' });
   await held.reached;
 

@@ -28,7 +28,12 @@ test('the same webhook, phone, take and cancel at both processes each count once
 
   for (let round = 0; round < 10; round += 1) {
     const body = customer('whatsapp', { name: `Lina ${round}` }).compose('Hello');
-    expect(await Promise.all([post(account, body), post(accountThere, body)])).toEqual([200, 200]);
+    expect(
+      await Promise.all([
+        post(simulator.world, account, body),
+        post(simulator.world, accountThere, body),
+      ]),
+    ).toEqual([200, 200]);
     const inbox = await mai.inbox();
     expect(inbox).toHaveLength(round + 1);
     expect(inbox[0].unreadCount).toBe(1);

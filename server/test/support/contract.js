@@ -17,8 +17,7 @@ function breachOf({ routeOptions }, reply, payload) {
 
 subscribe('fastify.initialization', ({ fastify }) =>
   fastify.addHook('onSend', (request, reply, payload, done) => {
-    const hasReader = request.method !== 'HEAD' && !request.socket.destroyed;
-    const breach = hasReader && breachOf(request, reply, payload);
+    const breach = request.method !== 'HEAD' && breachOf(request, reply, payload);
     if (breach) breaches.push(`${request.method} ${request.routeOptions.url}: ${breach}`);
     done();
   }),

@@ -2,7 +2,7 @@ import { api } from '../api';
 import { frameAction } from '../serverFrames';
 
 export const {
-  useChangeNotificationsMutation,
+  useSaveNotificationsMutation,
   useTelegramAlertsQuery,
   useAlertCodeMutation,
   useUnlinkAlertsMutation,

@@ -12,7 +12,7 @@ import Card from '../../components/Card';
 import InlineError from '../../components/shared/InlineError';
 import { SwitchRow } from '../../components/Row';
 import { selectIsOffline } from '../../redux/connection';
-import { useChangeNotificationsMutation } from '../../redux/endpoints/notifications';
+import { useSaveNotificationsMutation } from '../../redux/endpoints/notifications';
 import { selectMe } from '../../redux/session';
 import PermissionBanner from './PermissionBanner';
 import StayConnectedRows from './StayConnectedRows';
@@ -33,7 +33,7 @@ export default function NotificationCards() {
   const { t } = useTranslation();
   const me = useSelector(selectMe);
   const isOffline = useSelector(selectIsOffline);
-  const [change, { isLoading, originalArgs, error }] = useChangeNotificationsMutation();
+  const [change, { isLoading, originalArgs, error }] = useSaveNotificationsMutation();
   if (!me) return null;
 
   const values = {

@@ -2,6 +2,7 @@ import { channelErrors } from './channels.js';
 import { conversationErrors } from './conversations.js';
 import { customerErrors } from './customers.js';
 import { generalErrors } from './general.js';
+import { inboxSettingsErrors } from './inboxSettings.js';
 import { messageErrors } from './messages.js';
 import { notificationErrors } from './notifications.js';
 import { signInErrors } from './signIn.js';
@@ -11,6 +12,7 @@ export const errorTexts = {
   ...generalErrors,
   ...signInErrors,
   ...conversationErrors,
+  ...inboxSettingsErrors,
   ...channelErrors,
   ...messageErrors,
   ...customerErrors,

@@ -1,6 +1,6 @@
-import * as z from 'zod';
+import { inboxSettingsChanges } from '../../../rules/inboxSettings.js';
 import { getInboxSettings, setInboxSettings } from '../../services/conversations/inboxSettings.js';
-import { inboxSettingsSchema } from '../responses/conversations.js';
+import { inboxSettingsSchema } from '../responses/inboxSettings.js';
 import { ok } from '../responses/fields.js';
 
 export default function inboxSettingsRoutes(app, context) {
@@ -10,7 +10,7 @@ export default function inboxSettingsRoutes(app, context) {
 
   app.put(
     '/inbox-settings',
-    { schema: { body: z.object({ roundRobin: z.boolean() }), response: ok(inboxSettingsSchema) } },
+    { schema: { body: inboxSettingsChanges, response: ok(inboxSettingsSchema) } },
     ({ agent, body }) => setInboxSettings(context, agent, body),
   );
 }

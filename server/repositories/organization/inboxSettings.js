@@ -1,19 +1,21 @@
-export default function inboxSettings({ db, orgId }) {
-  return {
-    async get() {
-      const { roundRobin } = await db
-        .selectFrom('organizations')
-        .select('roundRobin')
-        .where('id', '=', orgId)
-        .executeTakeFirstOrThrow();
-      return { roundRobin: Boolean(roundRobin) };
-    },
+import { defaultInboxSettings } from '../../../rules/inboxSettings.js';
+import { fromJson } from '../rows.js';
 
-    set: ({ roundRobin }) =>
-      db
-        .updateTable('organizations')
-        .set({ roundRobin: Number(roundRobin) })
-        .where('id', '=', orgId)
-        .execute(),
+/** The settings in an organization's row. */
+export const inboxSettingsOf = (organization) => ({
+  ...defaultInboxSettings,
+  ...fromJson(organization.inboxSettings),
+  roundRobin: Boolean(organization.roundRobin),
+});
+
+export default function inboxSettings(scope) {
+  return {
+    get: async () => inboxSettingsOf(await scope.organization.get()),
+
+    set: ({ roundRobin, ...rest }) =>
+      scope.organization.update({
+        roundRobin: Number(roundRobin),
+        inboxSettings: JSON.stringify(rest),
+      }),
   };
 }

@@ -2,6 +2,7 @@ import channels from './channels';
 import conversations from './conversations';
 import customers from './customers';
 import general from './general';
+import inboxSettings from './inboxSettings';
 import messages from './messages';
 import notifications from './notifications';
 import signIn from './signIn';
@@ -10,6 +11,7 @@ export const errors = {
   ...general,
   ...signIn,
   ...conversations,
+  ...inboxSettings,
   ...channels,
   ...messages,
   ...customers,

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { SetupError } from './errors.js';
 
 const seconds = z.coerce.number('must be a number of seconds').positive('must be above zero');
+const port = z.coerce.number('must be a port number').int().min(0).max(65535);
 
 const environment = z.object({
   DATA_DIR: z.string().default('./data'),
@@ -15,7 +16,7 @@ const environment = z.object({
     .regex(/^[0-9a-f]{64}$/i, 'must be 64 hex digits')
     .optional(),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number('must be a port number').int().min(0).max(65535).default(3000),
+  PORT: port.default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) address' }).optional(),
   TRUST_PROXY: z
     .string()
@@ -28,6 +29,11 @@ const environment = z.object({
   PLATFORM_TIMEOUT_SECONDS: seconds.default(20),
   HEARTBEAT_SECONDS: seconds.default(15),
   REQUESTS_PER_MINUTE: z.coerce.number('must be a number').int().positive().default(6000),
+  BACKUP_DIR: z.string().optional(),
+  BACKUP_PASSPHRASE: z.string().optional(),
+  BACKUPS_KEPT: z.coerce.number('must be a number').int().positive('must be above zero').default(7),
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
@@ -57,6 +63,11 @@ export function readSettings(env = process.env) {
     platformTimeoutMs: data.PLATFORM_TIMEOUT_SECONDS * 1000,
     heartbeatMs: data.HEARTBEAT_SECONDS * 1000,
     requestsPerMinute: data.REQUESTS_PER_MINUTE,
+    backupDir: data.BACKUP_DIR && resolve(data.BACKUP_DIR),
+    backupPassphrase: data.BACKUP_PASSPHRASE,
+    backupsKept: data.BACKUPS_KEPT,
+    metricsPort: data.METRICS_PORT,
+    metricsHost: data.METRICS_HOST,
     logLevel: data.LOG_LEVEL,
   };
 }

@@ -56,6 +56,12 @@ export default function customers(scope) {
       await addToCount(-1);
     },
 
+    /** This id and those of the customers who were merged into it. */
+    async idsOf(id) {
+      const merged = db.selectFrom('mergedCustomers').select('id').where('intoId', '=', id);
+      return [id, ...(await merged.execute()).map((row) => row.id)];
+    },
+
     /** From now on `id`, and every id that led to it, leads to `intoId`. */
     async forward(id, intoId) {
       await db.updateTable('mergedCustomers').set({ intoId }).where('intoId', '=', id).execute();

@@ -1,5 +1,8 @@
 import { sql } from 'kysely';
+import { blankAll, subjectOf, withoutMessage } from '../../core/redaction.js';
 import { compiledOnce, firstCompiledOnce, writeCompiledOnce } from '../../db/compiledOnce.js';
+import { redactStored } from '../../db/storedEvents.js';
+import { isoTime } from '../rows.js';
 
 const MAX_PER_INSERT = 16;
 
@@ -11,17 +14,19 @@ const advanceCursor = firstCompiledOnce((db, { orgId, count }) =>
     .returning('cursor'),
 );
 
-const insertEvents = writeCompiledOnce((db, { orgId, createdAt, cursors, types, data, onlyFor }) =>
-  db.insertInto('events').values(
-    cursors.map((cursor, at) => ({
-      orgId,
-      createdAt,
-      cursor,
-      type: types[at],
-      data: data[at],
-      onlyFor: onlyFor[at],
-    })),
-  ),
+const insertEvents = writeCompiledOnce(
+  (db, { orgId, createdAt, cursors, types, data, onlyFor, subjects }) =>
+    db.insertInto('events').values(
+      cursors.map((cursor, at) => ({
+        orgId,
+        createdAt,
+        cursor,
+        type: types[at],
+        data: data[at],
+        onlyFor: onlyFor[at],
+        subjectId: subjects[at],
+      })),
+    ),
 );
 
 const eventsAfter = compiledOnce((db, { orgId, cursor }, limit) =>
@@ -34,8 +39,7 @@ const eventsAfter = compiledOnce((db, { orgId, cursor }, limit) =>
     .limit(sql.lit(limit)),
 );
 
-/** Appends the events of every change in one commit, each with its `orgId`, in their order. */
-export async function appendEvents(db, events) {
+async function insertAll(db, events) {
   for (const orgId of new Set(events.map((event) => event.orgId))) {
     const pending = events.filter((event) => event.orgId === orgId);
     const { cursor: last } = await advanceCursor(db, { orgId, count: pending.length });
@@ -49,21 +53,51 @@ export async function appendEvents(db, events) {
         types: slice.map(({ type }) => type),
         data: slice.map(({ data }) => data),
         onlyFor: slice.map(({ onlyFor }) => onlyFor),
+        subjects: slice.map(({ subjectId }) => subjectId),
       });
     }
   }
 }
 
+/**
+ * Appends the events of every change in one commit, each with its `orgId`, in their order. A
+ * redaction among them acts on all that came before it, in this commit too.
+ */
+export async function appendEvents(db, entries) {
+  let from = 0;
+  for (const [at, entry] of entries.entries()) {
+    if (!entry.redact) continue;
+    await insertAll(db, entries.slice(from, at));
+    await redactStored(db, entry);
+    from = at + 1;
+  }
+  await insertAll(db, entries.slice(from));
+}
+
 export default function events({ db, orgId, now }) {
   const pending = [];
+  const redact = (subjectId, how) => pending.push({ orgId, subjectId, redact: how });
 
   return {
     pending,
 
     /** Appends an event with this change. `onlyFor` keeps it to one agent's devices. */
     add(type, data = {}, { onlyFor = null } = {}) {
-      pending.push({ orgId, type, data: JSON.stringify(data), onlyFor, createdAt: now });
+      const subjectId = subjectOf(type, data);
+      pending.push({ orgId, type, data: JSON.stringify(data), onlyFor, subjectId, createdAt: now });
     },
+
+    /**
+     * Blanks every event so far about these customers (their deals, tasks and orders too) or
+     * conversations (their messages too). Events added after this call stay.
+     */
+    blank(subjectIds) {
+      for (const subjectId of subjectIds) redact(subjectId, blankAll);
+    },
+
+    /** Takes a stored message's words and files out of every event so far. */
+    forgetMessage: (message, deletedAt) =>
+      redact(message.conversationId, withoutMessage({ ...message, deletedAt: isoTime(deletedAt) })),
 
     oldest: (limit) =>
       db

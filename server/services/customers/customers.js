@@ -77,6 +77,7 @@ export function deleteCustomer({ store }, agent, id) {
 
     for (const deal of await deals.ofCustomer(id)) events.add('deal.deleted', { id: deal.id });
     for (const task of await tasks.ofCustomer(id)) events.add('task.deleted', { id: task.id });
+    events.blank(await customers.idsOf(id));
     await customers.remove(id);
     await audit.add('customer.deleted', agent.id, { id });
     events.add('customer.deleted', { id, intoId: null });

@@ -50,7 +50,9 @@ const amendments = {
   async deletion(tx, conversation, message, item) {
     await discardFiles(tx, message);
     const erased = { text: '', content: null, attachments: null, reactions: null };
-    await rewrite(tx, conversation, message, { ...erased, deletedAt: timeOf(tx, item) });
+    const deletedAt = timeOf(tx, item);
+    tx.events.forgetMessage(message, deletedAt);
+    await rewrite(tx, conversation, message, { ...erased, deletedAt });
   },
 
   async reaction(tx, _conversation, message, item) {

@@ -110,6 +110,16 @@ export default defineConfig([
       'no-restricted-syntax': [...phoneRules['no-restricted-syntax'], roleComparison],
     },
   },
+  {
+    files: ['mobile/src/**'],
+    ignores: ['mobile/src/components/Overlay.*.js'],
+    rules: {
+      'react/forbid-elements': [
+        'error',
+        { forbid: [{ element: 'Modal', message: 'use Overlay, which never nests them.' }] },
+      ],
+    },
+  },
   { files: ['rules/permissions.js'], rules: phoneRules },
   { files: ['simulator/**'], rules: { 'import/no-cycle': 'error' } },
   {

@@ -23,7 +23,7 @@ const on = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
-  setupFiles: ['<rootDir>/test/support/nativeModules.js'],
+  setupFiles: ['<rootDir>/test/support/hermes.js', '<rootDir>/test/support/nativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/cleanUp.js'],
   moduleNameMapper: {
     // The preset's fetch is a stub, so axios must use Node's own HTTP.

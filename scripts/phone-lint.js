@@ -1,12 +1,12 @@
-// Lint rules for code that runs on phones. Node and browsers have all of this, so no test misses it.
+// Lint rules for code that runs on phones. The app's tests run without the same things.
 const message = 'Hermes, the engine on phones, lacks this or has only part of it.';
 
-const MISSING_METHODS = [
+export const MISSING_METHODS = [
   ...['toSorted', 'toReversed', 'toSpliced', 'isWellFormed', 'toWellFormed', 'formatRange'],
   ...['formatToParts', 'symmetricDifference', 'isSubsetOf', 'isSupersetOf', 'isDisjointFrom'],
 ];
 
-const MISSING_STATICS = {
+export const MISSING_STATICS = {
   AbortSignal: ['any', 'timeout'],
   Array: ['fromAsync'],
   Map: ['groupBy'],
@@ -22,6 +22,8 @@ const MISSING_GLOBALS = [
   ...['BroadcastChannel', 'crypto', 'document', 'localStorage', 'indexedDB'],
 ];
 
+export const INTL_PARTS = ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'];
+
 const WORDS = '/[A-Za-z]{2}/';
 const TEXT_PROPS =
   '/^(aria-label|alt|detail|hint|label|subtitle|text|title|\\w+Label|accessibilityHint)$/';
@@ -30,7 +32,7 @@ export const phoneRules = {
   'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message }))],
   'no-restricted-properties': [
     'error',
-    { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'], message },
+    { object: 'Intl', allowProperties: INTL_PARTS, message },
     ...MISSING_METHODS.map((property) => ({ property, message })),
     ...Object.entries(MISSING_STATICS).flatMap(([object, properties]) =>
       properties.map((property) => ({ object, property, message })),
@@ -43,6 +45,11 @@ export const phoneRules = {
       // Iterator helpers, as in `map.values().filter(…)`.
       selector:
         'CallExpression > MemberExpression[property.name!="next"] > CallExpression.object[arguments.length=0][callee.property.name=/^(keys|values|entries)$/]',
+      message,
+    },
+    {
+      selector:
+        'CallExpression > MemberExpression[property.name!="next"] > CallExpression.object[callee.property.name="matchAll"]',
       message,
     },
     {

@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { languages } from '../src/i18n';
 
 /** Each key with its slots. Vietnamese has no singular, so plural endings are left aside. */
@@ -9,4 +10,20 @@ const keysOf = (texts, path = '') =>
 
 test('English and Vietnamese have the same keys and slots', () => {
   expect(keysOf(languages.vi).sort()).toEqual(keysOf(languages.en).sort());
+});
+
+const singulars = (texts, path = '') =>
+  Object.entries(texts).flatMap(([key, value]) => {
+    if (typeof value !== 'string') return singulars(value, `${path}${key}.`);
+    return key.endsWith('_one') ? path + key.slice(0, -'_one'.length) : [];
+  });
+
+test('a count of one stays in Vietnamese on an engine without plural rules', () => {
+  const vietnamese = i18next.getFixedT('vi');
+  const keys = singulars(languages.en);
+
+  expect([Intl.ListFormat, [].toSorted, Object.groupBy].filter(Boolean)).toEqual([]);
+  expect(keys).toContain('push.summary');
+  for (const key of keys)
+    expect(vietnamese(key, { count: 1 })).toBe(vietnamese(`${key}_other`, { count: 1 }));
 });

@@ -1,3 +1,4 @@
+import './pluralRules';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';

@@ -3,7 +3,6 @@ export const push = {
   assigned: 'Đã giao cho bạn',
   mentioned: 'Bạn được nhắc đến trong một ghi chú',
   mentionedIn: 'Ghi chú: {{text}}',
-  summary_one: '{{count}} cuộc trò chuyện đang chờ bạn',
   summary_other: '{{count}} cuộc trò chuyện đang chờ bạn',
   taskDue: 'Một công việc đã đến hạn',
   followUp: 'Liên hệ lại với {{name}}',

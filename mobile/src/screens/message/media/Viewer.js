@@ -21,11 +21,7 @@ export default function Viewer({ attachment, error, onRetry, onClose, children }
   const room = { paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left };
 
   return (
-    <Overlay
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={t(`message.kinds.${attachment.type}`)}
-      onRequestClose={onClose}
-    >
+    <Overlay aria-label={t(`message.kinds.${attachment.type}`)} onRequestClose={onClose}>
       <View style={[styles.page, room]}>
         <View style={styles.bar}>
           <IconButton icon={X} color="text" label={t('common.close')} onPress={onClose} />

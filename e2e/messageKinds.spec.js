@@ -57,6 +57,7 @@ test('reactions, edits, deletions and outside replies show as they happen', asyn
   await expect(shown(mai, 'Size L please')).toBeVisible();
   await expect(shown(mai, /Edited$/)).toBeVisible();
 
+  shop.passTime(20_000);
   await lina.answerOutside('Noted');
   await expect(shown(mai, /^Sent outside the app/)).toBeVisible();
   await lina.react(lina.latest(), '❤️');

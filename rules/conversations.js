@@ -27,6 +27,10 @@ export const statusFilters = {
 
 export const shelvesFor = (status) => statusFilters[status] ?? shelves;
 
+/** A chat waits from its oldest unanswered message, except while it is closed, snoozed or spam. */
+export const waitingSinceOf = (chat) =>
+  statusFilters.active.includes(shelfOf(chat)) ? (chat.unansweredSince ?? null) : null;
+
 /** Rises from the longest wait to the shortest, then through the other chats, latest first. */
 export const waitRankOf = (waitingSinceMs, lastMessageAtMs) =>
   waitingSinceMs ?? Number.MAX_SAFE_INTEGER - lastMessageAtMs;

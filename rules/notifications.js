@@ -21,7 +21,7 @@ export const wantsToHear = (agent, kind) => agent.pushEnabled && agent.notificat
 
 function kindOf(agent, { task, message, conversation }) {
   if (task) return task.assigneeId === agent.id && task.remindAt ? 'reminder' : null;
-  if (message.sentBy === agent.id) return null;
+  if (message.sentBy === agent.id || message.imported) return null;
   if (message.kind === 'note') return message.mentions?.includes(agent.id) ? 'mention' : null;
   if (conversation.spam) return null;
   if (message.kind === 'activity') {

@@ -93,7 +93,13 @@ const item = z.discriminatedUnion('kind', [
     ...message,
     referral: orNone(z.object({ source: label, title: label, url: webAddress })),
   }),
-  ofKind('echo', { ...message, reference: orNone(key), mayBeOurs: z.boolean() }),
+  // `isAutomatic` is left out where the platform does not tell a greeting from a person.
+  ofKind('echo', {
+    ...message,
+    reference: orNone(key),
+    mayBeOurs: z.boolean(),
+    isAutomatic: z.boolean().optional(),
+  }),
   ofKind('edit', { ...message, isEcho: z.boolean().default(false) }),
   ofKind('deletion', { externalId: key }),
   ofKind('reaction', { externalId: key, emojis: z.array(text.min(1).max(64)).max(20) }),

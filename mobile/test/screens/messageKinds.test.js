@@ -71,6 +71,7 @@ test('every kind without a file shows, and a place opens in the phone’s maps',
     ),
   );
 
+  await lina.run((shop) => shop.passTime(20_000));
   await lina.run((shop, id) => shop.chats[id].answerOutside('Noted'));
   await screen.findByText(/^Sent outside the app/);
   await lina.run((shop, id) => shop.chats[id].react(shop.chats[id].latest(), '❤️'));

@@ -22,6 +22,7 @@ export const conversationSchema = record(
     lastSeq: z.int(),
     readSeq: z.int(),
     unreadCount: z.int(),
+    notSentCount: z.int(),
     waitingSince: time.nullable(),
     replyWindowEndsAt: time.nullable(),
     version,

@@ -54,8 +54,9 @@ function itemsOf(event, content) {
       return content.reaction.map(readReaction).sort((a, b) => a.emojis.length - b.emojis.length);
     case 'im_send_msg': {
       const isByHand = TYPED_BY_HAND.includes(content.message_tag?.source);
-      const mayBeOurs = !isByHand && !content.auto_message_type;
-      return isReaction ? [] : { kind: 'echo', mayBeOurs, ...wholeMessage(content) };
+      const isAutomatic = Boolean(content.auto_message_type);
+      const mayBeOurs = !isByHand && !isAutomatic;
+      return isReaction ? [] : { kind: 'echo', mayBeOurs, isAutomatic, ...wholeMessage(content) };
     }
     case 'im_mark_read_msg':
       if (content.from_user?.role === 'business_account') return [];

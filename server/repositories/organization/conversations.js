@@ -1,4 +1,4 @@
-import { shelfOf, waitRankOf } from '../../../rules/conversations.js';
+import { shelfOf, waitingSinceOf, waitRankOf } from '../../../rules/conversations.js';
 import { firstCompiledOnce } from '../../db/compiledOnce.js';
 import { inboxPage, selectRows } from '../inboxPage.js';
 import { insertRow, isoTime, newId, updateStored } from '../rows.js';
@@ -11,11 +11,12 @@ export const withCustomer = (conversation, customer) => ({
   customerPhone: customer.phoneE164,
 });
 
-/** The indexed columns that follow from the rest. */
-const placeOf = (conversation) => ({
-  shelf: shelfOf(conversation),
-  waitRank: waitRankOf(conversation.waitingSince, conversation.lastMessageAt),
-});
+/** The columns that follow from the rest. */
+function placeOf(conversation) {
+  const waitingSince = waitingSinceOf(conversation);
+  const waitRank = waitRankOf(waitingSince, conversation.lastMessageAt);
+  return { shelf: shelfOf(conversation), waitingSince, waitRank };
+}
 
 const rowsOf = (db, orgId) =>
   selectRows(db.selectFrom('conversations')).where('conversations.orgId', '=', orgId);
@@ -79,6 +80,7 @@ export default function conversations(scope) {
       const indexed = { assigneeId, ...placeOf(after) };
       for (const name in indexed)
         if (indexed[name] !== conversation[name]) written[name] = indexed[name];
+      if ('assigneeId' in written) written.assignedSeq = after.lastSeq;
       const changed = await updateStored(scope, 'conversations', conversation, written);
       await scope.inboxCounts.follow(conversation, changed);
       await scope.labelled.follow(conversation, changed);
@@ -108,6 +110,7 @@ export default function conversations(scope) {
       lastSeq: conversation.lastSeq,
       readSeq: conversation.readSeq,
       unreadCount: conversation.unreadCount,
+      notSentCount: conversation.notSentCount,
       waitingSince: isoTime(conversation.waitingSince),
       replyWindowEndsAt: isoTime(conversation.replyWindowEndsAt),
       version: conversation.version,

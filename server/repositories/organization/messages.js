@@ -20,7 +20,10 @@ const BLANK = {
   quote: null,
   template: null,
   reactions: null,
+  senderType: null,
   sentBy: null,
+  answersSeq: null,
+  imported: 0,
   clientId: null,
   externalId: null,
   captionExternalId: null,
@@ -35,8 +38,15 @@ const BLANK = {
   reactedAt: null,
   editedAt: null,
   deletedAt: null,
+  discardedAt: null,
   version: 1,
 };
+
+function senderTypeOf({ direction, sentBy, kind }) {
+  if (direction === 'in') return 'customer';
+  if (sentBy) return 'agent';
+  return kind === 'message' ? 'outside' : 'automatic';
+}
 
 const insert = writeCompiledOnce((db, message) => db.insertInto('messages').values(message));
 
@@ -44,8 +54,13 @@ export default function messages(scope) {
   const { db, orgId, now } = scope;
   const all = () => db.selectFrom('messages').selectAll().where('orgId', '=', orgId);
   const within = (conversationId) => all().where('conversationId', '=', conversationId);
+  const received = (conversationId) => within(conversationId).where('direction', '=', 'in');
   const newest = (conversationId) =>
-    within(conversationId).where('kind', '=', 'message').orderBy('seq', 'desc').limit(1);
+    within(conversationId)
+      .where('kind', '=', 'message')
+      .where('discardedAt', 'is', null)
+      .orderBy('seq', 'desc')
+      .limit(1);
 
   return {
     get: (id) => rowWhere(scope, 'messages', { id }),
@@ -82,9 +97,6 @@ export default function messages(scope) {
     /** The message that a conversation's row shows. */
     newest: (conversationId) => newest(conversationId).executeTakeFirst(),
 
-    newestStanding: (conversationId) =>
-      newest(conversationId).where('state', '!=', 'failed').executeTakeFirst(),
-
     /** The newest page, oldest first within it. */
     async page(conversationId, { before, limit, cursor }) {
       const older = within(conversationId).where('seq', '<', before ?? Number.MAX_SAFE_INTEGER);
@@ -93,24 +105,43 @@ export default function messages(scope) {
     },
 
     async countReceivedAfter(conversationId, seq) {
-      const { count } = await within(conversationId)
+      const { count } = await received(conversationId)
         .clearSelect()
         .select((eb) => eb.fn.countAll().as('count'))
         .where('seq', '>', seq)
-        .where('direction', '=', 'in')
+        .where('imported', '=', 0)
         .executeTakeFirst();
       return count;
     },
 
     newestReceived: (conversationId) =>
-      newest(conversationId).where('direction', '=', 'in').executeTakeFirst(),
+      newest(conversationId)
+        .where('direction', '=', 'in')
+        .where('imported', '=', 0)
+        .executeTakeFirst(),
 
-    /** A reply after `seq` from anyone but `agentId`, the platform's own app included. */
+    /** The platform's time of the customer's last message up to `until`, or null. */
+    async lastReceivedAt(conversationId, until) {
+      const { at } = await received(conversationId)
+        .clearSelect()
+        .select((eb) => eb.fn.max('createdAt').as('at'))
+        .where('createdAt', '<=', until)
+        .executeTakeFirst();
+      return at;
+    },
+
+    firstReceivedSince: (conversationId, time) =>
+      received(conversationId)
+        .where('createdAt', '>', time)
+        .orderBy('seq')
+        .limit(1)
+        .executeTakeFirst(),
+
+    /** A reply after `seq` from any person but `agentId`, the platform's own app included. */
     othersReplyAfter: (conversationId, seq, agentId) =>
       within(conversationId)
         .where('seq', '>', seq)
-        .where('kind', '=', 'message')
-        .where('direction', '=', 'out')
+        .where('answersSeq', 'is not', null)
         .where('state', '!=', 'failed')
         .where('sentBy', 'is distinct from', agentId)
         .limit(1)
@@ -121,6 +152,7 @@ export default function messages(scope) {
       for (const name in fields) message[name] = fields[name] ?? BLANK[name];
       message.id ??= newId();
       message.createdAt ??= now;
+      message.senderType ??= senderTypeOf(message);
       message.orgId = orgId;
       message.content = toJson(message.content);
       message.attachments = toJson(message.attachments);
@@ -150,6 +182,9 @@ export default function messages(scope) {
         reactions: fromJson(message.reactions) ?? [],
         editedAt: isoTime(message.editedAt),
         deletedAt: isoTime(message.deletedAt),
+        discardedAt: isoTime(message.discardedAt),
+        senderType: message.senderType,
+        imported: Boolean(message.imported),
         sentBy: message.sentBy,
         clientId: message.clientId,
         state: message.state,

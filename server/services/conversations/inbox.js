@@ -1,6 +1,7 @@
 import { assigneeShown, readingClearsUnread, shelvesFor } from '../../../rules/conversations.js';
 import { found } from '../../core/errors.js';
 import { viewPage } from '../../repositories/paging.js';
+import { recount } from './recount.js';
 import { unreadAgain } from './status.js';
 import { saveConversation } from './timeline.js';
 
@@ -44,14 +45,13 @@ export async function listMessages({ store }, agent, conversationId, paging) {
 /** Clears the unread count up to `seq`. Reading is not answering, so the chat keeps waiting. */
 export function markRead({ store }, agent, conversationId, seq) {
   return store.transaction(agent.orgId, async (tx) => {
-    const { conversations, messages } = tx;
+    const { conversations } = tx;
     const conversation = found(await conversations.get(conversationId));
     const readSeq = Math.min(seq, conversation.lastSeq);
     if (!readingClearsUnread(agent, conversation) || readSeq <= conversation.readSeq) {
       return conversations.view(conversation);
     }
-    const unreadCount = await messages.countReceivedAfter(conversationId, readSeq);
-    return conversations.view(await saveConversation(tx, conversation, { readSeq, unreadCount }));
+    return conversations.view(await recount(tx, conversation, { readSeq }));
   });
 }
 

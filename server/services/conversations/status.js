@@ -3,6 +3,7 @@ import { conflict, found, invalid } from '../../core/errors.js';
 import { isoTime } from '../../repositories/rows.js';
 import { assign, findOwner, releaseIfAbsent } from './assignment.js';
 import { recordActivity } from './activity.js';
+import { recounted } from './recount.js';
 
 const DUE_AT_ONCE = 100;
 
@@ -21,8 +22,8 @@ function moveFor(conversation, { status, snooze, spam }, now) {
   }
   if (spam !== undefined) {
     if (spam === Boolean(conversation.spam)) return null;
-    const silenced = { status: 'closed', spam: 1, unreadCount: 0, readSeq: conversation.lastSeq };
-    return { activity: { type: 'spam', spam }, changes: spam ? silenced : { status: 'open' } };
+    const changes = spam ? { status: 'closed', spam: 1 } : { status: 'open' };
+    return { activity: { type: 'spam', spam }, changes };
   }
   // Closing spam again must not let it back in.
   if (!status || status === (conversation.spam ? 'closed' : shelfOf(conversation))) return null;
@@ -39,13 +40,9 @@ async function shelve(tx, agent, conversation, input) {
     throw conflict('customer_wrote');
   }
 
-  const isClosing = move.changes.status === 'closed';
-  const moved = await recordActivity(tx, conversation, agent.id, move.activity, {
-    ...NOT_SNOOZED_OR_SPAM,
-    ...move.changes,
-    ...(isClosing && { waitingSince: null }),
-  });
-  return isClosing ? moved : releaseIfAbsent(tx, moved, { orAway: false });
+  const changes = await recounted(tx, conversation, { ...NOT_SNOOZED_OR_SPAM, ...move.changes });
+  const moved = await recordActivity(tx, conversation, agent.id, move.activity, changes);
+  return moved.status === 'closed' ? moved : releaseIfAbsent(tx, moved, { orAway: false });
 }
 
 /** Changes a chat's owner, its status, or both; if either is refused, nothing changes. */
@@ -60,10 +57,11 @@ export function updateConversation({ store }, agent, id, input) {
 }
 
 /** The changes that make a chat's newest customer message unread again. */
-export async function unreadAgain({ messages }, conversation) {
+export async function unreadAgain(tx, conversation) {
   if (conversation.unreadCount > 0) return null;
-  const newest = await messages.newestReceived(conversation.id);
-  return newest ? { unreadCount: 1, readSeq: newest.seq - 1 } : null;
+  const newest = await tx.messages.newestReceived(conversation.id);
+  if (!newest) return null;
+  return recounted(tx, conversation, { readSeq: Math.min(conversation.readSeq, newest.seq - 1) });
 }
 
 async function wake(tx, id) {

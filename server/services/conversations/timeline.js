@@ -39,23 +39,26 @@ export async function saveMessage({ messages, events }, message, changes) {
   return changed;
 }
 
-/**
- * Puts a message at the end of a conversation, with the `effects` it has on that conversation.
- * The row is announced first, so a device always knows the conversation of a message it is sent.
- */
-export async function appendMessage(tx, conversation, fields, effects = {}) {
-  const seq = conversation.lastSeq + 1;
-  const message = await tx.messages.add({ conversationId: conversation.id, seq, ...fields });
+/** The first half of `appendMessage`, for effects that depend on the stored message. */
+export const storeNewest = ({ messages }, conversation, fields) =>
+  messages.add({ conversationId: conversation.id, seq: conversation.lastSeq + 1, ...fields });
+
+/** The row is announced first, so a device always knows the conversation of a message it is sent. */
+export async function announceNewest(tx, conversation, message, effects) {
   const shownInRow = message.kind === 'message' && {
     lastMessageAt: tx.now,
     ...previewOf(message),
   };
 
   const changed = await saveConversation(tx, conversation, {
-    lastSeq: seq,
+    lastSeq: message.seq,
     ...shownInRow,
     ...effects,
   });
   tx.events.add('message.new', tx.messages.view(message));
   return { message, conversation: changed };
 }
+
+/** Puts a message at the end of a conversation, with the `effects` it has on that conversation. */
+export const appendMessage = async (tx, conversation, fields, effects) =>
+  announceNewest(tx, conversation, await storeNewest(tx, conversation, fields), effects);

@@ -1,10 +1,12 @@
 import { findOwner } from './assignment.js';
 import { recordActivity } from './activity.js';
+import { recounted, withCustomerMessage } from './recount.js';
 import { NOT_SNOOZED_OR_SPAM } from './status.js';
-import { appendMessage } from './timeline.js';
+import { announceNewest, appendMessage, storeNewest } from './timeline.js';
 
 /** Opens a chat for a customer's message, and finds it an owner if it was new or set aside. */
 async function openForCustomer(tx, conversation) {
+  if (conversation.spam) return conversation;
   if (conversation.status === 'open') {
     return conversation.lastSeq === 0 ? findOwner(tx, conversation) : conversation;
   }
@@ -13,29 +15,33 @@ async function openForCustomer(tx, conversation) {
   return findOwner(tx, await recordActivity(tx, conversation, null, activity, changes));
 }
 
-/**
- * Stores a customer's message: the chat opens, counts it unread and waits for an answer. Spam
- * keeps the message and stays closed and silent.
- */
+/** Stores a customer's message, which opens its chat. Spam keeps it and stays closed and silent. */
 export async function appendFromCustomer(tx, conversation, fields, effects) {
+  const opened = await openForCustomer(tx, conversation);
   const message = { direction: 'in', state: 'received', ...fields };
-  if (conversation.spam) {
-    const readSeq = conversation.lastSeq + 1;
-    return appendMessage(tx, conversation, message, { readSeq, ...effects });
-  }
-  return appendMessage(tx, await openForCustomer(tx, conversation), message, {
-    unreadCount: conversation.unreadCount + 1,
-    waitingSince: conversation.waitingSince ?? tx.now,
-    ...effects,
-  });
+  const counts = withCustomerMessage(opened, fields.createdAt ?? tx.now);
+  return appendMessage(tx, opened, message, { ...counts, ...effects });
 }
 
-/** Stores an answer to the customer, from an agent or the platform's own app: the wait is over. */
-export function appendAnswer(tx, conversation, fields, effects) {
-  return appendMessage(
-    tx,
-    conversation,
-    { direction: 'out', ...fields },
-    { unreadCount: 0, readSeq: conversation.lastSeq + 1, waitingSince: null, ...effects },
-  );
+/**
+ * Stores a person's reply, from an agent or the platform's own app. It answers, and marks as read,
+ * only what its sender had seen: up to `seenSeq`, or without that everything before it.
+ */
+export async function appendAnswer(tx, conversation, { seenSeq, ...fields }, effects) {
+  const { lastSeq } = conversation;
+  const answersSeq = Math.min(seenSeq ?? lastSeq, lastSeq);
+  const message = await storeNewest(tx, conversation, { direction: 'out', answersSeq, ...fields });
+  const readSeq = Math.max(conversation.readSeq, answersSeq === lastSeq ? message.seq : answersSeq);
+  const changes = await recounted(tx, conversation, { readSeq, ...effects });
+  return announceNewest(tx, conversation, message, changes);
+}
+
+/** Stores an automatic reply, ours or a platform's. It answers nothing and assigns nobody. */
+export const appendAutomatic = (tx, conversation, fields) =>
+  appendMessage(tx, conversation, { direction: 'out', senderType: 'automatic', ...fields });
+
+/** Stores a message from before its account was connected. It opens, answers and awaits nothing. */
+export function appendImported(tx, conversation, fields, effects) {
+  const state = fields.direction === 'in' ? 'received' : 'sent';
+  return appendMessage(tx, conversation, { state, ...fields, imported: 1 }, effects);
 }

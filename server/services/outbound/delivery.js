@@ -11,7 +11,7 @@ import {
   partsOf,
 } from './messageParts.js';
 import { callPlatform, longestCallMs } from './sendToPlatform.js';
-import { reopenAfterFailure, endWait, failMessage } from './failures.js';
+import { reopenAfterFailure, recountChatOf, failMessage } from './failures.js';
 import { applyEcho, applyReceipt } from './receipts.js';
 import { saveMessage } from '../conversations/timeline.js';
 
@@ -145,7 +145,7 @@ export function retryMessage({ store }, agent, messageId) {
     await deliveries.add(await conversations.get(message.conversationId), message.id);
     const again = { ...NOT_FAILED, state: 'sending', attempt: message.attempt + 1 };
     const sending = await saveMessage(tx, message, again);
-    await endWait(tx, sending);
+    await recountChatOf(tx, sending);
     return messages.view(sending);
   });
 }

@@ -1,21 +1,23 @@
 import { recordActivity } from '../conversations/activity.js';
+import { findOwner } from '../conversations/assignment.js';
+import { recount, recounted } from '../conversations/recount.js';
 import { NOT_SNOOZED_OR_SPAM } from '../conversations/status.js';
-import { saveConversation, saveMessage } from '../conversations/timeline.js';
+import { saveMessage } from '../conversations/timeline.js';
 
-/** A reply that failed is no answer: its chat is open again, and waits if the customer spoke last. */
-export async function reopenAfterFailure(tx, { conversationId }) {
+/** An agent's reply that failed is no answer: its row says so, and a chat set aside is open again. */
+export async function reopenAfterFailure(tx, { conversationId, sentBy }) {
+  if (!sentBy) return;
   const conversation = await tx.conversations.get(conversationId);
-  if (conversation.spam) return;
-  const last = await tx.messages.newestStanding(conversationId);
-  const wait = last?.direction === 'in' &&
-    conversation.waitingSince === null && { waitingSince: last.createdAt };
-
-  if (conversation.status !== 'open') {
-    const changes = { ...NOT_SNOOZED_OR_SPAM, status: 'open', ...wait };
-    await recordActivity(tx, conversation, null, { type: 'undelivered' }, changes);
-  } else if (wait) {
-    await saveConversation(tx, conversation, wait);
+  if (conversation.spam || conversation.status === 'open') {
+    await recount(tx, conversation);
+    return;
   }
+
+  const changes = await recounted(tx, conversation, { ...NOT_SNOOZED_OR_SPAM, status: 'open' });
+  await findOwner(
+    tx,
+    await recordActivity(tx, conversation, null, { type: 'undelivered' }, changes),
+  );
 }
 
 export async function failMessage(tx, message, failure) {
@@ -23,10 +25,6 @@ export async function failMessage(tx, message, failure) {
   if (message.state !== 'failed') await reopenAfterFailure(tx, message);
 }
 
-/** A failed reply is on its way again, or had gone after all, so the wait that it left is over. */
-export async function endWait(tx, { id, conversationId }) {
-  const conversation = await tx.conversations.get(conversationId);
-  if (conversation.waitingSince === null) return;
-  if ((await tx.messages.newestStanding(conversationId)).id === id)
-    await saveConversation(tx, conversation, { waitingSince: null });
-}
+/** Counts a reply's chat again once the reply is no longer a failure. */
+export const recountChatOf = async (tx, { conversationId }) =>
+  recount(tx, await tx.conversations.get(conversationId));

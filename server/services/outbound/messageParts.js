@@ -3,7 +3,7 @@
 import { channelLimits } from '../../../rules/channels.js';
 import { errorText } from '../../../rules/errors/index.js';
 import { fromJson } from '../../repositories/rows.js';
-import { endWait } from './failures.js';
+import { recountChatOf } from './failures.js';
 import { saveMessage } from '../conversations/timeline.js';
 
 export const ID_OF_PART = ['externalId', 'captionExternalId'];
@@ -14,7 +14,7 @@ export const failed = (failureCode, failureReason = errorText(failureCode)) => (
   failureReason,
 });
 
-export const NOT_FAILED = { failureCode: null, failureReason: null };
+export const NOT_FAILED = { failureCode: null, failureReason: null, discardedAt: null };
 
 export const isOutcomeUnknown = (message) => message.failureCode === 'outcome_unknown';
 
@@ -54,6 +54,6 @@ export async function markTaken(tx, conversation, message, part, { externalId, s
 export async function markSentLate(tx, conversation, message, part, externalId) {
   const confirmed = await markTaken(tx, conversation, message, part, { externalId });
   if (confirmed.state === 'sending') await tx.deliveries.add(conversation, message.id);
-  await endWait(tx, confirmed);
+  await recountChatOf(tx, confirmed);
   return confirmed;
 }

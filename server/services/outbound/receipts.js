@@ -11,9 +11,9 @@ import {
 } from './messageParts.js';
 import { failMessage } from './failures.js';
 import { saveAccount, problemOf } from '../channelAccounts/health.js';
-import { findMessage, incomingFields, timeOf } from '../messages/fromPlatform.js';
+import { findMessage, timeOf } from '../messages/fromPlatform.js';
 import { saveMessage } from '../conversations/timeline.js';
-import { appendAnswer } from '../conversations/waitingState.js';
+import { storeOutsideReply } from './outsideReplies.js';
 
 /** The part of the current attempt that an item's reference names, if that has no id yet. */
 async function referencedPart({ messages }, conversation, { reference }) {
@@ -56,7 +56,9 @@ async function markPart(tx, conversation, message, part, item) {
     return;
   }
   // With several devices WhatsApp can report both. What arrived must not be offered for Retry.
-  if ((isLast && message.deliveredAt) || !message.sentBy) return;
+  if (isLast && message.deliveredAt) return;
+  // Only what went through us has a time of sending, and only that can be sent again.
+  if (message.sentAt === null && !message.sentBy) return;
   const reason = item.reason ?? 'The platform gave no reason';
   await tx.deliveries.cancel(message.id);
   await failMessage(tx, message, { ...failed('refused', reason), [ID_OF_PART[part]]: null });
@@ -122,7 +124,6 @@ export async function applyEcho(tx, conversation, item) {
     if (message) await markSentLate(tx, conversation, message, part, item.externalId);
     if (message || isOurs) return;
   }
-  const fields = await incomingFields(tx, conversation, item);
-  await appendAnswer(tx, conversation, { ...fields, state: 'sent' });
+  await storeOutsideReply(tx, conversation, item);
   await applyEarlyAmendments(tx, conversation, item.externalId);
 }

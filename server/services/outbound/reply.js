@@ -2,7 +2,7 @@ import { conflict, found } from '../../core/errors.js';
 import { appendNote } from '../conversations/notes.js';
 import { composeOutgoing } from './compose.js';
 import { learnTemplate } from './templates.js';
-import { appendAnswer } from '../conversations/waitingState.js';
+import { appendAnswer, appendAutomatic } from '../conversations/waitingState.js';
 
 /** Holds a reply that a colleague has overtaken since the last message its sender saw. */
 async function checkNotAnswered({ messages }, agent, conversation, seenSeq) {
@@ -31,11 +31,25 @@ export async function storeReply(tx, agent, conversationId, input) {
   const { message } = await appendAnswer(
     tx,
     conversation,
-    { ...fields, clientId: input.clientId, sentBy: agent.id, state: 'sending' },
+    {
+      ...fields,
+      clientId: input.clientId,
+      seenSeq: input.seenSeq,
+      sentBy: agent.id,
+      state: 'sending',
+    },
     { assigneeId: conversation.assigneeId ?? agent.id },
   );
   await deliveries.add(conversation, message.id);
   return { message: messages.view(message), isNew: true };
+}
+
+/** Sends `text` in the shop's name. The chat stays as unread, waiting and owned as it was. */
+export async function storeAutomaticReply(tx, conversation, text) {
+  const fields = await composeOutgoing(tx, conversation, { text });
+  const stored = await appendAutomatic(tx, conversation, { ...fields, state: 'sending' });
+  await tx.deliveries.add(conversation, stored.message.id);
+  return stored;
 }
 
 export async function reply(context, agent, conversationId, input) {

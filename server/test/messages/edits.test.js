@@ -121,8 +121,9 @@ test.each(channelsWith('deletionEvent'))(
 test.each(channelsWith('echoEvent'))(
   "the owner's answer in %s's own app and Mai's, whose echo beats the call, are two messages",
   async (kind) => {
-    const { mai, chat } = await openShop();
+    const { mai, chat, passTime } = await openShop();
     const lina = await chat(kind);
+    passTime(20_000);
 
     await lina.answerOutside('From the owner');
     expect(await mai.conversation(lina.id)).toMatchObject({

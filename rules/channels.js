@@ -4,6 +4,9 @@ export const MB = 1_000_000;
 /** The server turns any of these into one that the channel takes, at a size that it takes. */
 export const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
+/** Saved as JPEG, what is transparent turns black. The server puts such a picture on white. */
+export const mayBeTransparent = (mimeType) => /^image\/(png|webp|gif|avif)$/.test(mimeType);
+
 const OFFICE = 'application/vnd.openxmlformats-officedocument';
 const WHATSAPP_FILE_TYPES = [
   ...['application/pdf', 'text/plain'],

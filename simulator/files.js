@@ -10,6 +10,12 @@ export const fits = (file, megabytes, types) =>
   file.bytes.length <= megabytes * MB &&
   (!types || types.test(file.mimeType));
 
+/** What a platform sees when it opens a picture. */
+export async function factsOfPicture({ bytes }) {
+  const { default: sharp } = await import('sharp');
+  return sharp(bytes).metadata();
+}
+
 /** The files that the platforms hold. With a `folder` they outlast a restart. */
 export function createFiles(folder) {
   const held = new Map();

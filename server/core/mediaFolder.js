@@ -3,13 +3,11 @@ import fs from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LARGEST_FILE, PHOTO_TYPES } from '../../rules/channels.js';
+import { typeOfFile } from './fileTypes.js';
 import { previewOf } from './pictures.js';
 import { randomToken } from './secrets.js';
 
 const BITMAPS = [...PHOTO_TYPES, 'image/gif'];
-// Containers whose bytes do not say what is in them as exactly as their sender can.
-const VAGUE = ['application/x-cfb', 'application/zip'];
-const USUAL_NAMES = { 'audio/x-m4a': 'audio/mp4' };
 const ABANDONED_MS = 3_600_000;
 
 export class TooLarge extends Error {}
@@ -34,20 +32,10 @@ async function* capped(chunks) {
   }
 }
 
-function bareType(mimeType) {
-  const type = /^[\w.+-]{1,64}\/[\w.+-]{1,128}/.exec(mimeType?.trim().toLowerCase() ?? '')?.[0];
-  return USUAL_NAMES[type] ?? type;
-}
-
-/** The bytes decide the type; the sender's word counts only where they say nothing. */
 async function examine(path, claimedType) {
-  const { fileTypeFromFile } = await import('file-type');
-  const seen = bareType((await fileTypeFromFile(path).catch(() => undefined))?.mime);
-  const claimed = bareType(claimedType);
-  const isSoundOnly = seen === 'video/mp4' && claimed?.startsWith('audio/');
-  const isVague = !seen || VAGUE.includes(seen) || isSoundOnly;
+  const { seen, mimeType } = await typeOfFile(path, claimedType);
   return {
-    mimeType: (isVague && claimed) || seen || 'application/octet-stream',
+    mimeType,
     size: (await fs.stat(path)).size,
     ...(BITMAPS.includes(seen) && (await previewOf(path).catch(() => null))),
   };

@@ -1,7 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
 const THUMBNAIL_PIXELS = 640;
-const LONGEST_SIDE = 4096;
+// The shorter side is what is limited, since it decides whether a long screenshot can be read.
+const MAX_SHORTER_SIDE = 2560;
+const MAX_JPEG_SIDE = 65_500;
 
 /** Only for files whose bytes were recognised as a bitmap: sharp would also open SVG. */
 async function open(path) {
@@ -26,21 +28,33 @@ export async function previewOf(path) {
   };
 }
 
-/** A JPEG or PNG of at most `limit` bytes, without the camera's notes, which say where it was taken. */
+/** 8-bit RGB with nothing to see through: platforms refuse other colours, and paint holes black. */
+async function isPlain(picture, { format, space, depth, hasAlpha, exif, xmp }) {
+  if (format === 'webp' || space !== 'srgb' || depth !== 'uchar' || exif || xmp) return false;
+  return !hasAlpha || (await picture.clone().stats()).isOpaque;
+}
+
+/**
+ * A JPEG or PNG of at most `limit` bytes, without the camera's notes, which say where it was taken.
+ * It gives up sharpness before size, and no more of either than it must.
+ */
 export async function fitPhoto(path, { size, mimeType }, limit) {
   const picture = await open(path);
-  const { format, width, height, depth, channels, exif, xmp } = await picture.metadata();
-  const isPlain = format !== 'webp' && depth === 'uchar' && channels >= 3 && !exif && !xmp;
-  if (isPlain && size <= limit && Math.max(width, height) <= LONGEST_SIDE)
+  const facts = await picture.metadata();
+  const [shorter, longer] = [facts.width, facts.height].sort((one, other) => one - other);
+  let scale = Math.min(1, MAX_SHORTER_SIDE / shorter, MAX_JPEG_SIDE / longer);
+  if (scale === 1 && size <= limit && (await isPlain(picture, facts)))
     return { bytes: await readFile(path), mimeType };
 
-  for (let pixels = 2560; ; pixels = Math.round(pixels * 0.75)) {
+  for (let quality = 85; ; quality = 70) {
     const bytes = await picture
       .clone()
-      .resize(within(pixels))
+      .resize(within(Math.floor(longer * scale)))
       .flatten({ background: 'white' })
-      .jpeg({ quality: 85 })
+      .jpeg({ quality })
       .toBuffer();
     if (bytes.length <= limit) return { bytes, mimeType: 'image/jpeg' };
+    const isClose = quality === 85 && bytes.length < 1.5 * limit;
+    if (!isClose) scale *= 0.95 * Math.sqrt(limit / bytes.length);
   }
 }

@@ -1,5 +1,5 @@
 import { accountMethods, botOf, botWithToken, ok, refusal } from '../accounts/telegram.js';
-import { fits, sendFile } from '../files.js';
+import { factsOfPicture, fits, sendFile } from '../files.js';
 import { takeSend } from '../sending.js';
 import { messageOf } from './telegramEvents.js';
 
@@ -38,12 +38,19 @@ async function send({ world, account, body }, fields) {
   return ok(messageOf(chat, botOf(account), message));
 }
 
+async function hasPhotoSize(upload) {
+  const { width, height } = await factsOfPicture(upload);
+  return width + height <= 10_000 && Math.max(width / height, height / width) <= 20;
+}
+
 const sendingFile =
   (field, type, ...limits) =>
-  (call) => {
+  async (call) => {
     const { [field]: given, caption = '' } = call.body;
     const upload = typeof given === 'string' ? call.body[given.replace('attach://', '')] : given;
     if (!fits(upload, ...limits)) return badRequest(`wrong ${field} file or size`);
+    if (type === 'photo' && !(await hasPhotoSize(upload)))
+      return badRequest('PHOTO_INVALID_DIMENSIONS');
     if (caption.length > 1024) return badRequest('message caption is too long');
     return send(call, { text: caption, file: call.world.files.add({ ...upload, type }) });
   };

@@ -9,9 +9,10 @@ export * from './tiktokEvents.js';
 
 const WINDOW_MS = 48 * 3_600_000;
 
+/** A retry bears the time of the first try. */
 export function sign({ settings }, payload) {
   const body = JSON.stringify(payload);
-  const seconds = Math.floor(Date.now() / 1000);
+  const seconds = Number(payload?.create_time) || Math.floor(Date.now() / 1000);
   const signature = createHmac('sha256', settings.appSecret)
     .update(`${seconds}.${body}`)
     .digest('hex');

@@ -1,5 +1,5 @@
 import { startStep } from '../faults.js';
-import { addressOf, fits, withoutBytes } from '../files.js';
+import { addressOf, factsOfPicture, fits, withoutBytes } from '../files.js';
 import { digits, token } from '../ids.js';
 import { takeSend } from '../sending.js';
 import { GraphError, graphProducts, subscribe } from './graph.js';
@@ -100,6 +100,8 @@ async function upload({ world, account, body: { messaging_product: product, type
   const isTaken = Object.values(MEDIA).some(([, ...limits]) => fits(file, ...limits));
   if (product !== 'whatsapp' || !isTaken || type !== file.mimeType)
     refuse(100, 'Param file must be a file of a supported type and size');
+  if (type.startsWith('image/') && (await factsOfPicture(file)).space !== 'srgb')
+    refuse(131053, 'Images must be 8-bit, RGB or RGBA');
   await startStep(world, account.id, 'upload', faultAnswers);
   return { id: world.files.add({ ...file, accountId: account.id }).id };
 }

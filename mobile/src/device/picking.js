@@ -1,19 +1,25 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { mayBeTransparent } from '../../../rules/channels.js';
 import { sizeOfFile } from './mediaFiles';
 
-// A budget of pixels, not a longest side, so that a long screenshot stays readable.
-const MAX_PIXELS = 4_000_000;
+// The shorter side is what is limited, so that a long screenshot stays readable.
+const MAX_SHORTER_SIDE = 1728;
+// Safari draws no larger canvas.
+const MAX_PIXELS = 16_000_000;
 const PHOTO = /^image\/(jpeg|png|webp|hei[cf])$/;
 const ONLY_PHOTOS = { mediaTypes: ['images'] };
 
 /** Drawing a photo anew turns HEIC into JPEG, and drops where it was taken. */
 async function redraw({ uri, name, mimeType }) {
-  const isPng = mimeType === 'image/png';
+  const isPng = mayBeTransparent(mimeType);
   const context = ImageManipulator.manipulate(uri);
   let image = await context.renderAsync();
-  const scale = Math.sqrt(MAX_PIXELS / (image.width * image.height));
+  const scale = Math.min(
+    MAX_SHORTER_SIDE / Math.min(image.width, image.height),
+    Math.sqrt(MAX_PIXELS / (image.width * image.height)),
+  );
   if (scale < 1)
     image = await context.resize({ width: Math.floor(image.width * scale) }).renderAsync();
   const saved = await image.saveAsync({

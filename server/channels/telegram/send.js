@@ -1,6 +1,9 @@
 import { callBot } from './bot.js';
 
 const LONGEST_PHOTO_RATIO = 20;
+// Telegram shrinks a photo to this, which anything longer than a phone's screen does not survive.
+const KEPT_PHOTO_SIDE = 2560;
+const SCREEN_RATIO = 2.5;
 
 const phoneKeyboard = (text = 'Share my number') => ({
   keyboard: [[{ text, request_contact: true }]],
@@ -8,8 +11,11 @@ const phoneKeyboard = (text = 'Share my number') => ({
   resize_keyboard: true,
 });
 
-const goesAsPhoto = ({ type, width, height }) =>
-  type === 'photo' && Math.max(width / height, height / width) <= LONGEST_PHOTO_RATIO;
+function goesAsPhoto({ type, width, height }) {
+  const ratio = Math.max(width / height, height / width);
+  const isShrunk = Math.max(width, height) > KEPT_PHOTO_SIDE;
+  return type === 'photo' && ratio <= (isShrunk ? SCREEN_RATIO : LONGEST_PHOTO_RATIO);
+}
 
 export async function send(client, { address, text, file, quotes, asksPhone, phoneButton }) {
   const chatId = Number(address.chatId);

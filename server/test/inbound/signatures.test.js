@@ -17,7 +17,7 @@ test("Meta's signature covers the bytes as sent, escapes included", () => {
   expect(fits(JSON.stringify(JSON.parse(body)))).toBe(false);
 });
 
-test("TikTok's signature holds for 300 seconds, or as long as the account sets", () => {
+test("TikTok's signature holds for its 72 hours of retries, or as long as the account sets", () => {
   const body = Buffer.from(
     String.raw`{"client_key":"7400000000000000001","event":"im_receive_msg","create_time":1790000001,"user_openid":"_000LotusTea","content":"{\"from\":\"mai.shops\",\"to\":\"lotus.tea\",\"unique_identifier\":\"Qm7+kP2/xw==\",\"from_user\":{\"id\":\"Qm7+kP2/xw==\",\"role\":\"personal_account\"},\"to_user\":{\"id\":\"_000LotusTea\",\"role\":\"business_account\"},\"conversation_id\":\"c9Xr+Lm4/Tq==\",\"message_id\":\"m4Hn+8Zs/Ab==\",\"timestamp\":1790000000123,\"type\":\"text\",\"text\":{\"body\":\"Is the oolong in stock?\"},\"message_tag\":{\"source\":\"APP\"}}"}`,
   );
@@ -34,10 +34,22 @@ test("TikTok's signature holds for 300 seconds, or as long as the account sets",
     );
   }
 
-  expect(fitsAfter(300)).toBe(true);
-  expect(fitsAfter(301)).toBe(false);
-  expect(fitsAfter(301, { signatureSeconds: 600 })).toBe(true);
+  expect(fitsAfter(72 * 3600)).toBe(true);
+  expect(fitsAfter(74 * 3600)).toBe(false);
+  expect(fitsAfter(600, { signatureSeconds: 600 })).toBe(true);
+  expect(fitsAfter(601, { signatureSeconds: 600 })).toBe(false);
   expect(fitsAfter(0, { appSecret: 'another' })).toBe(false);
+});
+
+test('a TikTok message from a two-day outage arrives under its first signature, once', async () => {
+  const shop = await openPublicShop();
+  const lina = shop.customer('tiktok');
+  shop.passTime(-48 * 3_600_000);
+  const late = lina.compose('Still open?');
+  shop.passTime(48 * 3_600_000);
+
+  expect([await lina.post(late), await lina.post(late)]).toEqual([200, 200]);
+  expect(await shop.mai.inbox()).toMatchObject([{ unreadCount: 1 }]);
 });
 
 test.each(['messenger', 'whatsapp', 'tiktok'])(

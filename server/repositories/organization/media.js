@@ -1,4 +1,7 @@
+import { sql } from 'kysely';
 import { viewAttachment } from '../mediaLinks.js';
+
+const IDS_PER_QUERY = 500;
 
 export default function media(scope) {
   const { db, orgId } = scope;
@@ -26,6 +29,23 @@ export default function media(scope) {
         .where('orgId', '=', orgId)
         .where('id', 'in', ids)
         .execute(),
+
+    /** Discards, from `discardAt`, those of the files that no message or saved reply holds. */
+    async release(ids, discardAt = scope.now) {
+      const holding = (table) =>
+        db.selectFrom(table).select('mediaId').whereRef('mediaId', '=', sql.ref('media.id'));
+      for (let at = 0; at < ids.length; at += IDS_PER_QUERY) {
+        await db
+          .updateTable('media')
+          .set({ discardAt })
+          .where('orgId', '=', orgId)
+          .where('id', 'in', ids.slice(at, at + IDS_PER_QUERY))
+          .where(({ not, exists }) => not(exists(holding('messageFiles'))))
+          .where(({ not, exists }) => not(exists(holding('savedReplyFiles'))))
+          .execute();
+      }
+      if (ids.length > 0) scope.signal('media discarded');
+    },
 
     /** Tells whether the file was still to be discarded, and so is gone. */
     async removeIfDiscarded(id) {

@@ -157,10 +157,15 @@ export default function messages(scope) {
       message.content = toJson(message.content);
       message.attachments = toJson(message.attachments);
       await insert(db, message);
+      if (message.attachments) await scope.messageFiles.link(message);
       return message;
     },
 
-    update: (message, changes) => updateVersioned(scope, 'messages', message, changes),
+    async update(message, changes) {
+      const changed = await updateVersioned(scope, 'messages', message, changes);
+      if (changes.attachments !== undefined) await scope.messageFiles.relink(changed);
+      return changed;
+    },
 
     view(message) {
       const attachments = (fromJson(message.attachments) ?? []).map((attachment) =>

@@ -6,17 +6,10 @@ const MAX_EARLY = 20;
 
 const filesOf = (message) => fromJson(message.attachments) ?? [];
 
-async function discardFiles({ media, now, signal }, message) {
-  const ids = filesOf(message).map(({ id }) => id);
-  // An agent's upload can also be in other messages.
-  if (ids.length === 0 || message.sentBy) return;
-  await media.discardAt(ids, now);
-  signal('media discarded');
-}
-
 /** Changes what a message says, also where its row and other messages repeat it. */
 async function rewrite(tx, conversation, message, changes) {
   const changed = await saveMessage(tx, message, changes);
+  if ('attachments' in changes) await tx.media.release(filesOf(message).map(({ id }) => id));
   for (const quoting of await tx.messages.quoting(message.id))
     await saveMessage(tx, quoting, quoteOf(changed));
   if ((await tx.messages.newest(conversation.id)).id === message.id)
@@ -31,7 +24,6 @@ async function newBody(tx, conversation, message, item) {
     (fingerprint && existing[at].fingerprint && fingerprint !== existing[at].fingerprint);
   const changes = { text: item.text, content: toJson(item.content ?? null) };
   if (item.files.some(isNew)) {
-    await discardFiles(tx, message);
     changes.attachments = toJson(await queueCopies(tx, conversation, message.id, item));
   }
   return Object.keys(changes).some((field) => changes[field] !== message[field]) ? changes : null;
@@ -48,7 +40,6 @@ const amendments = {
   },
 
   async deletion(tx, conversation, message, item) {
-    await discardFiles(tx, message);
     const erased = { text: '', content: null, attachments: null, reactions: null };
     const deletedAt = timeOf(tx, item);
     tx.events.forgetMessage(message, deletedAt);

@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { tour } from './tour.js';
-import { addAgent } from '../server/services/agents/agents.js';
+import { addAgent } from '../server/services/admin/agentAccounts.js';
 import { updateOrganization } from '../server/services/admin/organizations.js';
 import { seedShop } from '../server/test/support/seed.js';
 import { turnOnTwoStep } from '../server/test/support/twoStep.js';
@@ -77,7 +77,6 @@ for (const { on, texts, ...viewport } of SETTINGS) {
 }
 
 test('each step of signing in is accessible', async ({ page, shop }) => {
-  const { context } = shop.server;
   const origins = watchOrigins(page);
   async function check(landmark, place) {
     await expect(landmark).toBeVisible();
@@ -85,9 +84,9 @@ test('each step of signing in is accessible', async ({ page, shop }) => {
     await expectAccessible(page, place);
   }
   await turnOnTwoStep(shop, shop.mai);
-  await updateOrganization(context, shop.organization, { requireTwoStep: 'on' });
+  await shop.administer(updateOrganization, { requireTwoStep: 'on' });
   const email = 'an@lotus.example';
-  const added = await addAgent(context, shop.organization.id, { email, displayName: 'An' });
+  const added = await shop.administer(addAgent, { email, name: 'An' });
 
   await page.goto(shop.url);
   await button(page, 'Sign in').click();

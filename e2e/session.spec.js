@@ -51,7 +51,7 @@ test('the draft is wiped when someone else signs in', async ({ phoneOf, shop }) 
 
 test('the draft is wiped when its writer turns out to be disabled', async ({ phoneOf, shop }) => {
   const page = await expireWithDraft({ phoneOf, shop });
-  await disableAgent(shop.server.context, shop.organization, shop.mai.email);
+  await shop.administer(disableAgent, { id: shop.mai.id });
   await fillSignIn(page, shop.credentials('mai'));
 
   await expect(page.getByRole('alert')).toHaveText('Your access was removed');
@@ -69,7 +69,7 @@ test('a disabled agent is told, wiped, and loses their four open chats', async (
   await inboxRow(page, 'Niran').click();
   await messageBox(page).fill('Half a thought');
   await expect.poll(() => stored(page)).toContain('Half a thought');
-  await disableAgent(shop.server.context, shop.organization, shop.dara.email);
+  await shop.administer(disableAgent, { id: shop.dara.id });
 
   await expect(page.getByRole('alert')).toHaveText('Your access was removed');
   await expect.poll(() => stored(page)).not.toMatch(/Niran|Half a thought|On it/);

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import * as access from '../server/services/admin/agentAccounts.js';
-import { addAgent } from '../server/services/agents/agents.js';
+import { addAgent } from '../server/services/admin/agentAccounts.js';
 import { updateOrganization } from '../server/services/admin/organizations.js';
 import { codeFor, turnOnTwoStep } from '../server/test/support/twoStep.js';
 import { expect, fillSignIn, openTab, shown, test } from './support.js';
@@ -47,10 +47,9 @@ test('a temporary password leads to its replacement, then to required two-step, 
   page,
   shop,
 }) => {
-  const { context } = shop.server;
   const email = 'an@lotus.example';
-  const added = await addAgent(context, shop.organization.id, { email, displayName: 'An' });
-  await updateOrganization(context, shop.organization, { requireTwoStep: 'on' });
+  const added = await shop.administer(addAgent, { email, name: 'An' });
+  await shop.administer(updateOrganization, { requireTwoStep: 'on' });
   await page.goto(shop.url);
   await fillSignIn(page, { orgCode: 'lotus', email, password: added.temporaryPassword });
 
@@ -115,7 +114,7 @@ test('changing the password signs out the other devices', async ({ phoneOf, shop
 });
 
 test('a device is signed out from the list of devices', async ({ phoneOf, shop }) => {
-  await access.signOutEverywhere(shop.server.context, shop.organization, shop.mai.email);
+  await shop.administer(access.signOutEverywhere, { id: shop.mai.id });
   const here = await phoneOf('mai');
   const there = await phoneOf('mai', { userAgent: 'Mozilla/5.0 (Android 15) Firefox/140.0' });
   await openSetting(here, 'Devices');

@@ -14,3 +14,8 @@ export const mayAssign = (agent, conversation, assigneeId) =>
 export const mayMerge = (agent, customer) => isLead(agent) || customer.phoneE164 === null;
 
 export const mayCancelOrder = (agent, order) => isLead(agent) || order.createdBy === agent.id;
+
+export const mayReadReports = (agent) => isLead(agent);
+
+/** The console. The right is apart from the role, and counts only with two-step turned on. */
+export const mayAdminister = (agent) => Boolean(agent.isAdmin);

@@ -1,3 +1,4 @@
+import { adminErrors } from './admin.js';
 import { channelErrors } from './channels.js';
 import { conversationErrors } from './conversations.js';
 import { customerErrors } from './customers.js';
@@ -11,6 +12,7 @@ import { signInErrors } from './signIn.js';
 export const errorTexts = {
   ...generalErrors,
   ...signInErrors,
+  ...adminErrors,
   ...conversationErrors,
   ...inboxSettingsErrors,
   ...channelErrors,

@@ -1,4 +1,5 @@
 import { authenticate } from '../services/auth/sessions.js';
+import { requireAdministrator } from '../services/shared/actors.js';
 
 /** Route options for the few routes that need no sign-in. */
 export const open = { config: { isOpen: true } };
@@ -24,5 +25,7 @@ export function guardRoutes(app, context) {
     reply.header('cache-control', 'no-store');
     const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
     request.agent = await app.finishing(authenticate(context, token, servesStep));
+    // The services ask too; here the refusal comes before any body is read.
+    if (request.routeOptions.url.startsWith('/admin/')) requireAdministrator(request.agent);
   });
 }

@@ -1,6 +1,8 @@
 import { text } from 'node:stream/consumers';
 import { readSettings } from '../core/settings.js';
+import { organizationByCode } from '../services/admin/organizations.js';
 import { openContext } from '../services/installation/context.js';
+import { commandLine } from '../services/shared/actors.js';
 import { demoSettings } from './demo/settings.js';
 
 /** Adds a command with what every administrator's command has: `--json`, `--demo` and an example. */
@@ -25,6 +27,14 @@ export const administer =
       await context.close();
     }
   };
+
+/** The same for a command that starts with an organization's code; `work` gets the actor in its place. */
+export const inOrganization = (work, describe) =>
+  administer(
+    async (context, code, ...given) =>
+      work(context, commandLine(await organizationByCode(context, code)), ...given),
+    describe,
+  );
 
 /** Standard input without the line ending that `echo` adds. */
 export const standardInput = async () => (await text(process.stdin)).replace(/\r?\n$/, '');

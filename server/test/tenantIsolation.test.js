@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { resetPassword } from '../services/admin/agentAccounts.js';
+import { addAdministrator } from './support/admin.js';
 import { agentClient, openSocket } from './support/clients.js';
 import { until } from './support/index.js';
 import { OPEN_ROUTES, RECORD_AT, SAMPLE_REQUESTS, stock } from './support/sampleRequests.js';
@@ -18,6 +19,9 @@ const { shop, routes, frames } = await startShopWithRoutes({
 afterAll(shop.close);
 const neighbour = await shop.addShop('orchid', { name: SECRET });
 const theirs = await stock(shop.url, neighbour, SECRET);
+const administrator = await addAdministrator(shop);
+const isForAdministrators = ({ url = '' }) => url.startsWith('/admin/');
+const callerOf = (target) => (isForAdministrators(target) ? administrator : shop.somchai);
 const guarded = routes.filter((route) => !route.isOpen);
 const leak = new RegExp(
   [SECRET, 'orchid', neighbour.organization.id, ...Object.values(theirs)].join('|'),
@@ -27,7 +31,7 @@ const leak = new RegExp(
 function textsOf({ name, url = '' }) {
   return [SAMPLE_REQUESTS[name] ?? {}]
     .flat()
-    .map(({ $id = RECORD_AT[url.split('/')[1]], ...input }) => {
+    .map(({ $id = RECORD_AT[/^\/((admin\/)?[^/]+)/.exec(url)?.[1]], ...input }) => {
       const path = url.replace(
         /:(\w+)/g,
         (_, key) => `$${key === 'id' ? $id : key.replace(/Id$/, '')}`,
@@ -84,6 +88,14 @@ test.each(guarded)('$name is refused without a token', async ({ method, url }) =
   }
 });
 
+test.each(guarded.filter(isForAdministrators))(
+  '$name is refused to a lead without the right',
+  async ({ method, url }) => {
+    const { status, body } = await shop.somchai.call(method, url);
+    expect([status, body.code]).toEqual([403, 'administrators_only']);
+  },
+);
+
 test.each(frames)('the frame $name is refused without a token', async ({ name }) => {
   const socket = await openSocket(shop.url);
   socket.send(name, {});
@@ -91,11 +103,9 @@ test.each(frames)('the frame $name is refused without a token', async ({ name })
 });
 
 test('a temporary password opens only its replacement and the way out', async () => {
-  const { temporaryPassword: password } = await resetPassword(
-    shop.server.context,
-    shop.organization,
-    shop.dara.email,
-  );
+  const { temporaryPassword: password } = await shop.administer(resetPassword, {
+    id: shop.dara.id,
+  });
   const { body } = await shop.anyone.post('/auth/login', { ...shop.credentials('dara'), password });
   const dara = agentClient(() => shop.url, body);
 
@@ -113,7 +123,7 @@ const takesIds = ({ url = '', schemas }) =>
 test.each([...guarded, ...frames].filter(takesIds))(
   "$name gives nothing for another organization's ids",
   async (target) => {
-    const ask = (request) => (target.method ? call : send)(shop.somchai, target, request);
+    const ask = (request) => (target.method ? call : send)(callerOf(target), target, request);
     const texts = textsOf(target);
     for (const field of target.schemas.flatMap(fieldsOf).filter(isIdField)) {
       expect(texts.join(), `give ${field} in its specimen`).toContain(`"${field}":`);
@@ -150,7 +160,7 @@ test.each(guarded.filter(({ method, url }) => method === 'GET' && !url.includes(
   '$name holds nothing of another organization',
   async ({ url }) => {
     for (const query of ['', `?q=${SECRET}`]) {
-      const { status, body } = await shop.somchai.get(url + query);
+      const { status, body } = await callerOf({ url }).get(url + query);
       expect(status).toBe(200);
       expect(JSON.stringify(body)).not.toMatch(leak);
     }

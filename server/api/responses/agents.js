@@ -10,6 +10,7 @@ export const agentSchema = record(
     displayName: z.string(),
     email: z.string(),
     role: z.enum(roles),
+    isAdmin: z.boolean(),
     avatarUrl: z.string().nullable(),
     pushEnabled: z.boolean(),
     notifications: z.record(z.enum(Object.keys(defaultNotificationSettings)), z.boolean()),

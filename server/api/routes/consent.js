@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { SetupError } from '../../core/errors.js';
+import { ApiError } from '../../core/errors.js';
 import { finishConsent } from '../../services/channelAccounts/oauth.js';
 import { open } from '../guard.js';
 import { notJson } from '../responses/fields.js';
@@ -28,7 +28,7 @@ export default function consentRoutes(app, context) {
         const { name } = await finishConsent(context, 'tiktok', query);
         return say(200, `${name} is connected to Team Inbox. You can close this page.`);
       } catch (error) {
-        if (!(error instanceof SetupError)) throw error;
+        if (!(error instanceof ApiError)) throw error;
         return say(400, `TikTok was not connected.\n\n${error.message}`);
       }
     },

@@ -1,7 +1,7 @@
+import { Argument } from 'commander';
 import * as access from '../../services/admin/agentAccounts.js';
-import { addAgent } from '../../services/agents/agents.js';
-import { organizationByCode } from '../../services/admin/organizations.js';
-import { adminCommand, administer, standardInput } from '../admin.js';
+import { agentByEmail } from '../../services/agents/agents.js';
+import { adminCommand, inOrganization, standardInput } from '../admin.js';
 import { askSecret } from '../asking.js';
 import { asTable } from '../table.js';
 
@@ -25,12 +25,12 @@ const SWITCHES = {
   'sign-out': ['Sign an agent out on every device', access.signOutEverywhere, 'Signed out'],
 };
 
-const inOrganization = (work, describe) =>
-  administer(
-    async (context, code, ...given) =>
-      work(context, await organizationByCode(context, code), ...given),
-    describe,
-  );
+/** An action on the agent with an e-mail. `inputOf` makes the service's input of what follows it. */
+const onAgent = (service, describe, inputOf = () => ({})) =>
+  inOrganization(async (context, actor, email, ...given) => {
+    const { id } = await agentByEmail(context, actor.orgId, email);
+    return service(context, actor, { id, ...(await inputOf(...given)) });
+  }, describe);
 
 function chosenPassword({ passwordStdin }) {
   if (!passwordStdin) return undefined;
@@ -52,7 +52,7 @@ const describeTeam = ({ items }) =>
     items.map((agent) => [
       agent.email,
       agent.displayName,
-      agent.role,
+      agent.isAdmin ? `${agent.role}, administrator` : agent.role,
       stateOf(agent),
       agent.twoStep ? 'on' : 'off',
       agent.devices.length,
@@ -68,10 +68,10 @@ export default function agentCommands(program) {
     .option(...PASSWORD_OPTION)
     .action(
       inOrganization(
-        async (context, { id }, email, options) =>
-          addAgent(context, id, {
+        async (context, actor, email, options) =>
+          access.addAgent(context, actor, {
             email,
-            displayName: options.name,
+            name: options.name,
             role: options.role,
             password: await chosenPassword(options),
           }),
@@ -90,8 +90,27 @@ export default function agentCommands(program) {
     "Set an agent's role: agent or lead",
     `agent role ${WHO} lead`,
   ).action(
-    inOrganization(access.setRole, ({ email, role }) => `${email} now has the role ${role}`),
+    onAgent(
+      access.setRole,
+      ({ email, role }) => `${email} now has the role ${role}`,
+      (role) => ({ role }),
+    ),
   );
+
+  adminCommand(
+    agent,
+    'admin <org> <email>',
+    "Give or take the administrator's right, which opens /console/",
+    `agent admin ${WHO} on`,
+  )
+    .addArgument(new Argument('<right>').choices(['on', 'off']))
+    .action(
+      onAgent(
+        access.setAdministrator,
+        ({ email, isAdmin }) => `${email} is ${isAdmin ? 'now' : 'not'} an administrator`,
+        (right) => ({ isAdmin: right === 'on' }),
+      ),
+    );
 
   adminCommand(
     agent,
@@ -101,16 +120,16 @@ export default function agentCommands(program) {
   )
     .option(...PASSWORD_OPTION)
     .action(
-      inOrganization(
-        async (context, organization, email, options) =>
-          access.resetPassword(context, organization, email, await chosenPassword(options)),
+      onAgent(
+        access.resetPassword,
         (reset) => withPassword(`Reset the password of ${reset.email}`, reset),
+        async (options) => ({ password: await chosenPassword(options) }),
       ),
     );
 
   for (const [name, [help, work, done]] of Object.entries(SWITCHES)) {
     adminCommand(agent, `${name} <org> <email>`, help, `agent ${name} ${WHO}`).action(
-      inOrganization(work, ({ email }) => `${done} ${email}`),
+      onAgent(work, ({ email }) => `${done} ${email}`),
     );
   }
 }

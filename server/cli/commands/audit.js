@@ -1,5 +1,5 @@
-import { organizationByCode } from '../../services/admin/organizations.js';
-import { adminCommand, administer } from '../admin.js';
+import { agentByEmail } from '../../services/agents/agents.js';
+import { adminCommand, inOrganization } from '../admin.js';
 import { asTable } from '../table.js';
 
 const detailsOf = (details) =>
@@ -21,9 +21,10 @@ function describe({ items, nextCursor }) {
   return nextCursor ? `${table}\nFor older entries, add: --cursor ${nextCursor}` : table;
 }
 
-async function read(context, code, options) {
+async function read(context, actor, { agent, ...filters }) {
   const { readAuditLog } = await import('../../services/admin/auditLog.js');
-  return readAuditLog(context, await organizationByCode(context, code), options);
+  const agentId = agent && (await agentByEmail(context, actor.orgId, agent)).id;
+  return readAuditLog(context, actor, { ...filters, agentId });
 }
 
 export default function auditCommand(program) {
@@ -36,7 +37,8 @@ export default function auditCommand(program) {
     .option('--agent <email>', 'only what this agent did, or what was done to their account')
     .option('--action <name>', 'such as sign_in, sign_in.failed, agent or channel')
     .option('--since <day>', "from this day on, in the organization's time zone")
+    .option('--until <day>', 'up to and including this day')
     .option('--limit <count>', 'up to 10000', '50')
     .option('--cursor <cursor>', 'go on where the last page ended')
-    .action(administer(read, describe));
+    .action(inOrganization(read, describe));
 }

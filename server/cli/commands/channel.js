@@ -1,12 +1,12 @@
 import { Argument } from 'commander';
 import { channelKinds } from '../../../rules/channels.js';
-import { organizationByCode } from '../../services/admin/organizations.js';
-import { adminCommand, administer } from '../admin.js';
+import { adminCommand, inOrganization } from '../admin.js';
 import { askSettings, readGivenSettings } from '../channel/settings.js';
 import { consentSteps, describeChange, describeList, titleOf } from '../channel/wording.js';
 
 // Loaded on use, since the channels would slow every other command's start.
 const accounts = () => import('../../services/channelAccounts/accounts.js');
+const admin = () => import('../../services/admin/channels.js');
 
 const SETTINGS = [
   '--settings <file>',
@@ -14,29 +14,24 @@ const SETTINGS = [
 ];
 const NO_CHECK = ['--no-check', 'do not call the platform'];
 
-const orgIdOf = async (context, code) => (await organizationByCode(context, code)).id;
-
-const accountOf = async (context, code, given) =>
-  (await accounts()).findAccount(context, await orgIdOf(context, code), given);
+const accountOf = async (context, { orgId }, given) =>
+  (await accounts()).findAccount(context, orgId, given);
 
 const settingsOf = async (kind, file, existing) =>
   file ? readGivenSettings(file) : askSettings((await accounts()).questionsFor(kind), existing);
 
-async function add(context, code, kind, { name, settings: file, check }) {
-  const orgId = await orgIdOf(context, code);
+async function add(context, actor, kind, { name, settings: file, check }) {
   const settings = await settingsOf(kind, file);
-  return (await accounts()).addAccount(context, orgId, { kind, name, settings, check });
+  return (await admin()).connectChannel(context, actor, { kind, name, settings, check });
 }
 
-const list = async (context, code) =>
-  (await accounts()).listAccounts(context, await orgIdOf(context, code));
+const list = async (context, { orgId }) => (await accounts()).listAccounts(context, orgId);
 
-async function checkAll(context, code, given) {
-  const { checkAccounts } = await import('../../services/channelAccounts/healthChecks.js');
-  const only = given && (await accountOf(context, code, given));
+async function checkAll(context, actor, given) {
+  const id = given && (await accountOf(context, actor, given)).id;
   // The findings are printed below, so the log need not repeat them.
   context.log.level = 'error';
-  const checked = await checkAccounts(context, await orgIdOf(context, code), only);
+  const checked = await (await admin()).checkChannels(context, actor, { id });
   const ailing = checked.filter(({ problem }) => problem);
   if (ailing.length > 0) {
     const causes = ailing.map((account) => `${titleOf(account)}: ${account.problemDetail}`);
@@ -46,21 +41,21 @@ async function checkAll(context, code, given) {
   return checked;
 }
 
-async function update(context, code, given, { name, settings: file, check }) {
-  const { id, kind, settings: existing } = await accountOf(context, code, given);
+async function update(context, actor, given, { name, settings: file, check }) {
+  const { id, kind, settings: existing } = await accountOf(context, actor, given);
   const settings = name === undefined || file ? await settingsOf(kind, file, existing) : undefined;
-  // Read again, as tokens may have been renewed while the questions were answered.
-  const account = await accountOf(context, code, id);
-  return (await accounts()).updateAccount(context, account, { name, settings, check });
+  return (await admin()).updateChannel(context, actor, { id, name, settings, check });
 }
 
-async function consent(context, code, given) {
-  const { offerConsent } = await import('../../services/channelAccounts/oauth.js');
-  return offerConsent(context, await accountOf(context, code, given));
+async function consent(context, actor, given) {
+  const { id } = await accountOf(context, actor, given);
+  return (await admin()).offerChannelConsent(context, actor, { id });
 }
 
-const remove = async (context, code, given, options) =>
-  (await accounts()).removeAccount(context, await accountOf(context, code, given), options);
+async function remove(context, actor, given, { check }) {
+  const { id } = await accountOf(context, actor, given);
+  return (await admin()).removeChannel(context, actor, { id, check });
+}
 
 export default function channelCommands(program) {
   const channel = program
@@ -78,29 +73,29 @@ export default function channelCommands(program) {
     .requiredOption('--name <name>', 'shown to the team')
     .option(...SETTINGS)
     .option(...NO_CHECK)
-    .action(administer(add, describeChange('Added')));
+    .action(inOrganization(add, describeChange('Added')));
 
   command('list <org>', 'List accounts and their known problems', 'list lotus').action(
-    administer(list, describeList),
+    inOrganization(list, describeList),
   );
 
   command(
     'check <org> [account]',
     'Check accounts with their platforms and subscribe them again',
     'check lotus',
-  ).action(administer(checkAll, describeList));
+  ).action(inOrganization(checkAll, describeList));
 
   command('update <org> <account>', 'Change a name or settings', 'update lotus messenger')
     .option('--name <name>', 'shown to the team')
     .option(...SETTINGS)
     .option(...NO_CHECK)
-    .action(administer(update, describeChange('Updated')));
+    .action(inOrganization(update, describeChange('Updated')));
 
   command(
     'consent <org> <account>',
     "Print a new link for a TikTok account's owner",
     'consent lotus tiktok',
-  ).action(administer(consent, consentSteps));
+  ).action(inOrganization(consent, consentSteps));
 
   command(
     'remove <org> <account>',
@@ -108,5 +103,5 @@ export default function channelCommands(program) {
     'remove lotus tiktok',
   )
     .option(...NO_CHECK)
-    .action(administer(remove, describeChange('Removed')));
+    .action(inOrganization(remove, describeChange('Removed')));
 }

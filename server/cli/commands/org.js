@@ -6,6 +6,7 @@ import {
   organizationByCode,
   removeOrganization,
 } from '../../services/admin/organizations.js';
+import { commandLine } from '../../services/shared/actors.js';
 import { adminCommand, administer } from '../admin.js';
 import { askText } from '../asking.js';
 import { asTable } from '../table.js';
@@ -32,13 +33,13 @@ async function confirm({ code }, warning, given) {
   }
 }
 
-async function tx(context, code, options) {
+async function change(context, code, options) {
   const organization = await organizationByCode(context, code);
   if (options.currency && options.currency.trim().toUpperCase() !== organization.currency) {
     const warning = `Amounts in ${organization.currency} are not converted: they keep their numbers.`;
     await confirm(organization, warning, options.confirm);
   }
-  return updateOrganization(context, organization, options);
+  return updateOrganization(context, commandLine(organization), options);
 }
 
 async function remove(context, code, options) {
@@ -87,7 +88,7 @@ export default function orgCommands(program) {
     'change <code>',
     "Change an organization's settings",
     'org change lotus --require-two-step on',
-  ).action(administer(tx, (changed) => describeAll([changed])));
+  ).action(administer(change, (changed) => describeAll([changed])));
   for (const field of FIELDS) changing.option(...field);
   changing
     .option('--require-two-step <on|off>', 'on signs out the agents who have not set it up')

@@ -4,6 +4,11 @@ async function servePlain() {
   const { startServer } = await import('../../server.js');
   const server = await startServer(readSettings());
   console.log(`Team Inbox is serving at ${server.url}`);
+  const { offerSetup } = await import('../../services/admin/firstRun.js');
+  const token = await offerSetup(server.context);
+  // After the #, so that the token stays out of a proxy's log.
+  const link = `${server.context.settings.publicUrl ?? server.url}/console/#setup=${token}`;
+  if (token) console.log(`There is no organization yet. Set one up within 30 minutes:\n  ${link}`);
   return server;
 }
 

@@ -13,6 +13,7 @@ const agentsSignedIn = (db) =>
       'organizations.requireTwoStep',
       'signIns.id as signInId',
       'signIns.endedAt',
+      'signIns.passwordAt',
       'signIns.expiresAt as signInExpiresAt',
     ]);
 

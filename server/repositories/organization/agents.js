@@ -25,6 +25,7 @@ export default function agents(scope) {
       displayName: agent.displayName,
       email: agent.email,
       role: agent.role,
+      isAdmin: Boolean(agent.isAdmin),
       avatarUrl: agent.photoId && `/photos/${agent.photoId}`,
       pushEnabled: Boolean(agent.pushEnabled),
       notifications: { ...defaultNotificationSettings, ...fromJson(agent.notifications) },

@@ -17,15 +17,15 @@ export default function audit({ db, orgId, now }) {
       .execute();
 
   return {
-    /** `agentId` is who did it; null means the administrator or the server itself. */
+    /** `agentId` is who did it; null means the command line or the server itself. */
     add,
 
-    /** Something that the administrator, the server or a stranger did to an agent's account. */
-    addAbout: (agent, action, details) =>
-      add(action, null, { email: agent.email, ...details }, agent.id),
+    /** Something done to an agent's account, by an administrator or, without `byId`, by no agent. */
+    addAbout: (agent, action, details, byId = null) =>
+      add(action, byId, { email: agent.email, ...details }, agent.id),
 
     /** Newest first. `action` also finds the actions under it, as `agent` finds `agent.added`. */
-    page({ agentId, action, since, limit, cursor }) {
+    page({ agentId, action, since, before, limit, cursor }) {
       const entries = db
         .selectFrom('auditEntries')
         .leftJoin('agents', 'agents.id', 'auditEntries.agentId')
@@ -33,6 +33,7 @@ export default function audit({ db, orgId, now }) {
         .select('agents.email')
         .where('auditEntries.orgId', '=', orgId)
         .where('auditEntries.createdAt', '>=', since ?? 0)
+        .where('auditEntries.createdAt', '<', before ?? Number.MAX_SAFE_INTEGER)
         .$if(Boolean(agentId), (query) =>
           query.where((eb) => eb('agentId', '=', agentId).or('subjectId', '=', agentId)),
         )

@@ -1,10 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { isSupportedCountry } from 'libphonenumber-js/min';
-import * as z from 'zod';
+import { newOrganization, organizationChanges } from '../../../rules/admin.js';
 import { orgCode } from '../../../rules/signIn.js';
-import { parse, SetupError } from '../../core/errors.js';
+import { ApiError, conflict, invalid, parse } from '../../core/errors.js';
 import { removeFile } from '../../core/mediaFolder.js';
 import { endSignInsOf } from '../auth/sessions.js';
+import { administratorTransaction, requireRecentPassword } from '../shared/actors.js';
 
 // Long enough for every running server to have read the event log.
 const NOTICE_MS = 1000;
@@ -12,35 +12,11 @@ const NOTICE_MS = 1000;
 const REMOVED_AT_ONCE = 300;
 const PAUSE_MS = 100;
 
-function knownZone(name, context) {
-  try {
-    const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions();
-    // The resolved name fixes case, but may also be an older alias such as Asia/Saigon.
-    return timeZone.toLowerCase() === name.toLowerCase() ? timeZone : name;
-  } catch {
-    context.addIssue(`"${name}" is not a time zone such as Asia/Ho_Chi_Minh`);
-    return z.NEVER;
-  }
-}
-
-const upperCase = z.string().trim().toUpperCase();
-
-const organizationFields = z.object({
-  code: orgCode.regex(/^\S+$/, 'a code has no spaces'),
-  name: z.string().trim().min(1, 'give a name').max(200),
-  country: upperCase.refine(isSupportedCountry, 'give a two-letter country code such as VN'),
-  timezone: z.string().trim().transform(knownZone),
-  currency: upperCase.refine(
-    (code) => Intl.supportedValuesOf('currency').includes(code),
-    'give a three-letter currency code such as USD',
-  ),
-});
-
 export async function addOrganization({ store }, input) {
-  const fields = parse(organizationFields, input);
+  const fields = parse(newOrganization, input);
   const added = await store.installationTransaction(async ({ organizations }) => {
     if (await organizations.byCode(fields.code)) {
-      throw new SetupError(`An organization with the code "${fields.code}" already exists`);
+      throw conflict('organization_exists', { orgCode: fields.code, field: 'code' });
     }
     return organizations.add(fields);
   });
@@ -49,7 +25,7 @@ export async function addOrganization({ store }, input) {
 
 export async function organizationByCode({ store }, code) {
   const organization = await store.installation().organizations.byCode(parse(orgCode, code));
-  if (!organization) throw new SetupError(`No organization has the code "${code}"`);
+  if (!organization) throw new ApiError(404, 'organization_unknown', { orgCode: code });
   return organization;
 }
 
@@ -58,27 +34,23 @@ export async function listOrganizations({ store }) {
   return { items: rows.map((row) => store.read(row.id).organization.view(row)), nextCursor: null };
 }
 
-const organizationChanges = organizationFields
-  .omit({ code: true })
-  .extend({ requireTwoStep: z.stringbool('give on or off') })
-  .partial();
-
 /** Requiring two-step signs out whoever lacks it; they set it up as they sign in again. */
-export function updateOrganization({ store }, { id }, input) {
+export async function updateOrganization(context, actor, input) {
+  requireRecentPassword(context, actor);
   const given = parse(organizationChanges, input);
-  if (Object.keys(given).length === 0) throw new SetupError('Name something to change; see --help');
+  if (Object.keys(given).length === 0) throw invalid('nothing_to_change');
   const columns = Object.entries(given).map(([name, value]) => [
     name,
     typeof value === 'boolean' ? Number(value) : value,
   ]);
 
-  return store.transaction(id, async (tx) => {
+  return administratorTransaction(context, actor, async (tx) => {
     const { organization, agents, audit, events } = tx;
     const changed = organization.view(await organization.update(Object.fromEntries(columns)));
     for (const agent of given.requireTwoStep ? await agents.list() : []) {
       if (!agent.twoStepOn) await endSignInsOf(tx, agent.id);
     }
-    await audit.add('organization.changed', null, given);
+    await audit.add('organization.changed', actor.id, given);
     events.add('organization.updated', changed);
     return changed;
   });

@@ -1,14 +1,8 @@
-import * as z from 'zod';
-import { personName } from '../../../rules/fields.js';
-import { email, newPassword, roles } from '../../../rules/signIn.js';
-import { invalid, parse, SetupError } from '../../core/errors.js';
+import { email, newPassword } from '../../../rules/signIn.js';
+import { ApiError, invalid, parse } from '../../core/errors.js';
 import { hashPassword, isGuessable, randomPassword } from '../../core/passwords.js';
 
 const TEMPORARY_MS = 7 * 86_400_000;
-
-export const role = z.string().trim().toLowerCase().pipe(z.enum(roles, 'a role is agent or lead'));
-
-const agentFields = z.object({ email, displayName: personName, role: role.default('agent') });
 
 export async function hashNewPassword(password, address) {
   const ownWords = [address, ...address.split('@'), 'team inbox', 'team-inbox'];
@@ -33,9 +27,9 @@ export async function choosePassword({ clock }, address, chosen) {
   };
 }
 
-export async function agentByEmail({ agents }, address) {
-  const agent = await agents.byEmail(parse(email, address));
-  if (!agent) throw new SetupError(`No agent of this organization has the e-mail ${address}`);
+export async function agentByEmail({ store }, orgId, address) {
+  const agent = await store.read(orgId).agents.byEmail(parse(email, address));
+  if (!agent) throw new ApiError(404, 'agent_unknown', { email: address });
   return agent;
 }
 
@@ -44,21 +38,6 @@ export async function saveAgent({ agents, events }, agent, changes) {
   const changed = await agents.update(agent, changes);
   events.add('agent.updated', agents.view(changed));
   return changed;
-}
-
-export async function addAgent(context, orgId, { password, ...input }) {
-  const fields = parse(agentFields, input);
-  const { temporaryPassword, stored } = await choosePassword(context, fields.email, password);
-
-  return context.store.transaction(orgId, async ({ agents, audit, events }) => {
-    if (await agents.byEmail(fields.email)) {
-      throw new SetupError(`${fields.email} is already an agent of this organization`);
-    }
-    const agent = agents.view(await agents.add({ ...fields, ...stored }));
-    await audit.addAbout(agent, 'agent.added', { role: agent.role });
-    events.add('agent.updated', agent);
-    return { ...agent, temporaryPassword };
-  });
 }
 
 export async function listAgents({ store }, orgId) {

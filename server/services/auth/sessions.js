@@ -53,7 +53,12 @@ const issuePair = async (tx, { accessTokenMs }, signInId, generation) => ({
 
 /** `signOutKey` can only end the sign-in, so a device that signs out offline may keep it for later. */
 export async function beginSignIn(tx, settings, agent, origin) {
-  const signIn = await tx.signIns.add({ ...origin, agentId: agent.id, expiresAt: tx.now });
+  const signIn = await tx.signIns.add({
+    ...origin,
+    agentId: agent.id,
+    expiresAt: tx.now,
+    passwordAt: tx.now,
+  });
   await tx.audit.add('sign_in', agent.id, origin);
   return {
     ...(await issuePair(tx, settings, signIn.id, 0)),

@@ -78,4 +78,7 @@ export async function confirmPassword(context, me, password) {
       ? null
       : { failure: invalid('password_wrong', { field: 'password' }) },
   );
+  await context.store.transaction(me.orgId, ({ signIns, now }) =>
+    signIns.update(me.signInId, { passwordAt: now }),
+  );
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { channelLimits } from '../../../rules/channels.js';
+import { accountName } from '../../../rules/admin.js';
+import { channelKinds, channelLimits } from '../../../rules/channels.js';
 import { isSecretSetting } from '../../channels/fields.js';
 import { channels } from '../../channels/index.js';
 import { parse, SetupError } from '../../core/errors.js';
@@ -9,7 +10,7 @@ import { enrol } from './register.js';
 import { saveAccount, explain, HEALTHY } from './health.js';
 import { openClient } from './client.js';
 
-const named = z.object({ name: z.string().trim().min(1, 'give a name').max(80) });
+const named = z.object({ name: accountName });
 const settingsObject = z.looseObject({}, 'the settings must be a JSON object');
 
 /** What the administrator is told of an account. It holds no setting. */
@@ -33,6 +34,27 @@ export const questionsFor = (kind) =>
       channels[kind].settings.shape[question.setting].safeParse(answer).error?.issues[0].message,
   }));
 
+/** The same for every kind, as plain data for a form. */
+export const describeKinds = () =>
+  channelKinds.map((kind) => ({
+    kind,
+    questions: questionsFor(kind).map(({ setting, message, isSecret, isYesNo, choices }) => ({
+      setting,
+      message,
+      isSecret,
+      isYesNo: Boolean(isYesNo),
+      choices: choices?.map(({ value }) => value) ?? null,
+    })),
+  }));
+
+/** The answers to an account's questions that are no secret. */
+export const plainSettingsOf = ({ kind, settings }) =>
+  Object.fromEntries(
+    questionsFor(kind)
+      .filter(({ isSecret }) => !isSecret)
+      .map(({ setting }) => [setting, settings[setting] ?? null]),
+  );
+
 /** An account in use, by its id, or by a name or kind that only one has. */
 export async function findAccount({ store }, orgId, given) {
   const wanted = given.trim().toLowerCase();
@@ -50,7 +72,7 @@ export const listAccounts = async ({ store }, orgId) =>
   (await store.read(orgId).channelAccounts.list()).map(describeAccount);
 
 /** What must be typed into Meta's dashboard. Only a verify token that we have just made is shown. */
-function dashboardOf(context, account, isTokenNew) {
+export function dashboardOf(context, account, isTokenNew) {
   const { dashboardFields } = channels[account.kind];
   if (!dashboardFields) return null;
   return {
@@ -76,32 +98,37 @@ async function enrolWith(context, orgId, { given, ...wanted }) {
   };
 }
 
-export function addAccount(context, orgId, { kind, name, settings, check }) {
+export function addAccount(context, orgId, { kind, name, settings, check, by }) {
   const given = parse(settingsObject, settings);
-  return enrolWith(context, orgId, { ...parse(named, { name }), kind, given, check });
+  return enrolWith(context, orgId, { ...parse(named, { name }), kind, given, check, by });
 }
 
 /** Changes the name, or the settings that are given. A null takes a setting back to its default. */
-export async function updateAccount(context, existing, { name = existing.name, settings, check }) {
+export async function updateAccount(
+  context,
+  existing,
+  { name = existing.name, settings, check, by = null },
+) {
   const { orgId, kind } = existing;
   const renamed = parse(named, { name });
   if (settings === undefined) {
     return context.store.transaction(orgId, async (tx) => {
-      await tx.audit.add('channel.updated', null, { id: existing.id, kind, ...renamed });
-      return describeAccount(await saveAccount(tx, existing, renamed));
+      await tx.audit.add('channel.updated', by, { id: existing.id, kind, ...renamed });
+      const saved = await saveAccount(tx, existing, renamed);
+      return { ...describeAccount(saved), notes: [], dashboard: null, consent: null };
     });
   }
 
   const merged = Object.entries({ ...existing.settings, ...parse(settingsObject, settings) });
   const given = Object.fromEntries(merged.filter(([, value]) => value !== null));
-  return enrolWith(context, orgId, { ...renamed, kind, given, check, existing });
+  return enrolWith(context, orgId, { ...renamed, kind, given, check, existing, by });
 }
 
 /** Forgets the account's credentials and tells the platform to stop. Its conversations stay. */
-export async function removeAccount(context, account, { check }) {
+export async function removeAccount(context, account, { check, by = null }) {
   const { id, kind, name } = account;
   const removed = await context.store.transaction(account.orgId, async (tx) => {
-    await tx.audit.add('channel.removed', null, { id, kind, name });
+    await tx.audit.add('channel.removed', by, { id, kind, name });
     const forgotten = { settings: {}, checkAt: null, renewAt: null, consentDigest: null };
     return saveAccount(tx, account, { ...HEALTHY, ...forgotten, removedAt: tx.now });
   });

@@ -1,6 +1,6 @@
 import { channelLimits } from '../../../rules/channels.js';
 import { channels } from '../../channels/index.js';
-import { SetupError } from '../../core/errors.js';
+import { conflict, invalid } from '../../core/errors.js';
 import { digest, randomToken, sameSecret } from '../../core/secrets.js';
 import { enrol, publicUrlFor, runForAdministrator } from './register.js';
 import { openClient } from './client.js';
@@ -14,10 +14,8 @@ export const redirectUrlOf = (context, account) =>
 /** A link for the account's owner. It works once, and replaces any earlier one. */
 export async function offerConsent(context, account) {
   const { consentUrl } = channels[account.kind];
-  if (!consentUrl) {
-    const { label } = channelLimits[account.kind];
-    throw new SetupError(`${label} has no consent link; give a new token with "channel update"`);
-  }
+  if (!consentUrl)
+    throw conflict('consent_not_offered', { platform: channelLimits[account.kind].label });
   const redirectUrl = redirectUrlOf(context, account);
   const state = `${account.id}.${randomToken()}`;
   await context.store.transaction(account.orgId, ({ channelAccounts, now }) =>
@@ -35,9 +33,8 @@ export async function finishConsent(context, kind, { state = '', code }) {
     .installation()
     .channelAccounts.get(kind, state.split('.')[0]);
   const isOffered = existing?.consentDigest && sameSecret(digest(state), existing.consentDigest);
-  if (!isOffered || existing.consentEndsAt < context.clock())
-    throw new SetupError('This link was used or has expired. Ask your administrator for a new one');
-  if (!code) throw new SetupError('Access was not given. Open the link again to allow it');
+  if (!isOffered || existing.consentEndsAt < context.clock()) throw invalid('consent_link_invalid');
+  if (!code) throw invalid('consent_declined');
 
   const redirectUrl = redirectUrlOf(context, existing);
   const { tokens, lastsMs } = await runForAdministrator(

@@ -1,6 +1,6 @@
 import { channelLimits } from '../../../rules/channels.js';
 import { channels } from '../../channels/index.js';
-import { SetupError } from '../../core/errors.js';
+import { conflict, invalid } from '../../core/errors.js';
 import { newId } from '../../repositories/rows.js';
 import { webhookUrlOf } from './platformCalls.js';
 import { saveAccount, CHECK_EVERY_MS, explain, HEALTHY } from './health.js';
@@ -21,35 +21,28 @@ const AWAITING_CONSENT = {
 /** The address that a platform is given must be HTTPS. A stand-in at `apiBase` may take any. */
 export function publicUrlFor({ settings: { publicUrl } }, { kind, settings }) {
   if (publicUrl?.startsWith('https:') || (publicUrl && settings.apiBase)) return publicUrl;
-  const otherwise = channels[kind].poll ? ', or use the polling mode' : '';
-  throw new SetupError(
-    `${channelLimits[kind].label} needs this server's public address: set PUBLIC_URL to its https:// address${otherwise}`,
-  );
+  const code = channels[kind].poll ? 'public_url_or_polling' : 'public_url_needed';
+  throw conflict(code, { platform: channelLimits[kind].label });
 }
 
 /** Runs `use(client)` for an administrator, who is told of a failure in one plain line. */
 export const runForAdministrator = (kind, client, use) =>
   client.run(use).catch((error) => {
-    throw new SetupError(explain(kind, error));
+    throw invalid('account_refused', { reason: explain(kind, error) });
   });
 
 /** The stored account that these settings are for, which may be one that was removed. */
 async function storedAs({ store }, orgId, { kind, externalId, existing }) {
-  const { label } = channelLimits[kind];
+  const platform = channelLimits[kind].label;
   if (existing?.externalId) {
     if (existing.externalId === externalId) return existing;
-    throw new SetupError(`That is another ${label} account; connect it with "channel add"`);
+    throw conflict('account_is_another', { platform });
   }
   if (externalId === null) return existing;
 
   const inUse = await store.installation().channelAccounts.byExternalId(kind, externalId);
-  if (inUse) {
-    const where =
-      inUse.orgId === orgId
-        ? `as "${inUse.name}"; change it with "channel update"`
-        : 'to another organization';
-    throw new SetupError(`That ${label} account is already connected ${where}`);
-  }
+  if (inUse?.orgId === orgId) throw conflict('account_connected', { platform, name: inUse.name });
+  if (inUse) throw conflict('account_connected_elsewhere', { platform });
   return (await store.read(orgId).channelAccounts.removed(kind, externalId)) ?? existing;
 }
 
@@ -57,7 +50,11 @@ async function storedAs({ store }, orgId, { kind, externalId, existing }) {
  * Checks settings with their platform, then stores them: as a new account, over the `existing` one, or
  * over a removed one, whose conversations then go on. Nothing is stored if the check fails.
  */
-export async function enrol(context, orgId, { kind, name, settings, check, existing, lastsMs }) {
+export async function enrol(
+  context,
+  orgId,
+  { kind, name, settings, check, existing, lastsMs, by = null },
+) {
   const channel = channels[kind];
   const externalId = channel.externalIdOf(settings);
   const stored = await storedAs(context, orgId, { kind, externalId, existing });
@@ -97,7 +94,7 @@ export async function enrol(context, orgId, { kind, name, settings, check, exist
       fields.renewAt = renewalTime(context, lastsMs ?? ASSUMED_TOKEN_MS);
     }
 
-    await audit.add(existing ? 'channel.updated' : 'channel.added', null, { id, kind, name });
+    await audit.add(existing ? 'channel.updated' : 'channel.added', by, { id, kind, name });
     if (existing && existing.id !== id) await channelAccounts.delete(existing.id);
     if (latest) return saveAccount(tx, latest, fields);
     const added = await channelAccounts.add({ ...fields, id, kind });

@@ -50,9 +50,10 @@ async function moveBatch(tx, fromId, ...how) {
   return items.length;
 }
 
-/** Leaves unassigned every chat of a disabled agent that is not closed. */
-export async function releaseChatsOf(tx, agentId) {
-  while ((await moveBatch(tx, agentId, null, null, 'disabled')) === BATCH);
+/** Gives a disabled agent's chats that are not closed to `heirId`, or leaves them unassigned. */
+export async function releaseChatsOf(tx, agentId, heirId = null, byId = null) {
+  const how = heirId ? [heirId, byId, 'all'] : [null, null, 'disabled'];
+  while ((await moveBatch(tx, agentId, ...how)) === BATCH);
 }
 
 /** A lead moves all of an agent's unfinished chats, in batches that let other work through. */

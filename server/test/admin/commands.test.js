@@ -89,7 +89,7 @@ test('a bad order is refused in one line that names the cause', async () => {
   const refusals = {
     'agent disable lotus nobody@lotus.example': 'No agent of this organization',
     'agent list nowhere': 'No organization has the code',
-    'agent role lotus mai@lotus.example owner': 'a role is agent or lead',
+    'agent role lotus mai@lotus.example owner': 'The role must be agent or lead',
     'agent add lotus an@lotus.example --name An --password-stdin': 'too easy to guess',
     'org change lotus': 'Name something to change',
     'org change lotus --require-two-step maybe': 'give on or off',

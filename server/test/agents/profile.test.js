@@ -8,11 +8,7 @@ const NEW_PASSWORD = 'lantern river mango';
 
 async function shopWithTemporaryPassword() {
   const shop = await openShop();
-  const { temporaryPassword } = await resetPassword(
-    shop.server.context,
-    shop.organization,
-    shop.mai.email,
-  );
+  const { temporaryPassword } = await shop.administer(resetPassword, { id: shop.mai.id });
   const signIn = (password = temporaryPassword) =>
     shop.anyone.post('/auth/login', { ...shop.credentials('mai'), password });
   const { body } = await signIn();

@@ -57,12 +57,12 @@ test('a task’s reminder follows its due time, and there is none when it is don
   expect(await titlesOf(`assigneeId=${dara.id}`)).toEqual(['Called']);
 });
 
-test('a task may stay with a disabled agent, but cannot be given to one', async () => {
-  const { mai, dara, server, organization } = await openShop();
+test('a finished task stays with a disabled agent, but none can be given to one', async () => {
+  const { mai, dara, administer } = await openShop();
   const { id: customerId } = await addWalkIn(mai);
   const fields = { customerId, title: 'Call', dueAt: '2099-01-01T08:00:00Z', assigneeId: dara.id };
-  const { body: task } = await mai.post('/tasks', fields);
-  await disableAgent(server.context, organization, dara.email);
+  const { body: task } = await mai.post('/tasks', { ...fields, done: true });
+  await administer(disableAgent, { id: dara.id });
 
   expect((await mai.patch(`/tasks/${task.id}`, fields)).status).toBe(200);
   expect((await mai.post('/tasks', fields)).body).toMatchObject({

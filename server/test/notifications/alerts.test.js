@@ -103,8 +103,7 @@ describe('alerts', () => {
     'the master switch is off': ({ mai }) => mai.patch('/me/notifications', { pushEnabled: false }),
     'she unlinks': ({ mai }) => mai.delete('/me/telegram-alerts'),
     'she signs out of her last device': ({ mai }) => mai.post('/auth/logout'),
-    'she is disabled': (shop) =>
-      disableAgent(shop.server.context, shop.organization, shop.mai.email),
+    'she is disabled': (shop) => shop.administer(disableAgent, { id: shop.mai.id }),
   };
 
   test.each(Object.entries(quiet))('there is none when %s', async (_name, act) => {

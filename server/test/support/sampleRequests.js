@@ -1,6 +1,8 @@
 // One working request for each route and frame that takes an id, for tenantIsolation.test.js.
 // `$name` stands for that record's id in `stock`. Routes that take no id need no line.
 import { randomUUID } from 'node:crypto';
+import { addAgent } from '../../services/admin/agentAccounts.js';
+import { connectChannel } from '../../services/admin/channels.js';
 import { addWalkIn, postOrder } from './records.js';
 import { until } from './waiting.js';
 
@@ -12,8 +14,11 @@ const items = [{ name: 'Tea', qty: 1, unitPrice: 5 }];
 const message = { clientId: 'k1', text: 'Hi', mediaId: '$media', quoteId: '$message' };
 const note = { clientId: 'k2', text: 'Look', kind: 'note', mentions: ['$agent'] };
 
-/** What `:id` names, by the first part of a route's path; other parameters name themselves. */
+/** What `:id` names, by what comes before it in a route's path; other parameters name themselves. */
 export const RECORD_AT = {
+  'admin/agents': 'leaver',
+  'admin/channels': 'spareAccount',
+  'admin/customers': 'walkIn',
   agents: 'agent',
   channels: 'account',
   conversations: 'conversation',
@@ -54,6 +59,11 @@ export const SAMPLE_REQUESTS = {
   'PUT /labels/:id': { name: 'Renamed' },
   'PUT /saved-replies/:id': { shortcut: 'renamed', text: 'Hello' },
   'POST /agents/:id/reassign': { assigneeId: '$lead' },
+  'POST /admin/agents/:id/role': { role: 'lead' },
+  'POST /admin/agents/:id/admin': { isAdmin: false },
+  'POST /admin/agents/:id/disable': { heirId: '$agent' },
+  'PATCH /admin/channels/:id': { name: 'Renamed' },
+  'GET /admin/audit': { agentId: '$agent' },
   'POST /me/notifications/seen': { task: { id: '$task', dueAt: DUE } },
   'message.send': [message, note].map((body) => ({ ...body, conversationId: '$conversation' })),
   'presence.set': { conversationId: '$conversation' },
@@ -69,6 +79,8 @@ export const OPEN_ROUTES = {
   'POST /auth/login': 'the password',
   'POST /auth/refresh': 'the refresh token',
   'POST /auth/revoke': 'the sign-out key',
+  'POST /setup': 'the link that serve prints',
+  'POST /setup/check': 'the link that serve prints',
   'GET /photos/:id': 'a random address',
   'GET /media/:id': 'a signed address',
   'GET /media/:id/thumbnail': 'a signed address',
@@ -83,6 +95,15 @@ async function upload(url, { accessToken }) {
   const headers = { authorization: `Bearer ${accessToken}` };
   return (await fetch(`${url}/media`, { method: 'POST', headers, body })).json();
 }
+
+/** An account that a test may remove. Its calls go to the server itself, which knows none of them. */
+const addSpareAccount = (url, team, name, pageId) =>
+  team.administer(connectChannel, {
+    kind: 'messenger',
+    name,
+    settings: { pageId, pageToken: 'unused', appSecret: 'unused', apiBase: url },
+    check: false,
+  });
 
 let serial = 0;
 
@@ -101,6 +122,8 @@ export async function stock(url, team, mark) {
   return {
     agent: team.mai.id,
     lead: lead.id,
+    leaver: (await team.administer(addAgent, { email: `${number}@shop.example`, name: mark })).id,
+    spareAccount: (await addSpareAccount(url, team, mark, number)).id,
     account: team.accounts.whatsapp.id,
     conversation: id,
     customer: customerId,

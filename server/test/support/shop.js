@@ -2,8 +2,9 @@ import { startSimulator } from '../../../simulator/index.js';
 import { addSimulatedAccounts, connectSimulatedAccounts } from '../../cli/demo/wiring.js';
 import { readSettings } from '../../core/settings.js';
 import { startServer } from '../../server.js';
-import { addAgent } from '../../services/agents/agents.js';
+import { addAgent } from '../../services/admin/agentAccounts.js';
 import { addOrganization } from '../../services/admin/organizations.js';
+import { commandLine } from '../../services/shared/actors.js';
 import { agentClient, httpClient } from './clients.js';
 import { emptyStorage } from './storage.js';
 import { until } from './waiting.js';
@@ -26,9 +27,13 @@ async function addShop(installation, code, fields) {
   const signIn = async (name) =>
     agentClient(() => installation.url, (await anyone.post('/auth/login', credentials(name))).body);
 
+  /** Runs an administrator's service as the command line does. */
+  const administer = (service, input) =>
+    service(installation.server.context, commandLine(organization), input);
+
   const team = {};
   for (const [name, [displayName, role]] of Object.entries(TEAM)) {
-    await addAgent(server.context, organization.id, { ...credentials(name), displayName, role });
+    await administer(addAgent, { ...credentials(name), name: displayName, role });
     team[name] = await signIn(name);
   }
 
@@ -49,7 +54,7 @@ async function addShop(installation, code, fields) {
     return { ...writer, id: row.id, customerId: row.customerId };
   }
 
-  return { ...team, organization, accounts, credentials, signIn, customer, chat };
+  return { ...team, organization, accounts, credentials, signIn, administer, customer, chat };
 }
 
 /**

@@ -1,3 +1,4 @@
+import admin from './admin';
 import channels from './channels';
 import conversations from './conversations';
 import customers from './customers';
@@ -10,6 +11,7 @@ import signIn from './signIn';
 export const errors = {
   ...general,
   ...signIn,
+  ...admin,
   ...conversations,
   ...inboxSettings,
   ...channels,

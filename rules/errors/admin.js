@@ -1,0 +1,36 @@
+export const adminErrors = {
+  administrators_only: 'Only an administrator can do that',
+  administrator_needs_two_step: 'Turn on two-step sign-in to act as an administrator',
+  password_again: 'Enter your password again to go on',
+  last_administrator: 'This is the last administrator. Give the right to someone else first.',
+  role_unknown: 'The role must be agent or lead',
+  agent_exists: '{{email}} is already an agent of this organization',
+  agent_unknown: 'No agent of this organization has the e-mail {{email}}',
+  heir_is_leaver: 'Choose someone else to take their chats and tasks',
+  organization_exists: 'An organization with the code "{{orgCode}}" already exists',
+  organization_unknown: 'No organization has the code "{{orgCode}}"',
+  nothing_to_change: 'Name something to change',
+  code_has_spaces: 'A code has no spaces',
+  country_unknown: 'Give a two-letter country code such as VN',
+  timezone_unknown: 'Give a time zone such as Asia/Ho_Chi_Minh',
+  currency_unknown: 'Give a three-letter currency code such as USD',
+  setup_link_invalid: 'This link was used or has expired. Start the server again for a new one.',
+  api_base_refused: 'apiBase can be set only from the command line',
+  account_refused: '{{reason}}',
+  account_is_another: 'That is another {{platform}} account; connect it as a new one',
+  account_connected:
+    'That {{platform}} account is already connected as "{{name}}"; update that one',
+  account_connected_elsewhere:
+    'That {{platform}} account is already connected to another organization',
+  public_url_needed:
+    "{{platform}} needs this server's public address: set PUBLIC_URL to its https:// address",
+  public_url_or_polling:
+    "{{platform}} needs this server's public address: set PUBLIC_URL to its https:// address, or use the polling mode",
+  consent_not_offered: '{{platform}} has no consent link; update the account with a new token',
+  consent_link_invalid: 'This link was used or has expired. Ask your administrator for a new one',
+  consent_declined: 'Access was not given. Open the link again to allow it',
+  erase_unconfirmed: "To erase a customer, confirm with that customer's id",
+  customer_erased: 'This customer has been erased',
+  period_backwards: 'The first day comes after the last',
+  period_too_long: 'A report covers at most {{days}} days',
+};

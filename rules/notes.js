@@ -19,6 +19,8 @@ export function noteProblem(text) {
 export const teamworkFields = {
   kind: z.enum(['message', 'note']).nullable().optional(),
   seenSeq: z.int().min(0).nullable().optional(),
+  // After "Send anyway": what colleagues did up to here holds the reply no longer.
+  confirmedSeq: z.int().min(0).nullable().optional(),
   mentions: z.array(id).max(50).nullable().optional(),
 };
 

@@ -11,6 +11,8 @@ export const mayAssign = (agent, conversation, assigneeId) =>
   conversation.assigneeId === agent.id ||
   (conversation.assigneeId === null && assigneeId === agent.id);
 
+export const maySetAway = (agent, agentId) => agent.id === agentId || mayManageInbox(agent);
+
 export const mayMerge = (agent, customer) => isLead(agent) || customer.phoneE164 === null;
 
 export const mayCancelOrder = (agent, order) => isLead(agent) || order.createdBy === agent.id;

@@ -2,6 +2,8 @@ export const conversationErrors = {
   text_required: 'Write a message first',
   text_too_long: 'This channel takes up to {{limit}} characters in a message',
   not_failed: 'Only a failed message can be sent again',
+  not_discardable: 'That message is already on its way to the customer',
+  taken_meanwhile: '{{name}} has taken this conversation in the meantime',
   already_assigned: '{{name}} already has this conversation',
   assign_not_allowed: 'Only a lead can assign this conversation to someone else',
   assignee_disabled: 'That agent no longer has access',

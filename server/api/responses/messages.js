@@ -41,3 +41,7 @@ export const messageSchema = record(
   },
   'Message',
 );
+
+export const outageSchema = record({ accountId: id, count: z.int(), unknownCount: z.int() });
+
+export const retriedSchema = record({ retried: z.int() });

@@ -1,6 +1,5 @@
 import { idParameter as params } from '../../../rules/fields.js';
 import { messagesQuery, outgoingMessage } from '../../../rules/messages.js';
-import { retryMessage } from '../../services/outbound/delivery.js';
 import { listMessages } from '../../services/conversations/inbox.js';
 import { reply } from '../../services/outbound/reply.js';
 import { createdOnce, ok, pageOf } from '../responses/fields.js';
@@ -25,9 +24,5 @@ export default function messageRoutes(app, context) {
       );
       return answer.code(isNew ? 201 : 200).send(message);
     },
-  );
-
-  app.post('/messages/:id/retry', { schema: { params, response: ok(messageSchema) } }, (request) =>
-    retryMessage(context, request.agent, request.params.id),
   );
 }

@@ -3,6 +3,10 @@ import { newId } from '../rows.js';
 export const unsealAccount = (vault, row) =>
   row && { settings: vault.open(row.sealedSettings), ...row };
 
+const OUTAGE_AFTER_SENDS = 3;
+
+export const isInOutage = ({ failedSends }) => failedSends >= OUTAGE_AFTER_SENDS;
+
 export default function channelAccounts({ db, orgId, now, vault }) {
   const all = () => db.selectFrom('channelAccounts').selectAll().where('orgId', '=', orgId);
   const first = async (query) => unsealAccount(vault, await query.executeTakeFirst());
@@ -41,11 +45,11 @@ export default function channelAccounts({ db, orgId, now, vault }) {
       db.deleteFrom('channelAccounts').where('orgId', '=', orgId).where('id', '=', id).execute(),
 
     /** All that the app is told of an account. */
-    view: ({ id, kind, name, problem, removedAt }) => ({
+    view: ({ id, kind, name, problem, failedSends, removedAt }) => ({
       id,
       kind,
       name,
-      problem,
+      problem: problem ?? (isInOutage({ failedSends }) && !removedAt ? 'unreachable' : null),
       removed: removedAt !== null,
     }),
   };

@@ -20,7 +20,15 @@ export default function deliveries({ db, orgId, now, signal }) {
     /** Queues one attempt at a message, behind whatever its conversation already has waiting. */
     async add(conversation, messageId) {
       const { id: conversationId, accountId } = conversation;
-      await enqueue(db, { id: newId(), orgId, messageId, conversationId, accountId, runAt: now });
+      await enqueue(db, {
+        id: newId(),
+        orgId,
+        messageId,
+        conversationId,
+        accountId,
+        runAt: now,
+        queuedAt: now,
+      });
       signal('deliveries');
     },
 
@@ -70,5 +78,34 @@ export default function deliveries({ db, orgId, now, signal }) {
         .execute(),
 
     cancel: (messageId) => remove().where('messageId', '=', messageId).execute(),
+
+    /** Takes a message out of the queue, unless its call is in flight. Tells whether it did. */
+    withdraw: async (messageId) =>
+      Boolean(
+        await remove()
+          .where('messageId', '=', messageId)
+          .where('leasedUntil', 'is', null)
+          .returning('id')
+          .executeTakeFirst(),
+      ),
+
+    /** Empties a conversation's queue, and gives what was in it, in order. */
+    async cancelAll(conversationId) {
+      const removed = await remove()
+        .where('conversationId', '=', conversationId)
+        .returningAll()
+        .execute();
+      return removed.sort((a, b) => a.position - b.position);
+    },
+
+    /** Ends the back-off of everything that waits for an account. */
+    hurry: (accountId) =>
+      db
+        .updateTable('deliveries')
+        .set({ runAt: now })
+        .where('orgId', '=', orgId)
+        .where('accountId', '=', accountId)
+        .where('runAt', '>', now)
+        .execute(),
   };
 }

@@ -1,4 +1,5 @@
-import { invalid, notFound } from '../../core/errors.js';
+import { maySetAway } from '../../../rules/permissions.js';
+import { forbidden, found, invalid, notFound } from '../../core/errors.js';
 import { saveAgent, hashNewPassword } from './agents.js';
 import { confirmPassword, isPasswordOf } from '../auth/signIn.js';
 import {
@@ -61,9 +62,10 @@ export const signOutOtherDevices = (context, me) =>
   });
 
 /** An agent who is away keeps their open chats, but gets no new or reopened ones. */
-export function setAway({ store }, me, away) {
+export function setAway({ store }, me, away, agentId = me.id) {
+  if (!maySetAway(me, agentId)) throw forbidden('leads_only');
   return store.transaction(me.orgId, async (tx) => {
-    const agent = await tx.agents.get(me.id);
+    const agent = found(await tx.agents.get(agentId));
     return tx.agents.view(await saveAgent(tx, agent, { away: Number(away) }));
   });
 }

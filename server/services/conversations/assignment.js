@@ -22,10 +22,27 @@ async function checkAssignee({ agents }, assigneeId) {
   if (found(await agents.get(assigneeId)).disabledAt !== null) throw invalid('assignee_disabled');
 }
 
+async function leaveNote(tx, agent, conversation, text, alsoTold) {
+  const team = (await tx.agents.list()).filter(({ disabledAt }) => disabledAt === null);
+  const mentions = [...mentionedIn(text, team), ...(alsoTold ? [alsoTold] : [])];
+  return (await appendNote(tx, conversation, agent, { text, mentions })).conversation;
+}
+
+/** Somebody else gave the chat to that colleague a moment earlier, or this request is a repeat. */
+async function noteForOwner(tx, agent, conversation, text) {
+  const { id, assignedSeq, assigneeId } = conversation;
+  const { items: latest } = await tx.messages.page(id, { limit: 20 });
+  const isRepeat = latest.some(
+    (note) => note.seq > assignedSeq && note.sentBy === agent.id && note.text === text,
+  );
+  return isRepeat ? conversation : leaveNote(tx, agent, conversation, text, assigneeId);
+}
+
 /** Takes, releases, hands off or reassigns a chat. Whoever loses a race is told who won it. */
 export async function assign(tx, agent, conversation, { assigneeId, seenAssigneeId, note }) {
   const ownerId = conversation.assigneeId;
-  if (assigneeId === ownerId) return conversation;
+  if (assigneeId === ownerId)
+    return note ? noteForOwner(tx, agent, conversation, note) : conversation;
 
   const isAllowed = mayAssign(agent, conversation, assigneeId);
   const isOvertaken = seenAssigneeId !== undefined && seenAssigneeId !== ownerId;
@@ -37,10 +54,7 @@ export async function assign(tx, agent, conversation, { assigneeId, seenAssignee
   await checkAssignee(tx, assigneeId);
 
   const given = await giveTo(tx, conversation, assigneeId, agent.id);
-  if (!note) return given;
-  const team = (await tx.agents.list()).filter(({ disabledAt }) => disabledAt === null);
-  const written = { text: note, mentions: mentionedIn(note, team) };
-  return (await appendNote(tx, given, agent, written)).conversation;
+  return note ? leaveNote(tx, agent, given, note) : given;
 }
 
 async function moveBatch(tx, fromId, ...how) {

@@ -1,5 +1,7 @@
 import { channels } from '../../channels/index.js';
-import { linkPhone } from './phoneLinks.js';
+import { replyPhoneOf } from '../../repositories/replyAddress.js';
+import { saveConversation } from '../conversations/timeline.js';
+import { awaitsMerge, linkPhone } from './phoneLinks.js';
 import { looksUnnamed, nameCustomer, nameFor } from './names.js';
 import { announce } from '../shared/records.js';
 
@@ -26,10 +28,10 @@ export async function findConversation({ conversations }, account, sender, messa
   return undefined;
 }
 
-async function addCustomer(tx, account, sender) {
+async function addCustomer(tx, account, sender, phoneE164) {
   const customer = await tx.customers.add({
     ...nameFor(account.kind, sender),
-    phoneE164: sender.phone ?? null,
+    phoneE164,
     source: account.kind,
   });
   announce(tx, 'customer', customer);
@@ -42,19 +44,27 @@ export async function addConversation(tx, account, customer, { ids, address }) {
   return conversation;
 }
 
-/** Replies in the chat of a number's former owner must not go to its new one. */
-async function takeFromFormerOwner({ conversations }, account, id) {
-  const former = await conversations.byIdentity(account.id, id);
-  if (!former) return;
-  const kept = Object.entries(JSON.parse(former.address)).filter(([, existing]) => existing !== id);
-  await conversations.update(former, { address: JSON.stringify(Object.fromEntries(kept)) });
+/** Replies in the chat of a number's former owner must not go to its new one. Gives that chat as it was. */
+async function takeFromFormerOwner(tx, { id: ownId, accountId }, sender) {
+  const [, number] = sender.ids;
+  const former = number && (await tx.conversations.byIdentity(accountId, number));
+  if (!former || former.id === ownId || !isAnothers(former, sender)) return null;
+  const kept = Object.entries(JSON.parse(former.address)).filter(([, id]) => id !== number);
+  await saveConversation(tx, former, { address: JSON.stringify(Object.fromEntries(kept)) });
+  return former;
 }
+
+/** Whether `holder`, the customer who has a number, is known to have written from it as somebody else. */
+const wroteAsAnother = (holder, former) =>
+  Boolean(holder && former) && (former.customerId === holder.id || awaitsMerge(former));
 
 /** Makes the one lasting conversation with a new sender, and their customer if that is new too. */
 export async function createFromSender(tx, account, sender) {
-  for (const id of sender.ids.slice(1)) await takeFromFormerOwner(tx, account, id);
-  const known = sender.phone && (await tx.customers.byPhone(sender.phone));
-  const customer = known || (await addCustomer(tx, account, sender));
+  const former = await takeFromFormerOwner(tx, { accountId: account.id }, sender);
+  const holder = sender.phone && (await tx.customers.byPhone(sender.phone));
+  const customer = wroteAsAnother(holder, former)
+    ? await addCustomer(tx, account, sender, null)
+    : holder || (await addCustomer(tx, account, sender, sender.phone ?? null));
   const conversation = await addConversation(tx, account, customer, sender);
   if (channels[account.kind].nameOf)
     await tx.lookups.add(conversation, 'name', { replacing: customer.name });
@@ -62,9 +72,12 @@ export async function createFromSender(tx, account, sender) {
 }
 
 async function readdress(tx, conversation, sender, address, formerPhone) {
-  await tx.identities.add(conversation, sender.ids);
-  await tx.conversations.update(conversation, { address: JSON.stringify(address) });
-  if (sender.phone) await linkPhone(tx, conversation, sender.phone, formerPhone);
+  const former = await takeFromFormerOwner(tx, conversation, sender);
+  const holder = sender.phone && (await tx.customers.byPhone(sender.phone));
+  await tx.identities[former ? 'claim' : 'add'](conversation, sender.ids);
+  const moved = await saveConversation(tx, conversation, { address: JSON.stringify(address) });
+  if (sender.phone && !wroteAsAnother(holder, former))
+    await linkPhone(tx, moved, sender.phone, formerPhone);
 }
 
 async function usesFormerIds({ conversations }, conversation, [surest]) {
@@ -79,12 +92,15 @@ export async function learnAboutSender(tx, conversation, sender, ownPhone) {
   const isNamed = sender.name && looksUnnamed(conversation);
   if (news.length === 0 && !isNamed && !ownPhone) return conversation;
 
+  // Each step can change the row or merge the customer away, so the next starts from what is stored.
+  const latest = () => tx.conversations.get(conversation.id);
   if (isNamed) await nameCustomer(tx, conversation.customerId, sender.name);
   if (news.length > 0 && !(await usesFormerIds(tx, conversation, sender.ids)))
-    await readdress(tx, conversation, sender, { ...stored, ...Object.fromEntries(news) });
-  // Each step can merge the customer away, so the next starts from what is stored.
-  const latest = () => tx.conversations.get(conversation.id);
-  if (ownPhone) await linkPhone(tx, await latest(), ownPhone);
+    await readdress(tx, await latest(), sender, { ...stored, ...Object.fromEntries(news) });
+  const known = await latest();
+  // A card with the number that they write from proves no more than their message did.
+  if (!ownPhone || (awaitsMerge(known) && ownPhone === replyPhoneOf(known))) return known;
+  await linkPhone(tx, known, ownPhone);
   return latest();
 }
 

@@ -1,5 +1,10 @@
 import { phoneForms } from '../../../rules/phoneForms.js';
+import { replyPhoneOf } from '../../repositories/replyAddress.js';
 import { saveCustomer, mergeCustomer, pointConversationAt } from './updates.js';
+
+/** A chat from a number that another customer had first. Only an agent can say that they are one. */
+export const awaitsMerge = (conversation) =>
+  conversation.customerPhone === null && replyPhoneOf(conversation) !== null;
 
 /**
  * Links a chat to whoever has a number that the platform vouches for; their name and source stay.

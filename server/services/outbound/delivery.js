@@ -1,22 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { RetryableError, PlatformRejection } from '../../channels/outcomes.js';
-import { conflict, found } from '../../core/errors.js';
+import { AccountRejection, RetryableError, PlatformRejection } from '../../channels/outcomes.js';
 import {
   failed,
   markSentLate,
   isOutcomeUnknown,
   markTaken,
   nextPart,
-  NOT_FAILED,
   partsOf,
 } from './messageParts.js';
 import { callPlatform, longestCallMs } from './sendToPlatform.js';
-import { reopenAfterFailure, recountChatOf, failMessage } from './failures.js';
+import { reopenAfterFailure, failMessage } from './failures.js';
 import { applyEcho, applyReceipt } from './receipts.js';
-import { saveMessage } from '../conversations/timeline.js';
+import { countSend, tryLater } from './outages.js';
 
-const BACK_OFF_MS = [1000, 4000, 16_000, 60_000];
-const LONGEST_WAIT_MS = 5 * 60_000;
 // Time to record the outcome after the platform's own timeout has passed.
 const LEASE_MARGIN_MS = 5000;
 const RECORD_AGAIN_MS = [100, 500, 2000, 5000, 15_000];
@@ -56,8 +52,11 @@ async function applyHeld(tx, { held, conversationId }) {
 
 /** What came during the call may already settle the outcome, so the team is told only after that. */
 async function recordUnknownOutcome(tx, ended, sentAt) {
-  const { messages, events } = tx;
-  await messages.update({ id: ended.messageId }, { ...failed('outcome_unknown'), sentAt });
+  const { messages, events, now: outageAt } = tx;
+  await messages.update(
+    { id: ended.messageId },
+    { ...failed('outcome_unknown'), sentAt, outageAt },
+  );
   await applyHeld(tx, ended);
   const message = await messages.get(ended.messageId);
   if (!isOutcomeUnknown(message)) return;
@@ -65,12 +64,11 @@ async function recordUnknownOutcome(tx, ended, sentAt) {
   await reopenAfterFailure(tx, message);
 }
 
-function tryLater(tx, ended, message, { retryAfterMs }) {
-  const backOffMs = BACK_OFF_MS[ended.tries - 1];
-  return backOffMs === undefined || retryAfterMs > LONGEST_WAIT_MS
-    ? failMessage(tx, message, failed('platform_unreachable'))
-    : tx.deliveries.resume(ended, { tries: ended.tries, afterMs: retryAfterMs ?? backOffMs });
-}
+/** What the account is to blame for, such as an expired token, a lead can retry all at once. */
+const refusedBy = ({ now }, error) => ({
+  ...failed('refused', error.message),
+  ...(error instanceof AccountRejection && { outageAt: now }),
+});
 
 /** An answer that comes after the call was given up for lost still counts, unless Retry was faster. */
 async function recordLate(tx, { conversation, part, message: called }, { taken, error }) {
@@ -83,6 +81,7 @@ async function recordLate(tx, { conversation, part, message: called }, { taken, 
 
 async function record(tx, call, outcome) {
   const { taken, error } = outcome;
+  await countSend(tx, call.account, error);
   const ended = await tx.deliveries.end(call.delivery);
   if (!ended) return recordLate(tx, call, outcome);
 
@@ -92,9 +91,9 @@ async function record(tx, call, outcome) {
     const { state } = await markTaken(tx, conversation, message, part, { ...taken, sentAt });
     if (state === 'sending') await tx.deliveries.resume(ended, { tries: 0, afterMs: 0 });
   } else if (error instanceof PlatformRejection) {
-    await failMessage(tx, message, failed('refused', error.message));
+    await failMessage(tx, message, refusedBy(tx, error));
   } else if (error instanceof RetryableError) {
-    await tryLater(tx, ended, message, error);
+    await tryLater(tx, ended, error);
   } else {
     return recordUnknownOutcome(tx, ended, call.startedAt);
   }
@@ -132,20 +131,4 @@ export async function failAbandonedDeliveries({ store }) {
       if (ended) await recordUnknownOutcome(tx, ended, ended.runAt);
     });
   await Promise.all((await store.installation().deliveries.abandoned(500)).map(giveUp));
-}
-
-/** Sends a failed message again, as the same message. A second tap while it goes changes nothing. */
-export function retryMessage({ store }, agent, messageId) {
-  return store.transaction(agent.orgId, async (tx) => {
-    const { messages, conversations, deliveries } = tx;
-    const message = found(await messages.get(messageId));
-    if (message.state === 'sending') return messages.view(message);
-    if (message.state !== 'failed') throw conflict('not_failed');
-
-    await deliveries.add(await conversations.get(message.conversationId), message.id);
-    const again = { ...NOT_FAILED, state: 'sending', attempt: message.attempt + 1 };
-    const sending = await saveMessage(tx, message, again);
-    await recountChatOf(tx, sending);
-    return messages.view(sending);
-  });
 }

@@ -21,7 +21,7 @@ export async function reopenAfterFailure(tx, { conversationId, sentBy }) {
 }
 
 export async function failMessage(tx, message, failure) {
-  await saveMessage(tx, message, failure);
+  await saveMessage(tx, message, { outageAt: null, ...failure });
   if (message.state !== 'failed') await reopenAfterFailure(tx, message);
 }
 

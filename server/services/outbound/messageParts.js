@@ -14,7 +14,12 @@ export const failed = (failureCode, failureReason = errorText(failureCode)) => (
   failureReason,
 });
 
-export const NOT_FAILED = { failureCode: null, failureReason: null, discardedAt: null };
+export const NOT_FAILED = {
+  failureCode: null,
+  failureReason: null,
+  outageAt: null,
+  discardedAt: null,
+};
 
 export const isOutcomeUnknown = (message) => message.failureCode === 'outcome_unknown';
 

@@ -61,7 +61,12 @@ async function markPart(tx, conversation, message, part, item) {
   if (message.sentAt === null && !message.sentBy) return;
   const reason = item.reason ?? 'The platform gave no reason';
   await tx.deliveries.cancel(message.id);
-  await failMessage(tx, message, { ...failed('refused', reason), [ID_OF_PART[part]]: null });
+  const outageAt = item.blamesAccount && !message.discardedAt ? tx.now : null;
+  await failMessage(tx, message, {
+    ...failed('refused', reason),
+    outageAt,
+    [ID_OF_PART[part]]: null,
+  });
   if (item.blamesAccount) {
     const account = await tx.channelAccounts.get(conversation.accountId);
     const refusal = new AccountRejection('restricted', reason);

@@ -1,21 +1,32 @@
 import { phoneForms } from '../../../rules/phoneForms.js';
-import { found, invalid } from '../../core/errors.js';
+import { conflict, found, invalid } from '../../core/errors.js';
+import { replyPhoneOf } from '../../repositories/replyAddress.js';
 import { addConversation, findConversation } from '../customers/identities.js';
+import { awaitsMerge } from '../customers/phoneLinks.js';
+import { pointConversationAt } from '../customers/updates.js';
 import { storeReply } from './reply.js';
 import { learnTemplate } from './templates.js';
 
+/** The chat whose replies go to the customer's number, or else theirs that has no number. */
 async function chatWith(tx, account, customer) {
+  const forms = customer.phoneE164 ? phoneForms(customer.phoneE164) : [];
+  const isAtNumber = (chat) => forms.includes(replyPhoneOf(chat));
   const chats = await tx.conversations.ofCustomer(customer.id);
-  const own = chats.find(({ accountId }) => accountId === account.id);
+  const onAccount = chats.filter(({ accountId }) => accountId === account.id);
+  const own =
+    onAccount.find(isAtNumber) ??
+    onAccount.find((chat) => !customer.phoneE164 || !replyPhoneOf(chat));
   if (own) return own;
   if (!customer.phoneE164) throw invalid('customer_has_no_phone');
 
   // The answer may come from another form of the number than the one that was dialled.
-  const ids = phoneForms(customer.phoneE164).map((phone) => phone.slice(1));
+  const ids = forms.map((phone) => phone.slice(1));
   const person = { ids, address: { waId: ids[0], otherForms: ids.slice(1) } };
   const known = await findConversation(tx, account, person);
-  const isStillTheirs = known && ids.includes(JSON.parse(known.address).waId);
-  return isStillTheirs ? known : addConversation(tx, account, customer, person);
+  if (!known || !isAtNumber(known)) return addConversation(tx, account, customer, person);
+  if (awaitsMerge(known)) throw conflict('number_has_new_holder', { conversationId: known.id });
+  // WhatsApp keeps one chat for a number, and that belongs with the customer who now has it.
+  return pointConversationAt(tx, known, customer);
 }
 
 /** Writes first to a customer on WhatsApp, which only a template may do. Gives the chat's row. */

@@ -58,6 +58,7 @@ export const SAMPLE_REQUESTS = {
   'POST /orders': { items, customerId: '$customer', conversationId: '$conversation' },
   'PUT /labels/:id': { name: 'Renamed' },
   'PUT /saved-replies/:id': { shortcut: 'renamed', text: 'Hello' },
+  'PUT /agents/:id/away': { away: false },
   'POST /agents/:id/reassign': { assigneeId: '$lead' },
   'POST /admin/agents/:id/role': { role: 'lead' },
   'POST /admin/agents/:id/admin': { isAdmin: false },

@@ -3,5 +3,8 @@ export default {
   bad_handshake: 'Mã xác minh không đúng',
   outcome_unknown: 'Có thể tin nhắn chưa được gửi đến',
   platform_unreachable: 'Không kết nối được với nền tảng',
+  discarded: 'Đã bỏ trước khi gửi',
+  number_has_new_holder:
+    'Số này hiện do người khác dùng. Hãy mở cuộc trò chuyện của họ và gộp hai hồ sơ nếu đó là cùng một người.',
   account_removed: 'Tài khoản này không còn được kết nối',
 };

@@ -2,6 +2,8 @@ export default {
   text_required: 'Hãy viết tin nhắn trước',
   text_too_long: 'Kênh này nhận tối đa {{limit}} ký tự mỗi tin nhắn',
   not_failed: 'Chỉ gửi lại được tin nhắn bị lỗi',
+  not_discardable: 'Tin nhắn này đã trên đường đến khách hàng',
+  taken_meanwhile: '{{name}} vừa nhận cuộc trò chuyện này',
   already_assigned: '{{name}} đã nhận cuộc trò chuyện này',
   assign_not_allowed: 'Chỉ trưởng nhóm mới giao được cuộc trò chuyện này cho người khác',
   assignee_disabled: 'Nhân viên đó không còn quyền truy cập',

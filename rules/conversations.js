@@ -7,6 +7,13 @@ export const statuses = ['open', 'pending', 'closed'];
 export const views = ['mine', 'unassigned', 'all'];
 export const sorts = ['latest', 'waiting'];
 
+/** What a chat may need from the team. `mention` is one that the asking agent has not seen. */
+export const needsFilters = ['waiting', 'late', 'unread', 'notSent', 'mention'];
+
+/** A list of waiting chats always starts with the longest wait. */
+export const sortOf = ({ needs, sort = 'latest' }) =>
+  needs === 'waiting' || needs === 'late' ? 'waiting' : sort;
+
 /** Every chat is on one shelf. A snoozed chat's status is Pending, and spam's is Closed. */
 export const shelves = [...statuses, 'snoozed', 'spam'];
 
@@ -31,6 +38,10 @@ export const shelvesFor = (status) => statusFilters[status] ?? shelves;
 export const waitingSinceOf = (chat) =>
   statusFilters.active.includes(shelfOf(chat)) ? (chat.unansweredSince ?? null) : null;
 
+/** Of a stored chat: whether its present wait has been found longer than the time to answer. */
+export const isLate = ({ waitingSince, lateWaitSince }) =>
+  Boolean(waitingSince) && waitingSince === lateWaitSince;
+
 /** Rises from the longest wait to the shortest, then through the other chats, latest first. */
 export const waitRankOf = (waitingSinceMs, lastMessageAtMs) =>
   waitingSinceMs ?? Number.MAX_SAFE_INTEGER - lastMessageAtMs;
@@ -39,12 +50,13 @@ export const countsQuery = z.object({
   status: optionalParameter(z.enum(Object.keys(statusFilters))),
   channel: optionalParameter(z.enum(channelKinds)),
   labelId: optionalParameter(id),
+  needs: optionalParameter(z.enum(needsFilters)),
+  view: optionalParameter(z.enum(views)),
+  assigneeId: optionalParameter(id),
 });
 
 export const inboxQuery = pageQuery.extend({
   ...countsQuery.shape,
-  view: optionalParameter(z.enum(views)),
-  assigneeId: optionalParameter(id),
   sort: optionalParameter(z.enum(sorts)),
   q: searchQuery,
 });

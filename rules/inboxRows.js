@@ -1,4 +1,4 @@
-import { assigneeShown, shelfOf, shelvesFor, waitRankOf } from './conversations.js';
+import { assigneeShown, shelfOf, shelvesFor, sortOf, waitRankOf } from './conversations.js';
 import { searchableText, searchTerms } from './search.js';
 
 /** Works `compute` out once per row, since thousands are gone through on every event. */
@@ -19,18 +19,30 @@ const ORDERS = {
   waiting: (a, b) => rankOf(a) - rankOf(b) || byId(a, b),
 };
 
-/** What the server would list for `filters`, from the rows at hand, as far down as `lastRow`. */
+const NEEDS = {
+  waiting: (row) => Boolean(row.waitingSince),
+  late: (row) => Boolean(row.late),
+  unread: (row) => row.unreadCount > 0,
+  notSent: (row) => row.notSentCount > 0,
+  mention: (row, { mentionedIn = [] }) => mentionedIn.includes(row.id),
+};
+
+/**
+ * What the server would list for `filters`, from the rows at hand, as far down as `lastRow`. A row
+ * does not say whom it mentions, so `filters.mentionedIn` gives those chats' ids.
+ */
 export function inboxRows(rows, filters, me, lastRow) {
-  const { channel, labelId, q, sort, status } = filters;
+  const { channel, labelId, needs, q, status } = filters;
   const assigneeId = assigneeShown(filters, me);
   const shelves = shelvesFor(status);
   const terms = searchTerms(q);
-  const order = ORDERS[sort];
+  const order = ORDERS[sortOf(filters)];
 
   const isShown = (row) =>
     (!lastRow || order(row, lastRow) <= 0) &&
     shelves.includes(shelfOf(row)) &&
     (assigneeId === undefined || row.assigneeId === assigneeId) &&
+    (!needs || NEEDS[needs](row, filters)) &&
     (!channel || row.channel === channel) &&
     (!labelId || row.labelIds.includes(labelId)) &&
     terms.every((term) => textOf(row).includes(term));

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { mayManageInbox } from './permissions.js';
 
 /** What an agent can be told of. Each has its own switch in Settings. */
 export const notificationKinds = ['mine', 'unassigned', 'assigned', 'mention', 'reminder'];
@@ -17,7 +18,9 @@ export const notificationChanges = z.strictObject(
   Object.fromEntries(switches.map((name) => [name, z.boolean().optional()])),
 );
 
-export const wantsToHear = (agent, kind) => agent.pushEnabled && agent.notifications[kind];
+// Late chats have no switch of their own: leads ask for them by setting a time to answer.
+export const wantsToHear = (agent, kind) =>
+  agent.pushEnabled && (kind === 'late' || agent.notifications[kind]);
 
 function kindOf(agent, { task, message, conversation }) {
   if (task) return task.assigneeId === agent.id && task.remindAt ? 'reminder' : null;
@@ -25,7 +28,8 @@ function kindOf(agent, { task, message, conversation }) {
   if (message.kind === 'note') return message.mentions?.includes(agent.id) ? 'mention' : null;
   if (conversation.spam) return null;
   if (message.kind === 'activity') {
-    const { type, assigneeId, reason } = message.content;
+    const { type, assigneeId, reason, count } = message.content;
+    if (type === 'late') return count > 0 && mayManageInbox(agent) ? 'late' : null;
     // A chat that goes round the team comes with the customer's message, which does the telling.
     return type === 'assigned' && assigneeId === agent.id && reason !== 'turn' ? 'assigned' : null;
   }
@@ -48,6 +52,7 @@ export function isStillNews(agent, { kind, seq }, conversation) {
   const isMine = conversation.assigneeId === agent.id;
   const isRead = seq <= conversation.readSeq;
   if (!wantsToHear(agent, kind)) return false;
+  if (kind === 'late') return conversation.late;
   // Only the assignee's reading is recorded, and a colleague's does not answer a mention.
   if (kind === 'mention') return !(isMine && isRead);
   if (isRead || conversation.spam) return false;

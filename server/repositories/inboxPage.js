@@ -1,8 +1,9 @@
 import { expressionBuilder, sql } from 'kysely';
 import { channelKinds } from '../../rules/channels.js';
-import { shelves as everyShelf } from '../../rules/conversations.js';
+import { shelves as everyShelf, sortOf } from '../../rules/conversations.js';
 import { compiledOnce } from '../db/compiledOnce.js';
 import { idsOf, merged } from '../db/fragments.js';
+import { isWaiting, needing } from './needs.js';
 import { asPage, rowsOfPage, startOf } from './paging.js';
 import { checkingEach, lookUp, matching } from './searching.js';
 
@@ -60,6 +61,7 @@ const downTheIndexes = compiledOnce((db, slots, shape) => {
     .select(Object.keys(paging.by))
     .where(labelId ? 'labelId' : 'orgId', '=', labelId ?? orgId)
     .$if(Boolean(assignee), (query) => query.where(assignee))
+    .$if(Boolean(shape.needs), (query) => query.where(isWaiting()))
     // PostgreSQL does not see that `is null` leaves a run in order.
     .$if(shape.isUnassigned, (query) => query.orderBy('assigneeId', paging.order));
 
@@ -71,16 +73,21 @@ const downTheIndexes = compiledOnce((db, slots, shape) => {
       ? mergedRuns(db, places, paging, start, shape)
       : rowsOfPage(places, paging, start),
     shape,
+    // The longest waits are the late ones, so a page that holds any other is the last.
+    shape.needs === 'late' ? [needing(db, 'late')] : [],
   );
 });
 
-const ofFewCustomers = compiledOnce((db, slots, shape) => {
-  const { orgId, labelId, terms, start, candidates } = slots;
+/** For the few chats of some customers, or those that need something: each is checked in turn. */
+const ofFewChats = compiledOnce((db, slots, shape) => {
+  const { orgId, labelId, terms, start, candidates, readerId } = slots;
   const paging = pagingOf('conversations', { sort: shape.sort, limit: NO_LIMIT });
   const places = db
     .selectFrom('conversations')
     .select(Object.keys(paging.by))
-    .where('customerId', 'in', idsOf(db, candidates));
+    .$if(Boolean(candidates), (query) => query.where('customerId', 'in', idsOf(db, candidates)))
+    .$if(!candidates && shape.needs !== 'mention', (query) => query.where('orgId', '=', orgId))
+    .$if(Boolean(shape.needs), (query) => query.where(needing(db, shape.needs, readerId)));
   const withLabel = () =>
     db
       .selectFrom('labelled')
@@ -100,17 +107,16 @@ const ofFewCustomers = compiledOnce((db, slots, shape) => {
 
 /** `assigneeId` null means unassigned, and undefined anyone. `labelId` must be the organization's. */
 export async function inboxPage(scope, filters) {
-  const { assigneeId, labelId, shelves = everyShelf, channel, sort = 'latest', limit } = filters;
+  const { assigneeId, labelId, shelves = everyShelf, channel, needs, readerId, limit } = filters;
+  const sort = sortOf(filters);
   const paging = pagingOf('place', { sort, limit, cursor: filters.cursor });
   const start = startOf(paging);
   const { terms, candidates, isNobody } = await lookUp(scope, filters.q);
   if (isNobody) return asPage([], paging);
 
   const agentId = assigneeId ?? undefined;
-  const values = { orgId: scope.orgId, labelId, agentId, terms, candidates, start };
-  const shape = { isUnassigned: assigneeId === null, shelves, channel, sort, limit };
-  return asPage(
-    await (candidates ? ofFewCustomers : downTheIndexes)(scope.db, values, shape),
-    paging,
-  );
+  const values = { orgId: scope.orgId, labelId, agentId, terms, candidates, start, readerId };
+  const shape = { isUnassigned: assigneeId === null, shelves, channel, needs, sort, limit };
+  const isFew = candidates || ['unread', 'notSent', 'mention'].includes(needs);
+  return asPage(await (isFew ? ofFewChats : downTheIndexes)(scope.db, values, shape), paging);
 }

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { channelKinds } from '../../../rules/channels.js';
+import { needsFilters } from '../../../rules/conversations.js';
 import { id, record, time, version } from './fields.js';
 
 export const conversationSchema = record(
@@ -19,11 +20,14 @@ export const conversationSchema = record(
     lastMessageAt: time,
     lastMessagePreview: z.string().nullable(),
     lastMessageType: z.string().nullable(),
+    lastSenderType: z.enum(['customer', 'agent', 'outside', 'automatic']).nullable(),
+    lastSentBy: id.nullable(),
     lastSeq: z.int(),
     readSeq: z.int(),
     unreadCount: z.int(),
     notSentCount: z.int(),
     waitingSince: time.nullable(),
+    late: z.boolean(),
     replyWindowEndsAt: time.nullable(),
     version,
   },
@@ -36,6 +40,11 @@ export const inboxCountsSchema = record({
   all: z.int(),
   unread: z.int(),
   byAssignee: z.record(id, z.int()),
+  needs: z.record(z.enum(needsFilters), z.int()),
 });
 
-export const inboxSettingsSchema = record({ roundRobin: z.boolean() }, 'InboxSettings');
+export const availabilitySchema = record({
+  agentId: id,
+  presence: z.enum(['on', 'alerts', 'away', 'off']),
+  waiting: z.int(),
+});

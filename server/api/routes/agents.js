@@ -1,16 +1,22 @@
 import * as z from 'zod';
 import { setAway } from '../../services/agents/profile.js';
 import { reassignChatsOf } from '../../services/conversations/assignment.js';
+import { listAvailability } from '../../services/conversations/availability.js';
 import { id, idParameter } from '../../../rules/fields.js';
 import { photoById } from '../../services/agents/photos.js';
 import { listAgents } from '../../services/agents/agents.js';
 import { open } from '../guard.js';
 import { shortList } from '../shortLists.js';
 import { agentSchema, movedSchema } from '../responses/agents.js';
+import { availabilitySchema } from '../responses/conversations.js';
 import { notJson, ok } from '../responses/fields.js';
 
 export default function agentRoutes(app, context) {
   app.get('/agents', shortList(agentSchema), ({ agent }) => listAgents(context, agent.orgId));
+
+  app.get('/agents/availability', shortList(availabilitySchema), ({ agent }) =>
+    listAvailability(context, agent),
+  );
 
   app.put(
     '/me/away',

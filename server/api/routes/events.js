@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { optionalParameter, pageLimit } from '../../../rules/fields.js';
 import { eventCount, eventPage, latestCursor } from '../../services/events/eventLog.js';
+import { notePoll } from '../../services/events/pollingAgents.js';
 import { eventPageSchema, latestCursorSchema } from '../responses/events.js';
 import { ok } from '../responses/fields.js';
 
@@ -14,8 +15,10 @@ export default function eventRoutes(app, context) {
   app.get(
     '/events',
     { schema: { querystring, response: ok(eventPageSchema) } },
-    async ({ agent, query }, reply) =>
-      reply.type('application/json').send(await eventPage(context, agent, query)),
+    async ({ agent, query }, reply) => {
+      await notePoll(context, agent);
+      return reply.type('application/json').send(await eventPage(context, agent, query));
+    },
   );
 
   app.get(

@@ -43,6 +43,25 @@ export default function connections({ db, orgId, now }) {
       if (rows.length > 0) await db.insertInto('connections').values(rows).execute();
     },
 
+    /** Until when `processId` vouches for an agent; 0 if it does not. */
+    async heldUntil(processId, agentId) {
+      const row = await liveAt(db, { orgId, now })
+        .select('until')
+        .where('agentId', '=', agentId)
+        .where('processId', '=', processId)
+        .executeTakeFirst();
+      return row?.until ?? 0;
+    },
+
+    hold: (processId, agentId, forMs) =>
+      db
+        .insertInto('connections')
+        .values({ agentId, processId, orgId, until: now + forMs })
+        .onConflict((conflict) =>
+          conflict.columns(['agentId', 'processId']).doUpdateSet({ until: now + forMs }),
+        )
+        .execute(),
+
     /** With round-robin on, takes the turn of the available agent who has gone longest without. */
     async takeTurn() {
       const next = await nextInTurn(db, { orgId, now });

@@ -1,4 +1,4 @@
-import { shelfOf, waitingSinceOf, waitRankOf } from '../../../rules/conversations.js';
+import { isLate, shelfOf, waitingSinceOf, waitRankOf } from '../../../rules/conversations.js';
 import { firstCompiledOnce } from '../../db/compiledOnce.js';
 import { inboxPage, selectRows } from '../inboxPage.js';
 import { insertRow, isoTime, newId, updateStored } from '../rows.js';
@@ -107,11 +107,14 @@ export default function conversations(scope) {
       lastMessageAt: isoTime(conversation.lastMessageAt),
       lastMessagePreview: conversation.lastMessagePreview,
       lastMessageType: conversation.lastMessageType,
+      lastSenderType: conversation.lastSenderType,
+      lastSentBy: conversation.lastSentBy,
       lastSeq: conversation.lastSeq,
       readSeq: conversation.readSeq,
       unreadCount: conversation.unreadCount,
       notSentCount: conversation.notSentCount,
       waitingSince: isoTime(conversation.waitingSince),
+      late: isLate(conversation),
       replyWindowEndsAt: isoTime(conversation.replyWindowEndsAt),
       version: conversation.version,
     }),

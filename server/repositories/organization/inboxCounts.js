@@ -1,14 +1,27 @@
+import { isLate } from '../../../rules/conversations.js';
 import { writeCompiledOnce } from '../../db/compiledOnce.js';
 import { labelIdsOf } from './labelled.js';
 
 const PLACE = ['orgId', 'labelId', 'assigneeId', 'shelf', 'channel'];
 const NONE = '';
 
+/** Each column of totals, and whether a conversation counts in it. */
+const COUNTS_IN = {
+  total: () => true,
+  unread: ({ unreadCount }) => unreadCount > 0,
+  waiting: ({ waitingSince }) => Boolean(waitingSince),
+  late: isLate,
+  notSent: ({ notSentCount }) => notSentCount > 0,
+};
+const TOTALS = Object.keys(COUNTS_IN);
+
 const countsAlike = (a, b) =>
   a.shelf === b.shelf &&
   a.assigneeId === b.assigneeId &&
   a.labelIds === b.labelIds &&
-  Boolean(a.unreadCount) === Boolean(b.unreadCount);
+  TOTALS.every((name) => COUNTS_IN[name](a) === COUNTS_IN[name](b));
+
+const eachTotal = (valueOf) => Object.fromEntries(TOTALS.map((name) => [name, valueOf(name)]));
 
 const added = (name) => (eb) => eb(`inboxCounts.${name}`, '+', eb.ref(`excluded.${name}`));
 
@@ -16,9 +29,7 @@ const addToPlace = writeCompiledOnce((db, row) =>
   db
     .insertInto('inboxCounts')
     .values(row)
-    .onConflict((conflict) =>
-      conflict.columns(PLACE).doUpdateSet({ total: added('total'), unread: added('unread') }),
-    ),
+    .onConflict((conflict) => conflict.columns(PLACE).doUpdateSet(eachTotal(added))),
 );
 
 /** Running totals, kept with each change so that counting never reads the conversations. */
@@ -26,17 +37,18 @@ export default function inboxCounts({ db, orgId }) {
   function differences(before, after) {
     const rows = new Map();
     const count = (conversation, by) => {
-      const { assigneeId, shelf, channel, unreadCount } = conversation;
+      const { assigneeId, shelf, channel } = conversation;
       for (const labelId of [NONE, ...labelIdsOf(conversation)]) {
         const place = { orgId, labelId, assigneeId: assigneeId ?? NONE, shelf, channel };
         const key = Object.values(place).join();
-        const { total = 0, unread = 0 } = rows.get(key) ?? {};
-        rows.set(key, { ...place, total: total + by, unread: unread + (unreadCount ? by : 0) });
+        const row = rows.get(key) ?? { ...place, ...eachTotal(() => 0) };
+        for (const name of TOTALS) if (COUNTS_IN[name](conversation)) row[name] += by;
+        rows.set(key, row);
       }
     };
     if (before) count(before, -1);
     count(after, 1);
-    return [...rows.values()].filter(({ total, unread }) => total !== 0 || unread !== 0);
+    return [...rows.values()].filter((row) => TOTALS.some((name) => row[name] !== 0));
   }
 
   return {
@@ -46,15 +58,11 @@ export default function inboxCounts({ db, orgId }) {
       for (const row of differences(before, after)) await addToPlace(db, row);
     },
 
-    /** How many chats each assignee has on `shelves`, and how many of those are unread. */
+    /** How many chats each assignee has on `shelves`, and how many of those have each need. */
     async byAssignee({ shelves, channel, labelId = NONE }) {
       const rows = await db
         .selectFrom('inboxCounts')
-        .select(({ fn }) => [
-          'assigneeId',
-          fn.sum('total').as('total'),
-          fn.sum('unread').as('unread'),
-        ])
+        .select(({ fn }) => ['assigneeId', ...TOTALS.map((name) => fn.sum(name).as(name))])
         .where('orgId', '=', orgId)
         .where('labelId', '=', labelId)
         .where('shelf', 'in', shelves)

@@ -1,6 +1,12 @@
-import { assigneeShown, readingClearsUnread, shelvesFor } from '../../../rules/conversations.js';
+import {
+  assigneeShown,
+  needsFilters,
+  readingClearsUnread,
+  shelvesFor,
+} from '../../../rules/conversations.js';
 import { found } from '../../core/errors.js';
 import { viewPage } from '../../repositories/paging.js';
+import { markNoticesSeen } from './forYou.js';
 import { recount } from './recount.js';
 import { unreadAgain } from './status.js';
 import { saveConversation } from './timeline.js';
@@ -12,22 +18,32 @@ export async function listConversations({ store }, agent, query) {
     ...query,
     assigneeId: assigneeShown(query, agent),
     shelves: shelvesFor(query.status),
+    readerId: agent.id,
   });
   return viewPage(page, conversations.view);
 }
 
-/** The size of each view under the filters. `unread` counts the chats that are this agent's to read. */
-export async function countConversations({ store }, agent, { status, ...filters }) {
-  const { inboxCounts } = store.read(agent.orgId);
-  const rows = await inboxCounts.byAssignee({ ...filters, shelves: shelvesFor(status) });
-  const sum = (name, fits) => rows.filter(fits).reduce((total, row) => total + row[name], 0);
-  const assigned = rows.filter(({ assigneeId, total }) => assigneeId && total > 0);
+/**
+ * The size of each view under the other filters, and in `needs` the size of each of those filters
+ * within the view. `unread` counts the chats that are this agent's to read.
+ */
+export async function countConversations({ store }, agent, query) {
+  const { inboxCounts, notices } = store.read(agent.orgId);
+  const filters = { ...query, shelves: shelvesFor(query.status) };
+  const totals = await inboxCounts.byAssignee(filters);
+  const rows = [...totals, ...(await notices.mentionsByAssignee(agent.id, filters))];
+  const sum = (name, fits) => rows.filter(fits).reduce((total, row) => total + (row[name] ?? 0), 0);
+  const of = (id) => (row) => id === undefined || row.assigneeId === id;
+  const size = query.needs ?? 'total';
+  const assigned = rows.filter((row) => row.assigneeId && row[size] > 0);
+  const inView = of(assigneeShown(query, agent));
   return {
-    mine: sum('total', ({ assigneeId }) => assigneeId === agent.id),
-    unassigned: sum('total', ({ assigneeId }) => assigneeId === null),
-    all: sum('total', () => true),
+    mine: sum(size, of(agent.id)),
+    unassigned: sum(size, of(null)),
+    all: sum(size, of(query.assigneeId)),
     unread: sum('unread', (row) => readingClearsUnread(agent, row)),
-    byAssignee: Object.fromEntries(assigned.map(({ assigneeId, total }) => [assigneeId, total])),
+    byAssignee: Object.fromEntries(assigned.map((row) => [row.assigneeId, row[size]])),
+    needs: Object.fromEntries(needsFilters.map((name) => [name, sum(name, inView)])),
   };
 }
 
@@ -48,6 +64,7 @@ export function markRead({ store }, agent, conversationId, seq) {
     const { conversations } = tx;
     const conversation = found(await conversations.get(conversationId));
     const readSeq = Math.min(seq, conversation.lastSeq);
+    await markNoticesSeen(tx, agent, { conversationId, seq: readSeq });
     if (!readingClearsUnread(agent, conversation) || readSeq <= conversation.readSeq) {
       return conversations.view(conversation);
     }

@@ -21,3 +21,6 @@ export function setInboxSettings({ store }, lead, changes) {
     return settings;
   });
 }
+
+/** Each organization that has settings to carry out, as its `id` and `timezone` with the settings. */
+export const shopsWithRules = ({ store }) => store.installation().inboxRules.organizations();

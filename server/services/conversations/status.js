@@ -30,7 +30,7 @@ function moveFor(conversation, { status, snooze, spam }, now) {
   return { activity: { type: 'status', status }, changes: { status } };
 }
 
-async function shelve(tx, agent, conversation, input) {
+export async function shelve(tx, agent, conversation, input) {
   const move = moveFor(conversation, input, tx.now);
   if (!move) return conversation;
 

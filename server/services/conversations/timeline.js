@@ -1,6 +1,7 @@
 import { PREVIEW_LENGTH } from '../../../rules/messages.js';
 import { firstCodePoints } from '../../../rules/text.js';
 import { fromJson } from '../../repositories/rows.js';
+import { addNotices, forYouChanged } from './forYou.js';
 
 function typeOf({ text, attachments, content, referral, deletedAt }) {
   if (deletedAt) return 'deleted';
@@ -16,7 +17,8 @@ const previewText = (message) => ({
 
 export function previewOf(message) {
   const { text, type } = previewText(message);
-  return { lastMessagePreview: text, lastMessageType: type };
+  const { senderType: lastSenderType, sentBy: lastSentBy } = message;
+  return { lastMessagePreview: text, lastMessageType: type, lastSenderType, lastSentBy };
 }
 
 /** The stored fields by which a message quotes `quoted`. */
@@ -36,6 +38,8 @@ export async function saveConversation({ conversations, events }, conversation, 
 export async function saveMessage({ messages, events }, message, changes) {
   const changed = await messages.update(message, changes);
   events.add('message.state', messages.view(changed));
+  const isAboutFailure = message.state === 'failed' || changed.state === 'failed';
+  if (isAboutFailure && message.sentBy) forYouChanged({ events }, message.sentBy);
   return changed;
 }
 
@@ -56,6 +60,7 @@ export async function announceNewest(tx, conversation, message, effects) {
     ...effects,
   });
   tx.events.add('message.new', tx.messages.view(message));
+  if (!shownInRow) await addNotices(tx, message);
   return { message, conversation: changed };
 }
 

@@ -1,5 +1,6 @@
 import { conflict, found } from '../../core/errors.js';
 import { appendNote } from '../conversations/notes.js';
+import { shelve } from '../conversations/status.js';
 import { composeOutgoing } from './compose.js';
 import { learnTemplate } from './templates.js';
 import { appendAnswer, appendAutomatic } from '../conversations/waitingState.js';
@@ -28,7 +29,7 @@ export async function storeReply(tx, agent, conversationId, input) {
 
   await checkNotAnswered(tx, agent, conversation, input.seenSeq);
   const fields = await composeOutgoing(tx, conversation, input);
-  const { message } = await appendAnswer(
+  const { message, conversation: answered } = await appendAnswer(
     tx,
     conversation,
     {
@@ -41,6 +42,10 @@ export async function storeReply(tx, agent, conversationId, input) {
     { assigneeId: conversation.assigneeId ?? agent.id },
   );
   await deliveries.add(conversation, message.id);
+  // A customer who has written meanwhile is still waiting, and their chat stays open.
+  if (input.close && answered.unansweredSince === null) {
+    await shelve(tx, agent, answered, { status: 'closed' });
+  }
   return { message: messages.view(message), isNew: true };
 }
 

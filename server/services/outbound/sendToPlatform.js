@@ -57,7 +57,8 @@ export async function callPlatform(context, { account, conversation, message, pa
     asksPhone: content?.type === 'phoneRequest',
     phoneButton: content?.button,
     reference: referenceOf(message, part),
-    silenceMs: context.clock() - conversation.customerWroteAt,
+    // Messenger's tag for a long silence is for a person's reply alone.
+    silenceMs: message.sentBy ? context.clock() - conversation.customerWroteAt : 0,
   };
   const patient = { ...settings, platformTimeoutMs: timeoutFor(settings, file) };
   return callAccount({ ...context, settings: patient }, account, (client) =>

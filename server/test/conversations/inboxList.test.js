@@ -63,12 +63,18 @@ test('after any day of work, each filter lists and counts what the app works out
     status: optional(undefined, ...Object.keys(statusFilters)),
     channel: optional(undefined, undefined, ...channelKinds.slice(2)),
     labelId: optional(label.id),
+    needs: optional(undefined, 'waiting', 'unread'),
     assigneeId: optional(undefined, dara.id),
     q: fc.constantFrom('', 'lina', 'niran'),
   });
   await fc.assert(
     fc.asyncProperty(anyFilters, async (filters) => {
       expect(idsOf(await everyPage(mai, filters))).toEqual(idsOf(inboxRows(rows, filters, mai)));
+
+      const { q, sort, ...narrowing } = filters;
+      const { body: sizes } = await mai.get(`/conversations/counts?${queryOf(narrowing)}`);
+      for (const needs of ['waiting', 'unread'])
+        expect(sizes.needs[needs]).toBe(inboxRows(rows, { ...filters, needs, q: '' }, mai).length);
 
       const { status, channel, labelId } = filters;
       const counted = { status, channel, labelId, sort: 'latest', q: '' };

@@ -1,0 +1,68 @@
+import { expect, test } from 'vitest';
+import { channelKinds } from '../../../rules/channels.js';
+import { sendAwayReplies } from '../../services/autoReplies/awayReply.js';
+import { shopsWithRules } from '../../services/conversations/inboxSettings.js';
+import { openShop, until } from '../support/index.js';
+import { openUntil, passUntil } from '../support/openingHours.js';
+import { patchChat, put } from '../support/teamwork.js';
+
+const AWAY = 'We open at 8.';
+
+async function shopWithAwayReply() {
+  const shop = await openShop({ env: { ACCESS_TOKEN_SECONDS: String(5 * 86_400) } });
+  passUntil(shop, '20:00');
+  await put(shop.somchai, '/inbox-settings', { ...openUntil('21:00'), awayReply: AWAY });
+  return shop;
+}
+
+/** A chat's automatic messages, after two processes' worth of looking for work. */
+async function automaticIn(shop, chat) {
+  const { context } = shop.server;
+  const [rules] = await shopsWithRules(context);
+  await Promise.all([sendAwayReplies(context, rules), sendAwayReplies(context, rules)]);
+  return (await shop.mai.messages(chat.id)).filter(
+    ({ kind, senderType }) => kind === 'message' && senderType === 'automatic',
+  );
+}
+
+test('goes once a night on every channel, and leaves the chat waiting', async () => {
+  const shop = await shopWithAwayReply();
+  passUntil(shop, '23:00');
+  const chats = [];
+  for (const kind of channelKinds) chats.push(await shop.chat(kind));
+  await until(() => chats.every((chat) => chat.replies().includes(AWAY)));
+
+  await shop.restart();
+  passUntil(shop, '03:00');
+  for (const chat of chats) {
+    await chat.write('Hello?');
+    expect(await automaticIn(shop, chat)).toMatchObject([{ text: AWAY, sentBy: null }]);
+    expect(await shop.mai.conversation(chat.id)).toMatchObject({
+      unreadCount: 2,
+      waitingSince: expect.any(String),
+      assigneeId: null,
+    });
+  }
+
+  passUntil(shop, '22:00');
+  expect(await automaticIn(shop, chats[0])).toHaveLength(1);
+  await chats[0].write('Still there?');
+  expect(await automaticIn(shop, chats[0])).toHaveLength(2);
+});
+
+test('answers neither spam, nor what came while open, nor what came before it was set', async () => {
+  const shop = await shopWithAwayReply();
+  const [early, spam] = [await shop.chat('telegram'), await shop.chat('telegram')];
+  await patchChat(shop.mai, spam, { spam: true });
+  expect(await automaticIn(shop, early)).toEqual([]);
+
+  passUntil(shop, '21:30');
+  await spam.write('Buy followers');
+  expect(await automaticIn(shop, spam)).toEqual([]);
+  await put(shop.somchai, '/inbox-settings', { awayReply: null });
+  const before = await shop.chat('telegram');
+  shop.passTime(1000);
+  await put(shop.somchai, '/inbox-settings', { awayReply: AWAY });
+
+  for (const chat of [early, spam, before]) expect(await automaticIn(shop, chat)).toEqual([]);
+});

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { channelLimits } from './channels.js';
+import { channelLimits, MB } from './channels.js';
 import { clientId, id, optionalParameter, pageQuery } from './fields.js';
 import { teamworkFields } from './notes.js';
 import { templateChoice } from './templates.js';
@@ -7,9 +7,19 @@ import { firstCodePoints } from './text.js';
 
 export const PREVIEW_LENGTH = 100;
 
-/** `before` is a `seq`, for a device that knows which messages it lacks. */
+/** The most photos and files that are sent at once, or kept in a saved reply. */
+export const MAX_FILES = 10;
+
+/** WhatsApp's limit, and the lowest. */
+export const LARGEST_VOICE_NOTE = 16 * MB;
+
+const seqFrom = (lowest) => optionalParameter(z.coerce.number().int().min(lowest));
+
+/** Each is a `seq`, for a device that knows which messages it lacks. */
 export const messagesQuery = pageQuery.extend({
-  before: optionalParameter(z.coerce.number().int().min(1)),
+  before: seqFrom(1),
+  after: seqFrom(0),
+  around: seqFrom(1),
 });
 
 export const outgoingMessage = z.object({

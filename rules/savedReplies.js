@@ -1,20 +1,28 @@
 import * as z from 'zod';
 import { channelKinds, placeholderStart } from './channels.js';
+import { id } from './fields.js';
+import { MAX_FILES } from './messages.js';
 import { fold } from './search.js';
 
 export const MAX_SAVED_REPLIES = 300;
 export const NAME_SLOT = '{name}';
 
-export const savedReplyFields = z.object({
-  shortcut: z
-    .string('shortcut_required')
-    .trim()
-    .normalize('NFC')
-    .overwrite((typed) => typed.replace(/^\/+/, ''))
-    .min(1, 'shortcut_required')
-    .regex(/^\S{1,30}$/u, 'shortcut_invalid'),
-  text: z.string('text_required').trim().min(1, 'text_required').max(4000, 'saved_reply_too_long'),
-});
+export const savedReplyFields = z
+  .object({
+    shortcut: z
+      .string('shortcut_required')
+      .trim()
+      .normalize('NFC')
+      .overwrite((typed) => typed.replace(/^\/+/, ''))
+      .min(1, 'shortcut_required')
+      .regex(/^\S{1,30}$/u, 'shortcut_invalid'),
+    text: z.string('text_required').trim().max(4000, 'saved_reply_too_long').default(''),
+    mediaIds: z.array(id).max(MAX_FILES, 'too_many_files').nullish(),
+  })
+  .refine(({ text, mediaIds }) => text !== '' || mediaIds?.length > 0, {
+    error: 'text_required',
+    path: ['text'],
+  });
 
 /** "Messenger customer 4821" is our own word for somebody, so they are greeted without a name. */
 export function fillSavedReply({ text }, { name }) {
@@ -24,11 +32,22 @@ export function fillSavedReply({ text }, { name }) {
     : text.replace(/{\s*name\s*}/gi, () => name);
 }
 
-/** The saved replies for a draft such as `/ship`: those whose shortcut starts so come first. */
-export function savedRepliesFor(draft, replies) {
-  if (!/^\/[^\n]*$/.test(draft)) return [];
-  const typed = fold(draft.slice(1));
+// A draft that starts with a slash is a search, and may have spaces. Later, a shortcut is one word.
+const SHORTCUT_BEGUN = /^\/[^\n/]*$|(?<=[\s\u200b])\/\S*$|^\/\S*$/;
+
+/** The `/shortcut` that the text before the caret ends in, if it ends in one. */
+export const shortcutBegun = (written) => SHORTCUT_BEGUN.exec(written)?.[0];
+
+/**
+ * The saved replies for what is written before the caret: those whose shortcut starts so come first.
+ * Their words are searched only at a draft's start, or "90k /kg" would call up half the list.
+ */
+export function savedRepliesFor(written, replies) {
+  const begun = shortcutBegun(written);
+  if (!begun) return [];
+  const typed = fold(begun.slice(1));
   const leading = replies.filter(({ shortcut }) => fold(shortcut).startsWith(typed));
+  if (begun !== written) return leading;
   const others = replies.filter(
     (reply) => !leading.includes(reply) && fold(`${reply.shortcut} ${reply.text}`).includes(typed),
   );

@@ -4,13 +4,16 @@ import { asciiDigits } from './text.js';
 const PHONE_LIKE = /^[\d\s+\-.()/]*\d[\d\s+\-.()/]*$/;
 const digitsOf = (text) => text.replace(/\D/g, '');
 
-/** Drops case and Latin accents. Thai and Khmer marks change the word, so they stay. */
+/**
+ * Drops case and Latin accents. Thai and Khmer marks change the word, so they stay. Some keyboards
+ * type Icelandic Ð for Đ, which looks the same.
+ */
 export const fold = (text) =>
   asciiDigits(text)
     .toLowerCase()
     .normalize('NFD')
     .replace(/[\u0300-\u036f\u200b]/g, '')
-    .replace(/đ/g, 'd')
+    .replace(/[đð]/g, 'd')
     .normalize('NFC');
 
 /** Everything a customer can be found by, as one string to look for search terms in. */

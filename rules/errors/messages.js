@@ -7,6 +7,8 @@ export const messageErrors = {
   photos_only: '{{channel}} takes photos only',
   photo_unreadable:
     'That photo is damaged or too large to open. Choose a JPEG, PNG or WebP picture.',
+  too_many_files: 'Up to 10 photos or files can go at once',
+  recording_unreadable: 'That recording could not be read; record it again',
   link_expired: 'That address has expired; open the message again',
   quote_missing: 'That message cannot be quoted',
   one_thing_at_a_time: 'Send a file, a template and a phone request as separate messages',

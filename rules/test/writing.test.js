@@ -33,6 +33,15 @@ test('saved replies are found after a leading slash, by shortcut first', () => {
   expect(savedRepliesFor('1/ship', replies)).toEqual([]);
 });
 
+test("a shortcut works at any word's start, where only shortcuts are searched", () => {
+  const ship = { shortcut: 'ship', text: '30k /kg' };
+
+  for (const written of ['Hi /sh', 'Hi\n/', '/hours and /s', 'សួស្តី\u200b/sh'])
+    expect(savedRepliesFor(written, [ship])).toEqual([ship]);
+  for (const written of ['90k /kg', 'Hi /ship ', 'shop.vn/ship', '1 / 2'])
+    expect(savedRepliesFor(written, [ship])).toEqual([]);
+});
+
 test("a customer's name is filled in as plain text", () => {
   expect(fillSavedReply({ text: 'Hi {name}, { Name }' }, { name: '$& Co' })).toBe(
     'Hi $& Co, $& Co',

@@ -1,7 +1,7 @@
 // Parts of a query that each database needs worded in its own way.
 import { sql, SqliteAdapter } from 'kysely';
 
-const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
 export const contains = (db, column, text) =>
   sql`${sql.raw(isSqlite(db) ? 'instr' : 'strpos')}(${sql.ref(column)}, ${text}) > 0`;

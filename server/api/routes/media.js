@@ -6,7 +6,14 @@ import { LARGEST_FILE, MB } from '../../../rules/channels.js';
 import { idParameter as params } from '../../../rules/fields.js';
 import { invalid } from '../../core/errors.js';
 import { mediaRoot, placeOf } from '../../core/mediaFolder.js';
-import { fileTooLarge, getMessage, linkedFile, uploadMedia } from '../../services/media/files.js';
+import {
+  fileTooLarge,
+  getMessage,
+  getUpload,
+  linkedFile,
+  uploadMedia,
+  uploadVoiceNote,
+} from '../../services/media/files.js';
 import { open } from '../guard.js';
 import { created, notJson, ok } from '../responses/fields.js';
 import { attachmentSchema } from '../responses/media.js';
@@ -17,6 +24,8 @@ const INERT = /^(image\/(jpeg|png|gif|webp)|(audio|video)\/[\w.-]+)$/;
 const DOCUMENT = /^(application\/(pdf|zip|msword|vnd\.[\w.-]+)|text\/(plain|csv))$/;
 
 const link = z.object({ expires: z.string().default(''), signature: z.string().default('') });
+
+const uploadQuery = z.object({ as: z.literal('voice').optional() });
 
 function headersFor({ mimeType, name }) {
   const isInert = INERT.test(mimeType);
@@ -53,7 +62,7 @@ export default async function mediaRoutes(app, context) {
 
   app.post(
     '/media',
-    { onError, schema: { response: created(attachmentSchema) } },
+    { onError, schema: { querystring: uploadQuery, response: created(attachmentSchema) } },
     async (request, reply) => {
       if (request.headers['content-length'] > LARGEST_FILE + MB) throw fileTooLarge();
       // A form that cannot be parsed holds no file either.
@@ -62,8 +71,15 @@ export default async function mediaRoutes(app, context) {
       // A form sends a quotation mark in a file's name as %22.
       const name = part.filename?.replaceAll('%22', '"');
       const upload = { stream: part.file, name, mimeType: part.mimetype };
-      return reply.code(201).send(await uploadMedia(context, request.agent, upload));
+      const store = request.query.as === 'voice' ? uploadVoiceNote : uploadMedia;
+      return reply.code(201).send(await store(context, request.agent, upload));
     },
+  );
+
+  app.get(
+    '/uploads/:mediaId',
+    { schema: { params: z.object({ mediaId: z.string() }), response: ok(attachmentSchema) } },
+    (request) => getUpload(context, request.agent, request.params.mediaId),
   );
 
   const signed = {

@@ -1,6 +1,12 @@
+import { idParameter as params } from '../../../rules/fields.js';
 import { savedReplyFields } from '../../../rules/savedReplies.js';
-import { deleteSavedReply, savedReplyList } from '../../services/savedReplies/savedReplies.js';
+import {
+  countSavedReplyUse,
+  deleteSavedReply,
+  savedReplyList,
+} from '../../services/savedReplies/savedReplies.js';
 import { keptListRoutes } from '../keptListRoutes.js';
+import { noContent } from '../responses/fields.js';
 import { savedReplySchema } from '../responses/savedReplies.js';
 
 export default function savedReplyRoutes(app, context) {
@@ -10,4 +16,13 @@ export default function savedReplyRoutes(app, context) {
     record: savedReplySchema,
     remove: deleteSavedReply,
   });
+
+  app.post(
+    '/saved-replies/:id/uses',
+    { schema: { params, response: noContent } },
+    async (request, answer) => {
+      await countSavedReplyUse(context, request.agent, request.params.id);
+      return answer.code(204).send();
+    },
+  );
 }

@@ -97,9 +97,14 @@ export default function messages(scope) {
     /** The message that a conversation's row shows. */
     newest: (conversationId) => newest(conversationId).executeTakeFirst(),
 
-    /** The newest page, oldest first within it. */
-    async page(conversationId, { before, limit, cursor }) {
-      const older = within(conversationId).where('seq', '<', before ?? Number.MAX_SAFE_INTEGER);
+    /** A page, oldest first within it. Its cursor leads to older pages, or with `after` to newer. */
+    async page(conversationId, { before, after, around, limit, cursor }) {
+      if (after !== undefined) {
+        const newer = within(conversationId).where('seq', '>', after);
+        return pageOf(newer, { by: { seq: Number }, order: 'asc', limit, cursor });
+      }
+      const end = around ? Math.max(around + Math.ceil(limit / 2), limit + 1) : before;
+      const older = within(conversationId).where('seq', '<', end ?? Number.MAX_SAFE_INTEGER);
       const page = await pageOf(older, { by: { seq: Number }, limit, cursor });
       return { ...page, items: page.items.reverse() };
     },

@@ -6,6 +6,8 @@ export default {
   file_missing: 'Tệp không còn trên máy chủ; hãy đính kèm lại',
   photos_only: '{{channel}} chỉ nhận ảnh',
   photo_unreadable: 'Ảnh bị hỏng hoặc quá lớn nên không mở được. Hãy chọn ảnh JPEG, PNG hoặc WebP.',
+  too_many_files: 'Mỗi lần gửi được tối đa 10 ảnh hoặc tệp',
+  recording_unreadable: 'Không đọc được bản ghi âm; hãy ghi lại',
   link_expired: 'Địa chỉ đã hết hạn; hãy mở lại tin nhắn',
   quote_missing: 'Không trích dẫn được tin nhắn này',
   one_thing_at_a_time: 'Hãy gửi tệp, tin mẫu và yêu cầu số điện thoại thành các tin riêng',

@@ -1,0 +1,88 @@
+import * as z from 'zod';
+import { id, optionalParameter, pageQuery } from './fields.js';
+import { fold } from './search.js';
+
+export const messageSearchQuery = pageQuery.extend({
+  q: z.string().max(200).default(''),
+  conversationId: optionalParameter(id),
+});
+
+// Scripts that put no spaces between words: Thai, Lao, Burmese, Khmer, kana and Chinese.
+const UNSPACED = '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3040-\\u30ff\\u3400-\\u9fff';
+const IS_UNSPACED = new RegExp(`^[${UNSPACED}]`, 'u');
+const IS_WORD_PART = '(?!\\ufe0f)[\\p{L}\\p{M}\\p{N}]';
+const WORD = new RegExp(
+  `(?:(?=[${UNSPACED}])${IS_WORD_PART})+|(?:(?![${UNSPACED}])${IS_WORD_PART})+|[\\u2600-\\u27bf\\u{1f300}-\\u{1faff}]`,
+  'gu',
+);
+const MAX_TERMS = 12;
+const LEAD_IN = 24;
+
+/** Whether this is a run of text without spaces, in which a match may start anywhere. */
+export const isUnspaced = (word) => IS_UNSPACED.test(word);
+
+/** The folded words of a text. An emoji is a word. */
+export const wordsOf = (text) => fold(text).match(WORD) ?? [];
+
+/** The words that a message must all hold. In a query, Khmer's zero-width space parts words. */
+export const messageTerms = (typed) =>
+  [...new Set(wordsOf(typed.replaceAll('\u200b', ' ')))].slice(0, MAX_TERMS);
+
+/** What a message can be found by: its words or caption, and its files' names. */
+export const searchedText = (text, attachments) =>
+  [text, ...(attachments ?? []).map(({ name }) => name)].filter(Boolean).join('\n');
+
+function placeIn(word, term) {
+  if (isUnspaced(term)) return word.indexOf(term);
+  return word.startsWith(term) ? 0 : -1;
+}
+
+export function holdsTerms(text, terms) {
+  const words = wordsOf(text);
+  return terms.every((term) => words.some((word) => placeIn(word, term) >= 0));
+}
+
+/** The `[start, end]` of each match in the text as it was written, in order. */
+function matchesIn(text, terms) {
+  const origins = [];
+  let folded = '';
+  for (const { 0: letter, index } of text.matchAll(/[^][\u0300-\u036f]*/gu)) {
+    folded += fold(letter);
+    while (origins.length < folded.length) origins.push(index);
+  }
+  origins.push(text.length);
+
+  const matches = [...folded.matchAll(WORD)].flatMap(({ 0: word, index }) =>
+    terms.flatMap((term) => {
+      const at = placeIn(word, term);
+      return at < 0 ? [] : [[origins[index + at], origins[index + at + term.length]]];
+    }),
+  );
+  return matches.sort(([a], [b]) => a - b);
+}
+
+/** The text from just before its first match, on one line, as `{text, isMatch}` pieces. */
+export function markedLine(written, terms) {
+  const text = written.replace(/\s+/g, ' ');
+  const matches = matchesIn(text, terms);
+  const first = matches[0]?.[0] ?? 0;
+  const pieces = [];
+  let at = 0;
+  if (first > LEAD_IN) {
+    const space = text.indexOf(' ', first - LEAD_IN);
+    at = space >= 0 && space < first ? space + 1 : first - LEAD_IN;
+    // Never between a letter and its marks, or the halves of an emoji.
+    while (at < first && /[\p{M}\udc00-\udfff]/u.test(text[at])) at += 1;
+    pieces.push({ text: '…', isMatch: false });
+  }
+  for (const [start, end] of matches) {
+    const from = Math.max(at, start);
+    const to = end + /^\p{M}*/u.exec(text.slice(end))[0].length;
+    if (to <= from) continue;
+    pieces.push({ text: text.slice(at, from), isMatch: false });
+    pieces.push({ text: text.slice(from, to), isMatch: true });
+    at = to;
+  }
+  pieces.push({ text: text.slice(at), isMatch: false });
+  return pieces.filter((piece) => piece.text);
+}

@@ -1,0 +1,98 @@
+import { sql } from 'kysely';
+import { compiledOnce, writeCompiledOnce } from '../compiledOnce.js';
+
+const KEY = 'text collate "C" not null';
+const trigger = (name, when, body) => [
+  `create or replace function "${name}"() returns trigger language plpgsql
+    as $$ begin ${body} return null; end $$`,
+  `create trigger "${name}" ${when} execute function "${name}"()`,
+];
+const QUEUE = `insert into "messagesToIndex" values (new.id, new."orgId") on conflict do nothing;`;
+
+const schema = [
+  `create table if not exists "messagesToIndex" (id ${KEY} primary key, "orgId" ${KEY})`,
+  `create table if not exists "messageIndex" (id ${KEY} primary key, "orgId" ${KEY},
+    place bigint not null, tokens integer[] not null, unique ("orgId", place))`,
+  `create index if not exists "messageIndexByToken" on "messageIndex" using gin (tokens)
+    with (gin_pending_list_limit = 512)`,
+  ...trigger(
+    'queueNewMessage',
+    `after insert on messages for each row when (new.kind <> 'activity')`,
+    QUEUE,
+  ),
+  ...trigger(
+    'reindexMessage',
+    `after update of text, attachments on messages for each row
+      when (new.text <> old.text or new.attachments is distinct from old.attachments)`,
+    `update "messageIndex" set tokens = '{}' where id = old.id; ${QUEUE}`,
+  ),
+  ...trigger(
+    'unindexMessage',
+    'after delete on messages for each row',
+    `delete from "messageIndex" where id = old.id; delete from "messagesToIndex" where id = old.id;`,
+  ),
+];
+
+// GIN keeps no order, so its first page costs a look at every match. A common word is spared that,
+// since the latest messages already fill the page.
+const LATEST = [500, 5000];
+
+const asText = (tokens) => `{${tokens.join(',')}}`;
+
+const insert = writeCompiledOnce((db, { id, orgId, from, to, tokens }) =>
+  db
+    .insertInto('messageIndex')
+    .values({
+      id,
+      orgId,
+      tokens,
+      place: sql`(select 1 + greatest(${from}, max(place)) from "messageIndex"
+        where "orgId" = ${orgId} and place < ${to})`,
+    })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ tokens: sql`excluded.tokens` })),
+);
+
+const amongLatest = compiledOnce((db, { orgId, tokens, before }, { count, limit }) =>
+  db
+    .selectFrom(
+      sql`(select id, place, tokens from "messageIndex" where "orgId" = ${orgId} and place < ${before}
+        order by place desc limit ${sql.lit(count)})`.as('latest'),
+    )
+    .select(['id', 'place'])
+    .where(sql`tokens @> ${tokens}::integer[]`)
+    .orderBy('place', 'desc')
+    .limit(sql.lit(limit)),
+);
+
+// The subquery hides the tokens from the planner, which would leave the index for a common one.
+const amongAll = compiledOnce((db, { orgId, tokens, before }, limit) =>
+  db
+    .selectFrom(
+      sql`(select id, place, "orgId" from "messageIndex"
+        where tokens @> (select ${tokens}::integer[]) offset 0)`.as('matches'),
+    )
+    .select(['id', 'place'])
+    .where('orgId', '=', orgId)
+    .where('place', '<', before)
+    .orderBy('place', 'desc')
+    .limit(sql.lit(limit)),
+);
+
+export const postgresMessageIndex = {
+  schema,
+
+  async add(db, orgId, entries) {
+    for (const entry of entries)
+      await insert(db, { ...entry, orgId, tokens: asText(entry.tokens) });
+  },
+
+  async find(db, { orgId, tokens, before, limit }) {
+    const values = { orgId, tokens: asText(tokens), before };
+    for (const count of LATEST) {
+      const latest = await amongLatest(db, values, { count, limit });
+      if (latest.length === limit) return latest;
+      if (latest.length === 0) break;
+    }
+    return amongAll(db, values, limit);
+  },
+};

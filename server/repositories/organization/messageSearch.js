@@ -1,0 +1,95 @@
+import { sql } from 'kysely';
+import { holdsTerms, searchedText } from '../../../rules/messageSearch.js';
+import { compiledOnce, firstCompiledOnce } from '../../db/compiledOnce.js';
+import { messageIndexOf } from '../../db/messageIndex.js';
+import { asPage, startOf } from '../paging.js';
+import { fromJson } from '../rows.js';
+import { checkingEach } from '../searching.js';
+
+const BY_PLACE = { place: Number };
+const MAX_ROUNDS = 20;
+
+const textOf = ({ text, attachments }) => searchedText(text, fromJson(attachments));
+
+const firstWaiting = firstCompiledOnce((db, { orgId }) =>
+  db.selectFrom('messagesToIndex').select('id').where('orgId', '=', orgId).limit(1),
+);
+
+const withTheirChats = compiledOnce((db, { orgId, ids }) =>
+  checkingEach(
+    db
+      .selectFrom('messages')
+      .innerJoin('conversations', 'conversations.id', 'messages.conversationId')
+      .innerJoin('customers', 'customers.id', 'conversations.customerId')
+      .selectAll('messages')
+      .select(['conversations.channel', 'customerId', 'customers.name as customerName'])
+      .where('messages.id', 'in', ids),
+    [sql`messages."orgId" = ${orgId}`],
+  ),
+);
+
+export default function messageSearch(scope) {
+  const { db, orgId } = scope;
+  const index = messageIndexOf(db);
+
+  async function confirmed(candidates, { terms, conversationId }) {
+    if (candidates.length === 0) return [];
+    const rows = await withTheirChats(db, { orgId, ids: candidates.map(({ id }) => id) });
+    const byId = new Map(rows.map((row) => [row.id, row]));
+    return candidates.flatMap(({ id, place }) => {
+      const row = byId.get(id);
+      const isInChat = row && (!conversationId || row.conversationId === conversationId);
+      return isInChat && holdsTerms(textOf(row), terms) ? [Object.assign(row, { place })] : [];
+    });
+  }
+
+  return {
+    isBehind: async () => Boolean(await firstWaiting(db, { orgId })),
+
+    /** Indexes the newest `limit` of the messages that are waiting for it, and gives their number. */
+    async catchUp(limit) {
+      const waiting = await db
+        .selectFrom('messagesToIndex')
+        .select('id')
+        .where('orgId', '=', orgId)
+        .orderBy('id', 'desc')
+        .limit(limit)
+        .execute();
+      const ids = waiting.map(({ id }) => id);
+      if (ids.length === 0) return 0;
+      const messages = await db
+        .selectFrom('messages')
+        .select(['id', 'conversationId', 'kind', 'createdAt', 'text', 'attachments'])
+        .where('id', 'in', ids)
+        .orderBy('id')
+        .execute();
+      const written = messages
+        .map((message) => ({ ...message, text: textOf(message) }))
+        .filter(({ kind, text }) => kind !== 'activity' && text);
+      await index.add(orgId, written);
+      await db.deleteFrom('messagesToIndex').where('id', 'in', ids).execute();
+      return ids.length;
+    },
+
+    /** Newest first. Among many false candidates a page can be short and still have a next. */
+    async page({ limit, cursor, ...wanted }) {
+      let [before = Number.MAX_SAFE_INTEGER] = startOf({ by: BY_PLACE, cursor });
+      const rows = [];
+      for (let round = 0; round < MAX_ROUNDS; round += 1) {
+        const candidates = await index.find(orgId, { ...wanted, before, limit: limit + 1 });
+        rows.push(...(await confirmed(candidates, wanted)));
+        if (rows.length > limit || candidates.length <= limit)
+          return asPage(rows, { by: BY_PLACE, limit });
+        before = candidates.at(-1).place;
+      }
+      const { nextCursor } = asPage([{ place: before }, {}], { by: BY_PLACE, limit: 1 });
+      return { items: rows, nextCursor };
+    },
+
+    view: (row) => ({
+      ...scope.messages.view(row),
+      channel: row.channel,
+      customer: { id: row.customerId, name: row.customerName },
+    }),
+  };
+}

@@ -9,8 +9,8 @@ const app = (...folders) => folders.map((folder) => `./mobile/src/${folder}`);
 // A service folder imports only from the rows above its own.
 const serviceRows = [
   ['shared', 'auth', 'channelAccounts', 'events', 'media', 'installation'],
-  ['agents', 'conversations', 'savedReplies', 'orders', 'followUps'],
-  ['customers', 'labels', 'messages', 'notifications', 'admin'],
+  ['agents', 'conversations', 'savedReplies', 'followUps'],
+  ['customers', 'orders', 'labels', 'messages', 'notifications', 'admin'],
   ['outbound', 'reports', 'spreadsheets', 'erasure'],
   ['autoReplies'],
   ['inbound'],

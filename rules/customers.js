@@ -1,5 +1,14 @@
 import * as z from 'zod';
-import { clientId, id, pageQuery, personName, searchQuery } from './fields.js';
+import {
+  address,
+  clientId,
+  id,
+  optionalText,
+  pageQuery,
+  personName,
+  searchQuery,
+  typedPhone,
+} from './fields.js';
 import { normalisePhone } from './phone.js';
 
 /** How a customer who is added by hand made contact. The others have their channel as source. */
@@ -11,12 +20,14 @@ export const contactSources = [
   'own_tiktok',
 ];
 
-const typedPhone = z.string('phone_invalid').max(100, 'phone_invalid');
+export const customerNotes = optionalText(2000, 'notes_too_long');
 
 const fields = z.object({
   name: personName,
   phone: typedPhone,
   source: z.enum(contactSources, 'source_required'),
+  address,
+  notes: customerNotes,
 });
 
 export const newCustomer = fields.extend({ clientId: clientId.nullish() });

@@ -24,6 +24,20 @@ export const personName = requiredText(NAME_LENGTH, 'name_required', 'name_too_l
 /** A deal's or task's title, or the name of an order's item. */
 export const shortText = (whenEmpty) => requiredText(200, whenEmpty, 'title_too_long');
 
+/** Free text that is null when blank. */
+export const optionalText = (longest, whenLong) =>
+  z
+    .string()
+    .trim()
+    .normalize('NFC')
+    .refine((text) => codePoints(text) <= longest, whenLong)
+    .transform((text) => text || null)
+    .nullish();
+
+export const address = optionalText(500, 'address_too_long');
+
+export const typedPhone = z.string('phone_invalid').max(100, 'phone_invalid');
+
 const unlessBlank = (value) => (value === '' ? undefined : value);
 
 /** A query parameter that may be left out or left blank. */

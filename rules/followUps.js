@@ -2,7 +2,8 @@ import * as z from 'zod';
 import { clientId, id, optionalParameter, pageQuery, shortText } from './fields.js';
 import { amount, typedMoney } from './money.js';
 
-export const stages = ['new', 'negotiating', 'won', 'lost'];
+export const openStages = ['new', 'negotiating'];
+export const stages = [...openStages, 'won', 'lost'];
 
 const title = shortText('title_required');
 const forCustomer = { customerId: id, clientId: clientId.nullish() };
@@ -21,7 +22,9 @@ export const dealChanges = dealFields.partial();
 
 export const dealForm = (currency) => dealFields.extend({ amount: typedMoney(amount, currency) });
 
-export const dealsQuery = pageQuery.extend({ customerId: optionalParameter(id) });
+const ofCustomer = pageQuery.extend({ customerId: optionalParameter(id) });
+
+export const dealsQuery = ofCustomer.extend({ stage: optionalParameter(z.enum(stages)) });
 
 export const taskForm = z.object({
   title,
@@ -34,7 +37,12 @@ export const newTask = taskForm.extend(forCustomer);
 
 export const taskChanges = taskForm.partial();
 
-export const tasksQuery = dealsQuery.extend({
+const moment = optionalParameter(z.iso.datetime({ offset: true }).transform(Date.parse));
+
+export const tasksQuery = ofCustomer.extend({
+  dueFrom: moment,
+  dueBefore: moment,
+  order: optionalParameter(z.enum(['asc', 'desc'])),
   assigneeId: optionalParameter(id),
   done: optionalParameter(z.stringbool()),
 });

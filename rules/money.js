@@ -48,6 +48,28 @@ function withoutCurrency(text, currency) {
   return mark ? text.replace(mark, '').trim() : text;
 }
 
+const DONG_UNITS = [
+  [1e3, 'k|nghìn|nghin|ngàn|ngan'],
+  [1e6, 'tr|triệu|trieu|m|củ'],
+  [1e9, 'tỷ|tỉ|ty'],
+];
+
+/** Takes the unit off 150k or 1,2tr. In 1tr2 it also stands for the decimal mark. */
+function withDongUnit(figure) {
+  for (const [unit, words] of DONG_UNITS) {
+    const [, text] = new RegExp(`^([\\d.,' ]*\\d) ?(?:${words})$`).exec(figure) ?? [];
+    if (text) return { text, unit };
+    const split = new RegExp(`^(\\d+) ?(?:${words}) ?(\\d{1,3})( ?k)?$`).exec(figure);
+    if (!split || (split[3] && unit !== 1e6)) continue;
+    const [, whole, rest, inThousands] = split;
+    return {
+      text: `${whole}.${(inThousands ? rest.padStart(3, '0') : rest).padEnd(4, '0')}`,
+      unit,
+    };
+  }
+  return { text: figure, unit: 1 };
+}
+
 /** What `text` means if `point` is the decimal mark and `comma` or a space groups the digits. */
 function readingWith(text, point, comma) {
   const groups = `[1-9]\\d{0,2}([ '${comma}])(?:\\d{3}\\2)*\\d{3}`;
@@ -69,17 +91,24 @@ export function readAmount(typed, currency) {
 
   const figure = withoutCurrency(clean, currency);
   // Only for the dong: elsewhere K may stand for the kyat or the kip.
-  const text = currency === 'VND' ? figure.replace(/ ?k$/, '') : figure;
-  const unit = text === figure ? 1 : 1000;
+  const { text, unit } = currency === 'VND' ? withDongUnit(figure) : { text: figure, unit: 1 };
   const readings = [...readingWith(text, '.', ','), ...readingWith(text, ',', '.')];
   if (readings.length === 0) return { problem: 'amount_invalid' };
 
   // Where there are no cents, three digits after a mark can only have been meant as thousands.
-  const meant = readings.filter(({ fraction }) => hasDecimals(currency) || fraction.length !== 3);
+  const mayBeDecimals = hasDecimals(currency) || unit > 1000;
+  const meant = readings.filter(({ fraction }) => mayBeDecimals || fraction.length !== 3);
   const values = new Set(
     meant.map(({ whole, fraction }) => Big(`${whole}.${fraction}0`).times(unit).toFixed()),
   );
-  return values.size === 1 ? { value: [...values][0] } : { problem: 'amount_ambiguous' };
+  if (values.size !== 1) return { problem: 'amount_ambiguous' };
+
+  // There, 150.00 is more likely 150.000 with a zero missing than 150.
+  const [value] = values;
+  const isShortGroup = unit === 1 && meant[0].fraction !== '' && meant[0].whole.length <= 3;
+  return !hasDecimals(currency) && (value.includes('.') || isShortGroup)
+    ? { problem: 'amount_has_decimals' }
+    : { value };
 }
 
 /** A form's field for `rule`, one of the schemas above. */

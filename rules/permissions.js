@@ -21,3 +21,6 @@ export const mayReadReports = (agent) => isLead(agent);
 
 /** The console. The right is apart from the role, and counts only with two-step turned on. */
 export const mayAdminister = (agent) => Boolean(agent.isAdmin);
+
+/** The courier's sheet and packing slips, which hold every customer's address. */
+export const mayExportOrders = (agent) => isLead(agent);

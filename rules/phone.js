@@ -1,4 +1,5 @@
 import {
+  findPhoneNumbersInText,
   getCountryCallingCode,
   isValidPhoneNumber,
   parsePhoneNumberFromString,
@@ -47,3 +48,25 @@ export function normalisePhone(typed, country) {
 /** The digits of a number as people write it at home: 0901234567 for +84901234567. */
 export const localDigits = (phoneE164) =>
   parsePhoneNumberFromString(phoneE164)?.formatNational().replace(/\D/g, '') ?? '';
+
+/** Whether the library thinks that a digit is missing or extra. Such a number can still be saved. */
+export const isDoubtfulPhone = (phoneE164) => !isValidPhoneNumber(phoneE164);
+
+/** A number as people in `country` write it: 090 123 4567, or +855 12 345 678 for one from abroad. */
+export function showPhone(phoneE164, country) {
+  const number = parsePhoneNumberFromString(phoneE164);
+  if (!number?.isValid()) return phoneE164;
+  return number.country === country ? number.formatNational() : number.formatInternational();
+}
+
+/** The numbers written in a text, each as `{phoneE164, start, end}`. */
+export function phonesIn(text, country) {
+  // Most messages hold none, and the search is slow.
+  const digits = asciiDigits(text);
+  if (!/(?:\d\D{0,2}){8}/.test(digits)) return [];
+  return findPhoneNumbersInText(digits, country).map(({ number, startsAt, endsAt }) => ({
+    phoneE164: number.number,
+    start: startsAt,
+    end: endsAt,
+  }));
+}

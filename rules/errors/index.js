@@ -7,6 +7,7 @@ import { inboxSettingsErrors } from './inboxSettings.js';
 import { messageErrors } from './messages.js';
 import { notificationErrors } from './notifications.js';
 import { signInErrors } from './signIn.js';
+import { spreadsheetErrors } from './spreadsheets.js';
 
 /** The English text of every error code. `{{name}}` is filled from the error's details. */
 export const errorTexts = {
@@ -18,6 +19,7 @@ export const errorTexts = {
   ...channelErrors,
   ...messageErrors,
   ...customerErrors,
+  ...spreadsheetErrors,
   ...notificationErrors,
 };
 

@@ -5,9 +5,10 @@ import { createdOnce, ok, pageOf } from './responses/fields.js';
 /** List, read, create and, when `edit` is given, change the records under `/${kind}`. */
 export function recordRoutes(app, context, kind, definition) {
   const { record: schema, added = schema, query, body, create, changes, edit } = definition;
+  const { list = (_, agent, filters) => listRecords(context, agent, kind, filters) } = definition;
 
   app.get(`/${kind}`, { schema: { querystring: query, response: ok(pageOf(schema)) } }, (request) =>
-    listRecords(context, request.agent, kind, request.query),
+    list(context, request.agent, request.query),
   );
 
   app.get(`/${kind}/:id`, { schema: { params, response: ok(schema) } }, (request) =>

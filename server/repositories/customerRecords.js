@@ -4,8 +4,10 @@ import { isoTime, newId, updateVersioned } from './rows.js';
 /**
  * What deals, tasks and orders share: each belongs to a customer, whose name comes with it.
  * Lists are sorted by the time in `sortedBy`; `view` gives the fields that are the table's own.
+ * `narrow(query, filters)` applies the table's own filters, and gives `[query, the other filters]`.
  */
-export function customerRecords(scope, table, { sortedBy = 'createdAt', order, view }) {
+export function customerRecords(scope, table, definition) {
+  const { sortedBy = 'createdAt', view, narrow = (...asGiven) => asGiven } = definition;
   const { db, orgId, now } = scope;
   const all = () =>
     db
@@ -15,19 +17,25 @@ export function customerRecords(scope, table, { sortedBy = 'createdAt', order, v
       .select('customers.name as customerName')
       .where(`${table}.orgId`, '=', orgId);
 
+  /** Each filter that `narrow` leaves must equal its column. */
+  function filtered(filters) {
+    const [query, equal] = narrow(all(), filters);
+    return Object.entries(equal)
+      .filter(([, value]) => value !== undefined)
+      .map(([name, value]) => [name, typeof value === 'boolean' ? Number(value) : value])
+      .reduce((narrowed, [name, value]) => narrowed.where(`${table}.${name}`, '=', value), query);
+  }
+
   return {
+    filtered,
+
     get: (id) => all().where(`${table}.id`, '=', id).executeTakeFirst(),
 
     ofCustomer: (customerId) => all().where('customerId', '=', customerId).execute(),
 
-    /** Each filter that is given must equal its column. */
-    page({ limit, cursor, ...filters }) {
-      const query = Object.entries(filters)
-        .filter(([, value]) => value !== undefined)
-        .map(([name, value]) => [name, typeof value === 'boolean' ? Number(value) : value])
-        .reduce((narrowed, [name, value]) => narrowed.where(`${table}.${name}`, '=', value), all());
+    page({ limit, cursor, order = definition.order, ...filters }) {
       const by = { [`${table}.${sortedBy}`]: Number, [`${table}.id`]: String };
-      return pageOf(query, { by, order, limit, cursor });
+      return pageOf(filtered(filters), { by, order, limit, cursor });
     },
 
     async add(customer, fields) {

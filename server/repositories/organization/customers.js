@@ -1,8 +1,9 @@
 import { phoneForms } from '../../../rules/phoneForms.js';
 import { searchableText } from '../../../rules/search.js';
+import { firstCodePoints } from '../../../rules/text.js';
 import { writeCompiledOnce } from '../../db/compiledOnce.js';
 import { customersPage } from '../customersPage.js';
-import { insertRow, isoTime, newId, rowWhere, updateVersioned } from '../rows.js';
+import { fromJson, insertRow, isoTime, newId, rowWhere, updateVersioned } from '../rows.js';
 
 const changeCount = writeCompiledOnce((db, { orgId, delta }) =>
   db
@@ -11,12 +12,30 @@ const changeCount = writeCompiledOnce((db, { orgId, delta }) =>
     .where('id', '=', orgId),
 );
 
+// PostgreSQL indexes at most 2,700 bytes, which the names of many merged records could pass.
+const MAX_SEARCH_TEXT = 600;
+
+/** A customer is also found by the names and numbers of the records merged into them. */
+function searchTextOf(customer) {
+  const people = [customer, ...(fromJson(customer.aliases ?? null) ?? [])];
+  return firstCodePoints(people.map(searchableText).join(' '), MAX_SEARCH_TEXT);
+}
+
 export default function customers(scope) {
   const { db, orgId, now } = scope;
   const all = () => db.selectFrom('customers').selectAll().where('orgId', '=', orgId);
   const byId = (id) => all().where('id', '=', id).executeTakeFirst();
   const survivorOf = (id) => db.selectFrom('mergedCustomers').select('intoId').where('id', '=', id);
   const addToCount = (delta) => changeCount(db, { orgId, delta });
+
+  const asNew = (customer) => ({
+    ...customer,
+    id: newId(),
+    searchText: searchTextOf(customer),
+    createdAt: now,
+    updatedAt: now,
+    version: 1,
+  });
 
   return {
     /** The id of a customer who was merged leads to the survivor. */
@@ -34,20 +53,27 @@ export default function customers(scope) {
 
     async add(customer) {
       await addToCount(1);
-      return insertRow(scope, 'customers', {
-        ...customer,
-        id: newId(),
-        searchText: searchableText(customer),
-        createdAt: now,
-        updatedAt: now,
-        version: 1,
-      });
+      return insertRow(scope, 'customers', asNew(customer));
+    },
+
+    async addAll(list) {
+      if (list.length === 0) return;
+      await addToCount(list.length);
+      const rows = list.map((customer) => ({ ...asNew(customer), orgId }));
+      await db.insertInto('customers').values(rows).execute();
+    },
+
+    /** Those who have one of these ids or numbers. */
+    async withAny({ ids, phones }) {
+      const having = (column, values) =>
+        values.length > 0 ? all().where(column, 'in', values).execute() : [];
+      return [...(await having('id', ids)), ...(await having('phoneE164', phones))];
     },
 
     update: (customer, changes) =>
       updateVersioned(scope, 'customers', customer, {
         ...changes,
-        searchText: searchableText({ ...customer, ...changes }),
+        searchText: searchTextOf({ ...customer, ...changes }),
         updatedAt: now,
       }),
 
@@ -74,6 +100,9 @@ export default function customers(scope) {
       name: customer.name,
       phoneE164: customer.phoneE164,
       source: customer.source,
+      address: customer.address,
+      notes: customer.notes,
+      aliases: fromJson(customer.aliases) ?? [],
       createdBy: customer.createdBy,
       createdAt: isoTime(customer.createdAt),
       updatedAt: isoTime(customer.updatedAt),

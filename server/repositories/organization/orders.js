@@ -1,20 +1,106 @@
+import { sql } from 'kysely';
 import { fromCents } from '../../../rules/money.js';
+import { orderNumberIn } from '../../../rules/orders.js';
+import { searchableText, searchTerms } from '../../../rules/search.js';
 import { customerRecords } from '../customerRecords.js';
 import { isoTime } from '../rows.js';
+import { matching } from '../searching.js';
 
 const view = (order) => ({
+  number: order.number,
   conversationId: order.conversationId,
   source: order.source,
   items: JSON.parse(order.items),
   total: fromCents(order.totalCents),
   points: order.points,
+  recipient: {
+    name: order.recipientName ?? order.customerName,
+    phoneE164: order.recipientPhone,
+    address: order.recipientAddress,
+  },
   deliveryNote: order.deliveryNote || null,
   status: order.status,
+  dispatchedAt: isoTime(order.dispatchedAt),
   createdBy: order.createdBy,
   cancelledAt: isoTime(order.cancelledAt),
   cancelledBy: order.cancelledBy,
 });
 
+/** An order is found by its number, or by the name or phone of its recipient or its customer. */
+function search(db, q) {
+  const { number, isOnlyNumber } = orderNumberIn(q);
+  const terms = searchTerms(q);
+  return (eb) =>
+    eb.or([
+      ...(number ? [eb('orders.number', '=', number)] : []),
+      ...(isOnlyNumber
+        ? []
+        : ['orders', 'customers'].map((table) => eb.and(matching(db, table, terms)))),
+    ]);
+}
+
 export default function orders(scope) {
-  return customerRecords(scope, 'orders', { view });
+  const { db, orgId } = scope;
+
+  const narrow = (query, { q, since, before, dispatched, upTo, ...equal }) => [
+    query
+      .$if(Boolean(q?.trim()), (rows) => rows.where(search(db, q)))
+      .$if(since !== undefined, (rows) => rows.where('orders.createdAt', '>=', since))
+      .$if(before !== undefined, (rows) => rows.where('orders.createdAt', '<', before))
+      .$if(upTo !== undefined, (rows) => rows.where(sql`orders."number" + 0`, '<=', upTo))
+      .$if(dispatched !== undefined, (rows) =>
+        rows.where('dispatchedAt', dispatched ? 'is not' : 'is', null),
+      ),
+    equal,
+  ];
+  const records = customerRecords(scope, 'orders', { view, narrow });
+
+  return {
+    ...records,
+
+    /** Under the organization's lock, so numbers have no gaps and none is given twice. */
+    async nextNumber() {
+      const { last } = await db
+        .selectFrom('orders')
+        .select(({ fn }) => fn.max('number').as('last'))
+        .where('orgId', '=', orgId)
+        .executeTakeFirst();
+      return Number(last ?? 0) + 1;
+    },
+
+    /** The columns that hold a recipient. */
+    recipientColumns: ({ name, phoneE164, address }) => ({
+      recipientName: name,
+      recipientPhone: phoneE164,
+      recipientAddress: address,
+      searchText: searchableText({ name, phoneE164 }),
+    }),
+
+    /** The `count` and `total` of the orders that `filters` let through, by status. */
+    async sums(filters) {
+      const rows = await records
+        .filtered(filters)
+        .clearSelect()
+        // As text, since a sum can be past what a JavaScript number holds exactly.
+        .select(['status', sql`count(*)`.as('count')])
+        .select(sql`cast(sum("totalCents") as text)`.as('cents'))
+        .groupBy('status')
+        .execute();
+      const of = (status) => {
+        const { count = 0, cents = 0 } = rows.find((row) => row.status === status) ?? {};
+        return { count: Number(count), total: fromCents(cents) };
+      };
+      return { active: of('active'), cancelled: of('cancelled') };
+    },
+
+    /** The customer's last order that has an address. */
+    lastAddressed: (customerId) =>
+      records
+        .filtered({ customerId, status: 'active' })
+        .where('recipientAddress', 'is not', null)
+        .orderBy('orders.createdAt', 'desc')
+        .orderBy('orders.id', 'desc')
+        .limit(1)
+        .executeTakeFirst(),
+  };
 }

@@ -10,6 +10,13 @@ const view = (task) => ({
   doneAt: isoTime(task.doneAt),
 });
 
+const narrow = (query, { dueFrom, dueBefore, ...equal }) => [
+  query
+    .$if(dueFrom !== undefined, (rows) => rows.where('dueAt', '>=', dueFrom))
+    .$if(dueBefore !== undefined, (rows) => rows.where('dueAt', '<', dueBefore)),
+  equal,
+];
+
 export default function tasks(scope) {
-  return customerRecords(scope, 'tasks', { sortedBy: 'dueAt', order: 'asc', view });
+  return customerRecords(scope, 'tasks', { sortedBy: 'dueAt', order: 'asc', view, narrow });
 }

@@ -1,15 +1,9 @@
 import { deletionProblem } from '../../../rules/customers.js';
 import { mayMerge } from '../../../rules/permissions.js';
-import { normalisePhone } from '../../../rules/phone.js';
 import { conflict, forbidden, found, invalid, notFound } from '../../core/errors.js';
 import { saveCustomer, mergeCustomer } from './updates.js';
+import { phoneFrom } from '../shared/phones.js';
 import { announce, createOnce } from '../shared/records.js';
-
-async function phoneFrom({ organization }, typed) {
-  const phoneE164 = normalisePhone(typed, (await organization.get()).country);
-  if (!phoneE164) throw invalid('phone_invalid', { field: 'phone' });
-  return phoneE164;
-}
 
 export async function countCustomers({ store }, agent) {
   return { count: (await store.read(agent.orgId).organization.get()).customerCount };
@@ -22,14 +16,14 @@ export async function conversationsOfCustomer({ store }, agent, id) {
 }
 
 /** Adds a customer who did not come by chat, or gives the one who already has that number. */
-export function addCustomer(context, agent, { name, phone, source, clientId }) {
+export function addCustomer(context, agent, { phone, clientId, ...given }) {
   return createOnce(context, agent, { kind: 'customers', clientId }, async (tx) => {
     const { customers } = tx;
     const phoneE164 = await phoneFrom(tx, phone);
     const known = await customers.byPhone(phoneE164);
     if (known) return { record: { ...customers.view(known), existing: true }, isNew: false };
 
-    const fields = { name, namedBy: 'agent', phoneE164, source, createdBy: agent.id };
+    const fields = { ...given, namedBy: 'agent', phoneE164, createdBy: agent.id };
     return { record: announce(tx, 'customer', await customers.add(fields)), isNew: true };
   });
 }

@@ -21,6 +21,21 @@ export async function saveCustomer(tx, customer, changes) {
   return changed;
 }
 
+/** What the survivor of a merge takes from the other record, so that nothing of it is lost. */
+function inherited(customer, survivor) {
+  const people = [...survivor.aliases, customer, ...customer.aliases]
+    .map(({ name, phoneE164 }) => ({ name, phoneE164 }))
+    .filter(({ name, phoneE164 }) => name !== survivor.name || phoneE164);
+  const address = survivor.address ?? customer.address;
+  const notes = [survivor.notes, customer.notes, customer.address !== address && customer.address];
+  return {
+    phoneE164: survivor.phoneE164 ?? customer.phoneE164,
+    address,
+    notes: [...new Set(notes.filter(Boolean))].join('\n') || null,
+    aliases: JSON.stringify(people),
+  };
+}
+
 /**
  * Moves everything of `customer` to `survivor`, whose name, source and number stay; a survivor
  * without a number takes the other's. Returns the survivor.
@@ -36,6 +51,5 @@ export async function mergeCustomer(tx, customer, survivor, agentId) {
   await audit.add('customer.merged', agentId, { id: customer.id, intoId: survivor.id });
   events.add('customer.deleted', { id: customer.id, intoId: survivor.id });
 
-  const { phoneE164 } = customer;
-  return phoneE164 && !survivor.phoneE164 ? saveCustomer(tx, survivor, { phoneE164 }) : survivor;
+  return saveCustomer(tx, survivor, inherited(customers.view(customer), customers.view(survivor)));
 }

@@ -19,12 +19,18 @@ async function taskColumns(tx, task, input) {
   await checkHandOver(tx, 'assigneeId', input, task);
   const dueAt = input.dueAt ? Date.parse(input.dueAt) : task.dueAt;
   const done = input.done ?? task.done;
+  // A reminder that is due but not yet had outlasts an edit that leaves its time and person alone.
+  const isSameReminder =
+    dueAt === task.dueAt &&
+    !done &&
+    !task.done &&
+    (input.assigneeId ?? task.assigneeId) === task.assigneeId;
   return {
     ...input,
     dueAt,
     done: Number(done),
     doneAt: done ? (task.doneAt ?? tx.now) : null,
-    remindAt: reminderTime({ dueAt, done }, tx.now),
+    remindAt: isSameReminder ? task.remindAt : reminderTime({ dueAt, done }, tx.now),
   };
 }
 

@@ -76,3 +76,31 @@ test('asking for the tasks of another organization’s agent is 404', async () =
   const { dara } = await shop.addShop('other');
   expect((await shop.mai.get(`/tasks?assigneeId=${dara.id}`)).status).toBe(404);
 });
+
+test('correcting an overdue task’s title keeps the reminder that is still to be had', async () => {
+  const { mai, dara, now, passTime } = await openShop();
+  const { id: customerId } = await addWalkIn(mai);
+  const dueAt = new Date(now() + 60_000).toISOString();
+  const task = (await mai.post('/tasks', { customerId, title: 'Cal', dueAt, assigneeId: dara.id }))
+    .body;
+  passTime(120_000);
+
+  const edit = async (changes) => (await mai.patch(`/tasks/${task.id}`, changes)).body.remindAt;
+  expect(await edit({ title: 'Call', dueAt, assigneeId: dara.id, done: false })).toBe(dueAt);
+  expect(await edit({ dueAt: new Date(now() - 1000).toISOString() })).toBeNull();
+});
+
+test('tasks are listed by when they are due, either way, and deals by stage', async () => {
+  const { mai } = await openShop();
+  const { id: customerId } = await addWalkIn(mai);
+  const at = (day) => `2099-01-0${day}T00:00:00Z`;
+  for (const day of [1, 2, 3])
+    await mai.post('/tasks', { customerId, title: `${day}`, dueAt: at(day) });
+  for (const stage of ['new', 'won'])
+    await mai.post('/deals', { customerId, title: stage, amount: 1, stage });
+  const titlesAt = async (path) => (await mai.get(path)).body.items.map(({ title }) => title);
+
+  expect(await titlesAt(`/tasks?dueFrom=${at(2)}&dueBefore=${at(3)}`)).toEqual(['2']);
+  expect(await titlesAt('/tasks?order=desc')).toEqual(['3', '2', '1']);
+  expect(await titlesAt('/deals?stage=new')).toEqual(['new']);
+});

@@ -7,6 +7,7 @@ import inboxSettings from './inboxSettings';
 import messages from './messages';
 import notifications from './notifications';
 import signIn from './signIn';
+import spreadsheets from './spreadsheets';
 
 export const errors = {
   ...general,
@@ -17,5 +18,6 @@ export const errors = {
   ...channels,
   ...messages,
   ...customers,
+  ...spreadsheets,
   ...notifications,
 };

@@ -1,5 +1,8 @@
 import pino from 'pino';
 
+// A full disk or a closed pipe under the log costs its lines, and not the process.
+process.stderr.on('error', () => {});
+
 /** Logs go to standard error. An error's other fields can hold tokens or rows, so they stay out. */
 export const createLog = (level) =>
   pino(
@@ -8,5 +11,5 @@ export const createLog = (level) =>
       base: null,
       serializers: { err: ({ name, code, message, stack }) => ({ name, code, message, stack }) },
     },
-    pino.destination({ dest: 2, sync: true }),
+    process.stderr,
   );

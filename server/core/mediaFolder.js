@@ -7,7 +7,7 @@ import { typeOfFile } from './fileTypes.js';
 import { previewOf } from './pictures.js';
 import { randomToken } from './secrets.js';
 
-const BITMAPS = [...PHOTO_TYPES, 'image/gif'];
+export const BITMAPS = [...PHOTO_TYPES, 'image/gif'];
 const ABANDONED_MS = 3_600_000;
 
 export class TooLarge extends Error {}
@@ -15,7 +15,7 @@ export class TooLarge extends Error {}
 export const mediaRoot = ({ dataDir }) => join(dataDir, 'media');
 
 // Apart from `media`, so that a backup never meets half a file.
-const draftsOf = ({ dataDir }) => join(dataDir, 'incoming');
+export const draftsOf = ({ dataDir }) => join(dataDir, 'incoming');
 
 /** Within the root. An id ends at random, which spreads the files over 256 folders. */
 export const placeOf = (id, { isThumbnail } = {}) =>
@@ -32,12 +32,12 @@ async function* capped(chunks) {
   }
 }
 
-async function examine(path, claimedType) {
+async function examine(path, claimedType, hasPreview) {
   const { seen, mimeType } = await typeOfFile(path, claimedType);
   return {
     mimeType,
     size: (await fs.stat(path)).size,
-    ...(BITMAPS.includes(seen) && (await previewOf(path).catch(() => null))),
+    ...(hasPreview && BITMAPS.includes(seen) && (await previewOf(path).catch(() => null))),
   };
 }
 
@@ -49,7 +49,7 @@ async function syncFolder(path) {
 }
 
 /** Writes a stream to disk for good. Gives `{mimeType, size}`, and a picture's `{width, height}`. */
-export async function saveFile(settings, id, stream, claimedType) {
+export async function saveFile(settings, id, stream, claimedType, { hasPreview = true } = {}) {
   const draft = join(draftsOf(settings), randomToken(12));
   const path = pathOf(settings, id);
   try {
@@ -57,7 +57,7 @@ export async function saveFile(settings, id, stream, claimedType) {
       await fs.mkdir(dirname(draft), { recursive: true });
       await pipeline(chunks, createWriteStream(draft, { flush: true }));
     });
-    const { thumbnail, ...facts } = await examine(draft, claimedType);
+    const { thumbnail, ...facts } = await examine(draft, claimedType, hasPreview);
     await fs.mkdir(dirname(path), { recursive: true });
     if (thumbnail)
       await fs.writeFile(pathOf(settings, id, { isThumbnail: true }), thumbnail, { flush: true });

@@ -1,15 +1,10 @@
 import { readFile } from 'node:fs/promises';
+import { withPicture } from './decoding.js';
 
 const THUMBNAIL_PIXELS = 640;
 // The shorter side is what is limited, since it decides whether a long screenshot can be read.
 const MAX_SHORTER_SIDE = 2560;
 const MAX_JPEG_SIDE = 65_500;
-
-/** Only for files whose bytes were recognised as a bitmap: sharp would also open SVG. */
-async function open(path) {
-  const { default: sharp } = await import('sharp');
-  return sharp(path, { autoOrient: true, failOn: 'error', limitInputPixels: 120_000_000 });
-}
 
 const within = (pixels) => ({
   width: pixels,
@@ -19,14 +14,12 @@ const within = (pixels) => ({
 });
 
 /** A picture's size as it is shown, and a WebP thumbnail. Rejects when it cannot be opened. */
-export async function previewOf(path) {
-  const picture = await open(path);
-  const { autoOrient } = await picture.metadata();
-  return {
+export const previewOf = (path) =>
+  withPicture(path, async (picture, { autoOrient }) => ({
     ...autoOrient,
-    thumbnail: await picture.resize(within(THUMBNAIL_PIXELS)).webp().toBuffer(),
-  };
-}
+    // The usual effort takes twice the time for a few percent.
+    thumbnail: await picture.resize(within(THUMBNAIL_PIXELS)).webp({ effort: 2 }).toBuffer(),
+  }));
 
 /** 8-bit RGB with nothing to see through: platforms refuse other colours, and paint holes black. */
 async function isPlain(picture, { format, space, depth, hasAlpha, exif, xmp }) {
@@ -34,13 +27,7 @@ async function isPlain(picture, { format, space, depth, hasAlpha, exif, xmp }) {
   return !hasAlpha || (await picture.clone().stats()).isOpaque;
 }
 
-/**
- * A JPEG or PNG of at most `limit` bytes, without the camera's notes, which say where it was taken.
- * It gives up sharpness before size, and no more of either than it must.
- */
-export async function fitPhoto(path, { size, mimeType }, limit) {
-  const picture = await open(path);
-  const facts = await picture.metadata();
+async function fit(picture, facts, { path, size, mimeType }, limit) {
   const [shorter, longer] = [facts.width, facts.height].sort((one, other) => one - other);
   let scale = Math.min(1, MAX_SHORTER_SIDE / shorter, MAX_JPEG_SIDE / longer);
   if (scale === 1 && size <= limit && (await isPlain(picture, facts)))
@@ -58,3 +45,10 @@ export async function fitPhoto(path, { size, mimeType }, limit) {
     if (!isClose) scale *= 0.95 * Math.sqrt(limit / bytes.length);
   }
 }
+
+/**
+ * A JPEG or PNG of at most `limit` bytes, without the camera's notes, which say where it was taken.
+ * It gives up sharpness before size, and no more of either than it must.
+ */
+export const fitPhoto = (path, file, limit) =>
+  withPicture(path, (picture, facts) => fit(picture, facts, { ...file, path }, limit));

@@ -6,7 +6,7 @@ import { firstCodePoints } from '../../rules/text.js';
 
 /** The conversation or customer whose words or details an event can hold, by which it is found again. */
 export function subjectOf(type, data) {
-  if (type.endsWith('.deleted')) return null;
+  if (/\.deleted$/.test(type)) return null;
   if (type === 'conversation.updated' || type === 'customer.updated') return data.id;
   return data.customerId ?? data.conversationId ?? null;
 }

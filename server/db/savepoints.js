@@ -37,12 +37,15 @@ async function conclude(db, attempt) {
 
 /**
  * Runs each of `works` in turn inside one transaction, so that each fails alone. Gives for each its
- * `failure`, or its `value` and the `finishes` that it asked for.
+ * `failure`, or its `value` and the `finishes` that it asked for. Once the engine's `commitMs` are
+ * used up, the rest are left for another commit.
  */
 export async function attemptEach(db, works, engine) {
   const attempts = [];
+  const deadline = performance.now() + engine.commitMs;
   let unconcluded = null;
   for (const work of works) {
+    if (attempts.length > 0 && performance.now() > deadline) break;
     const savepoint = works.length > 1 ? SAVEPOINTS[attempts.length] : null;
     // Its first read travels with the last writes of the one before, and fails if one of them does.
     let attempt = await start(db, work, savepoint, engine);

@@ -12,6 +12,17 @@ async function finishAll(db, attempts) {
   for (const [finish, items] of gathered) await finish(db, items);
 }
 
+/** Puts each lock's first write before any lock's second, so that no backlog holds up another's. */
+function takeTurns(queue) {
+  if (queue.every(({ lock }) => lock === queue[0].lock)) return;
+  const counts = new Map();
+  for (const job of queue) {
+    job.turn = counts.get(job.lock) ?? 0;
+    counts.set(job.lock, job.turn + 1);
+  }
+  queue.sort((one, other) => one.turn - other.turn);
+}
+
 /**
  * Returns `write(lock, work)`, which runs `work` in a transaction that holds `lock` and resolves
  * once it is on disk. Writes that arrive together share one commit; each still fails alone.
@@ -44,10 +55,12 @@ export function createWriter(kysely, engine) {
   async function drain(lane, queue) {
     while (queue.length > 0) {
       await nextTurn();
-      const jobs = queue.splice(0, MAX_PER_COMMIT);
+      takeTurns(queue);
+      const jobs = queue.slice(0, MAX_PER_COMMIT);
       const outcomes = await commit(lane, jobs).catch((error) =>
         jobs.map(() => ({ failure: { error } })),
       );
+      queue.splice(0, outcomes.length);
       outcomes.forEach(({ failure, value }, index) =>
         failure ? jobs[index].reject(failure.error) : jobs[index].resolve(value),
       );
@@ -58,7 +71,7 @@ export function createWriter(kysely, engine) {
   return (lock, work) =>
     new Promise((resolve, reject) => {
       const lane = engine.laneOf(lock);
-      const job = { work, resolve, reject };
+      const job = { lock, work, resolve, reject };
       if (lanes.has(lane)) {
         lanes.get(lane).push(job);
       } else {

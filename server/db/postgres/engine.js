@@ -5,6 +5,7 @@ import { SetupError } from '../../core/errors.js';
 import { statementNames } from '../compiledOnce.js';
 import { postgresSearchIndex } from './searchIndex.js';
 import { postgresSignals } from './signals.js';
+import { dropWhenSilent } from './silence.js';
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -15,6 +16,7 @@ const storable = (value) => (typeof value === 'string' ? value.replaceAll('\0', 
 
 class Client extends pg.Client {
   query(text, values, ...rest) {
+    this.isAwaitingAnswer = true;
     // Statements that are sent together leave in one system call.
     const { stream } = this.connection;
     stream.cork();
@@ -26,9 +28,10 @@ class Client extends pg.Client {
   }
 }
 
-// A frozen or cut-off process must not keep an organization's lock from the others.
-const beginHolding = (lock) => `begin;
-  set local idle_in_transaction_session_timeout = '60s';
+// A frozen or cut-off process must not keep an organization's lock from the others. Migrations and
+// restores take as long as their data needs, and rest while files are written.
+const LIMITS = `set local idle_in_transaction_session_timeout = '10s'; set local lock_timeout = '12s';`;
+const beginHolding = (lock) => `begin; ${lock === 'migrations' ? '' : LIMITS}
   select pg_advisory_xact_lock(${hash('sha256', lock, 'buffer').readUIntBE(0, 6)})`;
 
 async function* batchesOf(db, table, size) {
@@ -60,8 +63,12 @@ async function requireUtf8(pool) {
 
 export async function openPostgres(connectionString, log) {
   const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
-  // Compiling a query takes longer than any of ours runs.
-  const onConnect = (client) => client.query('set jit = off');
+  const onConnect = (client) =>
+    Promise.all([
+      dropWhenSilent(client, config, log),
+      // Compiling a query takes longer than any of ours runs.
+      client.query('set jit = off'),
+    ]);
   const pool = new pg.Pool({ ...config, Client, types, onConnect, pipeline: true });
   const dropped = (err) => log.warn({ err }, 'a database connection dropped');
   pool.on('error', dropped);
@@ -82,6 +89,7 @@ export async function openPostgres(connectionString, log) {
     types: { key: sql`text collate "C"`, integer: 'bigint' },
     laneOf: (lock) => lock,
     begin: beginHolding,
+    commitMs: 250,
     isPipelined: true,
     searchIndex: postgresSearchIndex,
     beginSnapshot: 'begin isolation level repeatable read, read only',

@@ -51,7 +51,10 @@ export function postgresSignals({ config, pool, log }) {
     },
     async close() {
       clearTimeout(timer);
+      // A silent connection would never answer the goodbye.
+      const cut = setTimeout(() => listener?.connection.stream.destroy(), RELISTEN_MS);
       await listener?.removeAllListeners('end').end();
+      clearTimeout(cut);
     },
   };
 }

@@ -65,6 +65,8 @@ export async function openSqlite(file) {
     // One writer at a time holds the whole file, so every lock is the same lock.
     laneOf: () => 'file',
     begin: () => 'begin immediate',
+    // Nothing else in the process runs during a commit.
+    commitMs: 20,
     // Every open savepoint slows each later write.
     releasesSavepoints: true,
     signals: {

@@ -17,7 +17,11 @@ export default function lookups({ db, orgId, now, vault, signal }) {
 
     /** Counts a try and keeps other workers off for a while. Nothing when one got there first. */
     async take({ id, tries }, forMs) {
-      const taken = await update(id, { tries: tries + 1, runAt: now + forMs })
+      const taken = await update(id, (eb) => ({
+        tries: tries + 1,
+        unfinished: eb('unfinished', '+', 1),
+        runAt: now + forMs,
+      }))
         .where('tries', '=', tries)
         .where('runAt', '<=', now)
         .returningAll()
@@ -25,7 +29,10 @@ export default function lookups({ db, orgId, now, vault, signal }) {
       return taken && { ...taken, details: vault.open(taken.sealedDetails) };
     },
 
-    postpone: (id, forMs) => update(id, { runAt: now + forMs }).execute(),
+    renew: (id, forMs) => update(id, { runAt: now + forMs }).execute(),
+
+    /** Ends a try that failed without taking the process along. */
+    postpone: (id, forMs) => update(id, { runAt: now + forMs, unfinished: 0 }).execute(),
 
     remove: (id) =>
       db.deleteFrom('lookups').where('orgId', '=', orgId).where('id', '=', id).execute(),

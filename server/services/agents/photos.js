@@ -1,24 +1,19 @@
+import { withPicture } from '../../core/decoding.js';
 import { found, invalid } from '../../core/errors.js';
 import { randomToken } from '../../core/secrets.js';
 import { saveAgent } from './agents.js';
 import { ownAccountTransaction } from '../auth/sessions.js';
 
 const SIDE = 320;
-const MAX_PIXELS = 50_000_000;
 const TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 /** Drawn anew as a small square, which also drops where and when it was taken. */
 async function asPortrait(bytes) {
-  const [{ fileTypeFromBuffer }, { default: sharp }] = await Promise.all([
-    import('file-type'),
-    import('sharp'),
-  ]);
+  const { fileTypeFromBuffer } = await import('file-type');
   if (!TYPES.includes((await fileTypeFromBuffer(bytes))?.mime)) throw new Error('Not a picture');
-  return sharp(bytes, { limitInputPixels: MAX_PIXELS, autoOrient: true })
-    .resize(SIDE, SIDE)
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
+  return withPicture(bytes, (picture) =>
+    picture.resize(SIDE, SIDE).flatten({ background: 'white' }).jpeg().toBuffer(),
+  );
 }
 
 /** Each photo has a random address of its own, which stops working when it is replaced. */

@@ -2,7 +2,7 @@ import { LARGEST_FILE } from '../../../rules/channels.js';
 import { download, NotThere } from '../../channels/download.js';
 import { channels } from '../../channels/index.js';
 import { AccountRejection, PlatformRejection } from '../../channels/outcomes.js';
-import { saveFile, TooLarge } from '../../core/mediaFolder.js';
+import { BITMAPS, saveFile, TooLarge } from '../../core/mediaFolder.js';
 import { fromJson, toJson } from '../../repositories/rows.js';
 import { callAccount } from '../channelAccounts/platformCalls.js';
 import { nameCustomer } from '../customers/names.js';
@@ -13,8 +13,13 @@ const LEASE_MS = 10_000;
 // About a day in all, which leaves an administrator time to fix a token.
 const BACK_OFF_SECONDS = [1, 3, 10, 30, 120, 600, 1800, 3600, 10_800, 21_600, 43_200];
 const TRIES_WHEN_NOT_THERE = 3;
+// A try is counted before it starts, so a file that kills the process is met ever more warily.
+const CRASHES_WITH_PREVIEW = 2;
+const MAX_CRASHES = 4;
 
-async function copyFile(context, { account, conversation, details }, signal) {
+class KeptCrashing extends Error {}
+
+async function copyFile(context, { account, conversation, details, crashes }, signal) {
   const { settings } = context;
   const wanted = { ...details, address: JSON.parse(conversation.address) };
   const locate = (client) => channels[account.kind].locate(client, wanted);
@@ -28,7 +33,9 @@ async function copyFile(context, { account, conversation, details }, signal) {
     stream.on('error', () => {}).destroy();
     throw new TooLarge('the file is too large');
   }
-  return saveFile(settings, details.id, stream, details.mimeType ?? mimeType);
+  return saveFile(settings, details.id, stream, details.mimeType ?? mimeType, {
+    hasPreview: crashes < CRASHES_WITH_PREVIEW,
+  });
 }
 
 /** `facts` is null when the file was given up. */
@@ -37,9 +44,11 @@ async function recordFile(tx, { details: { id, type, name, messageId } }, facts)
   const attachments = fromJson(message.attachments) ?? [];
   const attachment = attachments.find((existing) => existing.id === id);
 
-  // What claims to be a picture and is something else is offered as a file, never shown.
-  const isMisnamed =
-    ['photo', 'sticker'].includes(type) && !/^image\/(?!svg)/.test(facts?.mimeType);
+  // What claims to be a picture and is something else, or too large to open, is never shown.
+  const isShowable = BITMAPS.includes(facts?.mimeType)
+    ? facts.width
+    : /^image\/(?!svg)/.test(facts?.mimeType);
+  const isMisnamed = ['photo', 'sticker'].includes(type) && !isShowable;
   const file = facts && { width: null, height: null, ...facts, type: isMisnamed ? 'file' : type };
   if (file && !(await tx.media.get(id))) {
     // Its message may have been deleted during the copy.
@@ -65,6 +74,7 @@ const kinds = { file: [copyFile, recordFile], name: [fetchName, recordName] };
 function waitAfter(error, tries) {
   const isFinal =
     error instanceof TooLarge ||
+    error instanceof KeptCrashing ||
     (error instanceof PlatformRejection && !(error instanceof AccountRejection)) ||
     (error instanceof NotThere && tries >= TRIES_WHEN_NOT_THERE);
   return isFinal || tries > BACK_OFF_SECONDS.length ? null : BACK_OFF_SECONDS[tries - 1] * 1000;
@@ -76,6 +86,7 @@ const take = ({ store }, due) =>
     return (
       lookup && {
         ...lookup,
+        crashes: lookup.unfinished - 1,
         conversation: await conversations.get(lookup.conversationId),
         account: await channelAccounts.get(lookup.accountId),
       }
@@ -88,21 +99,28 @@ export async function lookUp(context, due, signal) {
   const lookup = await take(context, due);
   if (!lookup) return;
   const [fetchIt, recordIt] = kinds[lookup.kind];
-  const postpone = (ms) =>
-    store.transaction(due.orgId, ({ lookups }) => lookups.postpone(due.id, ms));
+  const renew = () =>
+    store.transaction(due.orgId, ({ lookups }) => lookups.renew(due.id, LEASE_MS));
   const renewal = setInterval(
-    () => postpone(LEASE_MS).catch((err) => log.error({ err }, 'a lookup lost its lease')),
+    () => renew().catch((err) => log.error({ err }, 'a lookup lost its lease')),
     LEASE_MS / 3,
   );
 
-  const { found = null, error } = await fetchIt(context, lookup, signal).then(
+  const fetching =
+    lookup.crashes < MAX_CRASHES
+      ? fetchIt(context, lookup, signal)
+      : Promise.reject(
+          new KeptCrashing(`the server died in each of its last ${MAX_CRASHES} tries`),
+        );
+  const { found = null, error } = await fetching.then(
     (value) => ({ found: value }),
     (fault) => ({ error: fault }),
   );
   clearInterval(renewal);
   if (error) {
     const waitMs = signal.aborted ? 0 : waitAfter(error, lookup.tries);
-    if (waitMs !== null) return postpone(waitMs);
+    if (waitMs !== null)
+      return store.transaction(due.orgId, ({ lookups }) => lookups.postpone(due.id, waitMs));
     log.warn({ reason: error.message, accountId: due.accountId }, `gave up on a ${lookup.kind}`);
   }
   await store.transaction(due.orgId, async (tx) => {

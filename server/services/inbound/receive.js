@@ -10,6 +10,7 @@ import { incomingFields, timeOf, windowAfter } from '../messages/fromPlatform.js
 import { applyEcho, applyReceipt, referencedConversation } from '../outbound/receipts.js';
 import { saveConversation } from '../conversations/timeline.js';
 import { appendFromCustomer } from '../conversations/waitingState.js';
+import { inTurns } from '../shared/inTurns.js';
 
 async function storeMessage(tx, account, known, item) {
   if (known?.knownMessageId)
@@ -47,10 +48,8 @@ async function storeItem(tx, account, item) {
   return amend(tx, conversation, item);
 }
 
-/** Stores a channel's items in one transaction. One that was stored before changes nothing. */
+/** Stores a channel's items in order. One that was stored before changes nothing. */
 export async function receive(context, account, items) {
   const fromCustomers = await withoutAgentMessages(context, account, items);
-  await context.store.transaction(account.orgId, async (tx) => {
-    for (const item of fromCustomers) await storeItem(tx, account, item);
-  });
+  await inTurns(context, account.orgId, fromCustomers, (tx, item) => storeItem(tx, account, item));
 }

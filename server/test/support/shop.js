@@ -66,7 +66,8 @@ export async function startShop({ env, organization } = {}) {
   const clock = () => Date.now() + aheadMs;
   const storage = await emptyStorage();
   const simulator = await startSimulator({ clock });
-  const start = (more) => startServer(readSettings({ ...storage.env, ...env, ...more }), { clock });
+  const start = (more, options) =>
+    startServer(readSettings({ ...storage.env, ...env, ...more }), { clock, ...options });
   const server = await start();
 
   const shop = {
@@ -85,9 +86,9 @@ export async function startShop({ env, organization } = {}) {
     },
 
     /** Starts the server again on the same storage and port. */
-    async restart() {
+    async restart(options) {
       await shop.stopServer();
-      shop.server = await start({ PORT: new URL(shop.url).port });
+      shop.server = await start({ PORT: new URL(shop.url).port }, options);
     },
 
     async close() {

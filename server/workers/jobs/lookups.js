@@ -8,7 +8,8 @@ export default function lookups(context) {
   const fetching = workPerAccount(context, {
     name: 'lookups',
     everyMs: 500,
-    places: 4,
+    // A live sale brings 25 photos a second, and each waits on the platform twice.
+    places: 64,
     due: (busy, limit) => dueLookups(context, busy, limit),
     work: (due) => lookUp(context, due, stopping.signal),
   });

@@ -11,6 +11,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    // Each browser would copy the whole app. Tests of notifications and of installing allow it.
+    serviceWorkers: 'block',
     actionTimeout: 30_000,
     launchOptions: { executablePath: findBrowser() },
   },

@@ -1,10 +1,10 @@
 /** Options for a browser in which notifications are allowed. */
-export const ALLOWED = { permissions: ['notifications'] };
+export const ALLOWED = { permissions: ['notifications'], serviceWorkers: 'allow' };
 
 /** What the browser is showing, as "title: body". */
 export const notificationsOf = (page) => () =>
   page.evaluate(async () => {
-    const registration = await navigator.serviceWorker.getRegistration('/app/notifications/');
+    const registration = await navigator.serviceWorker.getRegistration('/app/');
     const shown = registration?.active ? await registration.getNotifications() : [];
     return shown.map(({ title, body }) => `${title}: ${body}`);
   });
@@ -18,11 +18,11 @@ export const sendToBackground = (page, isHidden = true) =>
     document.dispatchEvent(new Event('visibilitychange'));
   }, isHidden);
 
-export const workerOf = (page) =>
+const workerOf = (page) =>
   page
     .context()
     .serviceWorkers()
-    .find((worker) => worker.url().endsWith('/notifications.js'));
+    .find((worker) => worker.url().endsWith('/service-worker.js'));
 
 /** No script can click a real notification, so its worker is handed the event that a click gives. */
 export const tapNotification = (page) =>

@@ -1,10 +1,4 @@
-import {
-  ALLOWED,
-  notificationsOf,
-  sendToBackground,
-  tapNotification,
-  workerOf,
-} from './notifications.js';
+import { ALLOWED, notificationsOf, sendToBackground, tapNotification } from './notifications.js';
 import { expect, inboxRow, openTab, shown, test } from './support.js';
 
 async function linaOf(shop) {
@@ -68,6 +62,9 @@ test('a reminder shows at its time, and a tap opens the customer', async ({ shop
   await expect(mai).toHaveURL(new RegExp(`/customers/${customerId}$`));
 });
 
+const refusal = (page) =>
+  page.getByRole('alert').filter({ hasText: 'Notifications are blocked in this browser' });
+
 test('permission is asked on a tap, and a refusal is explained while the app still updates', async ({
   shop,
   phoneOf,
@@ -79,14 +76,17 @@ test('permission is asked on a tap, and a refusal is explained while the app sti
     Notification.requestPermission = async () => (permission = 'denied');
   });
   await mai.reload();
-  await openTab(mai, 'Settings');
   await mai.getByRole('button', { name: 'Allow' }).click();
-  await expect(mai.getByText(/Notifications are blocked in this browser/)).toBeVisible();
+  await expect(refusal(mai)).toBeVisible();
+  await openTab(mai, 'Settings');
+  await expect(mai.getByRole('switch', { name: /^Notify me/ })).toBeVisible();
+  await expect(refusal(mai)).toBeVisible();
 
   await openTab(mai, 'Inbox');
   await shop.chat('telegram', { name: 'Niran' });
   await expect(inboxRow(mai, 'Niran')).toBeVisible();
-  expect(workerOf(mai)).toBeUndefined();
+  await refusal(mai).getByRole('button', { name: 'Close' }).click();
+  await expect(refusal(mai)).toHaveCount(0);
 });
 
 /** A browser that has not been asked yet, and allows notifications when it is. */

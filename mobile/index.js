@@ -1,8 +1,10 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
 import { app } from './src/app';
+import { startWebApp } from './src/device/webApp';
 import { startPush } from './src/push';
 
 // Before any screen, since the system also starts the app for a notification or a catch-up alone.
 startPush(app);
+startWebApp(app);
 registerRootComponent(App);

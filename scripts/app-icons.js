@@ -23,4 +23,6 @@ await draw('assets/icon', 1024, { scale: 0.9, ground: PAGE });
 await draw('assets/adaptive-icon', 1024, { scale: 0.62 });
 await draw('assets/mark', 384, { scale: 1.4 });
 await draw('assets/status-icon', 96, { scale: 1.3, ink: '#fff' });
+// Within the middle 80%, which every launcher's mask leaves whole.
+await draw('public/icon', 512, { scale: 0.8, ground: PAGE });
 await draw('public/notification-icon', 192, { scale: 0.9, ground: PAGE });

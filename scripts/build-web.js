@@ -4,6 +4,7 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { root, run } from './tasks.js';
+import { writeRelease } from './web-release.js';
 
 const FOLDERS = ['rules', 'mobile/src', 'mobile/assets', 'mobile/public'];
 const FILES = [
@@ -13,6 +14,8 @@ const FILES = [
   'mobile/app.config.js',
   'mobile/babel.config.js',
   'mobile/metro.config.js',
+  'mobile/serviceWorker.js',
+  'scripts/web-release.js',
 ];
 
 const filesUnder = (folder) =>
@@ -47,6 +50,7 @@ if (!fs.existsSync(join(root, stamp)) || String(read(stamp)) !== sources) {
     folder: 'mobile',
     stdio: ['ignore', 2, 2],
   });
+  await writeRelease(join(root, 'mobile/dist'), sources.slice(0, 16));
   fs.rmSync(join(root, 'web'), { recursive: true, force: true });
   fs.renameSync(join(root, 'mobile/dist'), join(root, 'web'));
   filesUnder('web')

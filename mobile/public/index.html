@@ -7,6 +7,12 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#020406" />
+    <meta name="release" content="%RELEASE%" />
+    <meta name="mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-capable" content="yes" />
+    <meta name="apple-mobile-web-app-status-bar-style" content="black-translucent" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icon.png" />
     <title>Team Inbox</title>
     <style>
       html,
@@ -17,6 +23,7 @@
       html {
         color-scheme: dark;
         background: #020406;
+        overscroll-behavior: none;
       }
       body {
         margin: 0;

@@ -1,4 +1,5 @@
-// The service worker that shows the web app's notifications. It brings up the app on a tap.
+// The service worker's part in notifications: a tap brings up the app. It is a file of its own
+// because an open page of version 1.0.0 registers it by this name.
 
 async function open({ tag, data }) {
   const windows = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
@@ -8,8 +9,6 @@ async function open({ tag, data }) {
   tab?.postMessage({ opened: { id: tag, data } });
   await known?.focus();
 }
-
-self.addEventListener('install', () => self.skipWaiting());
 
 self.addEventListener('notificationclick', (event) => {
   event.notification.close();

@@ -8,7 +8,12 @@ import { open } from './guard.js';
 const root = fileURLToPath(new URL('../../web/', import.meta.url));
 // Bundles and assets carry a hash of their content in their name.
 const FOR_EVER = { maxAge: '1y', immutable: true };
-const LOOSE_FILES = ['favicon.ico', 'notifications.js', 'notification-icon.png'];
+// These tags come from size and time, which two releases of one file can share.
+const ALWAYS_FRESH = { etag: false, lastModified: false };
+const LOOSE_FILES = [
+  ...['favicon.ico', 'icon.png', 'notification-icon.png', 'manifest.webmanifest'],
+  ...['service-worker.js', 'notifications.js'],
+];
 
 export const hasWebBuild = () => existsSync(`${root}index.html`);
 
@@ -41,6 +46,6 @@ export async function serveWebApp(app) {
     if (/^(_expo|assets)\//.test(path)) return reply.sendFile(path, FOR_EVER);
     if (!hasWebBuild()) throw new ApiError(404, 'no_web_build');
     // Any other address is a screen of the app.
-    return reply.sendFile(LOOSE_FILES.includes(path) ? path : 'index.html');
+    return reply.sendFile(LOOSE_FILES.includes(path) ? path : 'index.html', ALWAYS_FRESH);
   });
 }

@@ -46,6 +46,7 @@ export function startPush(app) {
 
   const update = oneAtATime(async () => {
     await app.ready;
+    gateway.setMuted?.(Boolean(selectPushDevice(getState()).isMuted));
     await followSignIn();
     const latest = await chats.update();
     if (latest) {

@@ -122,6 +122,8 @@ export const pushGateway = {
 
   clear: (id) => notifee.cancelDisplayedNotification(id),
   setBadge: (count) => notifee.setBadgeCount(count),
+  // The phone's own settings have the sound.
+  setMuted: null,
   // A phone runs one copy of the app, so there is no other to tell.
   setOnScreen: () => {},
 

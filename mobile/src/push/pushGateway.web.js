@@ -1,7 +1,10 @@
+import { t } from 'i18next';
+import { canChime, chime, prepareChime } from './chime';
 import { createHandlers } from './handlers';
 
 // A hidden tab's timers and frames can be a minute late, so a claim has to outlast that.
 const CLAIM_MS = 300_000;
+const INSTALL_MS = 30_000;
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
 // Browsers offer these only on HTTPS and localhost.
@@ -12,61 +15,67 @@ const { tell, onReceive, onOpen, onReply } = createHandlers();
 let deviceId = null;
 let timers = [];
 let leaveScreen = null;
+let isMuted = false;
+
+const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
+
+prepareChime(() => !isMuted);
 
 navigator.serviceWorker?.addEventListener('message', ({ data }) => {
   if (data.opened) tell('open', data.opened);
 });
 
-/** Phones' browsers show notifications only through a service worker. Its scope holds no page. */
+/** Phones' browsers show notifications only through a service worker, which may still be installing. */
 async function registration() {
-  const found = await navigator.serviceWorker.register('/app/notifications.js', {
-    scope: '/app/notifications/',
-  });
-  while (!found.active) {
-    const worker = found.installing ?? found.waiting;
-    await new Promise((resolve) => worker.addEventListener('statechange', resolve, { once: true }));
-  }
-  return found;
+  const found = await navigator.serviceWorker.getRegistration('/app/');
+  if (!found?.active) await Promise.race([navigator.serviceWorker.ready, pause(INSTALL_MS)]);
+  return navigator.serviceWorker.getRegistration('/app/');
 }
 
-const displayed = async (filter) =>
-  isAllowed() ? (await registration()).getNotifications(filter) : [];
+async function displayed(filter) {
+  const found = isAllowed() && (await navigator.serviceWorker.getRegistration('/app/'));
+  return found?.active ? found.getNotifications(filter) : [];
+}
 
 async function close(filter) {
   for (const notification of await displayed(filter)) notification.close();
 }
 
 /** Every tab hears of the same news. Tells whether this one is the first to claim it. */
-const claim = (stamp) =>
+const claim = (name) =>
+  // A plain-HTTP page has no locks.
+  !navigator.locks ||
   new Promise((resolve) =>
-    navigator.locks.request(`notified:${stamp}`, { ifAvailable: true }, (lock) => {
+    navigator.locks.request(name, { ifAvailable: true }, (lock) => {
       resolve(lock !== null);
-      return lock && new Promise((release) => setTimeout(release, CLAIM_MS));
+      return lock && pause(CLAIM_MS);
     }),
   );
 
 async function isOnScreenInAnyTab(conversationId) {
-  const { held } = await navigator.locks.query();
-  return held.some(({ name }) => name === `onScreen:${conversationId}`);
+  const locks = await navigator.locks?.query();
+  return locks?.held.some(({ name }) => name === `onScreen:${conversationId}`);
 }
 
-async function show({ id, title, subtitle, body, lines = [body], isQuiet = false, data }) {
+async function post({ id, title, subtitle, body, lines = [body], isQuiet, data }) {
+  const found = await registration();
+  if (!found?.active) return;
+  await found.showNotification(subtitle ? `${title} · ${subtitle}` : title, {
+    body: lines.join('\n'),
+    tag: id,
+    renotify: !isQuiet,
+    ...(isMuted && { silent: true }),
+    icon: '/app/notification-icon.png',
+    data,
+  });
+}
+
+async function show(notification) {
+  const { id, isQuiet, data } = notification;
   if (!deviceId) return;
-  const isOurs =
-    isAllowed() &&
-    !(await isOnScreenInAnyTab(data.target.params?.conversationId)) &&
-    (await claim(data.stamp));
-  if (isOurs) {
-    const heading = subtitle ? `${title} · ${subtitle}` : title;
-    await (
-      await registration()
-    ).showNotification(heading, {
-      body: lines.join('\n'),
-      tag: id,
-      renotify: !isQuiet,
-      icon: '/app/notification-icon.png',
-      data,
-    });
+  if (!(await isOnScreenInAnyTab(data.target.params?.conversationId))) {
+    if (!isQuiet && !isMuted && canChime() && (await claim(`chimed:${data.stamp}`))) chime();
+    if (isAllowed() && (await claim(`notified:${data.stamp}`))) await post(notification);
   }
   tell('receive', { id, data });
 }
@@ -81,8 +90,11 @@ async function schedule(notifications) {
   return [];
 }
 
-// Only an installed web app has a badge, and some browsers refuse the others.
-const setBadge = async (count) => navigator.setAppBadge?.(count).catch(() => {});
+async function setBadge(count) {
+  document.title = count > 0 ? `(${count}) ${t('common.appName')}` : t('common.appName');
+  // Only an installed web app has a badge, and some browsers refuse the others.
+  await navigator.setAppBadge?.(count).catch(() => {});
+}
 
 /** PushGateway in a browser. docs/notifications.md describes each method. */
 export const pushGateway = {
@@ -92,6 +104,7 @@ export const pushGateway = {
   show,
   schedule,
   setBadge,
+  setMuted: (value) => (isMuted = value),
 
   async register(id) {
     deviceId = id;

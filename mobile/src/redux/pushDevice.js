@@ -7,6 +7,8 @@ export const pushDeviceSlice = createSlice({
     deviceId: null,
     wasAsked: false,
     wasOfferDeclined: false,
+    wasRefusalExplained: false,
+    isMuted: false,
     staysConnected: null,
     reminded: {},
   },

@@ -12,4 +12,5 @@ export * from './push';
 export * from './savedReplies';
 export * from './settings';
 export * from './signIn';
+export * from './webApp';
 export { errorTexts as errors } from '../../../../rules/errors/index.js';

@@ -27,6 +27,8 @@ export const push = {
     reminder: 'Task reminders',
     hideText: 'Hide message text',
   },
+  sound: 'Sound',
+  soundDetail: 'In this browser, while the app is open',
 
   allow: 'Allow',
   notNow: 'Not now',

@@ -12,4 +12,5 @@ export * from './push';
 export * from './savedReplies';
 export * from './settings';
 export * from './signIn';
+export * from './webApp';
 export { errors } from './errors';

@@ -26,6 +26,8 @@ export const push = {
     reminder: 'Nhắc việc',
     hideText: 'Ẩn nội dung tin nhắn',
   },
+  sound: 'Âm báo',
+  soundDetail: 'Trên trình duyệt này, khi ứng dụng đang mở',
 
   allow: 'Cho phép',
   notNow: 'Để sau',

@@ -11,6 +11,7 @@ import { selectHeldElsewhere } from '../../redux/heldReplies';
 import { selectMe } from '../../redux/session';
 import { space } from '../../theme/tokens';
 import NotificationOffer from '../notifications/NotificationOffer';
+import UpdateNotice from '../webApp/UpdateNotice';
 import { useHeldText } from './useHeldReplyToast';
 
 /** What an agent must not forget: a reply that waits for their decision, being away, and notifications. */
@@ -43,6 +44,7 @@ export default function InboxNotices({ onOpen }) {
           />
         </Banner>
       ) : null}
+      <UpdateNotice style={styles.notice} />
       <NotificationOffer style={styles.notice} />
     </>
   );

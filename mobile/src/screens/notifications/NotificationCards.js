@@ -15,6 +15,7 @@ import { selectIsOffline } from '../../redux/connection';
 import { useSaveNotificationsMutation } from '../../redux/endpoints/notifications';
 import { selectMe } from '../../redux/session';
 import PermissionBanner from './PermissionBanner';
+import SoundRow from './SoundRow';
 import StayConnectedRows from './StayConnectedRows';
 import TelegramAlertsRow from './TelegramAlertsRow';
 
@@ -61,6 +62,7 @@ export default function NotificationCards() {
         {values.pushEnabled
           ? [...notificationKinds, 'hideText'].map((name) => switchOf(name))
           : null}
+        {values.pushEnabled ? <SoundRow /> : null}
       </Card>
       <InlineError error={error} onRetry={() => change(originalArgs)} />
       {values.pushEnabled ? (

@@ -6,6 +6,7 @@ import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { space } from '../../theme/tokens';
 import InboxCard from './InboxCard';
 import NotificationCards from '../notifications/NotificationCards';
+import InstallCard from '../webApp/InstallCard';
 import AccountCard from './AccountCard';
 import LanguageCard from './LanguageCard';
 import ProfileHead from './ProfileHead';
@@ -21,6 +22,7 @@ export default function SettingsScreen() {
         <ProfileHead />
         <InboxCard />
         <NotificationCards />
+        <InstallCard />
         <AccountCard />
         <LanguageCard />
         <SignOutCard />

@@ -1,0 +1,71 @@
+import { selectIsLive } from '../redux/connection';
+import { selectMe } from '../redux/session';
+import { watched } from './watched';
+
+const releaseOf = (page) => page.querySelector('meta[name="release"]')?.content;
+const release = releaseOf(document);
+// Absent on a plain-HTTP page.
+const workers = navigator.serviceWorker;
+
+/** Once a reload would bring a newer release: the function that saves everything and reloads. */
+export const update = watched(null);
+/** While the browser offers to install the app: the function that brings up its question. */
+export const installation = watched(null);
+
+export const isInstalled = () => window.matchMedia('(display-mode: standalone)').matches;
+
+async function startWorker() {
+  await workers?.register('/app/service-worker.js', { scope: '/app/' });
+  // Version 1.0.0 had a second one for notifications.
+  const earlier = await workers?.getRegistration('/app/notifications/');
+  if (earlier?.scope.endsWith('/notifications/')) await earlier.unregister();
+}
+
+/** Makes the page an app: installable, able to start offline, and told of a new release. */
+export function startWebApp(app) {
+  async function reload() {
+    await app.save();
+    window.location.reload();
+  }
+
+  /** Asks for the page that a reload would get: the service worker's, or else the server's. */
+  async function compareRelease() {
+    const html = await (await fetch('/app/index.html')).text();
+    const next = releaseOf(new DOMParser().parseFromString(html, 'text/html'));
+    if (next) update.set(next === release ? null : reload);
+  }
+
+  async function lookForRelease() {
+    await startWorker().catch(() => {});
+    await (await workers?.getRegistration('/app/'))?.update();
+    await compareRelease();
+  }
+
+  // Whatever fails here is tried again at the next connection.
+  const quietly = (work) => () => work().catch(() => {});
+  const whenTrue = (select, effect) =>
+    app.startListening({
+      predicate: (_action, state, before) => select(state) && !select(before),
+      effect: quietly(effect),
+    });
+
+  // The development server has no release, and its files must not be kept.
+  if (process.env.NODE_ENV === 'production') {
+    // The service worker keeps this release's files for as long as the lock is held.
+    navigator.locks?.request(`release:${release}`, { mode: 'shared' }, () => new Promise(() => {}));
+    workers?.addEventListener('controllerchange', quietly(compareRelease));
+    // A server that is upgraded restarts, so each new connection is the moment to look.
+    whenTrue(selectIsLive, lookForRelease);
+    // Signed out there is no connection, and a release whose sign-in fails must still be replaced.
+    app.ready.then(() => selectMe(app.store.getState()) || quietly(lookForRelease)());
+  }
+  // Otherwise a browser that is short of space may drop unsent messages.
+  whenTrue(selectMe, async () => navigator.storage?.persist?.());
+
+  window.addEventListener('beforeinstallprompt', (event) =>
+    installation.set(() => {
+      installation.set(null);
+      event.prompt();
+    }),
+  );
+}

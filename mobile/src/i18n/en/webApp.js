@@ -1,0 +1,15 @@
+export const webApp = {
+  newRelease: 'A new version is ready. Drafts and unsent messages are kept.',
+  update: 'Update',
+  install: 'Put it on your phone',
+  installDetail: 'Add Team Inbox to the home screen, with no app store',
+  installed: 'Installed here. Show a colleague how.',
+  installHere: 'Install on this device',
+  needsHttps: 'A phone needs an https:// address for this. Ask your administrator for it.',
+  qrCode: 'QR code of the address',
+  copy: 'Copy address',
+  iphone: 'iPhone',
+  iphoneSteps: 'Scan the code and open it in Safari. Tap Share, then Add to Home Screen.',
+  android: 'Android',
+  androidSteps: 'Scan the code and open it in Chrome. Tap the menu, then Add to Home screen.',
+};

@@ -1,0 +1,15 @@
+export const webApp = {
+  newRelease: 'Đã có phiên bản mới. Bản nháp và tin chưa gửi vẫn được giữ.',
+  update: 'Cập nhật',
+  install: 'Cài lên điện thoại',
+  installDetail: 'Thêm Team Inbox vào màn hình chính, không cần kho ứng dụng',
+  installed: 'Đã cài trên máy này. Hãy chỉ cho đồng nghiệp.',
+  installHere: 'Cài trên thiết bị này',
+  needsHttps: 'Điện thoại cần một địa chỉ https:// để cài. Hãy hỏi quản trị viên của bạn.',
+  qrCode: 'Mã QR của địa chỉ',
+  copy: 'Sao chép địa chỉ',
+  iphone: 'iPhone',
+  iphoneSteps: 'Quét mã và mở bằng Safari. Nhấn Chia sẻ, rồi Thêm vào Màn hình chính.',
+  android: 'Android',
+  androidSteps: 'Quét mã và mở bằng Chrome. Nhấn menu, rồi Thêm vào màn hình chính.',
+};

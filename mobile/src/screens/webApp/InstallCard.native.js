@@ -1,0 +1,4 @@
+/** A phone app is installed already. */
+export default function InstallCard() {
+  return null;
+}

@@ -1,0 +1,4 @@
+/** A phone app is updated by the system. */
+export default function UpdateNotice() {
+  return null;
+}

@@ -56,8 +56,8 @@ export function startWebApp(app) {
     workers?.addEventListener('controllerchange', quietly(compareRelease));
     // A server that is upgraded restarts, so each new connection is the moment to look.
     whenTrue(selectIsLive, lookForRelease);
-    // Signed out there is no connection, and a release whose sign-in fails must still be replaced.
-    app.ready.then(() => selectMe(app.store.getState()) || quietly(lookForRelease)());
+    // Not sooner, so that the first screen has the network to itself.
+    app.ready.then(quietly(lookForRelease));
   }
   // Otherwise a browser that is short of space may drop unsent messages.
   whenTrue(selectMe, async () => navigator.storage?.persist?.());

@@ -4,7 +4,6 @@ import { createHandlers } from './handlers';
 
 // A hidden tab's timers and frames can be a minute late, so a claim has to outlast that.
 const CLAIM_MS = 300_000;
-const INSTALL_MS = 30_000;
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
 
 // Browsers offer these only on HTTPS and localhost.
@@ -17,20 +16,11 @@ let timers = [];
 let leaveScreen = null;
 let isMuted = false;
 
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
-
 prepareChime(() => !isMuted);
 
 navigator.serviceWorker?.addEventListener('message', ({ data }) => {
   if (data.opened) tell('open', data.opened);
 });
-
-/** Phones' browsers show notifications only through a service worker, which may still be installing. */
-async function registration() {
-  const found = await navigator.serviceWorker.getRegistration('/app/');
-  if (!found?.active) await Promise.race([navigator.serviceWorker.ready, pause(INSTALL_MS)]);
-  return navigator.serviceWorker.getRegistration('/app/');
-}
 
 async function displayed(filter) {
   const found = isAllowed() && (await navigator.serviceWorker.getRegistration('/app/'));
@@ -48,7 +38,7 @@ const claim = (name) =>
   new Promise((resolve) =>
     navigator.locks.request(name, { ifAvailable: true }, (lock) => {
       resolve(lock !== null);
-      return lock && pause(CLAIM_MS);
+      return lock && new Promise((release) => setTimeout(release, CLAIM_MS));
     }),
   );
 
@@ -57,17 +47,20 @@ async function isOnScreenInAnyTab(conversationId) {
   return locks?.held.some(({ name }) => name === `onScreen:${conversationId}`);
 }
 
+/** Phones' browsers show notifications only through a service worker. */
 async function post({ id, title, subtitle, body, lines = [body], isQuiet, data }) {
-  const found = await registration();
-  if (!found?.active) return;
-  await found.showNotification(subtitle ? `${title} · ${subtitle}` : title, {
-    body: lines.join('\n'),
-    tag: id,
-    renotify: !isQuiet,
-    ...(isMuted && { silent: true }),
-    icon: '/app/notification-icon.png',
-    data,
-  });
+  const posting = navigator.serviceWorker.ready.then((registration) =>
+    registration.showNotification(subtitle ? `${title} · ${subtitle}` : title, {
+      body: lines.join('\n'),
+      tag: id,
+      renotify: !isQuiet,
+      ...(isMuted && { silent: true }),
+      icon: '/app/notification-icon.png',
+      data,
+    }),
+  );
+  // On a first visit it is still installing, and the title and sound must not wait for that.
+  if (navigator.serviceWorker.controller) await posting;
 }
 
 async function show(notification) {

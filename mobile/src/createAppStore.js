@@ -24,7 +24,7 @@ function reducerOf(entry, storage) {
 }
 
 /** The whole app but its screens. Thunks and listeners get `{device, http, link}` in their extra. */
-export function createAppStore(device) {
+export function createAppStore(device, connect = createConnectionManager) {
   const extra = { device, http: createHttp(device, (code) => store.dispatch(leave(code))) };
   const listeners = (extra.listeners = createListenerMiddleware({ extra }));
   const cache = createCache(device);
@@ -43,7 +43,7 @@ export function createAppStore(device) {
 
   const withRecords = slices.filter((entry) => entry.records);
   const stored = (extra.stored = storeRecords(withRecords, store, extra));
-  const link = (extra.link = createConnectionManager(store, extra));
+  const link = (extra.link = connect(store, extra));
   const queries = keepQueriesLive(store, extra);
   const sender = drainQueue(store, extra);
   saveQueries(store, extra);

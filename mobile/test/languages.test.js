@@ -1,4 +1,5 @@
 import i18next from 'i18next';
+import { consoleTexts } from '../console/i18n';
 import { languages } from '../src/i18n';
 
 /** Each key with its slots. Vietnamese has no singular, so plural endings are left aside. */
@@ -10,6 +11,7 @@ const keysOf = (texts, path = '') =>
 
 test('English and Vietnamese have the same keys and slots', () => {
   expect(keysOf(languages.vi).sort()).toEqual(keysOf(languages.en).sort());
+  expect(keysOf(consoleTexts.vi).sort()).toEqual(keysOf(consoleTexts.en).sort());
 });
 
 const singulars = (texts, path = '') =>

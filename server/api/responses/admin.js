@@ -66,3 +66,21 @@ export const channelKindsSchema = record({
   isSimulated: z.boolean(),
   kinds: z.array(record({ kind: z.enum(channelKinds), questions: z.array(question) })),
 });
+
+const rowProblem = z.looseObject({ row: z.int(), code: z.string(), message: z.string() });
+const text = z.string().nullable();
+
+export const importOutcomeSchema = record({
+  added: z.int(),
+  existing: z.int(),
+  refused: z.array(rowProblem),
+  doubtful: z.array(rowProblem),
+  columns: z.array(record({ header: z.string(), field: text })),
+  preview: z.array(record({ name: text, phoneE164: text, address: text, notes: text })),
+});
+
+export const backupSchema = record({
+  isScheduled: z.boolean(),
+  lastGoodAt: time.nullable(),
+  lastFailedAt: time.nullable(),
+});

@@ -2,9 +2,10 @@ import { auditFilters, organizationChanges } from '../../../rules/admin.js';
 import { pageLimit } from '../../../rules/fields.js';
 import { passwordForm } from '../../../rules/signIn.js';
 import { readAuditLog } from '../../services/admin/auditLog.js';
+import { reviewBackup } from '../../services/admin/backup.js';
 import { updateOrganization } from '../../services/admin/organizations.js';
 import { confirmPassword } from '../../services/auth/signIn.js';
-import { auditEntrySchema } from '../responses/admin.js';
+import { auditEntrySchema, backupSchema } from '../responses/admin.js';
 import { organizationSchema } from '../responses/agents.js';
 import { noContent, ok, pageOf } from '../responses/fields.js';
 
@@ -22,6 +23,10 @@ export default function adminOrganizationRoutes(app, context) {
     '/admin/organization',
     { schema: { body: organizationChanges, response: ok(organizationSchema) } },
     ({ agent, body }) => updateOrganization(context, agent, body),
+  );
+
+  app.get('/admin/backup', { schema: { response: ok(backupSchema) } }, ({ agent }) =>
+    reviewBackup(context, agent),
   );
 
   const querystring = auditFilters.extend({ limit: pageLimit(50) });

@@ -53,7 +53,7 @@ export async function addAgent(context, actor, { password, ...input }) {
   const { temporaryPassword, stored } = await choosePassword(context, email, password);
 
   return administratorTransaction(context, actor, async ({ agents, audit, events }) => {
-    if (await agents.byEmail(email)) throw conflict('agent_exists', { email, field: 'email' });
+    if (await agents.byEmail(email)) throw conflict('agent_exists', { email });
     const agent = agents.view(await agents.add({ ...fields, displayName, ...stored }));
     await audit.addAbout(agent, 'agent.added', { role: agent.role }, actor.id);
     events.add('agent.updated', agent);

@@ -16,7 +16,7 @@ export async function addOrganization({ store }, input) {
   const fields = parse(newOrganization, input);
   const added = await store.installationTransaction(async ({ organizations }) => {
     if (await organizations.byCode(fields.code)) {
-      throw conflict('organization_exists', { orgCode: fields.code, field: 'code' });
+      throw conflict('organization_exists', { orgCode: fields.code });
     }
     return organizations.add(fields);
   });

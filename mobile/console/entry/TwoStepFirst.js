@@ -1,0 +1,57 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import AppText from '../../src/components/AppText';
+import Button from '../../src/components/Button';
+import { postSecret } from '../../src/redux/endpoints/account';
+import AuthenticatorSetup from '../../src/screens/account/AuthenticatorSetup';
+import PasswordSheet from '../../src/screens/account/PasswordSheet';
+import RecoveryCodes from '../../src/screens/account/RecoveryCodes';
+import EntryPage from '../../src/screens/signIn/EntryPage';
+
+const KEY_URL = '/me/two-step/key';
+
+/** Turns two-step on for an administrator. With a `password` just chosen, it starts unasked. */
+export default function TwoStepFirst({ password, onDone, onBack }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [{ isAsking, secret, codes }, setProgress] = useState({});
+  const show = (made) => setProgress({ secret: made });
+
+  useEffect(() => {
+    if (!password) return;
+    dispatch(postSecret(KEY_URL, { password })).then(show, () => setProgress({ isAsking: true }));
+  }, [password, dispatch]);
+
+  return (
+    <EntryPage
+      title={t('twoStep.title')}
+      subtitle={password ? t('setup.step', { step: 2 }) : t('console.needsTwoStep')}
+      onBack={codes || password ? null : onBack}
+    >
+      {codes ? <RecoveryCodes codes={codes} onDone={onDone} /> : null}
+      {secret ? (
+        <AuthenticatorSetup
+          secret={secret}
+          onDone={({ recoveryCodes }) => setProgress({ codes: recoveryCodes })}
+        />
+      ) : null}
+      {secret || codes ? null : (
+        <>
+          <AppText color="soft" centered>
+            {t('twoStep.why')}
+          </AppText>
+          <Button label={t('twoStep.setUp')} onPress={() => setProgress({ isAsking: true })} />
+        </>
+      )}
+      {isAsking ? (
+        <PasswordSheet
+          title={t('twoStep.title')}
+          url={KEY_URL}
+          onDone={show}
+          onClose={() => setProgress({})}
+        />
+      ) : null}
+    </EntryPage>
+  );
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import AppText from '../../src/components/AppText';
+import CopyButton from '../../src/screens/account/CopyButton';
+import { layout } from './layout';
+
+/** Something to be typed in elsewhere. */
+export default function CopyValue({ label, value }) {
+  const { t } = useTranslation();
+  return (
+    <View role="group" aria-label={label} style={layout.wrapped}>
+      <View style={layout.filling}>
+        <AppText variant="caption" color="muted">
+          {label}
+        </AppText>
+        <AppText selectable variant="name">
+          {value}
+        </AppText>
+      </View>
+      <CopyButton label={t('console.copy')} text={value} />
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+export const appAddress = (publicUrl) => `${publicUrl ?? window.location.origin}/app/`;
+
+export const openInbox = () => window.location.assign('/app/');

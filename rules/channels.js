@@ -49,6 +49,7 @@ export const channelLimits = {
     replyWindowMs: 48 * HOUR,
     photo: photosUpTo(3 * MB),
     file: null,
+    quotesOnlyWithText: true,
     asksPhone: false,
   },
   whatsapp: {

@@ -50,3 +50,7 @@ export const asQuote = ({ id, direction, text, attachments, content, referral })
   text: firstCodePoints(text ?? '', PREVIEW_LENGTH),
   type: attachments[0]?.type ?? content?.type ?? (referral ? 'referral' : null),
 });
+
+/** Whether a quote would be lost on the way: TikTok takes one only with words. */
+export const dropsQuote = (channel, text) =>
+  Boolean(channelLimits[channel].quotesOnlyWithText) && text.trim() === '';

@@ -27,6 +27,8 @@ export const deviceSchema = record({
   isCurrent: z.boolean(),
 });
 
+export const passwordChangeSchema = record({ clientId: z.string().nullable() });
+
 export const twoStepStateSchema = record({
   isOn: z.boolean(),
   isRequired: z.boolean(),

@@ -11,6 +11,7 @@ export const conversationSchema = record(
     customer: record({ id, name: z.string(), phoneE164: z.string().nullable() }),
     accountId: id,
     channel: z.enum(channelKinds),
+    replyPhone: z.string().nullable(),
     status: z.enum(['open', 'pending', 'closed']),
     spam: z.boolean(),
     snoozed: z.boolean(),

@@ -32,6 +32,7 @@ export const messageSchema = record(
     sentBy: id.nullable(),
     clientId: z.string().nullable(),
     state: z.enum(['sending', 'sent', 'failed', 'received']),
+    sentPart: z.enum(['file', 'caption']).nullable(),
     failureCode: z.string().nullable(),
     failureReason: z.string().nullable(),
     deliveredAt: time.nullable(),

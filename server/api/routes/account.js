@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { idParameter } from '../../../rules/fields.js';
+import { clientId, idParameter } from '../../../rules/fields.js';
 import { passwordChange, passwordForm, profileForm, twoStepForm } from '../../../rules/signIn.js';
 import { removePhoto, setPhoto } from '../../services/agents/photos.js';
 import * as account from '../../services/agents/profile.js';
@@ -10,6 +10,7 @@ import { agentSchema, meSchema } from '../responses/agents.js';
 import {
   authenticatorKeySchema,
   deviceSchema,
+  passwordChangeSchema,
   recoveryCodesSchema,
   signInStateSchema,
   twoStepStateSchema,
@@ -51,9 +52,16 @@ export default function accountRoutes(app, context) {
     '/me/password',
     {
       ...servingStep('password'),
-      schema: { body: passwordChange.partial({ password: true }), response: ok(signInStateSchema) },
+      schema: {
+        body: passwordChange.partial({ password: true }).extend({ clientId: clientId.optional() }),
+        response: ok(signInStateSchema),
+      },
     },
     ({ agent, body }) => account.changePassword(context, agent, body),
+  );
+
+  app.get('/me/password', { schema: { response: ok(passwordChangeSchema) } }, ({ agent }) =>
+    account.lastPasswordChange(context, agent),
   );
 
   app.get('/me/devices', shortList(deviceSchema), ({ agent }) =>

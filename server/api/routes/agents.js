@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { setAway } from '../../services/agents/profile.js';
 import { reassignChatsOf } from '../../services/conversations/assignment.js';
 import { listAvailability } from '../../services/conversations/availability.js';
 import { id, idParameter } from '../../../rules/fields.js';
@@ -16,12 +15,6 @@ export default function agentRoutes(app, context) {
 
   app.get('/agents/availability', shortList(availabilitySchema), ({ agent }) =>
     listAvailability(context, agent),
-  );
-
-  app.put(
-    '/me/away',
-    { schema: { body: z.object({ away: z.boolean() }), response: ok(agentSchema) } },
-    ({ agent, body }) => setAway(context, agent, body.away),
   );
 
   app.post(

@@ -1,6 +1,7 @@
 import { isLate, shelfOf, waitingSinceOf, waitRankOf } from '../../../rules/conversations.js';
 import { firstCompiledOnce } from '../../db/compiledOnce.js';
 import { inboxPage, selectRows } from '../inboxPage.js';
+import { replyPhoneOf } from '../replyAddress.js';
 import { insertRow, isoTime, newId, updateStored } from '../rows.js';
 import { labelIdsOf } from './labelled.js';
 
@@ -81,6 +82,7 @@ export default function conversations(scope) {
       for (const name in indexed)
         if (indexed[name] !== conversation[name]) written[name] = indexed[name];
       if ('assigneeId' in written) written.assignedSeq = after.lastSeq;
+      if (written.waitingSince && !conversation.waitingSince) written.waitSeq = after.lastSeq;
       const changed = await updateStored(scope, 'conversations', conversation, written);
       await scope.inboxCounts.follow(conversation, changed);
       await scope.labelled.follow(conversation, changed);
@@ -98,6 +100,7 @@ export default function conversations(scope) {
       },
       accountId: conversation.accountId,
       channel: conversation.channel,
+      replyPhone: replyPhoneOf(conversation),
       status: conversation.status,
       spam: Boolean(conversation.spam),
       snoozed: Boolean(conversation.snoozed),

@@ -48,6 +48,13 @@ function senderTypeOf({ direction, sentBy, kind }) {
   return kind === 'message' ? 'outside' : 'automatic';
 }
 
+/** Of a file and a caption that go apart: the one that the customer has, when the other failed. */
+function sentPartOf({ state, externalId, captionExternalId, attachments }) {
+  if (state !== 'failed' || !attachments) return null;
+  if (externalId) return 'file';
+  return captionExternalId ? 'caption' : null;
+}
+
 const insert = writeCompiledOnce((db, message) => db.insertInto('messages').values(message));
 
 export default function messages(scope) {
@@ -198,6 +205,7 @@ export default function messages(scope) {
         sentBy: message.sentBy,
         clientId: message.clientId,
         state: message.state,
+        sentPart: sentPartOf(message),
         failureCode: message.failureCode,
         failureReason: message.failureReason,
         deliveredAt: isoTime(message.deliveredAt),

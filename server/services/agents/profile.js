@@ -22,7 +22,7 @@ export const rename = (context, me, displayName) =>
   });
 
 /** Replaces the password and ends the agent's other sign-ins. */
-export async function changePassword(context, me, { password, newPassword }) {
+export async function changePassword(context, me, { password, newPassword, clientId = null }) {
   // A temporary password was given minutes ago, to open this sign-in.
   if (!me.mustChangePassword) await confirmPassword(context, me, password);
   if (await isPasswordOf(me, newPassword)) {
@@ -34,9 +34,14 @@ export async function changePassword(context, me, { password, newPassword }) {
     const changed = await tx.agents.update(agent, { passwordHash, mustChangePassword: 0 });
     await endSignInsOf(tx, agent.id, signIn.id);
     await tx.audit.add('agent.password_changed', agent.id);
-    return prolong(tx, signIn, changed);
+    return prolong(tx, signIn, changed, { passwordChangeId: clientId });
   });
 }
+
+/** Tells a device that missed the answer which of its changes of password was made. */
+export const lastPasswordChange = async ({ store }, me) => ({
+  clientId: (await store.read(me.orgId).signIns.get(me.signInId)).passwordChangeId,
+});
 
 export async function listDevices({ store }, me) {
   const { signIns } = store.read(me.orgId);

@@ -9,6 +9,15 @@ const DUE_AT_ONCE = 100;
 
 export const NOT_SNOOZED_OR_SPAM = { spam: 0, snoozed: 0, snoozedUntil: null };
 
+const isSetAside = ({ status, snoozed }) => status === 'closed' || Boolean(snoozed);
+
+/** A chat that is handed over with a note is work to do, so it must be on its new owner's list. */
+const opensWithNote = (conversation, { note, status, snooze, spam }) =>
+  Boolean(note) &&
+  isSetAside(conversation) &&
+  !conversation.spam &&
+  (status ?? snooze ?? spam) === undefined;
+
 /** What a request changes and the history line that says so, or null if it changes nothing. */
 function moveFor(conversation, { status, snooze, spam }, now) {
   if (snooze) {
@@ -42,17 +51,22 @@ export async function shelve(tx, agent, conversation, input) {
 
   const changes = await recounted(tx, conversation, { ...NOT_SNOOZED_OR_SPAM, ...move.changes });
   const moved = await recordActivity(tx, conversation, agent.id, move.activity, changes);
-  return moved.status === 'closed' ? moved : releaseIfAbsent(tx, moved, { orAway: false });
+  if (moved.status === 'closed') return moved;
+  // A chat that comes back goes to somebody at work, unless its owner was chosen with it.
+  const isBack = isSetAside(conversation) && !isSetAside(moved);
+  const isOwnerChosen = input.assigneeId !== undefined || moved.assigneeId === agent.id;
+  return releaseIfAbsent(tx, moved, { orAway: isBack && !isOwnerChosen });
 }
 
 /** Changes a chat's owner, its status, or both; if either is refused, nothing changes. */
 export function updateConversation({ store }, agent, id, input) {
   return store.transaction(agent.orgId, async (tx) => {
-    let conversation = found(await tx.conversations.get(id));
-    if (input.assigneeId !== undefined) {
-      conversation = await assign(tx, agent, conversation, input);
-    }
-    return tx.conversations.view(await shelve(tx, agent, conversation, input));
+    const before = found(await tx.conversations.get(id));
+    const conversation =
+      input.assigneeId === undefined ? before : await assign(tx, agent, before, input);
+    const opens = conversation !== before && opensWithNote(conversation, input);
+    const asked = opens ? { ...input, status: 'open' } : input;
+    return tx.conversations.view(await shelve(tx, agent, conversation, asked));
   });
 }
 

@@ -8,7 +8,7 @@ const PAGE = 200;
 const reminderSubject = (agentId, task) => `${agentId}:task:${task.id}:${task.dueAt}`;
 
 /** A chat alerts once for each wait and each owner; a mention always does. */
-function describeAlert(kind, message, { id, waitingSince, assigneeId }) {
+function describeAlert(kind, message, { id, waitingSince, waitSeq, assigneeId }) {
   if (isHandover(message)) {
     const day = message.createdAt.slice(0, 10);
     return {
@@ -18,7 +18,7 @@ function describeAlert(kind, message, { id, waitingSince, assigneeId }) {
     };
   }
   const isAboutWait = kind !== 'mention' && waitingSince !== null;
-  const occasion = isAboutWait ? `${waitingSince}:${assigneeId}` : message.seq;
+  const occasion = isAboutWait ? `${waitSeq}:${assigneeId}` : message.seq;
   return { name: kind, subject: `chat:${id}:${occasion}`, path: `conversations/${id}` };
 }
 
@@ -56,7 +56,7 @@ async function alertOfMessage(tx, settings, onDuty, { cursor, data }) {
   for (const { link, agent } of unaware) {
     const kind = reasonToNotify(agent, { message, conversation });
     if (!kind || !isStillNews(agent, { kind, seq: message.seq }, conversation)) continue;
-    const { name, subject, path } = describeAlert(kind, message, conversation);
+    const { name, subject, path } = describeAlert(kind, message, row);
     const text = alertText(link.language, name, conversation.channel);
     await tx.alerts.add(link, `${agent.id}:${subject}`, withLink(settings, text, path));
   }

@@ -1,3 +1,4 @@
+import { isColleaguesChat } from '../../../rules/conversations.js';
 import { conflict, found } from '../../core/errors.js';
 import { appendNote } from '../conversations/notes.js';
 import { shelve } from '../conversations/status.js';
@@ -5,11 +6,20 @@ import { composeOutgoing } from './compose.js';
 import { learnTemplate } from './templates.js';
 import { appendAnswer, appendAutomatic } from '../conversations/waitingState.js';
 
-/** Holds a reply that a colleague has overtaken since the last message its sender saw. */
-async function checkNotAnswered({ messages }, agent, conversation, seenSeq) {
-  if ((seenSeq ?? Infinity) >= conversation.lastSeq) return;
-  const answer = await messages.othersReplyAfter(conversation.id, seenSeq, agent.id);
-  if (answer) throw conflict('answered_meanwhile', { sentBy: answer.sentBy });
+/**
+ * Holds a reply when a colleague has answered, or taken the chat, since the last message its sender
+ * saw. The refusal's `seq` comes back as `confirmedSeq` with "Send anyway".
+ */
+async function checkNotOvertaken({ messages, agents }, agent, conversation, input) {
+  const { id, lastSeq: seq, assigneeId, assignedSeq } = conversation;
+  const knownSeq = Math.max(input.seenSeq ?? Infinity, input.confirmedSeq ?? 0);
+  if (knownSeq >= seq) return;
+  const answer = await messages.othersReplyAfter(id, knownSeq, agent.id);
+  if (answer) throw conflict('answered_meanwhile', { sentBy: answer.sentBy, seq });
+  if (assignedSeq > knownSeq && isColleaguesChat(agent, conversation)) {
+    const { displayName: name } = await agents.get(assigneeId);
+    throw conflict('taken_meanwhile', { assigneeId, name, seq });
+  }
 }
 
 /**
@@ -27,7 +37,7 @@ export async function storeReply(tx, agent, conversationId, input) {
     return { message: messages.view(message), isNew: true };
   }
 
-  await checkNotAnswered(tx, agent, conversation, input.seenSeq);
+  await checkNotOvertaken(tx, agent, conversation, input);
   const fields = await composeOutgoing(tx, conversation, input);
   const { message, conversation: answered } = await appendAnswer(
     tx,

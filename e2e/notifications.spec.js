@@ -162,7 +162,7 @@ test('a tab in the background does not hold back a Telegram alert, and unlinking
   await lina.write('Hello?');
   await expect.poll(notificationsOf(mai)).toHaveLength(2);
   shop.passTime(15_000);
-  await telegram.untilReply('A customer is waiting for you on WhatsApp.');
+  await telegram.untilReply('A customer is waiting for you on WhatsApp.\nChats waiting: 2.');
   expect(telegram.replies()).toHaveLength(2);
 
   await mai.getByRole('button', { name: /^Telegram alerts/ }).click();

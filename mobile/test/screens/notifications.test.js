@@ -301,7 +301,7 @@ test('Telegram is linked from Settings, and the phone then acknowledges what it 
   await shop.run((all, text) => all.customer('telegram', { name: 'Mai N' }).write(text), code);
   fireEvent.press(await screen.findByRole('button', { name: 'Done' }));
 
-  // Held back, the server's own mark cannot be what moves.
+  // With the phone connected and the clock held back, the server's own mark cannot be what moves.
   await shop.run((all) => all.passTime(-3_600_000));
   const mark = () =>
     shop.run((all) => all.server.context.store.read(all.mai.orgId).alertLinks.of(all.mai.id));

@@ -1,11 +1,16 @@
 import { callBot } from './bot.js';
 
-export const botName = async (client) => (await callBot(client, (api) => api.getMe())).username;
+/** Where to send a link code. The address opens the bot, whose Start sends `/start` and the code. */
+export async function invitation(client, code) {
+  const { username } = await callBot(client, (api) => api.getMe());
+  return { to: `@${username}`, url: `https://t.me/${username}?start=${code}` };
+}
 
-/** Opens the bot in Telegram, where Start sends it `/start` and the parameter. */
-export const startUrl = (name, parameter) => `https://t.me/${name}?start=${parameter}`;
+export const chatIdsOf = ({ address }) => [address.chatId];
 
-export const sendAlert = (client, chatId, text) =>
+export const sendAlert = (client, { chatId, text }) =>
   callBot(client, (api) =>
     api.sendMessage(Number(chatId), text, { link_preview_options: { is_disabled: true } }),
   );
+
+export const isBlockedBy = (rejection) => rejection.code === 403;

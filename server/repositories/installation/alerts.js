@@ -1,6 +1,6 @@
 export default function alerts({ db, now }) {
   return {
-    /** The organizations in which somebody has linked Telegram. */
+    /** The organizations in which somebody has linked a chat for alerts. */
     async organizationIds() {
       const rows = await db.selectFrom('alertLinks').select('orgId').distinct().execute();
       return rows.map(({ orgId }) => orgId);

@@ -1,4 +1,17 @@
-/** The Telegram chats that agents have linked for alerts, and the codes that link them. */
+import { compiledOnce } from '../../db/compiledOnce.js';
+
+// Asked for every webhook of a channel that carries alerts.
+const ofAccount = compiledOnce((db, { orgId, accountId }) =>
+  db
+    .selectFrom('alertLinks')
+    .innerJoin('agents', 'agents.id', 'alertLinks.agentId')
+    .selectAll('alertLinks')
+    .where('alertLinks.orgId', '=', orgId)
+    .where('accountId', '=', accountId)
+    .where('disabledAt', 'is', null),
+);
+
+/** The chats that agents have linked for alerts, and the codes that link them. */
 export default function alertLinks({ db, orgId, now }) {
   const all = () => db.selectFrom('alertLinks').selectAll().where('orgId', '=', orgId);
   const put = (table, row) =>
@@ -15,15 +28,14 @@ export default function alertLinks({ db, orgId, now }) {
     of: (agentId) => all().where('agentId', '=', agentId).executeTakeFirst(),
 
     /** A disabled agent is an outsider again, who may write to the shop as anyone does. */
-    inChats: (accountId, chatIds) =>
+    ofAccount: (accountId) => ofAccount(db, { orgId, accountId }),
+
+    update: (agentId, changes) =>
       db
-        .selectFrom('alertLinks')
-        .innerJoin('agents', 'agents.id', 'alertLinks.agentId')
-        .selectAll('alertLinks')
-        .where('alertLinks.orgId', '=', orgId)
-        .where('accountId', '=', accountId)
-        .where('chatId', 'in', chatIds)
-        .where('disabledAt', 'is', null)
+        .updateTable('alertLinks')
+        .set(changes)
+        .where('orgId', '=', orgId)
+        .where('agentId', '=', agentId)
         .execute(),
 
     put: (link) => put('alertLinks', link),

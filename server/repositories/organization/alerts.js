@@ -6,7 +6,7 @@ export default function alerts({ db, orgId, now, signal }) {
 
   return {
     /** Queues `text` for a chat, unless it has had that `subject`. No text only marks the subject. */
-    async add({ accountId, chatId, agentId = null }, subject, text) {
+    async add({ accountId, chatId, address, agentId = null }, subject, text) {
       const runAt = text === null ? null : now;
       await db
         .insertInto('alerts')
@@ -15,6 +15,7 @@ export default function alerts({ db, orgId, now, signal }) {
           orgId,
           accountId,
           chatId,
+          address,
           agentId,
           subject,
           text,
@@ -32,7 +33,30 @@ export default function alerts({ db, orgId, now, signal }) {
       return (await unclaimed.returning('id').executeTakeFirst()) !== undefined;
     },
 
-    putBack: ({ id, text }, waitMs) => update(id, { text, runAt: now + waitMs }).execute(),
+    putBack: ({ id, text }, waitMs) =>
+      update(id, { text, runAt: now + waitMs, billedOn: null }).execute(),
+
+    get: (id) =>
+      db
+        .selectFrom('alerts')
+        .selectAll()
+        .where('orgId', '=', orgId)
+        .where('id', '=', id)
+        .executeTakeFirst(),
+
+    /** Counts it among the templates of `day`, or with null among none. */
+    bill: (id, day) => update(id, { billedOn: day }).execute(),
+
+    async billedOn(accountId, day) {
+      const { count } = await db
+        .selectFrom('alerts')
+        .select(({ fn }) => fn.countAll().as('count'))
+        .where('orgId', '=', orgId)
+        .where('accountId', '=', accountId)
+        .where('billedOn', '=', day)
+        .executeTakeFirst();
+      return Number(count);
+    },
 
     /** The events after `cursor`, with when each was stored. */
     eventsAfter: (cursor, limit) =>

@@ -25,8 +25,8 @@ export default function reminders({ db, orgId }) {
         .limit(limit)
         .execute(),
 
-    /** The tasks of agents with Telegram alerts that have come due by `time` since the last look. */
-    dueForAlert: (time) =>
+    /** The tasks of linked agents that have come due by `time` since the last look. */
+    dueForAlert: (agentIds, time) =>
       db
         .selectFrom('alertLinks')
         .innerJoin('tasks', (join) =>
@@ -36,6 +36,7 @@ export default function reminders({ db, orgId }) {
         )
         .selectAll('tasks')
         .where('alertLinks.orgId', '=', orgId)
+        .where('alertLinks.agentId', 'in', agentIds)
         .where('done', '=', 0)
         .whereRef('dueAt', '>', 'remindedUntil')
         .where('dueAt', '<=', time)

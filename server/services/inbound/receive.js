@@ -1,4 +1,4 @@
-import { withoutAgentMessages } from '../notifications/telegramLinks.js';
+import { withoutAgentMessages } from '../notifications/agentMessages.js';
 import { amend, applyEarlyAmendments, fillPlaceholder } from '../messages/edits.js';
 import {
   findConversation,

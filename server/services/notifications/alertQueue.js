@@ -1,7 +1,13 @@
-import { isHandover, isStillNews, reasonToNotify } from '../../../rules/notifications.js';
-import { alertText } from './alertTexts.js';
+import { statusFilters } from '../../../rules/conversations.js';
+import {
+  isHandover,
+  isStillNews,
+  reasonToNotify,
+  wantsToHear,
+} from '../../../rules/notifications.js';
+import { alertText, waitingText } from './alertTexts.js';
 
-/** How long an agent's devices have to acknowledge a notification. */
+/** How long an agent's connected devices have to acknowledge a notification. */
 const GRACE_MS = 15_000;
 const PAGE = 200;
 
@@ -25,15 +31,44 @@ function describeAlert(kind, message, { id, waitingSince, waitSeq, assigneeId })
 const withLink = ({ publicUrl }, text, path) =>
   publicUrl ? `${text}\n${publicUrl}/app/${path}` : text;
 
+/** Each link with `dueUntil`: what happened by then is past its grace. With no device there is none. */
+async function linksWithGrace({ alertLinks, connections, now }) {
+  const connectedIds = await connections.agentIds();
+  return (await alertLinks.list()).map((link) => ({
+    ...link,
+    dueUntil: connectedIds.includes(link.agentId) ? now - GRACE_MS : now,
+  }));
+}
+
+/** The links that share a grace, since they move through the log together. */
+const byGrace = (links) =>
+  [...new Set(links.map(({ dueUntil }) => dueUntil))].map((dueUntil) => ({
+    dueUntil,
+    links: links.filter((link) => link.dueUntil === dueUntil),
+  }));
+
 /** The events that some link has not dealt with and whose grace is over. */
-async function overdueEvents({ alerts, now }, links, limit) {
-  if (links.length === 0) return [];
+async function overdueEvents({ alerts, now }, { links, dueUntil }, limit) {
   const events = await alerts.eventsAfter(Math.min(...links.map(({ cursor }) => cursor)), limit);
-  const firstInGrace = events.findIndex(({ createdAt }) => createdAt > now - GRACE_MS);
+  // Another process's clock may be ahead, which must not delay an alert that has no grace.
+  const firstInGrace = dueUntil < now ? events.findIndex((one) => one.createdAt > dueUntil) : -1;
   return firstInGrace < 0 ? events : events.slice(0, firstInGrace);
 }
 
-/** An agent's own Telegram is left in peace while they are away, disabled or signed in nowhere. */
+const dueTasks = ({ reminders }, { links, dueUntil }) =>
+  reminders.dueForAlert(
+    links.map(({ agentId }) => agentId),
+    dueUntil,
+  );
+
+/** How many chats wait that this agent is told of: their own, and those that nobody has. */
+async function waitingFor({ inboxCounts }, agent) {
+  const counts = await inboxCounts.byAssignee({ shelves: statusFilters.active });
+  const of = (id) => Number(counts.find(({ assigneeId }) => assigneeId === id)?.waiting ?? 0);
+  return of(agent.id) + (wantsToHear(agent, 'unassigned') ? of(null) : 0);
+}
+
+/** An agent's own phone is left in peace while they are away, disabled or signed in nowhere. */
 export const isOnDuty = async ({ alerts }, agent) =>
   !agent.away && agent.disabledAt === null && (await alerts.isSignedIn(agent.id));
 
@@ -57,7 +92,8 @@ async function alertOfMessage(tx, settings, onDuty, { cursor, data }) {
     const kind = reasonToNotify(agent, { message, conversation });
     if (!kind || !isStillNews(agent, { kind, seq: message.seq }, conversation)) continue;
     const { name, subject, path } = describeAlert(kind, message, row);
-    const text = alertText(link.language, name, conversation.channel);
+    const waiting = waitingText(link.language, await waitingFor(tx, agent));
+    const text = [alertText(link.language, name, conversation.channel), ...waiting].join('\n');
     await tx.alerts.add(link, `${agent.id}:${subject}`, withLink(settings, text, path));
   }
 }
@@ -72,36 +108,42 @@ async function alertOfTask(tx, settings, onDuty, task) {
   }
 }
 
-const dueTasks = ({ reminders, now }) => reminders.dueForAlert(now - GRACE_MS);
-
-async function queueOverdue(tx, settings) {
+async function queueOverdue(tx, settings, group) {
   const { alertLinks } = tx;
-  const links = await alertLinks.list();
-  const onDuty = await linksOnDuty(tx, links);
-  const agentIds = links.map(({ agentId }) => agentId);
+  const onDuty = await linksOnDuty(tx, group.links);
+  const agentIds = group.links.map(({ agentId }) => agentId);
 
-  const events = await overdueEvents(tx, links, PAGE);
+  const events = await overdueEvents(tx, group, PAGE);
   for (const event of events)
     if (event.type === 'message.new') await alertOfMessage(tx, settings, onDuty, event);
   if (events.length > 0) await alertLinks.advance(agentIds, 'cursor', events.at(-1).cursor);
 
-  const tasks = await dueTasks(tx);
+  const tasks = await dueTasks(tx, group);
   for (const task of tasks) await alertOfTask(tx, settings, onDuty, task);
-  if (tasks.length > 0) await alertLinks.advance(agentIds, 'remindedUntil', tx.now - GRACE_MS);
+  if (tasks.length > 0) await alertLinks.advance(agentIds, 'remindedUntil', group.dueUntil);
   return events.length === PAGE;
 }
 
+async function hasOverdue(scope) {
+  for (const group of byGrace(await linksWithGrace(scope))) {
+    if ((await overdueEvents(scope, group, 1)).length > 0) return true;
+    if ((await dueTasks(scope, group)).length > 0) return true;
+  }
+  return false;
+}
+
 /**
- * Follows each event log 15 seconds behind, queueing an alert for what no device has acknowledged.
- * The marks move in the same transaction, so any process may do it. Tells whether more is waiting.
+ * Follows each event log, queueing an alert for what no device has acknowledged in its grace. The
+ * marks move in the same transaction, so any process may do it. Tells whether more is waiting.
  */
 export async function queueAlerts({ store, settings }) {
   let hasMore = false;
   for (const orgId of await store.installation().alerts.organizationIds()) {
-    const scope = store.read(orgId);
-    const events = await overdueEvents(scope, await scope.alertLinks.list(), 1);
-    if (events.length === 0 && (await dueTasks(scope)).length === 0) continue;
-    if (await store.transaction(orgId, (tx) => queueOverdue(tx, settings))) hasMore = true;
+    if (!(await hasOverdue(store.read(orgId)))) continue;
+    await store.transaction(orgId, async (tx) => {
+      for (const group of byGrace(await linksWithGrace(tx)))
+        if (await queueOverdue(tx, settings, group)) hasMore = true;
+    });
   }
   return hasMore;
 }

@@ -1,21 +1,11 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { disableAgent } from '../../services/admin/agentAccounts.js';
 import { queueAlerts } from '../../services/notifications/alertQueue.js';
-import { sendDueAlerts } from '../../services/notifications/telegramAlerts.js';
-import { codeFor, link } from '../support/alerts.js';
+import { sendDueAlerts } from '../../services/notifications/alertDelivery.js';
+import { codeFor, connect, link, pass } from '../support/alerts.js';
 import { openShop, until } from '../support/index.js';
 
 const [SECOND, MINUTE, HOUR] = [1000, 60_000, 3_600_000];
-
-/** Moves the clock and waits until everything that is then due has been queued and sent. */
-async function pass(shop, ms) {
-  const { context } = shop.server;
-  shop.passTime(ms);
-  while (await queueAlerts(context));
-  while (await sendDueAlerts(context));
-  // Stopping waits for a call that the server's own worker has in flight.
-  await shop.restart();
-}
 
 async function shopWithMaiLinked() {
   const shop = await openShop({ env: { ACCESS_TOKEN_SECONDS: String(3 * 86_400) } });
@@ -62,6 +52,12 @@ describe('linking', () => {
     expect((await shop.mai.get('/me')).body.hasTelegramAlerts).toBe(false);
   });
 
+  test('an app of version 1.0.0 still gets a code and the name of the bot', async () => {
+    const { mai } = await openShop();
+    const { body } = await mai.post('/me/telegram-alerts/code', {});
+    expect(body).toMatchObject({ bot: 'simulated_bot', code: expect.stringMatching(/^ALERTS-/) });
+  });
+
   test("a customer's words that only resemble a code reach the inbox", async () => {
     const shop = await openShop();
     const niran = await shop.chat('telegram', { name: 'Niran' }, 'alerts 0901 234 567');
@@ -75,19 +71,50 @@ describe('alerts', () => {
     shop.server.context.settings.publicUrl = shop.url;
     await lina.write('Còn size M không?');
     await lina.write('Hello?');
-    shop.passTime(15 * SECOND);
     await until(() => telegram.alerts().length > 0);
     await lina.write('Anyone?');
     await pass(shop, MINUTE);
 
     expect(telegram.alerts()).toEqual([
-      `A customer is waiting for you on WhatsApp.\n${shop.url}/app/conversations/${lina.id}`,
+      `A customer is waiting for you on WhatsApp.\nChats waiting: 1.\n${shop.url}/app/conversations/${lina.id}`,
     ]);
 
     await shop.mai.reply(lina.id, 'Yes');
     await lina.write('Two, please');
     await pass(shop, MINUTE);
     expect(telegram.alerts()).toHaveLength(2);
+  });
+
+  test('with no device connected it goes at once; a connected one has 15 seconds', async () => {
+    const { shop, lina, telegram: mai } = await shopWithMaiLinked();
+    const dara = await link(shop, shop.dara);
+    await connect(shop, shop.dara);
+    const { context } = shop.server;
+    const markOf = async ({ id, orgId }) =>
+      (await context.store.read(orgId).alertLinks.of(id)).cursor;
+    // A clock that stands still, so that a slow machine cannot end the grace.
+    const now = vi.spyOn(Date, 'now').mockReturnValue(Date.now());
+    onTestFinished(() => now.mockRestore());
+    await shop.chat('tiktok');
+    await queueAlerts(context);
+    expect(await markOf(shop.dara)).toBeLessThan(await markOf(shop.mai));
+    await lina.write('Hello?');
+    await until(() => mai.alerts().length === 2);
+    expect(mai.alerts()).toContain('A customer is waiting for you on WhatsApp.\nChats waiting: 2.');
+    expect(dara.alerts()).toEqual([]);
+
+    shop.passTime(15 * SECOND);
+    await until(() => dara.alerts().length === 1);
+  });
+
+  test('it follows the language that the agent uses now', async () => {
+    const { shop, lina, telegram } = await shopWithMaiLinked();
+    await shop.mai.patch('/me/alerts', { language: 'vi' });
+    await lina.write('Hello?');
+    await pass(shop, 0);
+    expect(telegram.alerts()).toEqual([
+      'Có khách đang chờ bạn trên WhatsApp.\nSố cuộc trò chuyện đang chờ: 1.',
+    ]);
   });
 
   const quiet = {
@@ -108,6 +135,7 @@ describe('alerts', () => {
 
   test.each(Object.entries(quiet))('there is none when %s', async (_name, act) => {
     const { shop, lina, telegram } = await shopWithMaiLinked();
+    await connect(shop, shop.mai);
     await lina.write('Hello?');
     await act(shop, lina);
     await pass(shop, MINUTE);
@@ -132,12 +160,12 @@ describe('alerts', () => {
     await pass(shop, MINUTE);
 
     expect(mai.alerts()).toEqual([
-      'A customer is waiting on Messenger, and nobody has taken the chat.',
+      'A customer is waiting on Messenger, and nobody has taken the chat.\nChats waiting: 1.',
     ]);
     expect(dara.alerts().sort()).toEqual([
-      'Bạn vừa được giao một cuộc trò chuyện WhatsApp.',
-      'Bạn được nhắc đến trong một cuộc trò chuyện WhatsApp.',
-      'Có khách đang chờ trên Messenger và chưa ai nhận cuộc trò chuyện.',
+      'Bạn vừa được giao một cuộc trò chuyện WhatsApp.\nSố cuộc trò chuyện đang chờ: 1.',
+      'Bạn được nhắc đến trong một cuộc trò chuyện WhatsApp.\nSố cuộc trò chuyện đang chờ: 1.',
+      'Có khách đang chờ trên Messenger và chưa ai nhận cuộc trò chuyện.\nSố cuộc trò chuyện đang chờ: 1.',
     ]);
   });
 

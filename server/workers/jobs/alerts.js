@@ -1,5 +1,5 @@
 import { queueAlerts } from '../../services/notifications/alertQueue.js';
-import { forgetOldAlerts, sendDueAlerts } from '../../services/notifications/telegramAlerts.js';
+import { forgetOldAlerts, sendDueAlerts } from '../../services/notifications/alertDelivery.js';
 import { repeat } from '../repeat.js';
 
 export default function alerts(context) {

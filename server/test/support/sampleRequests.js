@@ -69,6 +69,8 @@ export const SAMPLE_REQUESTS = {
   'POST /admin/agents/:id/admin': { isAdmin: false },
   'POST /admin/agents/:id/disable': { heirId: '$agent' },
   'PATCH /admin/channels/:id': { name: 'Renamed' },
+  'GET /admin/channels/:id/alert-template': { $id: 'account' },
+  'PUT /admin/channels/:id/alert-template': { $id: 'account', dailyCap: 20 },
   'GET /admin/audit': { agentId: '$agent' },
   'POST /me/notifications/seen': { task: { id: '$task', dueAt: DUE } },
   'message.send': [message, note].map((body) => ({ ...body, conversationId: '$conversation' })),

@@ -7,5 +7,11 @@ export const generalErrors = {
   too_large: 'That is too large to send',
   too_many_frames: 'Too much was sent at once. Send it again in a moment.',
   events_expired: 'Those events are no longer kept; load the lists again',
+  disk_full: "The server's disk is full",
+  data_folder_missing: "The server's data folder is gone",
+  database_unreachable: 'The database does not answer',
+  database_unwritable: 'The database cannot be written',
+  database_damaged: 'The database file is damaged',
+  started_empty: 'This server holds no organization yet. Try again later.',
   server_error: 'Something went wrong on the server. Try again.',
 };

@@ -3,7 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const GRACE_MS = 10_000;
 
 async function waitWhile(isBusy) {
-  for (const deadline = Date.now() + GRACE_MS; isBusy() && Date.now() < deadline;) await sleep(10);
+  for (const deadline = performance.now() + GRACE_MS; isBusy() && performance.now() < deadline;)
+    await sleep(10);
 }
 
 /**

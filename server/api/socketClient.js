@@ -73,6 +73,8 @@ export function attendSocket(
 
   const follower = {
     isOpen,
+    unsentBytes: () => socket.bufferedAmount,
+    drop: () => socket.terminate(),
     drained: () => new Promise((resolve) => socket.ping(undefined, undefined, resolve)),
     onEvents(events) {
       // One system call for all of them.

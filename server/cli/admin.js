@@ -1,5 +1,6 @@
 import { text } from 'node:stream/consumers';
 import { readSettings } from '../core/settings.js';
+import { explainStorageFault } from '../core/storageFaults.js';
 import { organizationByCode } from '../services/admin/organizations.js';
 import { openContext } from '../services/installation/context.js';
 import { commandLine } from '../services/shared/actors.js';
@@ -23,6 +24,8 @@ export const administer =
     try {
       const result = await work(context, ...given);
       console.log(options.json ? JSON.stringify(result, null, 2) : describe(result));
+    } catch (error) {
+      throw explainStorageFault(error, context.settings);
     } finally {
       await context.close();
     }

@@ -3,6 +3,9 @@ import { readFileSync } from 'node:fs';
 import { Command } from 'commander';
 import { importFolder } from '../core/modules.js';
 
+// Whatever a command writes holds customers' data, so it is for this user alone.
+process.umask(0o077);
+
 const { version } = JSON.parse(readFileSync(new URL('../../package.json', import.meta.url)));
 const program = new Command('team-inbox')
   .description("A shop's shared inbox for Messenger, Telegram, TikTok and WhatsApp")

@@ -1,13 +1,13 @@
-import { join } from 'node:path';
 import { Kysely } from 'kysely';
+import { databaseFile } from '../core/dataFolder.js';
 import { dump, load } from './dump.js';
 import { migrate } from './migrate.js';
 import { createWriter } from './writer.js';
 
 async function openEngine({ databaseUrl, dataDir, isStandIn }, log) {
   if (databaseUrl) return (await import('./postgres/engine.js')).openPostgres(databaseUrl, log);
-  const file = isStandIn ? ':memory:' : join(dataDir, 'team-inbox.sqlite');
-  return (await import('./sqlite/engine.js')).openSqlite(file);
+  const file = isStandIn ? ':memory:' : databaseFile(dataDir);
+  return (await import('./sqlite/engine.js')).openSqlite(file, log);
 }
 
 /** Opens and migrates the database. Nothing outside this folder knows which kind it is. */
@@ -33,6 +33,7 @@ export async function openDatabase(settings, log) {
     close,
     dump: (use) => dump(kysely, engine, use),
     load: (contents, finish) => write('migrations', (db) => load(db, engine, contents, finish)),
+    scrub: () => kysely.connection().execute(async () => engine.scrub?.()),
     /** Refuses while a server has a database that only one may serve, or that `isTarget` of a load. */
     claim: engine.claim,
   };

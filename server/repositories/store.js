@@ -90,6 +90,9 @@ export function createStore({ database, vault, clock }) {
     /** Calls `use` with everything stored, as it stood at one moment. */
     dump: database.dump,
 
+    /** Clears what has been deleted out of the database's own files, where they are ours to rewrite. */
+    scrub: database.scrub,
+
     /** Replaces everything with a dump's contents, then runs `finish` in the same transaction. */
     load: (contents, finish) => database.load(contents, (db) => finish(across(db))),
   };

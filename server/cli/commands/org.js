@@ -4,7 +4,6 @@ import {
   updateOrganization,
   listOrganizations,
   organizationByCode,
-  removeOrganization,
 } from '../../services/admin/organizations.js';
 import { commandLine } from '../../services/shared/actors.js';
 import { adminCommand, administer } from '../admin.js';
@@ -46,6 +45,7 @@ async function remove(context, code, options) {
   const organization = await organizationByCode(context, code);
   const warning = `This deletes ${organization.name} with its agents, chats, customers and orders.`;
   await confirm(organization, warning, options.confirm);
+  const { removeOrganization } = await import('../../services/admin/organizationRemoval.js');
   return removeOrganization(context, organization);
 }
 
@@ -96,5 +96,5 @@ export default function orgCommands(program) {
 
   adminCommand(org, 'remove <code>', 'Delete an organization and all it holds', 'org remove lotus')
     .option(...CONFIRM_OPTION)
-    .action(administer(remove, ({ name }) => `Removed ${name}`));
+    .action(administer(remove, ({ name, notes }) => [`Removed ${name}`, ...notes].join('\n')));
 }

@@ -1,9 +1,21 @@
 import { readSettings } from '../../core/settings.js';
+import { holdsNothing } from '../../services/installation/health.js';
+
+// Under the minute that the documented systemd unit allows.
+const STOP_MS = 50_000;
+
+function warnOfEmptyStart({ databaseUrl, dataDir }) {
+  const place = databaseUrl ? 'the database in DATABASE_URL' : dataDir;
+  console.error(
+    `WARNING: started EMPTY: ${place} holds no organization. If it should, stop the server and put the data back; until then webhooks get 503, so that the platforms send them again.`,
+  );
+}
 
 async function servePlain() {
   const { startServer } = await import('../../server.js');
   const server = await startServer(readSettings());
   console.log(`Team Inbox is serving at ${server.url}`);
+  if (await holdsNothing(server.context)) warnOfEmptyStart(server.context.settings);
   const { offerSetup } = await import('../../services/admin/firstRun.js');
   const token = await offerSetup(server.context);
   // After the #, so that the token stays out of a proxy's log.
@@ -26,6 +38,10 @@ async function serve({ demo, standIn }) {
     console.log('There is no web build, so /app/ is not served; make one with: npm run build');
 
   await signalled;
+  setTimeout(() => {
+    console.error('error: Work in flight did not end in time; it is taken up at the next start');
+    process.exit(1);
+  }, STOP_MS);
   await server.stop();
   process.exit(0);
 }

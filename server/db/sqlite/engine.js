@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { SetupError } from '../../core/errors.js';
+import { finishScrubbing, scrub } from './compacting.js';
 import { fixQueryPlans } from './plans.js';
 import { sqliteSearchIndex } from './searchIndex.js';
 import { preparingOnce } from './statements.js';
@@ -37,6 +38,15 @@ function lockBeside(file) {
   }
 }
 
+function isServed(file) {
+  try {
+    lockBeside(file).close();
+    return false;
+  } catch {
+    return true;
+  }
+}
+
 async function* batchesOf(db, table, size) {
   let batch = [];
   for await (const row of db.selectFrom(table).selectAll().stream()) {
@@ -47,7 +57,7 @@ async function* batchesOf(db, table, size) {
   if (batch.length > 0) yield batch;
 }
 
-export async function openSqlite(file) {
+export async function openSqlite(file, log) {
   const database = new Database(file, { timeout: BUSY_MS });
   await useWal(database);
   // A reopened WAL database comes up as NORMAL, which can lose commits in a power cut.
@@ -56,6 +66,10 @@ export async function openSqlite(file) {
   // Savepoints journal to memory.
   database.pragma('temp_store = MEMORY');
   database.pragma(`wal_autocheckpoint = ${LOG_PAGES}`);
+  // Else the log stays for good as large as a long read once let it grow.
+  database.pragma(`journal_size_limit = ${2 * LOG_PAGES * 4096}`);
+  // A deleted row is overwritten, and not just marked as free.
+  database.pragma('secure_delete = ON');
   const emitter = new EventEmitter();
   let lock = null;
 
@@ -79,7 +93,9 @@ export async function openSqlite(file) {
     batchesOf,
     claim() {
       if (!database.memory) lock = lockBeside(file);
+      finishScrubbing(database, log);
     },
+    scrub: () => database.memory || scrub(database, { isServed: isServed(file) }),
     close: () => lock?.close(),
   };
 }

@@ -10,5 +10,7 @@ export default function facts({ db }) {
         .values({ name, value })
         .onConflict((conflict) => conflict.column('name').doUpdateSet({ value }))
         .execute(),
+
+    remove: (name) => db.deleteFrom('facts').where('name', '=', name).execute(),
   };
 }

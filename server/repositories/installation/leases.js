@@ -1,3 +1,6 @@
+// Between the clocks of processes that share a database.
+const SKEW_MS = 60_000;
+
 export default function leases({ db, now }) {
   return {
     /** Takes or renews the right to do a named job in one place only. Tells whether it is held. */
@@ -10,7 +13,14 @@ export default function leases({ db, now }) {
           conflict
             .column('name')
             .doUpdateSet(lease)
-            .where((eb) => eb.or([eb('leases.holder', '=', holder), eb('leases.until', '<', now)])),
+            .where((eb) =>
+              eb.or([
+                eb('leases.holder', '=', holder),
+                eb('leases.until', '<', now),
+                // Taken while the clock ran fast.
+                eb('leases.until', '>', lease.until + SKEW_MS),
+              ]),
+            ),
         )
         .returning('name')
         .executeTakeFirst();

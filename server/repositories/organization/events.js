@@ -5,6 +5,7 @@ import { redactStored } from '../../db/storedEvents.js';
 import { isoTime } from '../rows.js';
 
 const MAX_PER_INSERT = 16;
+const LARGE_BYTES = 32 * 1024;
 
 const advanceCursor = firstCompiledOnce((db, { orgId, count }) =>
   db
@@ -32,7 +33,8 @@ const insertEvents = writeCompiledOnce(
 const eventsAfter = compiledOnce((db, { orgId, cursor }, limit) =>
   db
     .selectFrom('events')
-    .select(['cursor', 'type', 'data', 'onlyFor'])
+    .select(['cursor', 'type', 'onlyFor'])
+    .select(sql`case when octet_length(data) <= ${sql.lit(LARGE_BYTES)} then data end`.as('data'))
     .where('orgId', '=', orgId)
     .where('cursor', '>', cursor)
     .orderBy('cursor')
@@ -111,6 +113,20 @@ export default function events({ db, orgId, now }) {
     removeThrough: (cursor) =>
       db.deleteFrom('events').where('orgId', '=', orgId).where('cursor', '<=', cursor).execute(),
 
-    after: (cursor, limit) => eventsAfter(db, { orgId, cursor }, limit),
+    /** Up to `limit` events, ending early at a large one, so that a page never takes much memory. */
+    async after(cursor, limit) {
+      const rows = await eventsAfter(db, { orgId, cursor }, limit);
+      const at = rows.findIndex(({ data }) => data === null);
+      if (at === -1) return rows;
+      const large = await db
+        .selectFrom('events')
+        .select(['type', 'data'])
+        .where('orgId', '=', orgId)
+        .where('cursor', '=', rows[at].cursor)
+        .executeTakeFirst();
+      // It may have expired between the two reads.
+      if (!large) return rows.slice(0, at);
+      return [...rows.slice(0, at), { ...rows[at], ...large, endsEarly: at < rows.length - 1 }];
+    },
   };
 }

@@ -1,16 +1,8 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { newOrganization, organizationChanges } from '../../../rules/admin.js';
 import { orgCode } from '../../../rules/signIn.js';
 import { ApiError, conflict, invalid, parse } from '../../core/errors.js';
-import { removeFile } from '../../core/mediaFolder.js';
 import { endSignInsOf } from '../auth/sessions.js';
 import { administratorTransaction, requireRecentPassword } from '../shared/actors.js';
-
-// Long enough for every running server to have read the event log.
-const NOTICE_MS = 1000;
-// SQLite has one writer, and a server that waits for it looks again every tenth of a second.
-const REMOVED_AT_ONCE = 300;
-const PAUSE_MS = 100;
 
 export async function addOrganization({ store }, input) {
   const fields = parse(newOrganization, input);
@@ -54,35 +46,4 @@ export async function updateOrganization(context, actor, input) {
     events.add('organization.updated', changed);
     return changed;
   });
-}
-
-/** Repeats `step`, which tells how much it removed, leaving room for other organizations' writes. */
-async function inSteps(step) {
-  while ((await step()) === REMOVED_AT_ONCE) await sleep(PAUSE_MS);
-}
-
-// Files go before their rows, so that a removal which is cut short can be run again.
-async function removeSomeFiles({ store, settings }, orgId) {
-  const ids = await store.read(orgId).removal.fileIds(REMOVED_AT_ONCE);
-  for (const id of ids) await removeFile(settings, id);
-  if (ids.length > 0) await store.transaction(orgId, ({ removal }) => removal.ofFiles(ids));
-  return ids.length;
-}
-
-/** Deletes an organization with all it holds, after its connected devices are told to wipe. */
-export async function removeOrganization(context, row) {
-  const { store } = context;
-  await store.transaction(row.id, async (tx) => {
-    for (const agent of await tx.agents.list()) {
-      await tx.agents.update(agent, { disabledAt: tx.now });
-      await endSignInsOf(tx, agent.id);
-    }
-  });
-  await sleep(NOTICE_MS);
-  await inSteps(() =>
-    store.transaction(row.id, ({ removal }) => removal.ofCustomers(REMOVED_AT_ONCE)),
-  );
-  await inSteps(() => removeSomeFiles(context, row.id));
-  await store.transaction(row.id, ({ removal }) => removal.ofTheRest());
-  return store.read(row.id).organization.view(row);
 }

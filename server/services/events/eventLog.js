@@ -12,6 +12,10 @@ export const frameOf = ({ type, cursor, data }) =>
 
 export const isVisibleTo = (event, agentId) => event.onlyFor === null || event.onlyFor === agentId;
 
+/** Whether more may follow a page of the log that was read with this `limit`. */
+export const hasMore = (events, limit) =>
+  events.length === limit || events.at(-1)?.endsEarly === true;
+
 export const latestCursor = async ({ store }, orgId) =>
   (await store.read(orgId).organization.get()).cursor;
 
@@ -35,7 +39,7 @@ export async function eventPage(context, agent, { limit, ...place }) {
 
   const page = events.slice(0, limit);
   const frames = page.filter((event) => isVisibleTo(event, agent.id)).map(frameOf);
-  return `{"items":[${frames}],"nextCursor":${events.length > limit ? page.at(-1).cursor : null}}`;
+  return `{"items":[${frames}],"nextCursor":${hasMore(events, limit + 1) ? page.at(-1).cursor : null}}`;
 }
 
 /**
@@ -43,14 +47,14 @@ export async function eventPage(context, agent, { limit, ...place }) {
  * log's start is ever cut, so it has no holes even if the clock has jumped.
  */
 export async function deleteExpiredEvents({ store, clock }) {
-  let hasMore = false;
+  let isAnyLeft = false;
   for (const { id } of await store.installation().organizations.cursors()) {
     const oldest = await store.read(id).events.oldest(DELETED_AT_ONCE);
     const firstKept = oldest.findIndex(({ createdAt }) => createdAt > clock() - KEPT_MS);
     const expired = firstKept === -1 ? oldest : oldest.slice(0, firstKept);
     if (expired.length === 0) continue;
     await store.transaction(id, ({ events }) => events.removeThrough(expired.at(-1).cursor));
-    hasMore ||= expired.length === DELETED_AT_ONCE;
+    isAnyLeft ||= expired.length === DELETED_AT_ONCE;
   }
-  return hasMore;
+  return isAnyLeft;
 }

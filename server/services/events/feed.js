@@ -1,4 +1,5 @@
-import { eventsAfter, frameOf, latestCursor } from './eventLog.js';
+import { eventsAfter, frameOf, hasMore, latestCursor } from './eventLog.js';
+import { createReplayBudget } from './replayBudget.js';
 
 const PAGE = 200;
 const POLL_MS = 250;
@@ -10,6 +11,7 @@ const POLL_MS = 250;
 export function createFeed(context) {
   const { store, signals, log } = context;
   const rooms = new Map();
+  const replay = createReplayBudget();
 
   function handOut(followers, events) {
     const framed = events.map((event) => ({ ...event, frame: Buffer.from(frameOf(event)) }));
@@ -38,7 +40,7 @@ export function createFeed(context) {
         room.isBehind = false;
         const events = await store.read(orgId).events.after(room.cursor, PAGE);
         room.cursor = events.at(-1)?.cursor ?? room.cursor;
-        room.isBehind ||= events.length === PAGE;
+        room.isBehind ||= hasMore(events, PAGE);
         handOut(room.followers, events);
       }
     } catch (err) {
@@ -55,19 +57,25 @@ export function createFeed(context) {
     }
   }
 
+  /** Tells whether more follows. The page is not returned, so that no slow reader keeps it alive. */
+  async function sendPage(orgId, follower, maxEvents) {
+    if (!follower.isOpen()) return false;
+    const events = await eventsAfter(context, orgId, { since: follower.cursor, maxEvents }, PAGE);
+    if (events) {
+      handOut([follower], events);
+      return hasMore(events, PAGE);
+    }
+    follower.cursor = await latestCursor(context, orgId);
+    follower.onReset();
+    return false;
+  }
+
   /** Replays the log until the follower is level with the room, which it can then join. */
   async function catchUp(orgId, follower, maxEvents) {
     let isLevel = false;
     while (!isLevel && follower.isOpen()) {
-      const events = await eventsAfter(context, orgId, { since: follower.cursor, maxEvents }, PAGE);
-      if (events) {
-        handOut([follower], events);
-        await follower.drained();
-      } else {
-        follower.cursor = await latestCursor(context, orgId);
-        follower.onReset();
-      }
-      isLevel = (events?.length ?? 0) < PAGE && follower.cursor >= (rooms.get(orgId)?.cursor ?? 0);
+      const isBehind = await replay(follower, () => sendPage(orgId, follower, maxEvents));
+      isLevel = !isBehind && follower.cursor >= (rooms.get(orgId)?.cursor ?? 0);
       if (isLevel && follower.isOpen()) join(orgId, follower);
     }
   }
@@ -88,7 +96,8 @@ export function createFeed(context) {
   return {
     /**
      * Hands `follower` every event after `since`, or from now on without it, once and in order. It
-     * has `onEvents(events)`, `onReset()`, `onReady(cursor)`, `onGap()`, `isOpen()` and `drained()`.
+     * has `onEvents(events)`, `onReset()`, `onReady(cursor)`, `onGap()`, `isOpen()`,
+     * `unsentBytes()`, `drained()` and `drop()`.
      */
     async follow(orgId, { since, maxEvents }, follower) {
       follower.cursor = since ?? (await latestCursor(context, orgId));

@@ -1,14 +1,18 @@
 import { channels } from '../../channels/index.js';
-import { forbidden, found, unauthorized } from '../../core/errors.js';
+import { ApiError, forbidden, notFound, unauthorized } from '../../core/errors.js';
+import { holdsNothing } from '../installation/health.js';
 import { receive } from './receive.js';
 
 /**
  * The account at an address, and those whose secrets open it. The address of a removed account may
  * still be the one that its platform app uses for the others.
  */
-async function accountsAt({ store }, { kind, id }) {
-  const { channelAccounts } = store.installation();
-  const addressed = found(await channelAccounts.get(kind, id));
+async function accountsAt(context, { kind, id }) {
+  const { channelAccounts, retiredAddresses } = context.store.installation();
+  const addressed = (await channelAccounts.get(kind, id)) ?? (await retiredAddresses.get(kind, id));
+  // The data may only be missing for now, and after a 5xx a platform sends the webhook again.
+  if (!addressed)
+    throw (await holdsNothing(context)) ? new ApiError(503, 'started_empty') : notFound();
   const keyHolders = addressed.removedAt ? await channelAccounts.inUse(kind) : [addressed];
   return { addressed, keyHolders, channel: channels[kind] };
 }

@@ -1,5 +1,6 @@
 import { prepareDataFolder } from '../../core/dataFolder.js';
 import { createLog } from '../../core/log.js';
+import { explainStorageFault } from '../../core/storageFaults.js';
 import { createVault } from '../../core/vault.js';
 import { openDatabase } from '../../db/database.js';
 import { createStore } from '../../repositories/store.js';
@@ -17,7 +18,9 @@ export async function openContext(
 ) {
   const log = createLog(settings.logLevel);
   prepareDataFolder(settings.dataDir);
-  const database = await openDatabase(settings, log);
+  const database = await openDatabase(settings, log).catch((error) => {
+    throw explainStorageFault(error, settings);
+  });
 
   try {
     if (exclusive) await database.claim({ isTarget });
@@ -36,6 +39,6 @@ export async function openContext(
     };
   } catch (error) {
     await database.close();
-    throw error;
+    throw explainStorageFault(error, settings);
   }
 }

@@ -124,3 +124,29 @@ test('a device may ask for a reset in place of a long replay', async () => {
   expect((await shop.mai.get(`/events?since=${since}&maxEvents=10`)).status).toBe(410);
   expect((await shop.mai.get(`/events?since=${since}&maxEvents=11`)).body.items).toHaveLength(11);
 });
+
+test('readers that stall in a catch-up are dropped when memory is short, and the others get all', async () => {
+  const shop = await openShop({ env: { HEARTBEAT_SECONDS: '3600' } });
+  const { cursor: since } = (await shop.mai.get('/events/latest')).body;
+  await announce(shop, 3, { filler: 'x'.repeat(12_000_000) });
+  const { clients } = shop.server.app.websocketServer;
+
+  for (let count = 0; count < 10; count += 1) {
+    const stalled = await openSocket(shop.url);
+    stalled.send('auth', { token: shop.mai.accessToken, since });
+    stalled.raw.pause();
+  }
+  await expect.poll(() => clients.size).toBeLessThan(10);
+  expect((await shop.dara.socket(since)).all('board.changed')).toHaveLength(3);
+});
+
+test('a page of events ends early at a large one, and the next goes on from there', async () => {
+  const shop = await openShop();
+  const { cursor } = (await shop.mai.get('/events/latest')).body;
+  for (const size of [1, 100_000, 1]) await announce(shop, 1, { filler: 'x'.repeat(size) });
+
+  const { body: first } = await shop.mai.get(`/events?since=${cursor}`);
+  expect(first.items.map(({ data }) => data.filler.length)).toEqual([1, 100_000]);
+  const { body: rest } = await shop.mai.get(`/events?since=${first.nextCursor}`);
+  expect(rest).toMatchObject({ items: [{ cursor: cursor + 3 }], nextCursor: null });
+});

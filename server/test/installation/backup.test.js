@@ -33,8 +33,9 @@ test('a backup of a running server restores whole, signs everyone out and resend
         state: 'sending',
       };
       const message = await change.messages.add(fields);
-      change.now += 3_600_000;
       await change.deliveries.add(await change.conversations.get(lina.id), message.id);
+      const putOff = { tries: 1, runAt: change.now + 3_600_000 };
+      await change.db.updateTable('deliveries').set(putOff).execute();
       return message;
     },
   );

@@ -24,6 +24,9 @@ test(
       await load.progress(60);
       await cluster.crash();
       expect(await lina.post(lina.compose('Anyone there?'))).toBe(500);
+      await expect
+        .poll(() => shop.anyone.get('/health'))
+        .toMatchObject({ status: 503, body: { code: 'database_unreachable' } });
       await cluster.start();
     }
     await load.progress(60);

@@ -7,5 +7,11 @@ export default {
   too_large: 'Nội dung quá lớn, không gửi được',
   too_many_frames: 'Gửi quá nhiều cùng lúc. Hãy gửi lại sau giây lát.',
   events_expired: 'Các sự kiện đó không còn được lưu; hãy tải lại danh sách',
+  disk_full: 'Ổ đĩa của máy chủ đã đầy',
+  data_folder_missing: 'Thư mục dữ liệu của máy chủ không còn',
+  database_unreachable: 'Cơ sở dữ liệu không phản hồi',
+  database_unwritable: 'Không ghi được vào cơ sở dữ liệu',
+  database_damaged: 'Tệp cơ sở dữ liệu bị hỏng',
+  started_empty: 'Máy chủ này chưa có tổ chức nào. Hãy thử lại sau.',
   server_error: 'Máy chủ gặp lỗi. Hãy thử lại.',
 };

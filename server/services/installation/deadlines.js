@@ -1,0 +1,29 @@
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
+// Between the clocks of processes that share a database.
+const SKEW_MS = MINUTE;
+
+/** The furthest ahead that each stored time is ever set, for a job with up to `maxTries` tries. */
+const kinds = ({ platformTimeoutMs }) => [
+  { table: 'deliveries', column: 'runAt', longestMs: 0, maxTries: 0 },
+  { table: 'deliveries', column: 'runAt', longestMs: HOUR },
+  { table: 'deliveries', column: 'queuedAt', longestMs: 0 },
+  { table: 'deliveries', column: 'leasedUntil', longestMs: HOUR + 2 * platformTimeoutMs },
+  { table: 'lookups', column: 'runAt', longestMs: 2 * MINUTE, maxTries: 5 },
+  { table: 'lookups', column: 'runAt', longestMs: HOUR, maxTries: 8 },
+  { table: 'lookups', column: 'runAt', longestMs: 12 * HOUR },
+  { table: 'alerts', column: 'runAt', longestMs: HOUR },
+  { table: 'channelAccounts', column: 'checkAt', longestMs: HOUR },
+  { table: 'connections', column: 'until', longestMs: MINUTE },
+  { table: 'signInMisses', column: 'lastAt', longestMs: 0 },
+];
+
+/** A deadline further ahead than any is ever set comes from a clock that ran fast, so it is due. */
+export async function fixImpossibleDeadlines({ store, settings, log }) {
+  for (const { longestMs, ...place } of kinds(settings)) {
+    const kind = { ...place, longestMs: longestMs + SKEW_MS };
+    if (!(await store.installation().deadlines.hasTooFar(kind))) continue;
+    log.warn({ table: kind.table }, 'the clock has gone back; work that was put off is due now');
+    await store.installationTransaction(({ deadlines }) => deadlines.makeDue(kind));
+  }
+}

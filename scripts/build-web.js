@@ -3,10 +3,11 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { buildConsole } from './build-console.js';
 import { root, run } from './tasks.js';
 import { writeRelease } from './web-release.js';
 
-const FOLDERS = ['rules', 'mobile/src', 'mobile/assets', 'mobile/public'];
+const FOLDERS = ['rules', 'mobile/src', 'mobile/console', 'mobile/assets', 'mobile/public'];
 const FILES = [
   'package-lock.json',
   'mobile/App.js',
@@ -15,6 +16,7 @@ const FILES = [
   'mobile/babel.config.js',
   'mobile/metro.config.js',
   'mobile/serviceWorker.js',
+  'scripts/build-console.js',
   'scripts/web-release.js',
 ];
 
@@ -53,6 +55,7 @@ if (!fs.existsSync(join(root, stamp)) || String(read(stamp)) !== sources) {
   await writeRelease(join(root, 'mobile/dist'), sources.slice(0, 16));
   fs.rmSync(join(root, 'web'), { recursive: true, force: true });
   fs.renameSync(join(root, 'mobile/dist'), join(root, 'web'));
+  buildConsole(join(root, 'web/console'));
   filesUnder('web')
     .filter((path) => /\.(js|ttf)$/.test(path))
     .forEach(compress);

@@ -48,4 +48,13 @@ export async function serveWebApp(app) {
     // Any other address is a screen of the app.
     return reply.sendFile(LOOSE_FILES.includes(path) ? path : 'index.html', ALWAYS_FRESH);
   });
+
+  app.get('/console', page, (_request, reply) => reply.redirect('/console/'));
+
+  app.get('/console/*', page, (request, reply) => {
+    const path = request.params['*'];
+    if (path.startsWith('_expo/')) return reply.sendFile(path, `${root}console`, FOR_EVER);
+    if (!hasWebBuild()) throw new ApiError(404, 'no_web_build');
+    return reply.sendFile('console/index.html', ALWAYS_FRESH);
+  });
 }

@@ -3,12 +3,19 @@ import axios from 'axios';
 const TIMEOUT_MS = 15_000;
 const SIGNED_OUT = { status: 401, code: 'sign_in_required' };
 
+/** A request for a file gets its refusal as bytes too. */
+function bodyOf({ data, headers }) {
+  const isUnread = data instanceof ArrayBuffer && /json/.test(headers['content-type']);
+  return isUnread ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
 /** Every failure as `{status, code, message}`; status 0 means that the server did not answer. */
 function asProblem({ response }) {
   if (!response) return { status: 0, code: 'unreachable' };
+  const body = bodyOf(response);
   return {
     code: 'server_error',
-    ...(response.data?.code && response.data),
+    ...(body?.code && body),
     status: response.status,
   };
 }

@@ -10,7 +10,8 @@ import { post, postUntilTaken } from './webhooks.js';
  */
 export function actAsCustomer(world, chat) {
   const account = world.accounts.get(chat.accountId);
-  const platform = platforms[account.kind];
+  const { businessEvents, ...ofAnyChat } = platforms[account.kind];
+  const platform = { ...ofAnyChat, ...(chat.ownerId && businessEvents) };
   const received = () =>
     chat.messages.filter(({ from, failure }) => from === 'business' && !failure);
   const tell = (event) => postUntilTaken(world, account, event);

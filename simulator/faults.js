@@ -10,7 +10,8 @@ export class Answer extends Error {
 }
 
 /**
- * What can be scripted for a step of a chat (`send`, `download`, `profile`) or of an account (`upload`):
+ * What can be scripted for a step of a chat (`send`, `download`, `profile`) or of an account (`upload`,
+ * `history`):
  *
  * - `answer`: `refusal`, `throttle` or `crash`, in the platform's own words, and nothing is taken
  * - `lose`: the message is taken, and then the call ends in a `gateway` error or in `silence`

@@ -3,6 +3,7 @@ import Fastify from 'fastify';
 import { actAsCustomer } from './customer.js';
 import { Answer } from './faults.js';
 import { serveFiles } from './files.js';
+import { actAsOwner } from './owner.js';
 import { servePage } from './page.js';
 import { platforms } from './platforms/index.js';
 import { createWorld } from './world.js';
@@ -18,15 +19,17 @@ async function listen(app, port) {
 
 /**
  * The four platforms' own side, on one loopback port. A server reaches it only through an
- * account's `apiBase`. With `stateFile`, its accounts and chats outlast a restart.
+ * account's `apiBase`. With `stateFile`, its accounts and chats outlast a restart. Only with
+ * `listsHistory` do the calls that list past messages find any, so a test can hold a webhook back.
  */
 export async function startSimulator({
   port = 0,
   stateFile,
   agents,
+  listsHistory = false,
   clock = () => Date.now(),
 } = {}) {
-  const world = createWorld({ platforms, stateFile, clock });
+  const world = createWorld({ platforms, stateFile, clock, listsHistory });
   const app = Fastify({ forceCloseConnections: true });
   await app.register(multipart, {
     attachFieldsToBody: 'keyValues',
@@ -58,12 +61,15 @@ export async function startSimulator({
     },
 
     /** What an administrator does in Meta's App Dashboard. Other platforms take the address by API. */
-    async enterInDashboard(accountId, callbackUrl) {
+    async enterInDashboard(accountId, callbackUrl, fields) {
       const account = world.accounts.get(accountId);
-      await platforms[account.kind].enterCallback?.(account, callbackUrl);
+      await platforms[account.kind].enterCallback?.(account, callbackUrl, fields);
     },
 
     customer: (accountId, person) => actAsCustomer(world, world.addChat(accountId, person)),
+
+    /** Somebody with a Telegram account of their own, who can attach the bot to it. */
+    owner: (accountId, person) => actAsOwner(world, world.accounts.get(accountId), person),
 
     async stop() {
       world.close();

@@ -3,9 +3,10 @@ import { request } from 'undici';
 
 const RETRY_MS = [500, 1000, 2000, 4000, 8000, 16_000, 32_000];
 
-/** Resolves to the server's status (200 if kept for its next poll), or 0 when it was not reached. */
+/** Resolves to the server's status (200 if kept for a poll, or not asked for), or 0 when it was not reached. */
 export async function post(world, account, payload) {
-  const { sign, keepForPoll } = world.platforms[account.kind];
+  const { sign, keepForPoll, isAskedFor } = world.platforms[account.kind];
+  if (isAskedFor?.(account, payload) === false) return 200;
   if (!account.webhook) {
     keepForPoll?.(account, payload);
     return keepForPoll ? 200 : 0;

@@ -6,7 +6,7 @@ import { createFiles } from './files.js';
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
 /** Everything the platforms know: accounts, their customers' chats, and faults waiting to happen. */
-export function createWorld({ platforms, stateFile, clock }) {
+export function createWorld({ platforms, stateFile, clock, listsHistory }) {
   const saved = stateFile && fs.existsSync(stateFile) ? JSON.parse(fs.readFileSync(stateFile)) : {};
   const accounts = byId(saved.accounts ?? []);
   const chats = byId(saved.chats ?? []);
@@ -28,7 +28,8 @@ export function createWorld({ platforms, stateFile, clock }) {
     return record;
   }
 
-  return {
+  const world = {
+    listsHistory,
     platforms,
     accounts,
     chats,
@@ -53,6 +54,14 @@ export function createWorld({ platforms, stateFile, clock }) {
     findChat: (account, fits) =>
       [...chats.values()].find((chat) => chat.accountId === account.id && fits(chat)),
 
+    /** An account's chats that hold a message, the latest first. */
+    pastChats: (account) =>
+      [...chats.values()]
+        .filter(
+          (chat) => world.listsHistory && chat.accountId === account.id && chat.messages.length > 0,
+        )
+        .sort((one, other) => other.messages.at(-1).at - one.messages.at(-1).at),
+
     /** Adds a message to a chat. `from` is `customer` or `business`. */
     record(chat, from, fields) {
       const id = platforms[accounts.get(chat.accountId).kind].newMessageId(chat);
@@ -65,4 +74,5 @@ export function createWorld({ platforms, stateFile, clock }) {
     sinceCustomerWrote: (chat) =>
       clock() - (chat.messages.findLast(({ from }) => from === 'customer')?.at ?? 0),
   };
+  return world;
 }

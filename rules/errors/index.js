@@ -6,6 +6,7 @@ import { generalErrors } from './general.js';
 import { inboxSettingsErrors } from './inboxSettings.js';
 import { messageErrors } from './messages.js';
 import { notificationErrors } from './notifications.js';
+import { platformErrors } from './platforms.js';
 import { signInErrors } from './signIn.js';
 import { spreadsheetErrors } from './spreadsheets.js';
 
@@ -17,6 +18,7 @@ export const errorTexts = {
   ...conversationErrors,
   ...inboxSettingsErrors,
   ...channelErrors,
+  ...platformErrors,
   ...messageErrors,
   ...customerErrors,
   ...spreadsheetErrors,

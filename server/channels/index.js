@@ -18,7 +18,10 @@ import * as whatsapp from './whatsapp/index.js';
  * - `send(client, {address, text, file, quotes, template, asksPhone, phoneButton, reference, silenceMs})`:
  *   sends one message, and gives `{externalId}` or throws as in outcomes.js
  * - `locate(client, file)`: where to download a file of an item from, for download.js
- * - `nameOf(client, address)`, `replyWindowMs(settings)`, `listTemplates(client)` and
- *   `templateMessage(template, values)`, where the platform needs them
+ * - `nameOf(client, address)`, `replyWindowMs(settings, address)`, `listTemplates(client)`,
+ *   `templateMessage(template, values)`, `takeControl(client, address)` and `messageKey(externalId)`,
+ *   where the platform needs them
+ * - `history(client, {cursor, since})`, where it has one: a page of the chats that were active after
+ *   `since`, as `{chats, next}`. Each chat is its latest messages as items, oldest first.
  */
 export const channels = { messenger, telegram, tiktok, whatsapp };

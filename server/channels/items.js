@@ -7,7 +7,8 @@ const text = z.string().overwrite((words) => words.toWellFormed());
 const orNull = (schema) => schema.nullable().catch(null);
 const orNone = (schema) => schema.optional().catch(undefined);
 const key = z.union([text.min(1).max(512), z.int().transform(String)]);
-const time = orNone(z.coerce.number().int().positive());
+const count = orNone(z.coerce.number().int().positive());
+const time = count;
 const label = orNull(text.min(1));
 // The app opens these, so no other scheme may get through.
 const webAddress = orNull(z.url({ protocol: /^https?$/ }));
@@ -80,12 +81,21 @@ const customer = z.object({
   ids: z.array(key).min(1),
   address: z.record(z.string(), key.optional()),
   name: orNone(text),
+  // The name is the one that the platform shows, so there is none to look up.
+  isNamed: z.boolean().optional(),
   phone,
 });
 
 const ofKind = (kind, shape) =>
   z.looseObject({ kind: z.literal(kind), account: key.optional(), customer, at: time, ...shape });
-const message = { externalId: key, quotes: orNone(key) };
+const message = {
+  externalId: key,
+  quotes: orNone(key),
+  // What it quotes from a chat that we do not hold.
+  quotesElsewhere: orNone(z.object({ text, type: label })),
+};
+const ofAccount = (kind, shape) =>
+  z.object({ kind: z.literal(kind), account: key.optional(), at: time, ...shape });
 
 const item = z.discriminatedUnion('kind', [
   // These three also hold the fields of `body`.
@@ -100,7 +110,8 @@ const item = z.discriminatedUnion('kind', [
     mayBeOurs: z.boolean(),
     isAutomatic: z.boolean().optional(),
   }),
-  ofKind('edit', { ...message, isEcho: z.boolean().default(false) }),
+  // `revision` rises with each edit, and orders those that bear the same time.
+  ofKind('edit', { ...message, isEcho: z.boolean().default(false), revision: count }),
   ofKind('deletion', { externalId: key }),
   ofKind('reaction', { externalId: key, emojis: z.array(text.min(1).max(64)).max(20) }),
   // About one message, or with `upTo` about all that were sent until then.
@@ -112,6 +123,15 @@ const item = z.discriminatedUnion('kind', [
     reason: orNone(text.min(1)),
   }),
   ofKind('newIds', { successor: customer }),
+  ofAccount('policy', { action: z.enum(['warning', 'block', 'unblock']), reason: label }),
+  // Somebody attached the bot to their own account, changed its rights or detached it.
+  ofAccount('connection', {
+    connectionId: key,
+    ownerId: key,
+    name: label,
+    username: label,
+    mayReply: z.boolean(),
+  }),
 ]);
 
 /** Gathers what `read` gives for each part of a list. A part that it throws on costs only itself. */
@@ -126,4 +146,6 @@ export const eachOf = (parts, read) =>
 
 /** A channel's `read`: it never throws, and gives only items that can be stored. */
 export const reader = (readPayload) => (payload) =>
-  eachOf(eachOf([payload], readPayload), item.parse);
+  eachOf(eachOf([payload], readPayload), item.parse).filter(
+    (one) => one.customer && !one.connectionId,
+  );

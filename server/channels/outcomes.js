@@ -1,4 +1,5 @@
 // How a call to a platform can fail. Any other error means that nobody knows what it did.
+import { errorText } from '../../rules/errors/index.js';
 
 /** The platform said no, and would again. The message is its reason; `code` and `subcode` are its own. */
 export class PlatformRejection extends Error {
@@ -11,12 +12,21 @@ export class PlatformRejection extends Error {
 
 /**
  * A refusal that is the account's fault, not one message's. `problem` is `credentials`, `restricted`
- * (it may not send), `subscription`, or `conflict` (another program gets its messages).
+ * (it may not send), `subscription`, `moved` (it has left the business account in its settings), or
+ * `conflict` (another program gets its messages).
  */
 export class AccountRejection extends PlatformRejection {
   constructor(problem, message, codes) {
     super(message, codes);
     this.problem = problem;
+  }
+}
+
+/** A refusal that the app words itself, and may offer a way out of. */
+export class ChatRejection extends PlatformRejection {
+  constructor(failureCode, codes) {
+    super(errorText(failureCode), codes);
+    this.failureCode = failureCode;
   }
 }
 

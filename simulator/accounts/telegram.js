@@ -5,6 +5,11 @@ import { isCallbackUrl, postUntilTaken } from '../webhooks.js';
 /** Each bot's open `getUpdates`, as the function that ends it. */
 const openPolls = new WeakMap();
 
+const KINDS = [
+  ...['message', 'edited_message', 'message_reaction', 'business_connection'],
+  ...['business_message', 'edited_business_message', 'deleted_business_messages'],
+];
+
 export const ok = (result) => ({ ok: true, result });
 export const refusal = (code, description) => ({ ok: false, error_code: code, description });
 
@@ -25,6 +30,10 @@ export const botWithToken = (world, given) =>
     'telegram',
     ({ settings, isRevoked }) => !isRevoked && settings.botToken === given,
   );
+
+/** Telegram makes no update of a kind that the bot has left out of `allowed_updates`. */
+export const isAskedFor = ({ allowedUpdates }, update) =>
+  !KINDS.some((kind) => update?.[kind] && allowedUpdates?.includes(kind) === false);
 
 /** Without a webhook, an update waits until a poll confirms it. */
 export function keepForPoll(account, update) {
@@ -57,6 +66,7 @@ export const accountMethods = {
       url: account.webhook?.url ?? '',
       has_custom_certificate: false,
       pending_update_count: account.updates?.length ?? 0,
+      allowed_updates: account.allowedUpdates,
       ...account.webhookInfo,
     }),
 
@@ -64,6 +74,7 @@ export const accountMethods = {
     if (!isCallbackUrl(body.url))
       return refusal(400, 'Bad Request: bad webhook: An HTTPS URL must be provided for webhook');
     account.webhook = { url: body.url, secret: body.secret_token };
+    account.allowedUpdates = body.allowed_updates ?? account.allowedUpdates;
     endPoll(account, terminatedBy('setWebhook'));
     for (const update of account.updates?.splice(0) ?? []) postUntilTaken(world, account, update);
     world.changed();
@@ -76,9 +87,11 @@ export const accountMethods = {
     return ok(true);
   },
 
-  async getUpdates({ world, account, body: { offset = 0, timeout = 0, limit = 100 } }) {
+  async getUpdates({ world, account, body }) {
+    const { offset = 0, timeout = 0, limit = 100 } = body;
     if (account.webhook)
       return refusal(409, "Conflict: can't use getUpdates method while webhook is active");
+    account.allowedUpdates = body.allowed_updates ?? account.allowedUpdates;
     endPoll(account, terminatedBy('other getUpdates'));
     account.updates = (account.updates ?? []).filter((update) => update.update_id >= offset);
     const ended =

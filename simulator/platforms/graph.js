@@ -10,6 +10,18 @@ export class GraphError extends Error {
   }
 }
 
+export const APP_ID = '1517776481860111';
+
+/** One page of a list, with Graph's cursors. */
+export function pageOf(list, { after = 0, limit }, most) {
+  const end = Number(after) + Math.min(limit ?? most, most);
+  const next = end < list.length ? 'https://graph.facebook.com/next' : undefined;
+  return {
+    data: list.slice(Number(after), end),
+    paging: { cursors: { before: String(after), after: String(end) }, next },
+  };
+}
+
 /** Each Meta product's answers, by the kind of account that the token belongs to. */
 export const graphProducts = {};
 
@@ -25,7 +37,7 @@ export function sign({ settings }, payload) {
   return { body, headers: { 'x-hub-signature-256': `sha256=${signature}` } };
 }
 
-export async function enterCallback(account, url) {
+export async function enterCallback(account, url, fields) {
   const query = {
     'hub.mode': 'subscribe',
     'hub.verify_token': account.settings.verifyToken,
@@ -36,6 +48,7 @@ export async function enterCallback(account, url) {
     throw new Error("The callback URL or verify token couldn't be validated");
   }
   account.callbackUrl = url;
+  account.dashboardFields = fields;
   if (account.subscribedFields) account.webhook = { url };
 }
 
@@ -55,8 +68,9 @@ function unsubscribe({ world, account }) {
 }
 
 const subscriptionsOf = ({ id }) => ({
+  'GET app': () => ({ id: APP_ID, name: 'Simulated app' }),
   [`GET ${id}/subscribed_apps`]: ({ account: { subscribedFields } }) => ({
-    data: subscribedFields ? [{ id: '1', subscribed_fields: subscribedFields }] : [],
+    data: subscribedFields ? [{ id: APP_ID, subscribed_fields: subscribedFields }] : [],
   }),
   [`DELETE ${id}/subscribed_apps`]: unsubscribe,
 });

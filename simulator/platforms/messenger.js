@@ -3,6 +3,7 @@ import { fits } from '../files.js';
 import { digits, token } from '../ids.js';
 import { takeSend } from '../sending.js';
 import { GraphError, graphProducts, subscribe } from './graph.js';
+import { listConversations } from './messengerHistory.js';
 
 export { enterCallback, serve, sign } from './graph.js';
 export * from './messengerEvents.js';
@@ -65,6 +66,12 @@ async function send({ world, account, body }) {
   const chat = world.findChat(account, ({ id }) => id === recipient?.id);
   if (!chat) throw refusal(100, 2018001, 'No matching user found');
   if (chat.hasBlocked) throw unavailable();
+  if (chat.isHeldElsewhere)
+    throw refusal(
+      10,
+      2018300,
+      'Message failed to send because another app is controlling this thread now.',
+    );
   if (world.sinceCustomerWrote(chat) > windowMs)
     throw refusal(10, 2018278, 'This message is sent outside of allowed window.');
 
@@ -77,6 +84,8 @@ async function send({ world, account, body }) {
 async function describePerson({ world, account, id }) {
   const chat = world.findChat(account, (known) => known.id === id);
   if (!chat) return undefined;
+  if (account.lacksProfileAccess)
+    throw refusal(100, 2018247, 'Insufficient permission to access user profile.');
   await startStep(world, id, 'profile', {
     ...faultAnswers,
     refusal: [400, refusal(100, 2018218, 'No profile available for this user.').body],
@@ -85,8 +94,21 @@ async function describePerson({ world, account, id }) {
   return { id, ...(chat.profile ?? { first_name: first, last_name: rest.join(' ') }) };
 }
 
+/** A Page's routing says whether an app may take a chat that another one holds. */
+function takeControl({ world, account, body }) {
+  const chat = world.findChat(account, ({ id }) => id === body.recipient?.id);
+  if (!chat) throw refusal(100, 2018001, 'No matching user found');
+  if (chat.isHeldElsewhere && account.forbidsTakingControl)
+    throw refusal(10, undefined, 'Only Main Receiver can call this API');
+  chat.isHeldElsewhere = false;
+  world.changed();
+  return { success: true };
+}
+
 graphProducts.messenger = ({ id }) => ({
   [`POST ${id}/messages`]: send,
   [`POST ${id}/subscribed_apps`]: subscribe,
+  [`POST ${id}/take_thread_control`]: takeControl,
+  [`GET ${id}/conversations`]: listConversations,
   'GET *': describePerson,
 });

@@ -1,8 +1,8 @@
 import { addressOf } from '../files.js';
 import { digits, token } from '../ids.js';
+import { APP_ID } from './graph.js';
 
 const META_INBOX = 263902037430900;
-const OUR_APP = 1517776481860111;
 const ATTACHMENTS = { photo: 'image', voice: 'audio' };
 
 export const kinds = [
@@ -26,7 +26,8 @@ function envelope(account, [from, to], at, event) {
   const messaging = [
     { sender: { id: from.id }, recipient: { id: to.id }, timestamp: at, ...event },
   ];
-  return { object: 'page', entry: [{ id: account.id, time: at, messaging }] };
+  const key = from.isHeldElsewhere ? 'standby' : 'messaging';
+  return { object: 'page', entry: [{ id: account.id, time: at, [key]: messaging }] };
 }
 
 function attachmentOf(account, { file, location, link, unknown }) {
@@ -98,10 +99,17 @@ const echoFrom = (appId) => (account, chat, message) =>
   });
 
 export const echoEvent = echoFrom(META_INBOX);
-export const sentEvent = echoFrom(OUR_APP);
+export const sentEvent = echoFrom(Number(APP_ID));
 
 export function receiptEvent(account, chat, { id, at: watermark }, status, at = watermark) {
   const event =
     status === 'read' ? { read: { watermark } } : { delivery: { mids: [id], watermark } };
   return envelope(account, [chat, account], at, event);
+}
+
+/** `action` is `warning`, `block` or `unblock`. */
+export function policyEvent(account, _chat, action, reason, at) {
+  const event = { recipient: { id: account.id }, timestamp: at };
+  const messaging = [{ ...event, policy_enforcement: { action, reason } }];
+  return { object: 'page', entry: [{ id: account.id, time: at, messaging }] };
 }

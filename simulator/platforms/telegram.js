@@ -1,9 +1,10 @@
 import { accountMethods, botOf, botWithToken, ok, refusal } from '../accounts/telegram.js';
 import { factsOfPicture, fits, sendFile } from '../files.js';
 import { takeSend } from '../sending.js';
-import { messageOf } from './telegramEvents.js';
+import { businessRefusal, connectionOf, ownerAt } from './telegramBusiness.js';
+import { messageOf, userIdOf } from './telegramEvents.js';
 
-export { keepForPoll, newAccount } from '../accounts/telegram.js';
+export { isAskedFor, keepForPoll, newAccount } from '../accounts/telegram.js';
 export * from './telegramEvents.js';
 
 export const sign = (account, payload) => ({
@@ -23,7 +24,12 @@ export const faultAnswers = {
 };
 
 async function send({ world, account, body }, fields) {
-  const chat = world.findChat(account, ({ id }) => id === String(body.chat_id));
+  const { business_connection_id: connectionId } = body;
+  const owner = connectionId && ownerAt(account, connectionId);
+  const isIt = (known) => userIdOf(known) === Number(body.chat_id) && known.ownerId === owner?.id;
+  const chat = world.findChat(account, isIt);
+  const why = connectionId && businessRefusal(world, owner, chat);
+  if (why) return badRequest(why);
   if (!chat) return badRequest('chat not found');
   if (chat.hasBlocked) return BLOCKED;
 
@@ -64,6 +70,11 @@ const methods = {
 
   sendPhoto: sendingFile('photo', 'photo', 10),
   sendDocument: sendingFile('document', 'file', 50),
+
+  getBusinessConnection({ account, body }) {
+    const owner = ownerAt(account, body.business_connection_id);
+    return owner ? ok(connectionOf(owner)) : badRequest('business connection not found');
+  },
 
   getFile({ world, account, body: { file_id: id } }) {
     const file = world.files.get(id);

@@ -3,11 +3,13 @@ import { businessWithToken, ok, path, refusal, serveAccounts } from '../accounts
 import { startStep } from '../faults.js';
 import { addressOf, fits, withoutBytes } from '../files.js';
 import { takeSend } from '../sending.js';
+import { asListed } from './tiktokEvents.js';
 
 export { newAccount } from '../accounts/tiktok.js';
 export * from './tiktokEvents.js';
 
 const WINDOW_MS = 48 * 3_600_000;
+const LISTED_MS = 90 * 24 * 3_600_000;
 
 /** A retry bears the time of the first try. */
 export function sign({ settings }, payload) {
@@ -72,7 +74,27 @@ async function listContent({ world, account, query }) {
     { id: account.id, role: 'BUSINESS_ACCOUNT', display_name: account.name },
     { id: chat.id, role: 'PERSONAL_ACCOUNT', display_name: chat.name },
   ];
-  return ok({ messages: [], participants });
+  const past = world.pastChats(account).includes(chat) ? chat.messages.slice(-20).reverse() : [];
+  return ok({ messages: past.map((message) => asListed(account, chat, message)), participants });
+}
+
+async function listConversations({ world, account, query }) {
+  const { conversation_type: type, limit = 100, cursor = 0 } = query;
+  if (!['STRANGER', 'SINGLE'].includes(type)) return invalid('conversation_type');
+  await startStep(world, account.id, 'history', faultAnswers);
+  const isAnswered = ({ messages }) => messages.some(({ from }) => from === 'business');
+  const all = world
+    .pastChats(account)
+    .filter((chat) => isAnswered(chat) === (type === 'SINGLE'))
+    .map((chat) => ({ conversation_id: chat.conversationId, update_time: chat.messages.at(-1).at }))
+    .filter((chat) => world.now() - chat.update_time < LISTED_MS)
+    .slice(0, 100);
+  const end = Number(cursor) + Number(limit);
+  return ok({
+    conversations: all.slice(Number(cursor), end),
+    has_more: end < all.length,
+    cursor: end,
+  });
 }
 
 export function serve(app, world) {
@@ -91,8 +113,5 @@ export function serve(app, world) {
   app.post(path('business/message/media/upload'), withToken(upload));
   app.post(path('business/message/media/download'), withToken(download));
   app.get(path('business/message/content/list'), withToken(listContent));
-  app.get(
-    path('business/message/conversation/list'),
-    withToken(() => ok({ conversations: [], has_more: false, cursor: 0 })),
-  );
+  app.get(path('business/message/conversation/list'), withToken(listConversations));
 }

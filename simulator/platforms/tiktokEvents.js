@@ -66,3 +66,22 @@ export function reactionEvent(account, chat, { id, reaction: emoji }, at) {
 export const receiptEvent = (account, chat, message, status, at = message.at) =>
   status === 'read' &&
   envelope('im_mark_read_msg', account, chat, at, { read: { last_read_timestamp: message.at } });
+
+/** A message as the list of a chat gives it, where enumerations are upper case. */
+export function asListed(account, chat, message) {
+  const { type, ...content } = contentOf(account, message);
+  const sides = [
+    { id: chat.id, role: 'PERSONAL_ACCOUNT' },
+    { id: account.id, role: 'BUSINESS_ACCOUNT' },
+  ];
+  const [from, to] = message.from === 'customer' ? sides : sides.reverse();
+  return {
+    message_id: message.id,
+    conversation_id: chat.conversationId,
+    timestamp: message.at,
+    from_user: from,
+    to_user: to,
+    message_type: message.unknown ? 'OTHER' : type.toUpperCase(),
+    ...content,
+  };
+}

@@ -1,11 +1,13 @@
+import { accountEndpoints } from '../accounts/whatsapp.js';
 import { startStep } from '../faults.js';
 import { addressOf, factsOfPicture, fits, withoutBytes } from '../files.js';
 import { digits, token } from '../ids.js';
 import { takeSend } from '../sending.js';
-import { GraphError, graphProducts, subscribe } from './graph.js';
+import { GraphError, graphProducts } from './graph.js';
 import { userIdOf } from './whatsappEvents.js';
 import { listTemplates, renderTemplate } from './whatsappTemplates.js';
 
+export { isAskedFor } from '../accounts/whatsapp.js';
 export { enterCallback, serve, sign } from './graph.js';
 export * from './whatsappEvents.js';
 
@@ -58,8 +60,11 @@ function mediaIn(world, account, type, { id, caption, filename }) {
 
 function fieldsOf(world, account, { type, [type]: content = {} }) {
   if (type === 'text') return { text: checkLength(content.body, 4096) };
-  if (type === 'template')
-    return { text: renderTemplate(account, content, refuse), template: content.name };
+  if (type === 'template') {
+    const { text, header } = renderTemplate(account, content, refuse);
+    const { file } = header ? mediaIn(world, account, header.type, header[header.type] ?? {}) : {};
+    return { text, file, template: content.name };
+  }
   if (Object.hasOwn(MEDIA, type)) return mediaIn(world, account, type, content);
   if (content.type !== 'request_contact_info' || content.action?.name !== content.type)
     refuse(131051, 'Unsupported message type');
@@ -84,6 +89,8 @@ async function send({ world, account, body }) {
   // Outside the window the call succeeds all the same, and a failed status follows.
   const isLate = !fields.template && world.sinceCustomerWrote(chat) > WINDOW_MS;
 
+  // A business takes a chat from Meta's agent by writing in it.
+  chat.isHeldElsewhere = false;
   const { id } = await takeSend(world, chat, {
     ...fields,
     quoteId: body.context?.message_id,
@@ -112,15 +119,10 @@ function describeMedia({ world, account, id }) {
   return { id, url: addressOf(account, file), mime_type: file.mimeType, file_size: file.size };
 }
 
-graphProducts.whatsapp = ({ name, settings: { phoneNumberId, businessAccountId } }) => ({
-  [`GET ${phoneNumberId}`]: () => ({
-    id: phoneNumberId,
-    verified_name: name,
-    display_phone_number: '+84 28 3555 0100',
-  }),
-  [`POST ${phoneNumberId}/messages`]: send,
-  [`POST ${phoneNumberId}/media`]: upload,
-  [`GET ${businessAccountId}/message_templates`]: listTemplates,
-  [`POST ${businessAccountId}/subscribed_apps`]: subscribe,
+graphProducts.whatsapp = (account) => ({
+  ...accountEndpoints(account),
+  [`POST ${account.id}/messages`]: send,
+  [`POST ${account.id}/media`]: upload,
+  [`GET ${account.settings.businessAccountId}/message_templates`]: listTemplates,
   'GET *': describeMedia,
 });

@@ -1,4 +1,5 @@
-import { digits, token } from '../ids.js';
+import { randomBytes } from 'node:crypto';
+import { digits } from '../ids.js';
 
 const SHOP_NUMBER = '842835550100';
 const MEDIA = { photo: 'image', voice: 'audio', file: 'document' };
@@ -21,10 +22,20 @@ export const newCustomer = ({ phone }) => ({
   waId: phone?.replace(/\D/g, '') || undefined,
 });
 
-export const newMessageId = () => `wamid.${token()}`;
-
 /** A chat keeps its `id` when a new number brings a new user id. */
 export const userIdOf = (chat) => chat.userId ?? chat.id;
+
+const counted = (text) => String.fromCharCode(0x18, text.length) + text;
+const messageId = (scope, token) =>
+  `wamid.${btoa(`\x1c${counted(scope)}\x15\x02\0\x12${counted(token)}\0`)}`;
+
+/** An id holds the customer's number or user id, and then the message's own token. */
+export const newMessageId = (chat) =>
+  messageId(chat?.waId ?? chat?.id ?? SHOP_NUMBER, randomBytes(10).toString('hex').toUpperCase());
+
+/** The same message's other id. */
+export const scopedToUser = (chat, id) =>
+  messageId(userIdOf(chat), atob(id.slice('wamid.'.length)).slice(-21, -1));
 
 const seconds = (ms) => String(Math.floor(ms / 1000));
 
@@ -84,10 +95,29 @@ const wholeMessage = ({ id, at, quoteId, referral, ...message }) => ({
   ...contentOf(message),
 });
 
+const onStandby = (account, standby) => envelope(account, { standby }, 'standby');
+
 const fromCustomer = (account, chat, message) =>
-  envelope(account, {
+  (chat.isHeldElsewhere ? onStandby : envelope)(account, {
     contacts: contactsOf(chat),
     messages: [{ from: chat.waId, from_user_id: userIdOf(chat), ...message }],
+  });
+
+/** What the responder that holds a chat sent: the body of its call, and a template's definition. */
+export const standbyEchoEvent = (account, chat, content, at, template) =>
+  onStandby(account, {
+    message_echoes: [
+      {
+        id: newMessageId(chat),
+        timestamp: seconds(at),
+        message: {
+          messaging_product: 'whatsapp',
+          ...(chat.waId ? { to: chat.waId } : { recipient: userIdOf(chat) }),
+          ...content,
+        },
+        template,
+      },
+    ],
   });
 
 export const messageEvent = (account, chat, message) =>

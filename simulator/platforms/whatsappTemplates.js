@@ -1,3 +1,5 @@
+import { pageOf } from './graph.js';
+
 const body = (text) => ({ type: 'BODY', text });
 const template = (name, language, components, more) => ({
   name,
@@ -32,22 +34,34 @@ export const usualTemplates = [
     },
   ]),
   template('new_arrivals', 'en', [{ type: 'HEADER', format: 'IMAGE' }, body('New teas are in.')]),
+  template('invoice', 'en', [{ type: 'HEADER', format: 'DOCUMENT' }, body('Invoice {{1}}.')]),
+  template('how_to_brew', 'en', [{ type: 'HEADER', format: 'VIDEO' }, body('How to brew it.')]),
+  template('coupon', 'en', [
+    body('Here is 10% off your next order.'),
+    { type: 'BUTTONS', buttons: [{ type: 'COPY_CODE', text: 'Copy offer code' }] },
+  ]),
+  template(
+    'sign_in_code',
+    'en',
+    [
+      body('{{1}} is your verification code.'),
+      {
+        type: 'BUTTONS',
+        buttons: [{ type: 'URL', text: 'Copy code', url: 'https://www.whatsapp.com/otp/{{1}}' }],
+      },
+    ],
+    { category: 'AUTHENTICATION' },
+  ),
   template('spring_sale', 'en', [body('Half price this week.')], { status: 'PENDING' }),
 ];
 
 const PAGE = 4;
 const SLOT = /{{(\w+)}}/g;
 
-export function listTemplates({ account: { templates = usualTemplates }, query }) {
-  const start = Number(query.after ?? 0);
-  const next = start + PAGE < templates.length ? 'https://graph.facebook.com/next' : undefined;
-  return {
-    data: templates.slice(start, start + PAGE),
-    paging: { cursors: { before: String(start), after: String(start + PAGE) }, next },
-  };
-}
+export const listTemplates = ({ account: { templates = usualTemplates }, query }) =>
+  pageOf(templates, query, PAGE);
 
-/** The words of a template that is being sent. `refuse(code, details)` throws. */
+/** The words of a template that is being sent, and its header's file. `refuse(code, details)` throws. */
 export function renderTemplate({ templates = usualTemplates }, sent, refuse) {
   const known = templates.find(
     ({ name, language, status }) =>
@@ -67,13 +81,22 @@ export function renderTemplate({ templates = usualTemplates }, sent, refuse) {
     });
   }
 
-  return known.components
-    .flatMap(({ type, text, buttons }) => {
-      if (text) return fill(text, (given) => given.type === type.toLowerCase());
-      if (!buttons) refuse(132012, 'header: Format mismatch, expected IMAGE');
-      return buttons.map(({ text: label, url }, at) =>
-        url ? fill(`${label}: ${url}`, ({ index }) => index === String(at)) : `[${label}]`,
-      );
-    })
-    .join('\n');
+  function wordsOfButton({ type, text: label, url }, at) {
+    const isIt = ({ index }) => index === String(at);
+    if (url) return fill(`${label}: ${url}`, isIt);
+    if (type !== 'COPY_CODE') return `[${label}]`;
+    const { sub_type: kind, parameters = [] } = sent.components?.find(isIt) ?? {};
+    const code = kind === 'copy_code' && parameters[0]?.coupon_code;
+    return code ? `${label}: ${code}` : refuse(131008, 'buttons: copy_code requires a coupon_code');
+  }
+
+  const { format = 'TEXT' } = known.components.find(({ type }) => type === 'HEADER') ?? {};
+  const header = sent.components?.find(({ type }) => type === 'header')?.parameters[0];
+  if (format !== 'TEXT' && header?.type !== format.toLowerCase())
+    refuse(132012, `header: Format mismatch, expected ${format}`);
+
+  const lines = known.components.flatMap(({ type, text, buttons = [] }) =>
+    text ? fill(text, (given) => given.type === type.toLowerCase()) : buttons.map(wordsOfButton),
+  );
+  return { text: lines.join('\n'), header: format === 'TEXT' ? undefined : header };
 }

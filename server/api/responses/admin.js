@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { channelKinds } from '../../../rules/channels.js';
 import { agentSchema } from './agents.js';
 import { deviceSchema } from './auth.js';
+import { importProgress } from './channelAccounts.js';
 import { id, record, time } from './fields.js';
 
 export const reviewedAgentSchema = agentSchema.extend({
@@ -29,6 +30,9 @@ const account = record({
   externalId: z.string().nullable(),
   problem: z.string().nullable(),
   problemDetail: z.string().nullable(),
+  warning: z.string().nullable(),
+  importing: importProgress,
+  historyFailure: z.string().nullable(),
   removed: z.boolean(),
 });
 

@@ -8,7 +8,12 @@ import { templateSchema } from '../responses/channelAccounts.js';
 import { conversationSchema } from '../responses/conversations.js';
 import { createdOnce } from '../responses/fields.js';
 
-const firstMessage = z.object({ accountId: id, clientId, template: templateChoice });
+const firstMessage = z.object({
+  accountId: id,
+  clientId,
+  template: templateChoice,
+  mediaId: id.nullish(),
+});
 
 export default function templateRoutes(app, context) {
   app.get('/channels/:id/templates', shortList(templateSchema, { params }), (request) =>

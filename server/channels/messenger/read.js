@@ -2,14 +2,17 @@ import { listOf } from '../fields.js';
 import { eachOf, reader } from '../items.js';
 import { readBody, readCart, readTap } from './readBody.js';
 
+export const customerAt = (psid) => ({ ids: [psid], address: { psid } });
+
 // Meta's own inbox. One of its pages drops the last digit.
 const META_INBOX = [263902037430900, 26390203743090];
 
-const referralOf = (referral) =>
-  referral && {
-    source: referral.source === 'ADS' ? 'ad' : 'link',
-    title: referral.ads_context_data?.ad_title ?? referral.ref,
-  };
+function referralOf(referral) {
+  if (!referral) return undefined;
+  const { source, ref, product, ads_context_data: ad } = referral;
+  if (product) return { source: 'product', title: String(product.id ?? '') };
+  return { source: source === 'ADS' ? 'ad' : 'link', title: ad?.ad_title ?? ref };
+}
 
 function readMessage({ message, referral = message.referral }) {
   if (message.is_deleted) return { kind: 'deletion', externalId: message.mid };
@@ -42,7 +45,10 @@ function itemsOf(event) {
   if (event.delivery) return readDelivery(event.delivery);
   if (event.read) return { kind: 'receipt', status: 'read', upTo: event.read.watermark };
   if (event.reaction) return readReaction(event.reaction);
-  if (edit) return { kind: 'edit', externalId: edit.mid, ...readBody({ text: edit.text }) };
+  if (edit) {
+    const { mid: externalId, num_edit: revision, text } = edit;
+    return { kind: 'edit', externalId, revision, ...readBody({ text }) };
+  }
   if (postback)
     return message('postback', { ...readTap(postback), referral: referralOf(postback.referral) });
   if (order) return message('order', readCart(order));
@@ -51,13 +57,17 @@ function itemsOf(event) {
 }
 
 function readEvent(pageId, event) {
+  // Meta has spelt this both ways.
+  const policy = event.policy_enforcement ?? event['policy-enforcement'];
+  if (policy) return { ...policy, kind: 'policy', account: pageId ?? null, at: event.timestamp };
+
   const isFromPage = event.message?.is_echo || String(event.sender.id) === String(pageId);
   if (isFromPage && !event.message?.is_echo && !event.message_edit) return null;
   const psid = (isFromPage ? event.recipient : event.sender).id;
   return [itemsOf(event)].flat().map((item) => ({
     ...item,
     account: pageId ?? null,
-    customer: { ids: [psid], address: { psid } },
+    customer: customerAt(psid),
     at: event.timestamp,
     isEcho: Boolean(isFromPage),
   }));

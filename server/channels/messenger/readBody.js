@@ -53,21 +53,44 @@ function quickReply(text, { payload }) {
   return { text, content: isPhone ? { type: 'contacts', cards } : { type: 'tap' } };
 }
 
-function readMessage({ text, attachments, quick_reply: tapped }) {
+/** A template that the Page sent from another tool, in words: its text or cards, then its buttons. */
+function wordsOfTemplate({ text, title, subtitle, elements, buttons }) {
+  const button = ({ title: label, url }) => (url ? `[${label}] ${url}` : `[${label}]`);
+  return [text, title, subtitle, ...listOf(elements).map(wordsOfTemplate)]
+    .concat(listOf(buttons).map(button))
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** One attachment can be shown as a card. Links beside it follow the words, unless they are in them. */
+function furtherLinks(attachments, text) {
+  return attachments.flatMap((attachment) => {
+    const { url, title } = { ...attachment, ...attachment.payload };
+    if (!LINKS.includes(attachment.type) || (url && text?.includes(url))) return [];
+    return [title, url].filter(Boolean).join(' ');
+  });
+}
+
+const isFile = ({ type, payload }) => FILES.has(type) && payload?.url;
+const isTemplate = ({ type, payload }) => type === 'template' && payload?.template_type;
+
+function readMessage({ text, attachments: given, quick_reply: tapped }) {
   if (tapped) return quickReply(text, tapped);
-  const isFile = (attachment) => FILES.has(attachment?.type) && attachment.payload?.url;
-  const other = listOf(attachments).find((attachment) => attachment && !isFile(attachment));
+  const attachments = listOf(given).filter(Boolean);
+  const [card, ...further] = attachments.filter((one) => !isFile(one) && !isTemplate(one));
+  const templates = attachments.filter(isTemplate).map(({ payload }) => wordsOfTemplate(payload));
   return {
-    text,
-    files: filesIn(listOf(attachments).filter(isFile)),
-    content: other && contentOf(other, text),
+    text: [text, ...templates, ...furtherLinks(further, text)].filter(Boolean).join('\n'),
+    files: filesIn(attachments.filter(isFile)),
+    content: card && contentOf(card, text),
   };
 }
 
 export function readBody(message) {
   const body = bodyOr(message.attachments?.[0]?.type, () => readMessage(message));
   // The words of a message are kept even when what came with them cannot be read.
-  return typeof message.text === 'string' ? { ...body, text: message.text.toWellFormed() } : body;
+  const isLost = !body.text && typeof message.text === 'string';
+  return isLost ? { ...body, text: message.text.toWellFormed() } : body;
 }
 
 export const readTap = ({ title, payload }) =>

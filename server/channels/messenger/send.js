@@ -35,3 +35,9 @@ export async function send(client, outgoing) {
   if (!answer.message_id) throw new Error('no usable answer (no message id)');
   return { externalId: answer.message_id };
 }
+
+/** Meta allows this for an idle chat, and to an app that the Page lets take control. */
+export const takeControl = (client, { psid }) =>
+  call(client, `${client.settings.pageId}/take_thread_control`, {
+    body: { recipient: { id: psid } },
+  });

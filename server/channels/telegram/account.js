@@ -7,7 +7,10 @@ import { callBot } from './bot.js';
 const POLL_SECONDS = 25;
 const STARTING_MS = 60_000;
 // Left out, the list would stay as whatever last used this bot set it.
-const UPDATES = ['message', 'edited_message', 'message_reaction', 'my_chat_member'];
+const UPDATES = [
+  ...['message', 'edited_message', 'message_reaction', 'my_chat_member', 'business_connection'],
+  ...['business_message', 'edited_business_message', 'deleted_business_messages'],
+];
 
 export const settings = accountSettings({
   botToken: secret.regex(/^\d+:[\w-]+$/, 'must look like 123456:ABC-def, as BotFather gave it'),
@@ -53,7 +56,8 @@ async function keepWebhook(client, { webhookUrl, insist }) {
   const existing = await callBot(client, (api) => api.getWebhookInfo());
   if (!insist && existing.url && existing.url !== webhookUrl)
     throw new AccountRejection('conflict', "the bot's webhook is set to another address");
-  if (insist || !existing.url) {
+  const lacksUpdates = UPDATES.some((kind) => !existing.allowed_updates?.includes(kind));
+  if (insist || !existing.url || lacksUpdates) {
     const options = { secret_token: client.settings.webhookSecret, allowed_updates: UPDATES };
     await callBot(client, (api) => api.setWebhook(webhookUrl, options)).catch(
       advising(() => 'Telegram needs PUBLIC_URL to be HTTPS on port 443, 80, 88 or 8443'),

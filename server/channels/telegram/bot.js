@@ -1,8 +1,22 @@
-import { AccountRejection, networkFault, RetryableError, PlatformRejection } from '../outcomes.js';
+import {
+  AccountRejection,
+  ChatRejection,
+  networkFault,
+  RetryableError,
+  PlatformRejection,
+} from '../outcomes.js';
 
 const PROBLEMS = { 401: 'credentials', 404: 'credentials', 409: 'conflict' };
 
+const BUSINESS_REFUSALS = [
+  [/BUSINESS_PEER_USAGE_MISSING/, 'business_window_closed'],
+  [/BUSINESS_PEER_INVALID/, 'business_chat_not_shared'],
+  [/BUSINESS_CONNECTION_INVALID|business connection not found/, 'business_disconnected'],
+];
+
 function botFault({ error_code: code, description, parameters }) {
+  const [, failureCode] = BUSINESS_REFUSALS.find(([words]) => words.test(description)) ?? [];
+  if (failureCode) return new ChatRejection(failureCode, { code });
   if (code === 429) return new RetryableError(description, (parameters.retry_after ?? 1) * 1000);
   if (PROBLEMS[code]) return new AccountRejection(PROBLEMS[code], description, { code });
   return code < 500 ? new PlatformRejection(description, { code }) : new Error(description);

@@ -1,4 +1,5 @@
 import { bodyOr } from '../items.js';
+import { allBlocks, withLinks, wordsOfBlocks } from './formatting.js';
 
 // An animation also sets `document`, so the order matters.
 const FILES = Object.entries({
@@ -6,6 +7,7 @@ const FILES = Object.entries({
   video: 'video',
   video_note: 'video',
   voice: 'voice',
+  voice_note: 'voice',
   audio: 'audio',
   document: 'file',
 });
@@ -52,23 +54,42 @@ function readContact(contact, from) {
   };
 }
 
+/** The file of a message, or of a block in a rich one. */
+function filesIn(holder) {
+  if (holder.photo) return [readPhoto(holder.photo)];
+  const [key, type] = FILES.find(([name]) => holder[name]) ?? [];
+  return key ? [fileOf(type, holder[key])] : [];
+}
+
+const readRich = ({ blocks }) => ({
+  text: wordsOfBlocks(blocks),
+  files: allBlocks(blocks).flatMap(filesIn),
+});
+
 function readContent(message) {
-  const { text, caption, photo, sticker, contact, venue, location = venue?.location } = message;
-  if (text) return { text };
-  if (photo) return { text: caption, files: [readPhoto(photo)] };
+  const { text, sticker, contact, venue, location = venue?.location } = message;
+  if (text) return { text: withLinks(text, message.entities) };
+  if (message.rich_message) return readRich(message.rich_message);
   if (sticker) return readSticker(sticker);
   if (contact) return readContact(contact, message.from);
   if (location)
     return {
       content: { ...location, type: 'location', name: venue?.title, address: venue?.address },
     };
-  const [key, type] = FILES.find(([name]) => message[name]) ?? [];
-  return key && { text: caption, files: [fileOf(type, message[key])] };
+  return { files: filesIn(message) };
 }
 
 export function readBody(message) {
   const what = Object.keys(message).find((key) => !ENVELOPE.test(key));
   const body = bodyOr(what, () => readContent(message));
-  const words = body.text || (message.caption ?? message.poll?.question);
+  const caption = withLinks(message.caption, message.caption_entities);
+  const words = body.text || (caption ?? message.poll?.question);
   return typeof words === 'string' ? { ...body, text: words.toWellFormed() } : body;
+}
+
+/** A reply to a message in another chat, such as a post in the shop's channel, brings its words. */
+export function readOutsideQuote({ external_reply: replied, quote }) {
+  if (!replied) return undefined;
+  const type = replied.photo ? 'photo' : FILES.find(([name]) => replied[name])?.[1];
+  return { text: quote?.text ?? '', type };
 }

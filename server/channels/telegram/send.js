@@ -21,7 +21,9 @@ export async function send(client, { address, text, file, quotes, asksPhone, pho
   const chatId = Number(address.chatId);
   const options = {
     reply_parameters: quotes && { message_id: Number(quotes), allow_sending_without_reply: true },
-    reply_markup: asksPhone ? phoneKeyboard(phoneButton) : undefined,
+    business_connection_id: address.connectionId,
+    // Only a bot's own chat can show a keyboard.
+    reply_markup: asksPhone && !address.connectionId ? phoneKeyboard(phoneButton) : undefined,
   };
   const sent = await callBot(client, (api, { InputFile }) => {
     if (!file) return api.sendMessage(chatId, text, options);

@@ -1,4 +1,5 @@
 export * from './account.js';
+export { history } from './history.js';
 export * from './lookUp.js';
 export { read } from './read.js';
 export { send } from './send.js';

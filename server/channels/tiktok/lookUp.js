@@ -1,4 +1,5 @@
 import { call } from './api.js';
+import { listMessages, personIn } from './history.js';
 
 // TikTok documents no list of hosts. These are the domains of its API and its content network.
 const domains = [
@@ -29,8 +30,5 @@ export async function locate(client, { type, source, address, externalId }) {
 /** Webhooks carry only the username. */
 export async function nameOf(client, { conversationId }) {
   if (!conversationId) return undefined;
-  const { participants } = await call(client, 'business/message/content/list', {
-    query: { business_id: client.settings.businessId, conversation_id: conversationId },
-  });
-  return participants?.find(({ role }) => role === 'PERSONAL_ACCOUNT')?.display_name;
+  return personIn(await listMessages(client, conversationId))?.display_name;
 }

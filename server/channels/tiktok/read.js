@@ -12,7 +12,10 @@ const readers = new Map(
     sticker: ({ url }) => file('sticker', url),
     emoji: ({ url }) => file('sticker', url),
     share_post: ({ embed_url: url }) => ({ content: { type: 'link', url } }),
-    template: ({ elements }) => ({ text: elements.map(({ title }) => title).join('\n') }),
+    // In a listed message the template is its one element.
+    template: (template) => ({
+      text: (template.elements ?? [template]).map(({ title }) => title).join('\n'),
+    }),
   }),
 );
 
@@ -22,11 +25,17 @@ function customerIn(content, side) {
   return { ids: [userId], address: { userId, conversationId }, name: username };
 }
 
-const wholeMessage = (content) => ({
+export const wholeMessage = (content) => ({
   externalId: content.message_id,
   quotes: content.referenced_message_info?.referenced_message_id,
   ...bodyOr(content.type, () => readers.get(content.type)?.(content[content.type])),
 });
+
+export function readEcho(content) {
+  const isAutomatic = Boolean(content.auto_message_type);
+  const mayBeOurs = !TYPED_BY_HAND.includes(content.message_tag?.source) && !isAutomatic;
+  return { kind: 'echo', mayBeOurs, isAutomatic, ...wholeMessage(content) };
+}
 
 const readReaction = ({ operation, emoji, original_msg_id: externalId }) => ({
   kind: 'reaction',
@@ -52,12 +61,8 @@ function itemsOf(event, content) {
       if (!isReaction) return { kind: 'message', ...wholeMessage(content) };
       // Removals first, so that a changed reaction ends as the new one.
       return content.reaction.map(readReaction).sort((a, b) => a.emojis.length - b.emojis.length);
-    case 'im_send_msg': {
-      const isByHand = TYPED_BY_HAND.includes(content.message_tag?.source);
-      const isAutomatic = Boolean(content.auto_message_type);
-      const mayBeOurs = !isByHand && !isAutomatic;
-      return isReaction ? [] : { kind: 'echo', mayBeOurs, isAutomatic, ...wholeMessage(content) };
-    }
+    case 'im_send_msg':
+      return isReaction ? [] : readEcho(content);
     case 'im_mark_read_msg':
       if (content.from_user?.role === 'business_account') return [];
       return { kind: 'receipt', status: 'read', upTo: content.read.last_read_timestamp };

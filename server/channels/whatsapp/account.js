@@ -1,7 +1,7 @@
-import { accountSettings, numericId, secret } from '../fields.js';
+import { accountSettings, listOf, numericId, secret } from '../fields.js';
 import { adviceFor, appSecretQuestion, appSettings, proofOf } from '../meta/account.js';
-import { callGraph } from '../meta/graph.js';
-import { advising } from '../outcomes.js';
+import { callGraph, wholeList } from '../meta/graph.js';
+import { AccountRejection, advising } from '../outcomes.js';
 
 export const settings = accountSettings({
   phoneNumberId: numericId,
@@ -17,7 +17,7 @@ export const questions = [
   appSecretQuestion,
 ];
 
-export const dashboardFields = ['messages', 'smb_message_echoes'];
+export const dashboardFields = ['messages', 'smb_message_echoes', 'standby'];
 
 export const externalIdOf = ({ phoneNumberId }) => phoneNumberId;
 
@@ -33,13 +33,60 @@ const accountAdvice = adviceFor(
   "businessAccountId must be the WhatsApp Business Account's id, and accessToken needs whatsapp_business_management",
 );
 
-export async function connect(client) {
-  const { phoneNumberId, businessAccountId, accessToken, appSecret } = client.settings;
-  const query = proofOf(accessToken, appSecret);
-  const number = await call(client, phoneNumberId, { query }).catch(advising(numberAdvice));
-  // The list of subscribed apps does not say which is ours, and subscribing twice is harmless.
-  await call(client, `${businessAccountId}/subscribed_apps`, { method: 'POST' }).catch(
-    advising(accountAdvice),
+const NUMBER_FIELDS = 'display_phone_number,platform_type,status,webhook_configuration';
+const NOT_REGISTERED = ['PENDING', 'UNVERIFIED', 'DISCONNECTED', 'MIGRATED', 'DELETED'];
+
+const setUpFault = (problem, message, advice) =>
+  Object.assign(new AccountRejection(problem, message), { advice });
+
+/** Templates and the subscription belong to the business account, which a number can leave. */
+export async function requireOwnNumber(client) {
+  const { phoneNumberId, businessAccountId } = client.settings;
+  const numbers = await wholeList((query) =>
+    call(client, `${businessAccountId}/phone_numbers`, { query: { ...query, fields: 'id' } }),
   );
-  return number.display_phone_number ? [`Customers write to ${number.display_phone_number}`] : [];
+  if (numbers.some(({ id }) => id === phoneNumberId)) return client.ruleOut('moved');
+  throw setUpFault(
+    'moved',
+    `account ${businessAccountId} does not list the number`,
+    'businessAccountId must be the account that holds this number now; WhatsApp Manager shows it',
+  );
+}
+
+function requireRegistered({ platform_type: platform = 'CLOUD_API', status }) {
+  if (platform === 'CLOUD_API' && !NOT_REGISTERED.includes(status)) return;
+  throw setUpFault(
+    'subscription',
+    `the number is ${status} on ${platform}`,
+    'The number is not registered for the Cloud API; register it with its six-digit PIN',
+  );
+}
+
+/** Only when it is missing, since subscribing again erases the account's callback override. */
+async function keepSubscription(client) {
+  const path = `${client.settings.businessAccountId}/subscribed_apps`;
+  const [app, { data }] = await Promise.all([call(client, 'app'), call(client, path)]);
+  const isOurs = (subscribed) => subscribed.whatsapp_business_api_data?.id === app.id;
+  if (!listOf(data).some(isOurs)) await call(client, path, { method: 'POST' });
+}
+
+/** An override may be another program's, and serve other numbers, so it is reported and left. */
+function notesOnOverride({ webhook_configuration: addresses }, { webhookUrl, insist }) {
+  const override = addresses?.phone_number ?? addresses?.whatsapp_business_account;
+  if (!override || !webhookUrl || override.startsWith(new URL('.', webhookUrl).href)) return [];
+  const advice = `Point the callback override at ${webhookUrl}, or remove it`;
+  const fault = `its messages go to ${new URL(override).origin}`;
+  if (insist) return [`${advice}: ${fault}`];
+  throw setUpFault('conflict', fault, advice);
+}
+
+export async function connect(client, options) {
+  const { phoneNumberId, accessToken, appSecret } = client.settings;
+  const query = { ...proofOf(accessToken, appSecret), fields: NUMBER_FIELDS };
+  const number = await call(client, phoneNumberId, { query }).catch(advising(numberAdvice));
+  await requireOwnNumber(client).catch(advising(accountAdvice));
+  requireRegistered(number);
+  await keepSubscription(client).catch(advising(accountAdvice));
+  const { display_phone_number: shown } = number;
+  return [...(shown ? [`Customers write to ${shown}`] : []), ...notesOnOverride(number, options)];
 }

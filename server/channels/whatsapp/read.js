@@ -2,6 +2,7 @@ import { listOf } from '../fields.js';
 import { eachOf, reader } from '../items.js';
 import { isBarred } from '../meta/graph.js';
 import { readBody } from './readBody.js';
+import { readSentBody } from './readSentBody.js';
 
 const FIELDS = ['messages', 'smb_message_echoes', 'standby'];
 
@@ -32,7 +33,8 @@ function readNewIds({ from, from_user_id: fromUserId, system }) {
   const userId = system.user_id ?? system.new_user_id;
   const waId = system.wa_id ?? system.new_wa_id;
   if (!userId && !waId) return null;
-  const customer = known(system.previous_user_id ?? fromUserId, from);
+  // The notice can itself come under the new user id.
+  const customer = known(system.previous_user_id ?? (fromUserId !== userId && fromUserId), from);
   return { kind: 'newIds', customer, successor: known(userId, waId) };
 }
 
@@ -67,7 +69,8 @@ function readMessage(message, contacts) {
 
 /** What the shop typed in the WhatsApp Business app. Our own sends get statuses, never echoes. */
 function readEcho(echo, contacts) {
-  if (echo.group_id || echo.type === 'reaction') return null;
+  if (echo.group_id || (echo.message ?? echo).type === 'reaction') return null;
+  if (echo.message) return readStandbyEcho(echo, contacts);
   return {
     customer: customerOf(echo.to_user_id, echo.to, contacts),
     at: timeOf(echo),
@@ -75,6 +78,18 @@ function readEcho(echo, contacts) {
     ...(readAmendment(echo) ?? { kind: 'echo', mayBeOurs: false, ...wholeMessage(echo) }),
   };
 }
+
+/** What Meta's own agent, or another responder that holds the chat, sent: the body of its call. */
+const readStandbyEcho = ({ message, template, ...echo }, contacts) => ({
+  kind: 'echo',
+  mayBeOurs: false,
+  isAutomatic: true,
+  customer: customerOf(message.recipient, message.to?.replace(/\D/g, ''), contacts),
+  at: timeOf(echo),
+  externalId: echo.id,
+  quotes: message.context?.message_id,
+  ...readSentBody(message, template),
+});
 
 function readStatus(status, contacts) {
   if (status.recipient_type === 'group') return null;

@@ -16,9 +16,15 @@ async function uploaded(client, file, caption) {
   return { type, [type]: { id, caption: caption || undefined, filename } };
 }
 
+async function templateWith(client, template, file) {
+  const header = file ? [{ type: 'header', parameters: [await uploaded(client, file)] }] : [];
+  const components = [...header, ...template.components];
+  return { type: 'template', template: { ...template, components } };
+}
+
 function contentOf(client, { text, file, template, asksPhone }) {
+  if (template) return templateWith(client, template, file);
   if (file) return uploaded(client, file, text);
-  if (template) return { type: 'template', template };
   if (!asksPhone) return { type: 'text', text: { body: text, preview_url: false } };
   return { type: 'interactive', interactive: { type: ASK, body: { text }, action: { name: ASK } } };
 }

@@ -1,10 +1,9 @@
-import { fieldsIn } from '../../../rules/templates.js';
-import { listOf } from '../fields.js';
+import { couponField, fieldsIn, sentValue } from '../../../rules/templates.js';
 import { eachOf } from '../items.js';
-import { call } from './account.js';
+import { wholeList } from '../meta/graph.js';
+import { call, requireOwnNumber } from './account.js';
 
-// An account has at most 6,000 templates.
-const MAX_PAGES = 30;
+const HEADER_FILES = new Map(Object.entries({ IMAGE: 'photo', VIDEO: 'video', DOCUMENT: 'file' }));
 const PLAIN_BUTTONS = ['QUICK_REPLY', 'URL', 'PHONE_NUMBER'];
 
 /** Each part numbers its slots from 1, so all but the body's are told apart by a prefix. */
@@ -19,20 +18,27 @@ function part(prefix, text, component) {
 }
 
 function readButton(button, index) {
+  if (button.type === 'COPY_CODE') {
+    const component = { type: 'button', sub_type: 'copy_code', index: String(index) };
+    return part('', `${button.text ?? 'Copy code'}: {{${couponField(index + 1)}}}`, component);
+  }
   if (!PLAIN_BUTTONS.includes(button.type)) return null;
   if (button.type !== 'URL') return [];
   const component = { type: 'button', sub_type: 'url', index: String(index) };
   return part(`button${index + 1}_`, `${button.text}: ${button.url}`, component);
 }
 
-/** Null for a part that needs more than words, such as a picture or a one-time code. */
+/** Null for a part that an agent cannot fill, such as a carousel or a map. */
 function readComponent({ type, format = 'TEXT', text, buttons }) {
   if (type === 'BUTTONS') return buttons.flatMap(readButton);
+  if (HEADER_FILES.has(format)) return [];
   if (format !== 'TEXT' || !['HEADER', 'BODY', 'FOOTER'].includes(type)) return null;
   return part(type === 'HEADER' ? 'header_' : '', text, { type: type.toLowerCase() });
 }
 
-function readTemplate({ name, language, status, parameter_format: format, components }) {
+function readTemplate({ name, language, status, category, parameter_format: format, components }) {
+  // A one-time code is listed like any link button, and is nothing for an agent to type.
+  if (category === 'AUTHENTICATION') return null;
   const parts = components.flatMap(readComponent);
   if (status !== 'APPROVED' || parts.includes(null)) return null;
   return {
@@ -40,36 +46,31 @@ function readTemplate({ name, language, status, parameter_format: format, compon
     language,
     text: parts.map(({ text }) => text).join('\n\n'),
     fields: parts.flatMap(({ slots }) => slots.map(({ field }) => field)),
+    header: HEADER_FILES.get(components.find(({ type }) => type === 'HEADER')?.format) ?? null,
     isNamed: format === 'NAMED',
     parts: parts.filter(({ slots }) => slots.length > 0),
   };
 }
 
-/** The approved templates that an agent can complete by typing. */
+/** The approved templates that an agent can complete. */
 export async function listTemplates(client) {
+  await requireOwnNumber(client);
   const path = `${client.settings.businessAccountId}/message_templates`;
-  const listed = [];
-  let after;
-  for (let page = 0; page < MAX_PAGES; page += 1) {
-    const query = { limit: 200, ...(after && { after }) };
-    const { data, paging } = await call(client, path, { query });
-    listed.push(...listOf(data));
-    if (!paging?.next) break;
-    after = paging.cursors.after;
-  }
-  return eachOf(listed, readTemplate);
+  return eachOf(await wholeList((query) => call(client, path, { query })), readTemplate);
 }
 
-/** A template with its values, as `send` takes it. */
-export const templateMessage = ({ name, language, isNamed, parts }, values) => ({
-  name,
-  language: { code: language },
-  components: parts.map(({ component, slots }) => ({
+function parameterOf({ isNamed }, component, { name, field }, value) {
+  if (component.sub_type === 'copy_code') return { type: 'coupon_code', coupon_code: value };
+  const byName = isNamed && !/^\d+$/.test(name) && { parameter_name: name };
+  return { type: 'text', text: sentValue(field, value), ...byName };
+}
+
+/** A template with its values, as `send` takes it. That adds the header's file. */
+export const templateMessage = (template, values) => ({
+  name: template.name,
+  language: { code: template.language },
+  components: template.parts.map(({ component, slots }) => ({
     ...component,
-    parameters: slots.map((slot) => ({
-      type: 'text',
-      text: values[slot.field],
-      ...(isNamed && !/^\d+$/.test(slot.name) && { parameter_name: slot.name }),
-    })),
+    parameters: slots.map((slot) => parameterOf(template, component, slot, values[slot.field])),
   })),
 });

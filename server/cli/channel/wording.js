@@ -8,12 +8,28 @@ function stateOf({ removed, problemDetail }) {
   return removed ? 'removed' : (problemDetail ?? 'no known problem');
 }
 
+const remarksOn = ({ warning, importing, historyFailure }) =>
+  [
+    warning && `Meta warns: ${warning}`,
+    importing && `The server is bringing in recent conversations: ${importing.chats} so far`,
+    historyFailure && `Past messages were not read. ${historyFailure}`,
+  ].filter(Boolean);
+
+export function describeOwner({ id, name, username, approved, mayReply }) {
+  const who = [id, name, username && `@${username}`].filter(Boolean).join('  ');
+  const attached = mayReply ? 'the bot may reply' : 'the bot is not attached, or may not reply';
+  return `${who}: ${approved ? 'approved' : 'not approved'}; ${attached}`;
+}
+
+export const describeOwners = (owners) =>
+  lines(owners.map(describeOwner)) || 'Nobody has attached this bot to their own account';
+
 export const describeList = (accounts) =>
   lines(
     accounts.map((account) =>
       lines(
         `${account.id}  ${titleOf(account)}: ${stateOf(account)}`,
-        account.notes?.map((note) => `  ${note}`),
+        [...remarksOn(account), ...(account.notes ?? [])].map((note) => `  ${note}`),
       ),
     ),
   ) || 'No accounts yet; connect one with "channel add"';
@@ -38,6 +54,7 @@ export const describeChange = (verb) => (account) =>
   lines(
     `${verb} ${titleOf(account)} (${account.id})`,
     account.notes,
+    remarksOn(account),
     verb === 'Added' && `Webhook path: ${account.webhookPath}`,
     account.dashboard && dashboardSteps(account),
     account.consent && `\n${consentSteps(account.consent)}`,

@@ -2,11 +2,19 @@ import { Argument } from 'commander';
 import { channelKinds } from '../../../rules/channels.js';
 import { adminCommand, inOrganization } from '../admin.js';
 import { askSettings, readGivenSettings } from '../channel/settings.js';
-import { consentSteps, describeChange, describeList, titleOf } from '../channel/wording.js';
+import {
+  consentSteps,
+  describeChange,
+  describeList,
+  describeOwner,
+  describeOwners,
+  titleOf,
+} from '../channel/wording.js';
 
 // Loaded on use, since the channels would slow every other command's start.
 const accounts = () => import('../../services/channelAccounts/accounts.js');
 const admin = () => import('../../services/admin/channels.js');
+const owners = () => import('../../services/admin/businessOwners.js');
 
 const SETTINGS = [
   '--settings <file>',
@@ -57,6 +65,16 @@ async function remove(context, actor, given, { check }) {
   return (await admin()).removeChannel(context, actor, { id, check });
 }
 
+async function listOwners(context, actor, given) {
+  const { id } = await accountOf(context, actor, given);
+  return (await owners()).listBusinessOwners(context, actor, { id });
+}
+
+const approving = (approved) => async (context, actor, given, owner) => {
+  const { id } = await accountOf(context, actor, given);
+  return (await owners()).approveBusinessOwner(context, actor, { id, owner, approved });
+};
+
 export default function channelCommands(program) {
   const channel = program
     .command('channel')
@@ -96,6 +114,24 @@ export default function channelCommands(program) {
     "Print a new link for a TikTok account's owner",
     'consent lotus tiktok',
   ).action(inOrganization(consent, consentSteps));
+
+  command(
+    'owners <org> <account>',
+    'List those who attached a Telegram bot to their own account',
+    'owners lotus telegram',
+  ).action(inOrganization(listOwners, describeOwners));
+
+  command(
+    'approve <org> <account> <owner>',
+    "Let such an owner's chats into the Inbox; give a user id or @username",
+    'approve lotus telegram @lotustea',
+  ).action(inOrganization(approving(true), describeOwner));
+
+  command(
+    'revoke <org> <account> <owner>',
+    'Take that approval back; the chats so far stay',
+    'revoke lotus telegram @lotustea',
+  ).action(inOrganization(approving(false), describeOwner));
 
   command(
     'remove <org> <account>',

@@ -1,4 +1,4 @@
-import { newId } from '../rows.js';
+import { fromJson, newId } from '../rows.js';
 
 export const unsealAccount = (vault, row) =>
   row && { settings: vault.open(row.sealedSettings), ...row };
@@ -6,6 +6,13 @@ export const unsealAccount = (vault, row) =>
 const OUTAGE_AFTER_SENDS = 3;
 
 export const isInOutage = ({ failedSends }) => failedSends >= OUTAGE_AFTER_SENDS;
+
+/** Only the first reading of an account's past messages shows. One that was refused tries in silence. */
+export const importProgressOf = ({ historyUntil, historyDueAt, historyRun, historyFailure }) => {
+  const chats = fromJson(historyRun)?.chats ?? 0;
+  const isShown = historyUntil === null && historyDueAt !== null && (!historyFailure || chats > 0);
+  return isShown ? { chats } : null;
+};
 
 export default function channelAccounts({ db, orgId, now, vault }) {
   const all = () => db.selectFrom('channelAccounts').selectAll().where('orgId', '=', orgId);
@@ -45,11 +52,13 @@ export default function channelAccounts({ db, orgId, now, vault }) {
       db.deleteFrom('channelAccounts').where('orgId', '=', orgId).where('id', '=', id).execute(),
 
     /** All that the app is told of an account. */
-    view: ({ id, kind, name, problem, failedSends, removedAt }) => ({
+    view: ({ id, kind, name, problem, failedSends, warning, removedAt, ...rest }) => ({
       id,
       kind,
       name,
       problem: problem ?? (isInOutage({ failedSends }) && !removedAt ? 'unreachable' : null),
+      warning,
+      importing: importProgressOf(rest),
       removed: removedAt !== null,
     }),
   };

@@ -37,6 +37,7 @@ const BLANK = {
   readAt: null,
   reactedAt: null,
   editedAt: null,
+  revision: null,
   deletedAt: null,
   discardedAt: null,
   version: 1,

@@ -11,6 +11,13 @@ export default function templateLists({ db, orgId, now }) {
       return list && { ...list, templates: JSON.parse(list.templates) };
     },
 
+    forget: (accountId) =>
+      db
+        .deleteFrom('templateLists')
+        .where('orgId', '=', orgId)
+        .where('accountId', '=', accountId)
+        .execute(),
+
     save(accountId, templates) {
       const list = { templates: JSON.stringify(templates), fetchedAt: now };
       return db

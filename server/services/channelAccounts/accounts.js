@@ -4,10 +4,12 @@ import { channelKinds, channelLimits } from '../../../rules/channels.js';
 import { isSecretSetting } from '../../channels/fields.js';
 import { channels } from '../../channels/index.js';
 import { parse, SetupError } from '../../core/errors.js';
+import { importProgressOf } from '../../repositories/organization/channelAccounts.js';
 import { webhookPath, webhookUrlOf } from './platformCalls.js';
 import { offerConsent, redirectUrlOf } from './oauth.js';
 import { enrol } from './register.js';
 import { saveAccount, explain, HEALTHY } from './health.js';
+import { NO_HISTORY } from './historyRequests.js';
 import { openClient } from './client.js';
 
 const named = z.object({ name: accountName });
@@ -22,6 +24,9 @@ export const describeAccount = (account) => ({
   externalId: account.externalId,
   problem: account.problem,
   problemDetail: account.problemDetail,
+  warning: account.warning,
+  importing: importProgressOf(account),
+  historyFailure: account.historyFailure,
   removed: account.removedAt !== null,
 });
 
@@ -130,7 +135,13 @@ export async function removeAccount(context, account, { check, by = null }) {
   const removed = await context.store.transaction(account.orgId, async (tx) => {
     await tx.audit.add('channel.removed', by, { id, kind, name });
     const forgotten = { settings: {}, checkAt: null, renewAt: null, consentDigest: null };
-    return saveAccount(tx, account, { ...HEALTHY, ...forgotten, removedAt: tx.now });
+    return saveAccount(tx, account, {
+      ...HEALTHY,
+      ...NO_HISTORY,
+      ...forgotten,
+      warning: null,
+      removedAt: tx.now,
+    });
   });
 
   const { disconnect } = channels[kind];

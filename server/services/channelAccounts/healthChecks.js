@@ -9,7 +9,9 @@ import {
   HEALTHY,
   problemOf,
   recordHealth,
+  saveAccount,
 } from './health.js';
+import { historyWanted } from './historyRequests.js';
 import { openStoredClient } from './client.js';
 
 const AT_ONCE = 20;
@@ -22,6 +24,16 @@ function isFixed({ kind, settings, problem }, { insist, isWebhookUnseen }) {
   // Likewise, only a poll shows that polling works.
   if (channels[kind].isPolled?.(settings)) return insist || problem === 'subscription';
   return !isWebhookUnseen;
+}
+
+/** Asks for what was missed while unsubscribed. An administrator who checks has seen any warning. */
+async function afterPassing({ store }, { id, orgId }, insist) {
+  await store.transaction(orgId, async (tx) => {
+    const account = await tx.channelAccounts.get(id);
+    if (account.removedAt) return;
+    const warning = insist ? null : account.warning;
+    await saveAccount(tx, account, { warning, ...historyWanted(account, tx.now) });
+  });
 }
 
 /**
@@ -47,6 +59,8 @@ async function checkAccount(context, account, { insist, signal }) {
 
   if (account.problem && isFixed(account, { insist, isWebhookUnseen }))
     await recordHealth(context, client.latest(), HEALTHY);
+  if (insist && account.warning) notes.push(`Cleared this warning: ${account.warning}`);
+  await afterPassing(context, account, insist);
   if (isWebhookUnseen) notes.push('PUBLIC_URL is not set, so the webhook was not checked');
   return { notes };
 }

@@ -4,6 +4,8 @@ import { conflict, invalid } from '../../core/errors.js';
 import { newId } from '../../repositories/rows.js';
 import { webhookUrlOf } from './platformCalls.js';
 import { saveAccount, CHECK_EVERY_MS, explain, HEALTHY } from './health.js';
+import { historyWanted } from './historyRequests.js';
+import { followWindowChange } from './replyWindows.js';
 import { openClient, openStoredClient, renewalTime } from './client.js';
 
 // Tokens that were pasted in are taken to be fresh. If not, their first refusal renews them.
@@ -85,6 +87,8 @@ export async function enrol(
       settings: client.settings,
       removedAt: null,
       consentDigest: null,
+      connectedAt: externalId && (latest?.connectedAt ?? now),
+      ...(check && externalId && historyWanted({ ...latest, kind }, now)),
       ...(externalId ? { ...HEALTHY, checkAt: now + checkInMs } : AWAITING_CONSENT),
     };
     if (keepsTokens) {
@@ -96,7 +100,11 @@ export async function enrol(
 
     await audit.add(existing ? 'channel.updated' : 'channel.added', by, { id, kind, name });
     if (existing && existing.id !== id) await channelAccounts.delete(existing.id);
-    if (latest) return saveAccount(tx, latest, fields);
+    if (latest) {
+      await tx.templateLists.forget(id);
+      await followWindowChange(tx, latest, { ...latest, ...fields });
+      return saveAccount(tx, latest, fields);
+    }
     const added = await channelAccounts.add({ ...fields, id, kind });
     events.add('channel.updated', channelAccounts.view(added));
     return added;

@@ -66,7 +66,7 @@ export async function createFromSender(tx, account, sender) {
     ? await addCustomer(tx, account, sender, null)
     : holder || (await addCustomer(tx, account, sender, sender.phone ?? null));
   const conversation = await addConversation(tx, account, customer, sender);
-  if (channels[account.kind].nameOf)
+  if (channels[account.kind].nameOf && !sender.isNamed)
     await tx.lookups.add(conversation, 'name', { replacing: customer.name });
   return conversation;
 }

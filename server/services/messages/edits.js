@@ -1,8 +1,10 @@
 import { fromJson, toJson } from '../../repositories/rows.js';
-import { findMessage, queueCopies, timeOf } from './fromPlatform.js';
+import { findMessage, isSameMessage, queueCopies, timeOf } from './fromPlatform.js';
 import { saveConversation, saveMessage, previewOf, quoteOf } from '../conversations/timeline.js';
 
 const MAX_EARLY = 20;
+// Telegram's count starts anew after a week without an update.
+const SAME_COUNT_MS = 7 * 24 * 3_600_000;
 
 const filesOf = (message) => fromJson(message.attachments) ?? [];
 
@@ -31,12 +33,21 @@ async function newBody(tx, conversation, message, item) {
 
 const isPlaceholder = (content) => content?.type === 'unsupported';
 
+/** An edit that put the first words back changed nothing, and still outranks those before it. */
+function isOvertaken(message, editedAt, revision) {
+  const isByRevision =
+    revision && editedAt - (message.editedAt ?? message.createdAt) < SAME_COUNT_MS;
+  return editedAt < message.editedAt || (isByRevision && revision < message.revision);
+}
+
 const amendments = {
   async edit(tx, conversation, message, item) {
     const editedAt = timeOf(tx, item);
-    if (editedAt < message.editedAt || isPlaceholder(item.content)) return;
+    const { revision = null } = item;
+    if (isOvertaken(message, editedAt, revision) || isPlaceholder(item.content)) return;
     const changes = await newBody(tx, conversation, message, item);
-    if (changes) await rewrite(tx, conversation, message, { ...changes, editedAt });
+    if (changes) await rewrite(tx, conversation, message, { ...changes, editedAt, revision });
+    else if (revision) await tx.messages.update(message, { revision });
   },
 
   async deletion(tx, conversation, message, item) {
@@ -65,11 +76,11 @@ export async function amend(tx, conversation, item) {
   await tx.conversations.update(conversation, { earlyAmendments: toJson(waiting) });
 }
 
-export async function applyEarlyAmendments(tx, { id, earlyAmendments }, externalId) {
-  const waiting = fromJson(earlyAmendments) ?? [];
-  const due = waiting.filter((item) => item.externalId === externalId);
+export async function applyEarlyAmendments(tx, conversation, externalId) {
+  const waiting = fromJson(conversation.earlyAmendments) ?? [];
+  const due = waiting.filter((item) => isSameMessage(conversation, item.externalId, externalId));
   if (due.length === 0) return;
-  const latest = () => tx.conversations.get(id);
+  const latest = () => tx.conversations.get(conversation.id);
   const others = toJson(waiting.filter((item) => !due.includes(item)));
   await tx.conversations.update(await latest(), { earlyAmendments: others });
   for (const item of due) await amend(tx, await latest(), item);

@@ -1,6 +1,6 @@
 import { phoneRequestLength, channelLimits, fileProblem } from '../../../rules/channels.js';
 import { textProblem } from '../../../rules/messages.js';
-import { fillTemplate } from '../../../rules/templates.js';
+import { filledTemplate, headerProblem, ruleOfField } from '../../../rules/templates.js';
 import { channels } from '../../channels/index.js';
 import { invalid, ApiError } from '../../core/errors.js';
 import { quoteOf } from '../conversations/timeline.js';
@@ -9,28 +9,46 @@ function refuseIf(problem) {
   if (problem) throw invalid(problem.code, problem);
 }
 
-async function withFile({ media }, { channel }, { mediaId, text }) {
+/** An upload as an attachment, kept for good, unless `problemOf(file)` gives a reason. */
+async function attach({ media }, mediaId, problemOf) {
   const { orgId, uploadedBy, discardAt, ...file } = (await media.get(mediaId)) ?? {};
   if (!uploadedBy) throw new ApiError(404, 'file_missing');
-  refuseIf(fileProblem(file, channel) ?? textProblem(text, channel, true));
+  refuseIf(problemOf(file));
   await media.discardAt([mediaId], null);
-  return { text: text.trim() === '' ? '' : text, attachments: [file] };
+  return [file];
 }
 
-async function fromTemplate({ templateLists }, { channel, accountId }, { template: choice }) {
+async function withFile(tx, { channel }, { mediaId, text }) {
+  const problemOf = (file) => fileProblem(file, channel) ?? textProblem(text, channel, true);
+  return {
+    text: text.trim() === '' ? '' : text,
+    attachments: await attach(tx, mediaId, problemOf),
+  };
+}
+
+function headerOf(tx, template, mediaId) {
+  if (!template.header && mediaId) throw invalid('one_thing_at_a_time');
+  if (template.header && !mediaId) refuseIf(headerProblem(template));
+  return mediaId && attach(tx, mediaId, (file) => headerProblem(template, file));
+}
+
+async function fromTemplate(tx, { channel, accountId }, { template: choice, mediaId }) {
   const { templateMessage } = channels[channel];
   if (!templateMessage) throw invalid('templates_whatsapp_only');
   const { name, language, values } = choice;
-  const template = (await templateLists.get(accountId))?.templates.find(
+  const template = (await tx.templateLists.get(accountId))?.templates.find(
     (approved) => approved.name === name && approved.language === language,
   );
   if (!template) throw invalid('template_unknown');
-  const missing = template.fields.find((field) => !Object.hasOwn(values, field));
-  if (missing) throw invalid('template_field_required', { field: `template.values.${missing}` });
+  for (const field of template.fields) {
+    const code = ruleOfField(field).safeParse(values[field]).error?.issues[0].message;
+    if (code) throw invalid(code, { field: `template.values.${field}` });
+  }
 
   return {
-    text: fillTemplate(template.text, values),
+    text: filledTemplate(template, values),
     content: { type: 'template', name, language },
+    attachments: await headerOf(tx, template, mediaId),
     template: JSON.stringify(templateMessage(template, values)),
   };
 }
@@ -47,10 +65,9 @@ function askingForPhone({ channel }, { text, phoneButton }) {
 }
 
 function bodyOf(tx, conversation, input) {
-  if ([input.mediaId, input.template, input.askPhone].filter(Boolean).length > 1)
-    throw invalid('one_thing_at_a_time');
-  if (input.mediaId) return withFile(tx, conversation, input);
+  if (input.askPhone && (input.mediaId || input.template)) throw invalid('one_thing_at_a_time');
   if (input.template) return fromTemplate(tx, conversation, input);
+  if (input.mediaId) return withFile(tx, conversation, input);
   if (input.askPhone) return askingForPhone(conversation, input);
   refuseIf(textProblem(input.text, conversation.channel));
   return { text: input.text };

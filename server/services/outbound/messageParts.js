@@ -23,8 +23,10 @@ export const NOT_FAILED = {
 
 export const isOutcomeUnknown = (message) => message.failureCode === 'outcome_unknown';
 
-export function partsOf({ text, attachments }, channel) {
+export function partsOf({ text, attachments, template }, channel) {
   const [file] = fromJson(attachments) ?? [];
+  // A template's words are no caption: they go with its header.
+  if (template) return [{ file, text }];
   const room = file?.type === 'audio' ? 0 : channelLimits[channel].captionLength;
   return file && text.length > room ? [{ file, text: '' }, { text }] : [{ file, text }];
 }

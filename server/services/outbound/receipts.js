@@ -11,7 +11,7 @@ import {
 } from './messageParts.js';
 import { failMessage } from './failures.js';
 import { saveAccount, problemOf } from '../channelAccounts/health.js';
-import { findMessage, timeOf } from '../messages/fromPlatform.js';
+import { findMessage, isSameMessage, timeOf } from '../messages/fromPlatform.js';
 import { saveMessage } from '../conversations/timeline.js';
 import { storeOutsideReply } from './outsideReplies.js';
 
@@ -87,7 +87,7 @@ export async function applyReceipt(tx, conversation, item) {
   if (known?.direction === 'in') return;
   if (known?.state !== 'sent' && (await tx.deliveries.hold(conversation.id, item))) return;
   if (known) {
-    const part = known.externalId === item.externalId ? 0 : 1;
+    const part = isSameMessage(conversation, known.externalId, item.externalId) ? 0 : 1;
     return markPart(tx, conversation, known, part, item);
   }
 

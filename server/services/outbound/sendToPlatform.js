@@ -7,6 +7,7 @@ import { pathOf } from '../../core/mediaFolder.js';
 import { fitPhoto } from '../../core/pictures.js';
 import { fromJson } from '../../repositories/rows.js';
 import { partsOf, referenceOf } from './messageParts.js';
+import { addressOf } from '../channelAccounts/businessConnections.js';
 import { callAccount } from '../channelAccounts/platformCalls.js';
 
 const BYTES_PER_TIMEOUT = 5 * MB;
@@ -48,7 +49,7 @@ export async function callPlatform(context, { account, conversation, message, pa
   };
   const content = fromJson(message.content);
   const outgoing = {
-    address: JSON.parse(conversation.address),
+    address: await addressOf(context, account, conversation),
     text,
     file: file && (await openFile(settings, account.kind, file).catch(unreadable)),
     // With the words, since TikTok lets nothing else quote.

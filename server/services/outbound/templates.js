@@ -14,7 +14,7 @@ async function approvedTemplates(context, account) {
 
   const templates = await callAccount(context, account, list).catch((error) => {
     // The platform has the last word on a send, so an older list is better than none.
-    if (kept) return kept.templates;
+    if (kept && error.problem !== 'moved') return kept.templates;
     throw new ApiError(502, 'templates_unavailable', { reason: error.message });
   });
   await store.transaction(account.orgId, ({ templateLists }) =>
@@ -27,7 +27,13 @@ export async function listTemplates(context, agent, accountId) {
   const account = found(await context.store.read(agent.orgId).channelAccounts.get(accountId));
   const templates = await approvedTemplates(context, account);
   return {
-    items: templates.map(({ name, language, text, fields }) => ({ name, language, text, fields })),
+    items: templates.map(({ name, language, text, fields, header }) => ({
+      name,
+      language,
+      text,
+      fields,
+      header,
+    })),
     nextCursor: null,
   };
 }

@@ -22,7 +22,13 @@ test('a rejected token fails the reply and tells everyone, while other channels 
   shop.affect('messenger', 'revoke');
   const failed = await dara.settled((await dara.reply(lina.id, 'Yes')).body);
   expect(failed.state).toBe('failed');
-  const ailing = { ...account, problem: 'credentials', removed: false };
+  const ailing = {
+    ...account,
+    problem: 'credentials',
+    warning: null,
+    importing: null,
+    removed: false,
+  };
   expect((await socket.frame('channel.updated')).data).toEqual(ailing);
   expect(await problemsSeenBy(mai)).toEqual([ailing]);
   expect((await dara.settled((await dara.reply(niran.id, 'Hi')).body)).state).toBe('sent');

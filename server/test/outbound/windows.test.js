@@ -87,7 +87,7 @@ test('the human-agent tag gives seven days, and is used only once the first has 
   expect(lina.received().map(({ tag }) => tag)).toEqual([undefined, 'HUMAN_AGENT']);
 });
 
-test('the list holds the approved templates that words can complete, from every page', async () => {
+test('the list holds the approved templates that an agent can complete, from every page', async () => {
   const shop = await openShop();
   const { mai, accounts } = shop;
   const listOf = ({ id }, agent = mai) => agent.get(`/channels/${id}/templates`);
@@ -97,6 +97,10 @@ test('the list holds the approved templates that words can complete, from every 
   const { items } = (await listOf(accounts.whatsapp)).body;
 
   expect(items.map(({ name, language, fields }) => [name, language, fields])).toEqual([
+    ['coupon', 'en', ['coupon_button1']],
+    ['how_to_brew', 'en', []],
+    ['invoice', 'en', ['1']],
+    ['new_arrivals', 'en', []],
     ['shipped', 'en', ['header_1', '1', 'button1_1']],
     ['follow_up', 'en', ['customer_name']],
     ['order_ready', 'vi', ['1', '2']],

@@ -9,7 +9,6 @@ import { until } from './waiting.js';
 const DUE = '2040-01-01T09:00:00.000Z';
 const deal = { title: 'Wedding tea', amount: '90' };
 const task = { title: 'Call back', dueAt: DUE };
-const template = { name: 'follow_up', language: 'en', values: { customer_name: 'Lina' } };
 const items = [{ name: 'Tea', qty: 1, unitPrice: 5 }];
 const message = { clientId: 'k1', text: 'Hi', mediaId: '$media', quoteId: '$message' };
 const note = { clientId: 'k2', text: 'Look', kind: 'note', mentions: ['$agent'] };
@@ -46,7 +45,8 @@ export const SAMPLE_REQUESTS = {
     $id: 'walkIn',
     accountId: '$account',
     clientId: 'k3',
-    template,
+    template: { name: 'invoice', language: 'en', values: { 1: '17' } },
+    mediaId: '$media',
   },
   'GET /deals': { customerId: '$customer' },
   'POST /deals': { ...deal, customerId: '$customer', ownerId: '$agent' },
@@ -99,7 +99,7 @@ export const OPEN_ROUTES = {
 
 async function upload(url, { accessToken }) {
   const body = new FormData();
-  body.set('file', new Blob(['Price list'], { type: 'text/plain' }), 'prices.txt');
+  body.set('file', new Blob(['%PDF-1.4'], { type: 'application/pdf' }), 'prices.pdf');
   const headers = { authorization: `Bearer ${accessToken}` };
   return (await fetch(`${url}/media`, { method: 'POST', headers, body })).json();
 }

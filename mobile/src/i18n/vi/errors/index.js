@@ -6,6 +6,7 @@ import general from './general';
 import inboxSettings from './inboxSettings';
 import messages from './messages';
 import notifications from './notifications';
+import platforms from './platforms';
 import signIn from './signIn';
 import spreadsheets from './spreadsheets';
 
@@ -16,6 +17,7 @@ export const errors = {
   ...conversations,
   ...inboxSettings,
   ...channels,
+  ...platforms,
   ...messages,
   ...customers,
   ...spreadsheets,

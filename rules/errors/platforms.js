@@ -1,0 +1,16 @@
+// What one platform's own rules refuse.
+export const platformErrors = {
+  held_by_other_app: 'Another app is answering this chat, so Messenger refused the reply',
+  control_refused:
+    "Meta did not hand this chat over. Ask your administrator to let this app take control, in the Page's conversation routing. ({{reason}})",
+  business_window_closed: "Telegram takes replies here for 24 hours after the customer's message",
+  business_chat_not_shared: "The account's owner has not shared this chat with the bot",
+  business_disconnected: "The account's owner has detached the bot, or does not let it reply",
+  business_not_approved: "The account's owner is no longer approved by your administrator",
+  owners_telegram_only: 'Only a Telegram bot has Business owners',
+  owner_unknown: 'Nobody called "{{owner}}" has attached this bot; give their user id',
+  template_needs_photo: 'This template needs a photo',
+  template_needs_video: 'This template needs an MP4 video',
+  template_needs_file: 'This template needs a PDF document',
+  template_coupon_too_long: 'Use up to 20 characters in a coupon code',
+};

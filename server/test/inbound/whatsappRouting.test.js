@@ -1,0 +1,88 @@
+import { expect, test } from 'vitest';
+import { scopedToUser } from '../../../simulator/platforms/whatsappEvents.js';
+import { channels } from '../../channels/index.js';
+import { openShop } from '../support/index.js';
+import { answered, latestIn, reloaded, said, valueIn } from '../support/messages.js';
+
+const LINA = { name: 'Lina', phone: '+84901234567' };
+
+test("while Meta's agent holds a chat, both sides show and the customer still waits", async () => {
+  const shop = await openShop();
+  const lina = await shop.chat('whatsapp', { ...LINA, isHeldElsewhere: true }, 'Any oolong?');
+  const agentSays = (content, template) =>
+    lina.post(lina.eventOf('standbyEchoEvent', content, shop.now(), template));
+  shop.passTime(60_000);
+
+  await agentSays({ type: 'text', text: { body: 'Let me look' } });
+  await agentSays({
+    type: 'interactive',
+    interactive: {
+      type: 'button',
+      body: { text: 'Which size?' },
+      action: { buttons: [{ type: 'reply', reply: { id: 's', title: 'Small' } }] },
+    },
+  });
+  const parameters = [{ type: 'text', text: 'Lina' }];
+  await agentSays(
+    { type: 'template', template: { name: 'sale', components: [{ type: 'body', parameters }] } },
+    { components: [{ type: 'BODY', text: 'Hi {{1}}, enjoy 25% off' }] },
+  );
+
+  expect((await said(shop.mai, lina)).map(({ senderType, text }) => [senderType, text])).toEqual([
+    ['customer', 'Any oolong?'],
+    ['automatic', 'Let me look'],
+    ['automatic', 'Which size?\n[Small]'],
+    ['automatic', 'Hi Lina, enjoy 25% off'],
+  ]);
+  expect(await shop.mai.inbox()).toMatchObject([
+    { unreadCount: 1, waitingSince: expect.any(String) },
+  ]);
+});
+
+test("a message's key is the token at the end of its id", () => {
+  const { messageKey } = channels.whatsapp;
+  const id = 'wamid.HBgLNjAxNzM1MjYyMzMVAgASGBQzQUI0NkE4NjM1QTU2NjVGOURGQgA=';
+
+  expect(messageKey(id)).toBe('3AB46A8635A5665F9DFB');
+  expect(['wamid.EXAMPLE01', 'm_1', null].map(messageKey)).toEqual([
+    undefined,
+    undefined,
+    undefined,
+  ]);
+});
+
+test("a quote, edit, receipt or deletion under a message's other id finds it", async () => {
+  const { mai, chat } = await openShop();
+  const lina = await chat('whatsapp', LINA, 'Two boxes');
+  const renamed = (message) => ({ ...message, id: scopedToUser(lina.chat, message.id) });
+  const first = renamed(lina.latest());
+  const reply = await answered(mai, lina, 'Noted');
+
+  await lina.post(lina.eventOf('receiptEvent', renamed(lina.latest()), 'read'));
+  expect((await reloaded(mai, reply)).readAt).not.toBeNull();
+  await lina.write({ text: 'Thanks', quoteId: renamed(lina.latest()).id });
+  expect((await latestIn(mai, lina)).quote).toMatchObject({ id: reply.id });
+  await lina.edit(first, 'Three boxes');
+  expect((await said(mai, lina))[0].text).toBe('Three boxes');
+  await lina.remove(first);
+  expect((await said(mai, lina))[0].deletedAt).not.toBeNull();
+
+  const late = lina.compose('Typo');
+  await lina.edit(renamed(lina.latest()), 'Fixed');
+  await lina.post(late);
+  expect((await latestIn(mai, lina)).text).toBe('Fixed');
+});
+
+test('a change of number that is announced under the new user id keeps the chat', async () => {
+  const { mai, chat } = await openShop();
+  const lina = await chat('whatsapp', LINA);
+  const notice = lina.eventOf('changeNumber', '+84907654321', Date.now());
+  const [message] = valueIn(notice).messages;
+  message.from_user_id = message.system.user_id;
+  delete message.system.previous_user_id;
+
+  await lina.post(notice);
+  await lina.write('New number');
+
+  expect(await mai.inbox()).toMatchObject([{ id: lina.id, unreadCount: 2 }]);
+});

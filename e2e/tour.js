@@ -18,7 +18,14 @@ export const tour = {
   Inbox: {
     status: [button('filters.status')],
     filters: [button('filters.title')],
+    selecting: [
+      button('selection.start'),
+      button('selection.all'),
+      button('selection.actions.assign'),
+    ],
   },
+  ForYou: {},
+  OpeningHours: { week: [as('switch')('hours.weekly'), as('switch')('hours.awayReply')] },
   Conversation: {
     assign: [button('assign.title')],
     status: [button('status.title')],

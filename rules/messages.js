@@ -30,6 +30,8 @@ export const outgoingMessage = z.object({
   template: templateChoice.nullish(),
   askPhone: z.boolean().nullish(),
   phoneButton: z.string().trim().max(40).nullish(),
+  // Closes the chat with this reply, unless the customer has written since `seenSeq`.
+  close: z.boolean().nullish(),
   ...teamworkFields,
 });
 

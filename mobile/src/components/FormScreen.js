@@ -1,14 +1,21 @@
+import { Fragment } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../theme/tokens';
 import AboveKeyboard from './AboveKeyboard';
+import { useReportForm } from './formInFront';
+import { usePaneAround } from './paneContext';
 import Screen from './Screen';
 
 /** A scrolling form between its `header` and a pinned `footer`, all kept above the keyboard. */
 export default function FormScreen({ header, footer, contentStyle, children }) {
+  const isWholeScreen = usePaneAround() === null;
+  // A pane is already clear of the keyboard.
+  const Frame = isWholeScreen ? AboveKeyboard : Fragment;
+  useReportForm(isWholeScreen);
   return (
     <Screen>
       {header}
-      <AboveKeyboard>
+      <Frame>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.fields, contentStyle]}
@@ -16,7 +23,7 @@ export default function FormScreen({ header, footer, contentStyle, children }) {
           {children}
         </ScrollView>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
-      </AboveKeyboard>
+      </Frame>
     </Screen>
   );
 }

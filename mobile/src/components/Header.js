@@ -5,10 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, space } from '../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import { usePaneAround } from './paneContext';
 
 export function BackButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (usePaneAround()?.canGoBack === false) return <View style={styles.actions} />;
   return (
     <IconButton
       icon={ChevronLeft}

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes } from '../theme/tokens';
+import { usePaneAround } from './paneContext';
 import OfflineBanner from './shared/OfflineBanner';
 
 /** The page under every screen: clear of the status bar, and one readable column unless `wide`. */
@@ -9,12 +10,13 @@ export default function Screen({ wide, children }) {
   const { top, left, right } = useSafeAreaInsets();
   // A browser keeps the other tabs in the page, where the Tab key must not reach them.
   const isBehind = !useIsFocused();
+  const isInPane = usePaneAround() !== null;
   return (
     <View
       inert={isBehind}
       style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <OfflineBanner />
+      {isInPane ? null : <OfflineBanner />}
       <View style={[styles.content, !wide && styles.column]}>{children}</View>
     </View>
   );

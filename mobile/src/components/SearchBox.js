@@ -8,13 +8,14 @@ import { colors, radius, space } from '../theme/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-export default function SearchBox({ label, value, onChange }) {
+export default function SearchBox({ ref, label, value, onChange }) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.box, isFocused && styles.focused]}>
       <Icon of={Search} size={18} color="muted" />
       <TextInput
+        ref={ref}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -7,6 +7,9 @@ import { KeyboardProvider } from '../components/AboveKeyboard';
 import Toast from '../components/shared/Toast';
 import { paperTheme } from '../theme/libraries';
 import GestureRoot from './GestureRoot';
+import { openScreen } from './wantedScreen';
+
+const openChat = (conversationId) => openScreen('Conversation', { conversationId });
 
 export default function Providers({ store, children }) {
   return (
@@ -17,7 +20,7 @@ export default function Providers({ store, children }) {
             <PaperProvider theme={paperTheme}>
               <StatusBar style="light" />
               {children}
-              <Toast />
+              <Toast onReturnToChat={openChat} />
             </PaperProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

@@ -8,7 +8,9 @@ import { contactRoutes } from '../screens/contacts/routes';
 import { conversationRoutes } from '../screens/conversation/routes';
 import { customerRoutes } from '../screens/customer/routes';
 import { followUpRoutes } from '../screens/followUps/routes';
+import { forYouRoutes } from '../screens/forYou/routes';
 import { labelRoutes } from '../screens/labels/routes';
+import { openingHoursRoutes } from '../screens/openingHours/routes';
 import { orderRoutes } from '../screens/orders/routes';
 import { savedReplyRoutes } from '../screens/savedReplies/routes';
 
@@ -49,6 +51,8 @@ export const tabScreens = [
 /** Screens that open over the tabs. Each `path` is its address under /app/. */
 export const pushedScreens = [
   ...conversationRoutes,
+  ...forYouRoutes,
+  ...openingHoursRoutes,
   ...labelRoutes,
   ...savedReplyRoutes,
   ...contactRoutes,

@@ -15,7 +15,7 @@ function dataFor(notices, target) {
 }
 
 function lineOf({ kind, text }, hideText) {
-  if (kind === 'assigned') return t('push.assigned');
+  if (kind === 'assigned' || kind === 'late') return t(`push.${kind}`);
   if (kind === 'mention') return hideText ? t('push.mentioned') : t('push.mentionedIn', { text });
   return hideText ? t('push.newMessage') : text;
 }

@@ -25,6 +25,7 @@ export const liveTags = [
   'conversation',
   'customer',
   'deal',
+  'forYou',
   'inboxSettings',
   'label',
   'order',

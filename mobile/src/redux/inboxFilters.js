@@ -4,6 +4,7 @@ export const FIRST_FILTERS = {
   view: 'all',
   status: 'active',
   sort: 'latest',
+  needs: undefined,
   channel: undefined,
   labelId: undefined,
   assigneeId: undefined,

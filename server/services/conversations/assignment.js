@@ -3,12 +3,13 @@ import { mayAssign } from '../../../rules/permissions.js';
 import { mentionedIn } from '../../../rules/notes.js';
 import { conflict, forbidden, found, invalid } from '../../core/errors.js';
 import { recordActivity } from './activity.js';
+import { takeTurn } from './availability.js';
 import { appendNote } from './notes.js';
 
 const UNFINISHED = ['open', 'pending', 'snoozed'];
 const BATCH = 100;
 
-const giveTo = (tx, conversation, assigneeId, agentId, reason = null) =>
+export const giveTo = (tx, conversation, assigneeId, agentId, reason = null) =>
   recordActivity(
     tx,
     conversation,
@@ -97,6 +98,6 @@ export async function releaseIfAbsent(tx, conversation, { orAway }) {
 /** A chat that needs an answer again keeps an owner who is there, or else goes round the team. */
 export async function findOwner(tx, conversation) {
   const kept = await releaseIfAbsent(tx, conversation, { orAway: true });
-  const nextId = kept.assigneeId === null && (await tx.connections.takeTurn());
+  const nextId = kept.assigneeId === null && (await takeTurn(tx));
   return nextId ? giveTo(tx, kept, nextId, null, 'turn') : kept;
 }

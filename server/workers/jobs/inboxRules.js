@@ -1,4 +1,5 @@
 import { sendAwayReplies } from '../../services/autoReplies/awayReply.js';
+import { dealBacklog } from '../../services/conversations/backlog.js';
 import { shopsWithRules } from '../../services/conversations/inboxSettings.js';
 import { markLateChats } from '../../services/conversations/lateChats.js';
 import { repeat } from '../repeat.js';
@@ -16,6 +17,7 @@ export default function inboxRules(context) {
 
   const jobs = [
     inEachShop('away replies', 1000, sendAwayReplies),
+    inEachShop('dealing the backlog', 1000, dealBacklog),
     inEachShop('marking late chats', 5000, markLateChats),
   ];
   return { stop: () => Promise.all(jobs.map((job) => job.stop())) };

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
+import { useAvailabilityQuery } from '../../redux/endpoints/inboxSettings';
 import { selectMe } from '../../redux/session';
 import AgentAvatar from '../AgentAvatar';
 import Icon from '../Icon';
@@ -15,6 +16,14 @@ export default function AssigneeChoices({ value, offers, onChange }) {
   const agents = useActiveAgents()
     .filter(({ id }) => offers(id))
     .sort((a, b) => (b.id === myId) - (a.id === myId));
+  // No event tells of an agent coming or going.
+  const { data: team } = useAvailabilityQuery(undefined, { pollingInterval: 10_000 });
+
+  function describe({ id, away }) {
+    const { presence, waiting } = team?.find(({ agentId }) => agentId === id) ?? {};
+    if (!presence) return away ? t('triage.presence.away') : ' ';
+    return `${t(`triage.presence.${presence}`)} · ${t('triage.waitingFor', { amount: waiting })}`;
+  }
 
   return (
     <>
@@ -25,7 +34,7 @@ export default function AssigneeChoices({ value, offers, onChange }) {
           label={
             agent.id === myId ? t('assign.me', { name: agent.displayName }) : agent.displayName
           }
-          detail={agent.away ? t('teamwork.away') : null}
+          detail={describe(agent)}
           chosen={value === agent.id}
           onPress={() => onChange(agent.id)}
         />

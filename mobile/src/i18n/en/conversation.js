@@ -50,6 +50,8 @@ export const history = {
   assigned: '{{actor}} assigned this to {{assignee}}',
   released: '{{actor}} released this conversation',
   unassigned: '{{actor}} unassigned {{former}}',
+  backlog: 'Assigned to {{assignee}} by round-robin, from the backlog',
+  late: 'Late: no answer within {{minutes}} min',
   turn: 'Assigned to {{assignee}} by round-robin',
   away: 'Unassigned, as {{former}} is away',
   disabled: 'Unassigned, as {{former}} no longer has access',

@@ -9,6 +9,8 @@ export const inbox = {
   draft: 'Draft',
   notSent: 'Not sent',
   assignedTo: 'Assigned to {{name}}',
+  writers: { me: 'You', agent: 'A colleague', outside: 'Shop', automatic: 'Automatic' },
+  late: 'Late',
   views: { mine: 'Mine', unassigned: 'Unassigned', all: 'All' },
   statuses: {
     active: 'Active',

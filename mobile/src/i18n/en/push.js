@@ -1,5 +1,6 @@
 export const push = {
   newMessage: 'New message',
+  late: 'Waiting longer than the time to answer. See Late in the Inbox for any others.',
   assigned: 'Assigned to you',
   mentioned: 'You were mentioned in a note',
   mentionedIn: 'Note: {{text}}',

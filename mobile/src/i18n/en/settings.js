@@ -10,7 +10,7 @@ export const teamwork = {
   youAreAway: 'You are away.',
   imBack: 'I am back',
   roundRobin: 'Round-robin',
-  roundRobinMeaning: 'Share new conversations among agents who are connected and not away',
+  roundRobinMeaning: 'Share new and waiting conversations among agents who are on',
   reassign: 'Reassign conversations',
   reassignFrom: 'Whose conversations?',
   reassignTo: 'Give the conversations of {{name}} to',

@@ -50,6 +50,8 @@ export const history = {
   assigned: '{{actor}} đã giao cho {{assignee}}',
   released: '{{actor}} đã trả lại cuộc trò chuyện',
   unassigned: '{{actor}} đã bỏ giao cho {{former}}',
+  backlog: 'Chia theo lượt cho {{assignee}}, từ hàng chờ',
+  late: 'Trễ hạn: chưa trả lời sau {{minutes}} phút',
   turn: 'Đã giao cho {{assignee}} theo lượt',
   away: 'Bỏ giao vì {{former}} đang vắng',
   disabled: 'Bỏ giao vì {{former}} không còn quyền truy cập',

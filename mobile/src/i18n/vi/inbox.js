@@ -9,7 +9,9 @@ export const inbox = {
   draft: 'Nháp',
   notSent: 'Chưa gửi',
   assignedTo: 'Giao cho {{name}}',
-  views: { mine: 'Của tôi', unassigned: 'Chưa giao', all: 'Tất cả' },
+  writers: { me: 'Bạn', agent: 'Đồng nghiệp', outside: 'Cửa hàng', automatic: 'Tự động' },
+  late: 'Trễ hạn',
+  views: { mine: 'Của tôi', unassigned: 'Chưa ai nhận', all: 'Tất cả' },
   statuses: {
     active: 'Đang xử lý',
     open: 'Đang mở',

@@ -12,5 +12,6 @@ export * from './push';
 export * from './savedReplies';
 export * from './settings';
 export * from './signIn';
+export * from './triage';
 export * from './webApp';
 export { errors } from './errors';

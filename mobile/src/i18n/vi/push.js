@@ -1,5 +1,6 @@
 export const push = {
   newMessage: 'Tin nhắn mới',
+  late: 'Khách đã đợi quá thời hạn trả lời. Xem mục Trễ hạn trong Hộp thư để biết còn ai khác.',
   assigned: 'Đã giao cho bạn',
   mentioned: 'Bạn được nhắc đến trong một ghi chú',
   mentionedIn: 'Ghi chú: {{text}}',

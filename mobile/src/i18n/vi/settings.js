@@ -10,7 +10,7 @@ export const teamwork = {
   youAreAway: 'Bạn đang vắng mặt.',
   imBack: 'Tôi đã quay lại',
   roundRobin: 'Chia theo lượt',
-  roundRobinMeaning: 'Chia cuộc trò chuyện mới cho nhân viên đang kết nối và không vắng mặt',
+  roundRobinMeaning: 'Chia cuộc trò chuyện mới và đang đợi cho nhân viên đang trực',
   reassign: 'Giao lại cuộc trò chuyện',
   reassignFrom: 'Cuộc trò chuyện của ai?',
   reassignTo: 'Giao các cuộc trò chuyện của {{name}} cho',

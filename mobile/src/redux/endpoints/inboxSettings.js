@@ -2,6 +2,7 @@ import { api } from '../api';
 
 export const {
   useInboxCountsQuery,
+  useAvailabilityQuery,
   useInboxSettingsQuery,
   useSaveInboxSettingsMutation,
   useSetAwayMutation,
@@ -11,6 +12,13 @@ export const {
     inboxCounts: build.query({
       query: (params) => ({ url: '/conversations/counts', params }),
       providesTags: ['conversation'],
+    }),
+    availability: build.query({
+      query: () => '/agents/availability',
+      transformResponse: ({ items }) => items,
+      providesTags: ['agent', 'conversation'],
+      // Who was on a while ago is worse than no answer.
+      keepUnusedDataFor: 0,
     }),
     inboxSettings: build.query({
       query: () => '/inbox-settings',

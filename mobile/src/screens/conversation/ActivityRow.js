@@ -35,6 +35,7 @@ export default function ActivityRow({ line: { content, sentBy, createdAt } }) {
     actor: nameOf(useAgent(sentBy)),
     assignee: nameOf(useAgent(content.assigneeId)),
     former: nameOf(useAgent(content.fromId)),
+    minutes: content.minutes,
     until: content.until && dateAndTime(content.until),
   });
 

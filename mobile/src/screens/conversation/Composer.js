@@ -18,9 +18,13 @@ import { colors, radius, space, tones } from '../../theme/tokens';
 import AttachSheet from '../message/compose/AttachSheet';
 import ReplyExtras, { useQuoteChosen } from '../message/compose/ReplyExtras';
 import WindowNotice from '../message/compose/WindowNotice';
+import { useShortcuts } from '../shortcuts/useShortcuts';
+import CloseButton from './CloseButton';
 import ComposerTabs from './ComposerTabs';
+import SpamNotice from './SpamNotice';
 import Suggestions from './Suggestions';
 import { useAskOwner } from './useAskOwner';
+import { useClosing } from './useClosing';
 import { useDraft } from './useDraft';
 import { useSuggestions } from './useSuggestions';
 
@@ -32,6 +36,7 @@ function Composer({ conversation }) {
   const draft = useDraft(conversation.id);
   const suggestions = useSuggestions(draft, conversation.customer);
   const { ask, question } = useAskOwner(conversation);
+  const { expectClose } = useClosing();
   const [attachStep, setAttachStep] = useState(null);
   const { kind, text } = draft;
   const isNote = kind === 'note';
@@ -42,10 +47,13 @@ function Composer({ conversation }) {
     input.current?.focus();
   }
 
-  useQuoteChosen(conversation.id, () => {
-    draft.setKind('message');
+  function startWriting(next) {
+    draft.setKind(next);
     input.current?.focus();
-  });
+  }
+
+  useQuoteChosen(conversation.id, () => startWriting('message'));
+  useShortcuts({ reply: () => startWriting('message'), note: () => startWriting('note') });
 
   /** Everything for the customer goes this way. `onQueuing` gets the promise of its being queued. */
   function reply(body, file, onQueuing) {
@@ -53,9 +61,15 @@ function Composer({ conversation }) {
     ask(() => onQueuing(dispatch(sendReply(conversation.id, { ...body, seenSeq }, file))));
   }
 
-  function send() {
+  function send({ close } = {}) {
     // With saved replies on offer, the box holds a shortcut, which must not reach the customer.
     if (problem || (!isNote && suggestions.onKey('Enter'))) return;
+    if (close) {
+      return reply({ text, close }, undefined, () => {
+        draft.setText('');
+        expectClose();
+      });
+    }
     if (!isNote) return reply({ text }, undefined, () => fill(''));
     dispatch(sendMessage(conversation.id, { kind, text, mentions: mentionedIn(text, agents) }));
     fill('');
@@ -72,8 +86,15 @@ function Composer({ conversation }) {
       {suggestions.items.length > 0 ? (
         <Suggestions items={suggestions.items} at={suggestions.at} onPick={fill} />
       ) : null}
+      {conversation.spam && !isNote ? <SpamNotice conversationId={conversation.id} /> : null}
       <WindowNotice conversation={conversation} onTemplates={() => setAttachStep('template')} />
-      <ComposerTabs conversationId={conversation.id} kind={kind} onChange={draft.setKind} />
+      <ComposerTabs conversationId={conversation.id} kind={kind} onChange={draft.setKind}>
+        <CloseButton
+          conversation={conversation}
+          hasReply={!isNote && !problem}
+          onSendAndClose={() => send({ close: true })}
+        />
+      </ComposerTabs>
       {isNote ? null : <ReplyExtras conversation={conversation} text={text} />}
       <InlineError error={problem?.code !== 'text_required' && problem} style={styles.problem} />
       <View style={[styles.field, isNote && styles.noteField]}>
@@ -101,7 +122,7 @@ function Composer({ conversation }) {
           kind={problem ? 'plain' : 'main'}
           label={t(isNote ? 'composer.addNote' : 'composer.send')}
           disabled={Boolean(problem)}
-          onPress={send}
+          onPress={() => send()}
           style={isNote && !problem && styles.noteButton}
         />
       </View>

@@ -1,6 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -15,8 +14,8 @@ const KINDS = [
   { kind: 'note', icon: Lock, color: tones.note.text },
 ];
 
-/** Reply or Note, and beside them whoever else is in the chat. */
-function ComposerTabs({ conversationId, kind: chosen, onChange }) {
+/** Reply or Note, and beside them whoever else is in the chat. Children sit at the end. */
+export default function ComposerTabs({ conversationId, kind: chosen, onChange, children }) {
   const { t } = useTranslation();
   const company = useViewers(conversationId);
 
@@ -42,11 +41,10 @@ function ComposerTabs({ conversationId, kind: chosen, onChange }) {
       <View aria-live="polite" style={styles.company}>
         {company ? <ViewersLine company={company} /> : null}
       </View>
+      {children}
     </View>
   );
 }
-
-export default memo(ComposerTabs);
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.sm },

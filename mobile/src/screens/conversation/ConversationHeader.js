@@ -19,6 +19,7 @@ import { selectIsOffline } from '../../redux/connection';
 import { useUpdateConversationMutation } from '../../redux/endpoints/conversations';
 import { selectMe } from '../../redux/session';
 import { colors, space } from '../../theme/tokens';
+import { useShortcuts } from '../shortcuts/useShortcuts';
 import ConversationControls from './ConversationControls';
 import AssignSheet from './sheets/AssignSheet';
 import ChoicesSheet from './sheets/ChoicesSheet';
@@ -71,6 +72,7 @@ export default function ConversationHeader({ conversation, back, onLeave }) {
   const isOffline = useSelector(selectIsOffline);
   const [sheet, open] = useState(null);
   const close = () => open(null);
+  useShortcuts({ assign: !isOffline && (() => open('assign')) });
 
   return (
     <View style={styles.header}>

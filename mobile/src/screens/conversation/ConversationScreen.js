@@ -24,6 +24,7 @@ export default function ConversationScreen({ route, navigation }) {
           back
           conversationId={conversationId}
           onLeave={navigation.goBack}
+          onMoveOn={(id) => navigation.replace('Conversation', { conversationId: id })}
         />
       )}
     </Screen>

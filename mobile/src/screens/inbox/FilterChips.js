@@ -8,17 +8,19 @@ import { ChipBar, ChipChoice } from '../../components/Chips';
 import MenuChip from '../../components/MenuChip';
 import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
-import { useInboxCountsQuery } from '../../redux/endpoints/inboxSettings';
 import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
 import { space } from '../../theme/tokens';
+import NeedsChips from './NeedsChips';
+import { useInboxCounts } from './useInboxCounts';
 
-/** Mine, Unassigned and All with their counts, then each other filter that is on, to take off. */
-export default function FilterChips({ filters, isCounted }) {
+/** Mine, Unassigned and All with their counts, each other filter that is on, and what needs the team. */
+export default function FilterChips({ filters, isCounted, children }) {
   const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
-  const { view, status, channel, labelId, assigneeId, sort } = filters;
-  const { currentData: counts } = useInboxCountsQuery({ status, channel, labelId });
-  const countOf = (value) => (isCounted ? counts?.[value].toLocaleString(i18n.language) : null);
+  const { view, needs, channel, labelId, assigneeId, sort } = filters;
+  const known = useInboxCounts(filters);
+  const counts = isCounted ? known : undefined;
+  const countOf = (value) => counts?.[value].toLocaleString(i18n.language);
   const options = views.map((value) => ({
     value,
     label: [t(`inbox.views.${value}`), countOf(value)].filter(Boolean).join(' '),
@@ -32,14 +34,19 @@ export default function FilterChips({ filters, isCounted }) {
 
   return (
     <>
-      <ChipBar>
-        <ChipChoice
-          label={t('filters.view')}
-          options={options}
-          value={view}
-          onChange={(next) => dispatch(filtersChanged({ view: next }))}
-        />
-      </ChipBar>
+      <View style={styles.views}>
+        <View style={styles.grow}>
+          <ChipBar>
+            <ChipChoice
+              label={t('filters.view')}
+              options={options}
+              value={view}
+              onChange={(next) => dispatch(filtersChanged({ view: next }))}
+            />
+          </ChipBar>
+        </View>
+        {children}
+      </View>
       <View style={styles.applied}>
         {applied.map(([name, label]) => (
           <MenuChip
@@ -52,11 +59,14 @@ export default function FilterChips({ filters, isCounted }) {
           />
         ))}
       </View>
+      <NeedsChips chosen={needs} counts={counts?.needs} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  views: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
+  grow: { flex: 1 },
   applied: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -15,12 +15,13 @@ import { filtersChanged } from '../../redux/inboxFilters';
 import { selectMe } from '../../redux/session';
 import { space } from '../../theme/tokens';
 
-export function StatusFilterSheet({ filters, onClose }) {
+export function StatusFilterSheet({ filters, onChosen, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
 
   function choose(status) {
     dispatch(filtersChanged({ status }));
+    onChosen();
     onClose();
   }
 

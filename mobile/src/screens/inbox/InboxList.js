@@ -1,6 +1,6 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback } from 'react';
+import { useCallback, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Button from '../../components/Button';
@@ -10,6 +10,8 @@ import { api } from '../../redux/api';
 import { useInboxCountsQuery } from '../../redux/endpoints/inboxSettings';
 import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
 import InboxRow from './InboxRow';
+import RowSwipe from './RowSwipe';
+import { useRowKeys } from './useRowKeys';
 import { useInbox } from './useInbox';
 
 // A row that moves counts as a new one, or the list would follow it to its new place.
@@ -19,10 +21,19 @@ function NoRows({ filters: { sort, ...filters }, search }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const hasAnyChat = useInboxCountsQuery({}).data?.all > 0;
-  const isFiltered = Object.entries(filters).some(([name, value]) => value !== FIRST_FILTERS[name]);
+  const applied = Object.keys(filters).filter((name) => filters[name] !== FIRST_FILTERS[name]);
+  const isFiltered = applied.length > 0;
+  const clear = () => dispatch(filtersChanged({ ...FIRST_FILTERS, sort }));
 
+  // An empty Mine or Waiting is good news, and no failed search.
+  if (!search && isFiltered && applied.every((name) => name === 'view' || name === 'needs')) {
+    return (
+      <EmptyState icon={Inbox} title={t(`needs.empty.${filters.needs ?? filters.view}`)}>
+        <Button kind="link" label={t('filters.clear')} onPress={clear} />
+      </EmptyState>
+    );
+  }
   if (isFiltered || search) {
-    const clear = () => dispatch(filtersChanged({ ...FIRST_FILTERS, sort }));
     return (
       <EmptyState icon={SearchX} title={t('common.noResults')}>
         {isFiltered ? <Button kind="link" label={t('filters.clear')} onPress={clear} /> : null}
@@ -33,12 +44,26 @@ function NoRows({ filters: { sort, ...filters }, search }) {
   return <EmptyState icon={Inbox} title={t(key)} hint={t(`${key}Hint`)} />;
 }
 
-export default function InboxList({ filters, search, chosenId, onOpen }) {
+export default function InboxList({ ref, filters, search, chosenId, triage, onOpen }) {
   const dispatch = useDispatch();
   const { rows, query, isOffline } = useInbox(filters, search);
+  const { selected, toggle, act } = triage;
+  const list = useRef(null);
+  useImperativeHandle(ref, () => ({ rows }), [rows]);
+  useRowKeys({ rows, list, chosenId, onOpen });
   const renderRow = useCallback(
-    ({ item }) => <InboxRow conversation={item} isChosen={item.id === chosenId} onOpen={onOpen} />,
-    [chosenId, onOpen],
+    ({ item }) => (
+      <RowSwipe conversation={item} isOff={isOffline || selected !== null} onAct={act}>
+        <InboxRow
+          conversation={item}
+          isChosen={item.id === chosenId}
+          isSelected={selected && item.id in selected}
+          onOpen={onOpen}
+          onToggle={toggle}
+        />
+      </RowSwipe>
+    ),
+    [chosenId, isOffline, selected, act, toggle, onOpen],
   );
   const empty = <NoRows filters={filters} search={search} />;
 
@@ -46,6 +71,7 @@ export default function InboxList({ filters, search, chosenId, onOpen }) {
     <PagedList
       // Another filter, or a search, starts at the top.
       key={JSON.stringify([filters, search !== ''])}
+      ref={list}
       query={query}
       data={rows}
       keyOf={keyOf}

@@ -51,5 +51,5 @@ export default function InboxNotices({ onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: space.lg, marginBottom: space.sm },
+  notice: { marginHorizontal: space.lg, marginTop: space.sm },
 });

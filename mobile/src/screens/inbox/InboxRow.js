@@ -1,13 +1,15 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
 import { shelfOf } from '../../../../rules/conversations.js';
-import AgentAvatar from '../../components/AgentAvatar';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import CountBadge from '../../components/CountBadge';
+import Icon from '../../components/Icon';
 import Pill from '../../components/Pill';
 import StatusPill from '../../components/StatusPill';
 import Tappable from '../../components/Tappable';
@@ -24,7 +26,9 @@ import { useViewers } from '../conversation/useViewers';
 import { selectDraftText } from '../conversation/useDraft';
 import { useClosingSoon } from '../message/compose/replyWindow';
 import { previewOf } from '../message/kinds';
+import RowAssignee from './RowAssignee';
 import RowLabels from './RowLabels';
+import { useLastWriter } from './useLastWriter';
 import Wait, { useWait } from './Wait';
 
 /** What was written in a chat and has not reached the customer, with the word for it. */
@@ -40,7 +44,8 @@ function selectUnsent(state, id) {
   return text ? { word: 'inbox.draft', text } : null;
 }
 
-function InboxRow({ conversation, isChosen, onOpen }) {
+/** `isSelected` is null unless chats are being selected. */
+function InboxRow({ conversation, isChosen, isSelected = null, onOpen, onToggle }) {
   const { t } = useTranslation();
   const { id, customer, channel, unreadCount, lastMessageAt } = conversation;
   const assignee = useAgent(conversation.assigneeId);
@@ -50,32 +55,56 @@ function InboxRow({ conversation, isChosen, onOpen }) {
   const wait = useWait(conversation.waitingSince);
   const closing = useClosingSoon(conversation);
   const unsent = useSelector((state) => selectUnsent(state, id), shallowEqual);
-  const preview = unsent ? unsent.text : previewOf(t, conversation);
-  const shelf = shelfOf(conversation);
   const isUnread = unreadCount > 0;
+  // What the customer has just said matters more than words that were left in the box.
+  const isOwnText = Boolean(unsent?.text) && !(isUnread && unsent.word === 'inbox.draft');
+  const preview = isOwnText ? unsent.text : previewOf(t, conversation);
+  const lastWriter = useLastWriter(conversation);
+  const writer = !isOwnText && lastWriter && `${lastWriter}:`;
+  const isSelecting = isSelected !== null;
+  const shelf = shelfOf(conversation);
   const spoken = [
     customer.name,
     channelLimits[channel].label,
     account,
     isUnread && t('inbox.unread', { count: unreadCount }),
     unsent && t(unsent.word),
-    preview,
+    [writer, preview].filter(Boolean).join(' '),
     t(`inbox.statuses.${shelf}`),
     assignee ? t('inbox.assignedTo', { name: assignee.displayName }) : t('inbox.views.unassigned'),
     wait,
+    conversation.late && t('inbox.late'),
     closing,
     company?.text,
     ...labels.map(({ name }) => name),
   ];
+  const unsentMark = unsent ? (
+    <AppText variant="label" color="warning">
+      {t(unsent.word)}
+    </AppText>
+  ) : null;
 
   return (
     <Tappable
       aria-label={spoken.filter(Boolean).join(', ')}
-      aria-current={isChosen}
-      onPress={() => onOpen(id)}
-      style={[styles.row, isChosen && styles.chosen]}
+      {...(isSelecting
+        ? { role: 'checkbox', 'aria-checked': isSelected }
+        : { 'aria-current': isChosen })}
+      onPress={() => (isSelecting ? onToggle(conversation) : onOpen(id))}
+      onLongPress={() => onToggle(conversation)}
+      style={[styles.row, (isSelected ?? isChosen) && styles.chosen]}
     >
-      <Avatar name={customer.name} channel={channel} />
+      {isSelecting ? (
+        <View style={styles.tick}>
+          <Icon
+            of={isSelected ? CircleCheck : Circle}
+            size={28}
+            color={isSelected ? 'accent' : 'muted'}
+          />
+        </View>
+      ) : (
+        <Avatar name={customer.name} channel={channel} />
+      )}
       <View style={styles.texts}>
         <View style={styles.line}>
           <AppText
@@ -97,9 +126,10 @@ function InboxRow({ conversation, isChosen, onOpen }) {
           </AppText>
         </View>
         <View style={styles.line}>
-          {unsent ? (
-            <AppText variant="label" color="warning">
-              {t(unsent.word)}
+          {isOwnText ? unsentMark : null}
+          {writer ? (
+            <AppText variant="small" color="soft" numberOfLines={1} style={styles.account}>
+              {writer}
             </AppText>
           ) : null}
           <AppText
@@ -110,17 +140,19 @@ function InboxRow({ conversation, isChosen, onOpen }) {
           >
             {preview}
           </AppText>
+          {isOwnText ? null : unsentMark}
           {isUnread ? <CountBadge count={unreadCount} /> : null}
         </View>
         <View style={[styles.line, styles.details]}>
           <View style={[styles.line, styles.grow]}>
             {company ? <ViewersLine company={company} /> : null}
+            {conversation.late && !closing ? <Pill label={t('inbox.late')} tone="rose" /> : null}
             {closing ? <Pill label={closing} tone="rose" /> : null}
             {wait && !company && !closing ? <Wait text={wait} /> : null}
             <RowLabels labels={labels} />
           </View>
           <StatusPill status={shelf} />
-          {assignee ? <AgentAvatar agent={assignee} size={20} /> : null}
+          {assignee ? <RowAssignee agent={assignee} /> : null}
         </View>
       </View>
     </Tappable>
@@ -142,6 +174,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   chosen: { borderLeftColor: colors.accent, backgroundColor: colors.wash },
+  tick: { width: 52, alignItems: 'center' },
   texts: { flex: 1, paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   details: { minHeight: 20, marginTop: 3 },

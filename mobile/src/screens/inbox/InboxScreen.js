@@ -3,19 +3,26 @@ import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
-import { useIsWide } from '../../hooks/useIsWide';
+import { useIsDesk, useIsWide } from '../../hooks/useIsWide';
+import { selectConversation } from '../../redux/conversations';
 import { colors } from '../../theme/tokens';
 import ConversationPane from '../conversation/ConversationPane';
+import SidePane from '../panes/SidePane';
+import { usePane } from '../panes/usePane';
 import InboxPane from './InboxPane';
 
-/** The list, and on a wide screen the Conversation that the address names beside it. */
+/** The list, and on a wide screen the Conversation that the address names beside it. A desk adds the customer. */
 export default function InboxScreen({ route, navigation }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const isFocused = useIsFocused();
   const chosenId = route.params?.conversationId;
+  const customerId = useSelector((state) => selectConversation(state, chosenId)?.customerId);
+  const isDesk = useIsDesk();
+  const pane = usePane(chosenId);
   const choose = useCallback(
     (conversationId) => navigation.navigate(isWide ? 'Inbox' : 'Conversation', { conversationId }),
     [navigation, isWide],
@@ -37,11 +44,24 @@ export default function InboxScreen({ route, navigation }) {
         {isWide ? (
           <View style={[styles.fill, !chosenId && styles.prompt]}>
             {chosenId ? (
-              <ConversationPane key={chosenId} conversationId={chosenId} onLeave={() => choose()} />
+              <ConversationPane
+                key={chosenId}
+                conversationId={chosenId}
+                sidePane={isDesk ? pane : null}
+                onLeave={() => choose()}
+                onMoveOn={choose}
+              />
             ) : (
               <EmptyState icon={MessagesSquare} title={t('inbox.choose')} />
             )}
           </View>
+        ) : null}
+        {isDesk ? (
+          <SidePane
+            pane={pane}
+            root={customerId && { name: 'Customer', params: { customerId } }}
+            isHidden={!customerId}
+          />
         ) : null}
       </View>
     </Screen>
@@ -51,6 +71,6 @@ export default function InboxScreen({ route, navigation }) {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  list: { width: 380, borderRightWidth: 1, borderRightColor: colors.border },
+  list: { width: 370, borderRightWidth: 1, borderRightColor: colors.border },
   prompt: { justifyContent: 'center' },
 });

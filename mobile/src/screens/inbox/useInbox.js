@@ -1,22 +1,16 @@
 import { useEffect, useMemo } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { inboxRows } from '../../../../rules/inboxRows.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { selectIsOffline } from '../../redux/connection';
 import { selectConversationsById } from '../../redux/conversations';
 import { useInboxInfiniteQuery } from '../../redux/endpoints/conversations';
+import { selectNoticedIds } from '../../redux/endpoints/forYou';
 import { useLabelsQuery } from '../../redux/endpoints/labels';
 import { filtersChanged } from '../../redux/inboxFilters';
 import { selectMe } from '../../redux/session';
 
 const SCREENFUL = 15;
-
-/** Closed chats are hidden at first, but never from a search. */
-export const withSearch = (filters, q) => ({
-  ...filters,
-  q,
-  status: q && filters.status === 'active' ? undefined : filters.status,
-});
 
 function useDropDeletedLabel(labelId) {
   const dispatch = useDispatch();
@@ -31,16 +25,21 @@ export function useInbox(filters, search) {
   const me = useSelector(selectMe);
   const byId = useSelector(selectConversationsById);
   const isOffline = useSelector(selectIsOffline);
+  const mentionedIn = useSelector(
+    (state) => (filters.needs === 'mention' ? selectNoticedIds(state, ['mention']) : undefined),
+    shallowEqual,
+  );
   const settled = useDebouncedValue(search);
-  const query = useInboxInfiniteQuery(withSearch(filters, settled));
+  const query = useInboxInfiniteQuery({ ...filters, q: settled });
   const { hasNextPage, isFetching, error, fetchNextPage } = query;
   const isCut = hasNextPage && !isOffline && settled === search;
   const lastRow = isCut ? query.currentData?.pages.at(-1).lastRow : undefined;
   useDropDeletedLabel(filters.labelId);
 
   const rows = useMemo(
-    () => (me ? inboxRows(Object.values(byId), withSearch(filters, search), me, lastRow) : []),
-    [byId, filters, search, me, lastRow],
+    () =>
+      me ? inboxRows(Object.values(byId), { ...filters, q: search, mentionedIn }, me, lastRow) : [],
+    [byId, filters, search, mentionedIn, me, lastRow],
   );
 
   // Rows that leave the filter can leave too few to scroll for more.

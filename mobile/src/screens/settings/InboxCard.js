@@ -1,7 +1,9 @@
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Clock from 'lucide-react-native/icons/clock';
 import Moon from 'lucide-react-native/icons/moon';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Tag from 'lucide-react-native/icons/tag';
+import Users from 'lucide-react-native/icons/users';
 import Zap from 'lucide-react-native/icons/zap';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -18,7 +20,9 @@ import {
   useSetAwayMutation,
 } from '../../redux/endpoints/inboxSettings';
 import { selectMe } from '../../redux/session';
+import ShortcutsRow from '../shortcuts/ShortcutsRow';
 import ReassignSheet from './ReassignSheet';
+import TurnsSheet from './TurnsSheet';
 
 function LeadRows({ isOffline }) {
   const { t } = useTranslation();
@@ -27,6 +31,7 @@ function LeadRows({ isOffline }) {
   const { data: settings } = useInboxSettingsQuery();
   const [saveSettings] = useSaveInboxSettingsMutation();
   const [isReassigning, setIsReassigning] = useState(false);
+  const [isChoosingTurns, setIsChoosingTurns] = useState(false);
 
   return (
     <>
@@ -37,6 +42,23 @@ function LeadRows({ isOffline }) {
         value={settings?.roundRobin ?? false}
         disabled={isOffline || !settings}
         onChange={(roundRobin) => toastOnError(saveSettings({ roundRobin }))}
+      />
+      {settings?.roundRobin ? (
+        <Row
+          opens
+          icon={Users}
+          label={t('hours.turns')}
+          disabled={isOffline}
+          onPress={() => setIsChoosingTurns(true)}
+        />
+      ) : null}
+      {isChoosingTurns ? <TurnsSheet onClose={() => setIsChoosingTurns(false)} /> : null}
+      <Row
+        opens
+        icon={Clock}
+        label={t('hours.title')}
+        detail={t('hours.meaning')}
+        onPress={() => navigation.navigate('OpeningHours')}
       />
       <Row
         opens
@@ -82,6 +104,7 @@ export default function InboxCard() {
         onChange={(away) => toastOnError(setAway(away))}
       />
       {mayManageInbox(me) ? <LeadRows isOffline={isOffline} /> : null}
+      <ShortcutsRow />
     </Card>
   );
 }

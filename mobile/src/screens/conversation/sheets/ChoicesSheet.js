@@ -5,6 +5,7 @@ import Sheet from '../../../components/Sheet';
 import { useToastOnError } from '../../../hooks/useToastOnError';
 import { useUpdateConversationMutation } from '../../../redux/endpoints/conversations';
 import { currentSeenSeq } from '../../../redux/seen';
+import { useClosing } from '../useClosing';
 import LabelChoices from './LabelChoices';
 import MoreChoices from './MoreChoices';
 import SnoozeChoices from './SnoozeChoices';
@@ -23,6 +24,7 @@ export default function ChoicesSheet({ step, ...props }) {
   const dispatch = useDispatch();
   const toastOnError = useToastOnError();
   const [update] = useUpdateConversationMutation();
+  const { close } = useClosing();
   const { conversation, onClose } = props;
   const { title, Choices } = STEPS[step];
   // The sheet covers the newest messages, so what arrives behind it has not been seen.
@@ -30,7 +32,8 @@ export default function ChoicesSheet({ step, ...props }) {
 
   // A refusal is told over the chat, where its cause shows.
   function change(changes) {
-    toastOnError(update({ id: conversation.id, seenSeq, ...changes }));
+    if (changes.status === 'closed' && conversation.status !== 'closed') close(seenSeq);
+    else toastOnError(update({ id: conversation.id, seenSeq, ...changes }));
     onClose();
   }
 

@@ -20,7 +20,8 @@ const timesFrom = (now) => ({
   hour: addHours(now, 1),
   later: addHours(now, 3),
   tomorrow: morningOf(addDays(now, 1)),
-  nextWeek: morningOf(nextMonday(now)),
+  // On a Sunday the next Monday is tomorrow, so next week is the one after.
+  nextWeek: morningOf(nextMonday(addDays(now, 1))),
 });
 
 export default function SnoozeChoices({ onChange }) {

@@ -1,0 +1,91 @@
+import { expect, test } from './support.js';
+import { button, openChat, replyBox } from './teamwork.js';
+
+const LAPTOP = { viewport: { width: 1280, height: 800 } };
+const details = (page) => page.getByRole('complementary', { name: 'Details' });
+const chatWith = (page, name) => page.getByRole('link', { name: `Customer page of ${name}` });
+const said = (page, text) => page.getByText(text, { exact: true }).last();
+
+test('a laptop edits the customer beside the chat, and asks before dropping what was typed', async ({
+  shop,
+  phoneOf,
+}) => {
+  await shop.chat('telegram', { name: 'Niran' });
+  await shop.chat('telegram', { name: 'Lina' }, 'Two boxes please');
+  const page = await phoneOf('mai', LAPTOP);
+  const pane = details(page);
+  const name = pane.getByRole('textbox', { name: 'Name', exact: true });
+  await openChat(page, 'Lina');
+
+  await button(pane, 'Edit').click();
+  await name.fill('Lina Tran');
+  await button(pane, 'Save').click();
+  await expect(chatWith(page, 'Lina Tran')).toBeVisible();
+  await button(page, 'New order').click();
+  await expect(pane.getByRole('heading', { name: 'New order' })).toBeVisible();
+  await expect(replyBox(page)).toBeVisible();
+  await button(pane, 'Back').click();
+
+  await button(pane, 'Edit').click();
+  await name.fill('Lina T');
+  await page.getByRole('button', { name: /^Niran,/ }).click();
+  await button(page, 'Keep editing').click();
+  await button(pane, 'Save').click();
+  await expect(page.getByRole('button', { name: /^Lina T,/ })).toBeVisible();
+  await expect(pane.getByRole('heading', { name: 'Niran' })).toBeVisible();
+});
+
+test('on a phone the order form leaves the chat readable', async ({ shop, phoneOf }) => {
+  await shop.chat('telegram', { name: 'Lina' }, '12 Hang Bac, Hanoi');
+  const page = await phoneOf('mai');
+  await openChat(page, 'Lina');
+  await button(page, 'New order').click();
+  const note = details(page).getByLabel('Delivery note');
+  await note.fill('Leave at gate');
+  await expect(said(page, '12 Hang Bac, Hanoi').filter({ visible: true })).toBeInViewport();
+
+  await button(page, 'Show the whole conversation').click();
+  await expect(replyBox(page)).toBeVisible();
+  await button(page, 'Show the details again').click();
+  await expect(note).toHaveValue('Leave at gate');
+});
+
+test('the keyboard works the Inbox', async ({ shop, phoneOf }) => {
+  const niran = await shop.chat('telegram', { name: 'Niran' });
+  const lina = await shop.chat('telegram', { name: 'Lina' });
+  const page = await phoneOf('mai', LAPTOP);
+  const { keyboard } = page;
+  await expect(page.getByRole('button', { name: /^Lina,/ })).toBeVisible();
+
+  for (const [key, name] of [
+    ['j', 'Lina'],
+    ['j', 'Niran'],
+    ['k', 'Lina'],
+  ]) {
+    await keyboard.press(key);
+    await expect(chatWith(page, name)).toBeVisible();
+  }
+  for (const [key, name] of [
+    ['Shift+?', 'Keyboard shortcuts'],
+    ['a', 'Assign'],
+  ]) {
+    await keyboard.press(key);
+    await expect(page.getByRole('dialog', { name })).toBeVisible();
+    await keyboard.press('Escape');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+  await keyboard.press('/');
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await keyboard.press('Escape');
+  await keyboard.press('n');
+  await expect(page.getByRole('textbox', { name: 'Note for the team' })).toBeFocused();
+  await keyboard.press('Escape');
+
+  await keyboard.press('r');
+  await keyboard.type('take a jar');
+  await keyboard.press('Control+Enter');
+  await expect(chatWith(page, 'Niran')).toBeVisible();
+  await expect.poll(lina.replies).toEqual(['take a jar']);
+  await keyboard.press('e');
+  await expect.poll(async () => (await shop.mai.conversation(niran.id)).status).toBe('closed');
+});

@@ -1,0 +1,6 @@
+import { createContext, use } from 'react';
+
+export const PaneContext = createContext(null);
+
+/** Null on a whole screen. In a pane or sheet beside other content, `{canGoBack}`. */
+export const usePaneAround = () => use(PaneContext);

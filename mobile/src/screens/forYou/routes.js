@@ -1,0 +1,3 @@
+export const forYouRoutes = [
+  { name: 'ForYou', path: 'for-you', load: () => require('./ForYouScreen') },
+];

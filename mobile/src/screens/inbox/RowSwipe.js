@@ -1,0 +1,28 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { useTranslation } from 'react-i18next';
+import SwipeRow from '../../components/SwipeRow';
+
+/** Left closes a chat and right snoozes it. Selecting it offers both without a gesture. */
+export default function RowSwipe({ conversation, isOff, onAct, children }) {
+  const { t } = useTranslation();
+  const swipe = (action, icon, tone) =>
+    isOff || conversation.status === 'closed'
+      ? null
+      : {
+          icon,
+          tone,
+          label: t(`selection.actions.${action}`),
+          onSwipe: () => onAct(action, [conversation]),
+        };
+
+  return (
+    <SwipeRow
+      id={conversation.id}
+      left={swipe('close', CheckCheck, 'green')}
+      right={swipe('snooze', AlarmClock, 'orange')}
+    >
+      {children}
+    </SwipeRow>
+  );
+}

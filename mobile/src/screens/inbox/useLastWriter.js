@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useAgent } from '../../hooks/useAgent';
+import { selectMe } from '../../redux/session';
+import { selectShortName } from './RowAssignee';
+
+/** Who wrote a row's newest message, in a word; null for the customer, whose name heads the row. */
+export function useLastWriter({ lastSenderType, lastSentBy }) {
+  const { t } = useTranslation();
+  const agent = useAgent(lastSentBy);
+  const name = useSelector((state) =>
+    lastSentBy === selectMe(state)?.id ? t('inbox.writers.me') : selectShortName(state, agent),
+  );
+  if (!lastSenderType || lastSenderType === 'customer') return null;
+  return name ?? t(`inbox.writers.${lastSenderType}`);
+}

@@ -1,0 +1,3 @@
+export const openingHoursRoutes = [
+  { name: 'OpeningHours', path: 'opening-hours', load: () => require('./OpeningHoursScreen') },
+];

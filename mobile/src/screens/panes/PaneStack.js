@@ -1,0 +1,103 @@
+import {
+  BaseNavigationContainer,
+  NavigationIndependentTree,
+  useFocusEffect,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import LeaveGuard from '../../components/LeaveGuard';
+import { createPaneNavigator } from './PaneNavigator';
+import { paneScreens } from './paneScreens';
+
+const Stack = createPaneNavigator();
+const EMPTY = { name: 'Empty' };
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+
+const idOf = ({ params }) => JSON.stringify(params);
+const isSame = (a, b) => a?.name === b.name && idOf(a) === idOf(b);
+
+function routesFor(root, opened) {
+  const isAbove = opened && !isSame(root, opened);
+  return isAbove ? [root, { name: opened.name, params: opened.params }] : [root];
+}
+
+function useAndroidBack(stack) {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android') return;
+      const back = BackHandler.addEventListener('hardwareBackPress', () => {
+        if (!stack.canGoBack()) return false;
+        stack.goBack();
+        return true;
+      });
+      return () => back.remove();
+    }, [stack]),
+  );
+}
+
+/**
+ * The app's own screens in a part of the page, with a history of their own and no address. It shows
+ * what `pane` has opened, over the screen `root` or else over `empty`. A form that holds something
+ * typed asks before either replaces it.
+ */
+export default function PaneStack({ pane, root = EMPTY, empty = null }) {
+  const stack = useNavigationContainerRef();
+  const [initialState] = useState(() => ({ routes: routesFor(root, pane.opened) }));
+  const [hasUnsaved, setHasUnsaved] = useState(false);
+  useAndroidBack(stack);
+
+  function show(opened) {
+    if (!stack.isReady()) return;
+    const state = stack.getRootState();
+    const routes = routesFor(root, opened).map(
+      (route) => state.routes.find((shown) => isSame(shown, route)) ?? route,
+    );
+    const isShown = routes.length === state.routes.length && routes.every(({ key }) => key);
+    if (!isShown) stack.reset({ index: routes.length - 1, routes });
+  }
+
+  const follow = useEffectEvent(() => show(pane.opened));
+  const rootId = idOf(root);
+  useEffect(() => follow(), [pane.opened, rootId]);
+
+  // A form that was kept when the root changed returns to its own customer, who must not stay.
+  function settle({ routes }) {
+    if (routes.length > 1) return;
+    pane.forget();
+    show(null);
+  }
+
+  function passOn(action) {
+    if (!action.payload?.name) return;
+    pane.outer.navigate(action.payload.name, action.payload.params, { pop: true });
+    if (action.payload.params?.conversationId) show(null);
+  }
+
+  return (
+    <SafeAreaInsetsContext value={NO_INSETS}>
+      <LeaveGuard when={hasUnsaved} />
+      <NavigationIndependentTree>
+        <BaseNavigationContainer
+          ref={stack}
+          initialState={initialState}
+          onStateChange={settle}
+          onUnhandledAction={passOn}
+        >
+          <Stack.Navigator onUnsaved={setHasUnsaved}>
+            <Stack.Screen name={EMPTY.name}>{() => empty}</Stack.Screen>
+            {paneScreens.map(({ name, load }) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={() => load().default}
+                getId={idOf}
+              />
+            ))}
+          </Stack.Navigator>
+        </BaseNavigationContainer>
+      </NavigationIndependentTree>
+    </SafeAreaInsetsContext>
+  );
+}

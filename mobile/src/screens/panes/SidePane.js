@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AboveKeyboard from '../../components/AboveKeyboard';
+import { colors } from '../../theme/tokens';
+import PaneStack from './PaneStack';
+
+/** The pane at the right of a desk. Other props are `PaneStack`'s. */
+export default function SidePane({ isHidden, ...stack }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="complementary"
+      aria-label={t('panes.details')}
+      style={isHidden ? styles.hidden : styles.pane}
+    >
+      <AboveKeyboard>
+        <PaneStack {...stack} />
+      </AboveKeyboard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+  pane: {
+    width: '28%',
+    minWidth: 350,
+    maxWidth: 460,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.border,
+  },
+});

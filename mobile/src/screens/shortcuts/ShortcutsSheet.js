@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Pill from '../../components/Pill';
+import Sheet from '../../components/Sheet';
+import { space } from '../../theme/tokens';
+import { shortcutKeys } from './keys';
+
+export default function ShortcutsSheet({ onClose }) {
+  const { t } = useTranslation();
+
+  return (
+    <Sheet title={t('shortcuts.title')} onClose={onClose}>
+      {Object.entries(shortcutKeys).map(([name, keys]) => (
+        <View key={name} style={styles.line}>
+          <AppText style={styles.name}>{t(`shortcuts.names.${name}`)}</AppText>
+          {[...new Set(Object.values(keys))].map((label) => (
+            <Pill key={label} label={label} tone="grey" />
+          ))}
+        </View>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  name: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { tinykeys } from 'tinykeys';
+import { shortcutKeys } from './keys';
+
+export const hasShortcuts = true;
+
+const isTextBox = (element) => element.matches?.('input, textarea');
+
+/** Binds `handlers`, named as in `shortcutKeys`, while their screen is in front and under no sheet. */
+export function useShortcuts(handlers) {
+  const isFocused = useIsFocused();
+  const names = Object.keys(handlers).join();
+
+  const press = useEffectEvent((name, event) => {
+    if (!handlers[name] || event.isComposing || document.querySelector('[role=dialog]')) return;
+    // The box may have a use for Escape too, such as closing its suggestions.
+    if (name === 'leaveField') return isTextBox(event.target) && handlers[name](event);
+    const isSingleKey = !(event.altKey || event.ctrlKey || event.metaKey);
+    if (isSingleKey && isTextBox(event.target)) return;
+    event.preventDefault();
+    event.stopPropagation();
+    // A key held down must not close one chat after another.
+    if (!event.repeat || name === 'next' || name === 'previous') handlers[name](event);
+  });
+
+  useEffect(() => {
+    if (!isFocused) return;
+    const bindings = names
+      .split(',')
+      .flatMap((name) =>
+        Object.keys(shortcutKeys[name]).map((keys) => [keys, (event) => press(name, event)]),
+      );
+    // React Native's text boxes keep their keys from bubbling.
+    return tinykeys(window, Object.fromEntries(bindings), { capture: true });
+  }, [isFocused, names]);
+}

@@ -12,6 +12,15 @@ function linkedHost() {
 }
 const host = linkedHost();
 
+// The stores take only a number that is higher than the last, which the minutes since 2026 are.
+function nextBuildNumber() {
+  const given = process.env.BUILD_NUMBER;
+  if (!given) return Math.floor((Date.now() - Date.UTC(2026, 0)) / 60_000);
+  if (!/^[1-9]\d{0,8}$/.test(given)) throw new Error('BUILD_NUMBER is a whole number from 1 up');
+  return Number(given);
+}
+const buildNumber = nextBuildNumber();
+
 module.exports = {
   name: 'Team Inbox',
   slug: 'team-inbox',
@@ -22,11 +31,13 @@ module.exports = {
   backgroundColor: PAGE,
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
     supportsTablet: true,
     associatedDomains: host && [`applinks:${host}`],
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -53,6 +64,11 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-localization', { supportedLocales: ['en', 'vi'] }],
     'expo-background-task',
+    // Plugins change a file in reverse order, and this one must see the scenes' changes.
+    './plugins/withBackgroundLaunch',
+    // An app built with the iOS 27 SDK stops at launch without scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/withReleaseKey',
     ['./plugins/withNotifee', { icon: './assets/status-icon.png' }],
     // Recordings are played in the open app, and never made.
     [

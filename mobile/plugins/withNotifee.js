@@ -8,7 +8,10 @@ const {
   withPlugins,
   withProjectBuildGradle,
 } = require('expo/config-plugins');
+const fixes = require('./notifeeFixes');
 
+const PACKAGE = path.dirname(require.resolve('@notifee/react-native/package.json'));
+const FIXED_SOURCES = 'notifee-sources';
 const SERVICE = 'app.notifee.core.ForegroundService';
 const PERMISSIONS = [
   'POST_NOTIFICATIONS',
@@ -35,13 +38,34 @@ const withLastingService = (config) =>
 /** `app.notifee:core` is in the npm package and on no server, and a workspace moves the package. */
 const withCoreLibrary = (config) =>
   withProjectBuildGradle(config, (mod) => {
-    const libs = path.join(
-      require.resolve('@notifee/react-native/package.json'),
-      '../android/libs',
-    );
+    const libs = path.join(PACKAGE, 'android/libs');
     const relative = path.relative(mod.modRequest.platformProjectRoot, libs).replaceAll('\\', '/');
     const repository = `\nallprojects { repositories { maven { url "$rootDir/${relative}" } } }\n`;
     if (!mod.modResults.contents.includes(repository)) mod.modResults.contents += repository;
+    return mod;
+  });
+
+async function copyFixedSources(folder) {
+  await fs.cp(path.join(PACKAGE, 'android/src/main/java'), folder, { recursive: true });
+  for (const { file, from, to } of fixes) {
+    const copy = path.join(folder, 'io/invertase/notifee', file);
+    const parts = (await fs.readFile(copy, 'utf8')).split(from);
+    if (parts.length !== 2) throw new Error(`${file} has changed: review plugins/notifeeFixes.js`);
+    await fs.writeFile(copy, parts.join(to));
+  }
+}
+
+/** Gradle compiles a fixed copy of Notifee's Java, so that installing needs no script. */
+const withFixedSources = (config) =>
+  withProjectBuildGradle(config, async (mod) => {
+    await copyFixedSources(path.join(mod.modRequest.platformProjectRoot, FIXED_SOURCES));
+    const sources = `
+def notifee = project(':notifee_react-native')
+notifee.plugins.withId('com.android.library') {
+  notifee.android.sourceSets.main.java.srcDirs = ["$rootDir/${FIXED_SOURCES}"]
+}
+`;
+    if (!mod.modResults.contents.includes(sources)) mod.modResults.contents += sources;
     return mod;
   });
 
@@ -67,5 +91,6 @@ module.exports = (config, options) =>
     ],
     withLastingService,
     withCoreLibrary,
+    withFixedSources,
     [withSmallIcon, options],
   ]);

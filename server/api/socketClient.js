@@ -37,11 +37,15 @@ export function attendSocket(
   { context, feed, features, handlers, seats, finishing },
 ) {
   const { heartbeatMs } = context.settings;
-  const client = { agent: null, send: (type, data) => write(JSON.stringify({ type, data })) };
+  const client = {
+    agent: null,
+    send: (type, data) => write(JSON.stringify({ type, data })),
+    beatEvery,
+  };
   const isOpen = () => socket.readyState === socket.OPEN;
   const spendFrame = createAllowance();
   const authTimer = setTimeout(() => shut(unauthorized()), AUTH_MS);
-  const heart = setInterval(beat, heartbeatMs);
+  let heart = setInterval(beat, heartbeatMs);
   let silentBeats = 0;
   let isReady = false;
   let turn = Promise.resolve();
@@ -69,6 +73,11 @@ export function attendSocket(
     if (client.agent.signInExpiresAt <= context.clock()) checkSignIn().catch(shut);
     socket.ping();
     if (isReady) client.send('heartbeat');
+  }
+
+  function beatEvery(ms) {
+    clearInterval(heart);
+    if (isOpen()) heart = setInterval(beat, ms);
   }
 
   const follower = {

@@ -4,6 +4,7 @@ import { clearCachedMedia } from './mediaFiles';
 import { onChanceOfNetwork } from './network';
 import { onOtherTabWrite } from './otherTabs';
 import { chooseServer, serverUrl } from './serverUrl';
+import { standby } from './standby';
 import { timings } from './timings';
 import { tokenStore } from './tokenStore';
 import { unsentFiles } from './unsentFiles';
@@ -26,5 +27,6 @@ export const device = {
   newId,
   openSocket: (url) => new WebSocket(url),
   onChanceOfNetwork,
+  standby,
   timings,
 };

@@ -9,8 +9,17 @@ const DOWNLOADS = 'attachments';
 const FOLDERS = [DOWNLOADS, 'ImagePicker', 'ImageManipulator', 'DocumentPicker'];
 const GRANT_READ_URI_PERMISSION = 1;
 
-// The customer chose the name, so it must not be able to name another folder.
-const plainName = (name) => name.replace(/[\\/:*?"<>|%#\p{Cc}]|^\.+/gu, '_').slice(-80);
+// The customer chose the name, so it must not be able to name another folder. Expo leaves some marks
+// unescaped in a file's address, where Android's URI class refuses them.
+const plainName = (name) =>
+  [
+    ...name
+      .replaceAll('[', '(')
+      .replaceAll(']', ')')
+      .replace(/[\\/:*?"<>|%#^`{}\p{Cc}]|^\.+/gu, '_'),
+  ]
+    .slice(-80)
+    .join('');
 
 async function download({ id, name, size, mimeType }, getAddress) {
   const folder = new Directory(Paths.cache, DOWNLOADS, id);

@@ -12,6 +12,8 @@ export const unsentFiles = {
 
   async asForm(key, { name, mimeType }) {
     const form = new FormData();
+    // React Native percent-encodes a file's own name.
+    if (name) form.append('name', name);
     form.append('file', { uri: fileOf(key).uri, name, type: mimeType });
     return form;
   },

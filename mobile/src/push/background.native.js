@@ -13,14 +13,13 @@ const [CATCH_UP, SERVICE] = ['catch-up', 'stay-connected'];
 const SHORTEST_MINUTES = 15;
 const isAndroid = Platform.OS === 'android';
 
-let service = null;
+let isServing = false;
 
-// The service does no work of its own: while this promise is pending, the socket and timers run.
-notifee.registerForegroundService(async () => service?.ended);
+// The service only keeps the process alive. Its task ends at once, since React Native polls its
+// timers every frame while one runs; plugins/notifeeFixes.js lets the service outlast it.
+notifee.registerForegroundService(async () => {});
 
 async function startService() {
-  const started = {};
-  started.ended = new Promise((resolve) => (started.end = resolve));
   const name = t('push.stay.title');
   await notifee.createChannel({
     id: SERVICE,
@@ -29,7 +28,6 @@ async function startService() {
     badge: false,
   });
 
-  service = started;
   const android = {
     ...androidLook,
     channelId: SERVICE,
@@ -38,17 +36,12 @@ async function startService() {
     asForegroundService: true,
     foregroundServiceTypes: [AndroidForegroundServiceType.FOREGROUND_SERVICE_TYPE_REMOTE_MESSAGING],
   };
-  await notifee
-    .displayNotification({ id: SERVICE, title: t('push.stay.running'), android })
-    .catch((error) => {
-      service = null;
-      throw error;
-    });
+  await notifee.displayNotification({ id: SERVICE, title: t('push.stay.running'), android });
+  isServing = true;
 }
 
 function stopService() {
-  service.end();
-  service = null;
+  isServing = false;
   return notifee.stopForegroundService();
 }
 
@@ -88,8 +81,8 @@ export const background = {
 
   async setStayingConnected(isOn) {
     // Android lets only an app that is in front start the service.
-    if (isOn && isAndroid && !service && AppState.currentState === 'active') await startService();
-    if (!isOn && service) await stopService();
+    if (isOn && isAndroid && !isServing && AppState.currentState === 'active') await startService();
+    if (!isOn && isServing) await stopService();
   },
 
   async obstacles() {

@@ -13,14 +13,14 @@ const [TOKEN_REFUSED, ACCOUNT_DISABLED] = [4401, 4403];
  */
 export function createConnectionManager(store, { device, http, listeners }) {
   const { dispatch, getState } = store;
-  const { timings } = device;
+  const { standby, timings } = device;
   const log = followLog(store, { http });
   let attempt = null;
   let failures = 0;
   let isStarted = false;
 
   function hangUp() {
-    clearTimeout(attempt?.timer);
+    standby.clearTimeout(attempt?.timer);
     attempt?.socket?.close();
     attempt = null;
     if (selectIsLive(getState())) dispatch(socketClosed());
@@ -28,7 +28,7 @@ export function createConnectionManager(store, { device, http, listeners }) {
 
   function dialLater(problem) {
     hangUp();
-    attempt = { timer: setTimeout(dial, backOffMs(timings, failures++)) };
+    attempt = { timer: standby.setTimeout(dial, backOffMs(timings, failures++)) };
     if (problem && (isUnreachable(problem) || problem.status >= 500)) dispatch(connectionLost());
   }
 
@@ -41,7 +41,6 @@ export function createConnectionManager(store, { device, http, listeners }) {
       return mine === attempt && dialLater(problem);
     }
     if (Date.now() - readyAt < timings.longestWaitMs) return dialLater();
-    // With no timer, since Android stops them in the background.
     failures = 0;
     return dial();
   }
@@ -92,6 +91,7 @@ export function createConnectionManager(store, { device, http, listeners }) {
     effect: followSignIn,
   });
   const stopHints = device.onChanceOfNetwork(tryNow);
+  const stopPacing = standby.onStart(() => attempt?.socket?.probe());
 
   return {
     findCursor: log.findCursor,
@@ -115,6 +115,7 @@ export function createConnectionManager(store, { device, http, listeners }) {
     stop() {
       isStarted = false;
       stopHints();
+      stopPacing();
       hangUp();
     },
   };

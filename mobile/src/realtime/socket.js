@@ -6,11 +6,12 @@ const CATCH_UP_BATCH = 500;
  */
 export function openSocket(device, auth, { onFrames, onEnd }) {
   const { connectMs, answerMs } = device.timings;
+  const { standby } = device;
   const socket = device.openSocket(`${device.serverUrl().replace(/^http/, 'ws')}/socket`);
   const asked = new Map();
   const missed = [];
   let silenceMs = connectMs;
-  let watchdog = setTimeout(end, silenceMs);
+  let watchdog = standby.setTimeout(end, silenceMs);
   let readyAt = null;
   let isClosed = false;
 
@@ -23,13 +24,13 @@ export function openSocket(device, auth, { onFrames, onEnd }) {
   }
 
   function expectFrameWithin(ms) {
-    clearTimeout(watchdog);
-    watchdog = setTimeout(end, ms);
+    standby.clearTimeout(watchdog);
+    watchdog = standby.setTimeout(end, ms);
   }
 
   function close() {
     isClosed = true;
-    clearTimeout(watchdog);
+    standby.clearTimeout(watchdog);
     for (const answer of asked.values()) answer(null);
     socket.close();
   }
@@ -46,10 +47,11 @@ export function openSocket(device, auth, { onFrames, onEnd }) {
     if (type === 'ready') {
       onFrames(missed.splice(0), true);
       readyAt = Date.now();
-      silenceMs = 2 * data.heartbeatMs + answerMs;
     }
     if (isClosed) return;
+    if (data?.heartbeatMs) silenceMs = 2 * data.heartbeatMs + answerMs;
     expectFrameWithin(silenceMs);
+    if (type === 'ready' && standby.isOn()) probe();
 
     if (type === 'heartbeat') return;
     if ((type === 'message.ack' || type === 'error') && data.clientId)
@@ -58,9 +60,9 @@ export function openSocket(device, auth, { onFrames, onEnd }) {
     else if (missed.push(frame) === CATCH_UP_BATCH) onFrames(missed.splice(0), true);
   }
 
-  /** Ends the socket unless the server soon shows that it still carries data. */
+  /** Ends the socket unless the server soon shows that it still carries data. Sets its pace too. */
   function probe() {
-    if (send('heartbeat')) expectFrameWithin(answerMs);
+    if (send('heartbeat', { slow: standby.isOn() })) expectFrameWithin(answerMs);
   }
 
   /** The frame that answers this one's `clientId`, or null if none comes in time. */

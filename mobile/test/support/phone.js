@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { render } from '@testing-library/react-native';
 import WebSocket from 'ws';
+import { standby } from '../../src/device/standby';
 import { timings } from '../../src/device/timings';
 import Providers from '../../src/navigation/Providers';
 import RootNavigator from '../../src/navigation/RootNavigator';
@@ -50,6 +51,7 @@ export function newDevice(shop) {
     },
     /** What NetInfo or a return to the front does. */
     hint: () => hints.forEach((listener) => listener()),
+    standby,
     timings,
   };
 }

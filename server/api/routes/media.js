@@ -40,6 +40,10 @@ function headersFor({ mimeType, name }) {
   };
 }
 
+/** A `name` field ahead of the file wins. A browser's form sends a quotation mark as %22. */
+const nameOf = ({ fields, filename }) =>
+  typeof fields.name?.value === 'string' ? fields.name.value : filename?.replaceAll('%22', '"');
+
 /** A player that asks past the end of a file needs HTTP's own answer, not one of our refusals. */
 function passRangeError(error, _request, reply) {
   if (error.statusCode !== 416) throw error;
@@ -68,9 +72,7 @@ export default async function mediaRoutes(app, context) {
       // A form that cannot be parsed holds no file either.
       const part = await request.file().catch(() => undefined);
       if (part?.fieldname !== 'file') throw invalid('file_required');
-      // A form sends a quotation mark in a file's name as %22.
-      const name = part.filename?.replaceAll('%22', '"');
-      const upload = { stream: part.file, name, mimeType: part.mimetype };
+      const upload = { stream: part.file, name: nameOf(part), mimeType: part.mimetype };
       const store = request.query.as === 'voice' ? uploadVoiceNote : uploadMedia;
       return reply.code(201).send(await store(context, request.agent, upload));
     },

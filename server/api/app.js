@@ -23,6 +23,8 @@ export async function buildApp(context, { beforeRoutes } = {}) {
   app.setNotFoundHandler(() => {
     throw notFound();
   });
+  if (context.settings.metricsPort !== undefined)
+    await (await import('./metrics.js')).serveMetrics(app, context);
   closePromptly(app);
   finishWork(app);
   acceptJson(app);

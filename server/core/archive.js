@@ -9,6 +9,8 @@ import { SetupError } from './errors.js';
 
 // An archive is a gzipped tar in the age format, so `age -d FILE | tar xz` opens one too.
 
+const START = 'age-encryption.org/v1\n-> scrypt ';
+
 // Keyboards compose accents differently, and a restore is often typed on another machine.
 const composed = (passphrase) => passphrase.normalize('NFC');
 
@@ -24,17 +26,29 @@ function openFile(verb, file, ...opening) {
   }
 }
 
-/** Streams `entries`, each `{name, size, body}`, to a file that appears only once it is whole. */
-export async function writeArchive(file, passphrase, entries) {
+/** Whether a file starts as an archive does, whatever its passphrase. */
+export function isArchive(file) {
+  const start = Buffer.alloc(START.length);
+  const opened = openFile('read', file, file, 'r');
+  fs.readSync(opened, start);
+  fs.closeSync(opened);
+  return start.toString() === START;
+}
+
+/**
+ * Streams what `fill(add)` adds, each `{name, size, body}`, to a draft. That becomes the file only if
+ * `approve(draft, filled)` then resolves, whose result this gives.
+ */
+export async function writeArchive(file, passphrase, { fill, approve }) {
   const pack = tar.pack();
   const gzip = createGzip({ level: 1 });
   const encrypter = new Encrypter();
   encrypter.setPassphrase(composed(passphrase));
 
-  async function fill() {
-    for await (const { name, size, body } of entries)
-      await pipeline(body, pack.entry({ name, size }));
+  async function fillPack() {
+    const filled = await fill(({ name, size, body }) => pipeline(body, pack.entry({ name, size })));
     pack.finalize();
+    return filled;
   }
 
   const draft = `${file}.${randomUUID()}.partial`;
@@ -49,8 +63,14 @@ export async function writeArchive(file, passphrase, entries) {
   process.once('SIGINT', abandon).once('SIGTERM', abandon);
   try {
     const encrypted = await encrypter.encrypt(Readable.toWeb(gzip));
-    await Promise.all([fill(), pipeline(pack, gzip), pipeline(encrypted, output)]);
+    const [filled] = await Promise.all([
+      fillPack(),
+      pipeline(pack, gzip),
+      pipeline(encrypted, output),
+    ]);
+    const approved = await approve(draft, filled);
     fs.renameSync(draft, file);
+    return approved;
   } catch (error) {
     pack.destroy(error);
     fs.rmSync(draft, { force: true });
@@ -60,7 +80,7 @@ export async function writeArchive(file, passphrase, entries) {
   }
 }
 
-/** Yields `{name, body}` for each entry. It ends without an error only if the whole file was sound. */
+/** Yields `{name, time, body}` for each entry. It ends without an error only if the whole file was sound. */
 export async function* readArchive(file, passphrase) {
   const decrypter = new Decrypter();
   decrypter.addPassphrase(composed(passphrase));
@@ -85,7 +105,8 @@ export async function* readArchive(file, passphrase) {
   }
 
   try {
-    for await (const entry of extract) yield { name: entry.header.name, body: bodyOf(entry) };
+    for await (const entry of extract)
+      yield { name: entry.header.name, time: entry.header.mtime, body: bodyOf(entry) };
   } catch {
     throw damaged();
   }

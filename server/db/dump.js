@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import { SetupError } from '../core/errors.js';
 import { appliedMigrations, migrate, tableNames } from './migrate.js';
 
@@ -9,7 +9,14 @@ const BATCH_ROWS = 500;
  * Calls `use({migrations, batches})` inside one snapshot, while others go on writing. `batches`
  * yields `{table, rows}` in an order that loads into either database.
  */
-export function dump(kysely, engine, use) {
+export async function dump(kysely, engine, use) {
+  const copy = await engine.copy?.();
+  if (!copy) return inSnapshot(kysely, engine, use);
+  const ofCopy = new Kysely({ dialect: copy.dialect });
+  return inSnapshot(ofCopy, engine, use).finally(() => ofCopy.destroy().then(copy.remove));
+}
+
+function inSnapshot(kysely, engine, use) {
   async function* batchesIn(db) {
     for (const table of await tableNames(db)) {
       for await (const rows of engine.batchesOf(db, table, BATCH_ROWS)) yield { table, rows };

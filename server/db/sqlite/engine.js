@@ -4,7 +4,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { SetupError } from '../../core/errors.js';
+import { draftsOf } from '../../core/mediaFolder.js';
 import { finishScrubbing, scrub } from './compacting.js';
+import { copyOf } from './copying.js';
 import { fixQueryPlans } from './plans.js';
 import { sqliteSearchIndex } from './searchIndex.js';
 import { preparingOnce } from './statements.js';
@@ -90,6 +92,7 @@ export async function openSqlite(file, log) {
     searchIndex: sqliteSearchIndex(database),
     afterMigrating: fixQueryPlans,
     beginSnapshot: 'begin',
+    copy: () => !database.memory && copyOf(database, draftsOf({ dataDir: dirname(file) })),
     batchesOf,
     claim() {
       if (!database.memory) lock = lockBeside(file);

@@ -3,6 +3,16 @@ const CURSOR_LEAP = 1e10;
 
 export default function restoring({ db, now }) {
   return {
+    activeAgents: () =>
+      db
+        .selectFrom('agents')
+        .innerJoin('organizations', 'organizations.id', 'agents.orgId')
+        .select(['code as orgCode', 'email', 'displayName', 'role'])
+        .where('disabledAt', 'is', null)
+        .orderBy('code')
+        .orderBy('email')
+        .execute(),
+
     async forgetTheRecentPast() {
       await db.updateTable('signIns').set({ endedAt: now }).where('endedAt', 'is', null).execute();
       await db.deleteFrom('events').execute();

@@ -10,7 +10,16 @@ export default function lookups({ db, orgId, now, vault, signal }) {
       const sealedDetails = vault.seal(details);
       await db
         .insertInto('lookups')
-        .values({ id: newId(), orgId, conversationId, accountId, kind, sealedDetails, runAt: now })
+        .values({
+          id: newId(),
+          orgId,
+          conversationId,
+          accountId,
+          kind,
+          sealedDetails,
+          queuedAt: now,
+          runAt: now,
+        })
         .execute();
       signal('lookups');
     },

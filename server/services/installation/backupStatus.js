@@ -16,3 +16,20 @@ export const recordBackupStatus = ({ store }, changes) =>
   store.installationTransaction(async ({ facts }) =>
     facts.set(FACT, JSON.stringify({ ...(await read(facts)), ...changes })),
   );
+
+/**
+ * Takes the turn at a scheduled backup that is due, and gives the time. The next is put off before
+ * this one starts, so that one which kills the process is not made again at every start.
+ */
+export async function claimBackup({ store }, { forMs, longestMs }) {
+  const isDue = ({ nextAt = 0 }, now) => nextAt <= now || nextAt > now + longestMs + forMs;
+  const seen = store.installation();
+  if (!isDue(await read(seen.facts), seen.now)) return null;
+
+  return store.installationTransaction(async ({ facts, now }) => {
+    const status = await read(facts);
+    if (!isDue(status, now)) return null;
+    await facts.set(FACT, JSON.stringify({ ...status, nextAt: now + forMs }));
+    return now;
+  });
+}

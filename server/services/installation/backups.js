@@ -1,14 +1,12 @@
 import fs from 'node:fs';
-import { dirname, join, relative, resolve, sep } from 'node:path';
-import { json } from 'node:stream/consumers';
-import { pipeline } from 'node:stream/promises';
-import { readArchive, writeArchive } from '../../core/archive.js';
-import { writeKey } from '../../core/dataFolder.js';
+import { join, relative, resolve, sep } from 'node:path';
+import { writeArchive } from '../../core/archive.js';
 import { SetupError } from '../../core/errors.js';
-import { pathOf } from '../../core/mediaFolder.js';
-import { changeSecretKey } from './keys.js';
+import { describeBackup, FORMAT, inspectBackup } from './backupContents.js';
+import { recordBackupStatus } from './backupStatus.js';
+import { requireFitTarget, requireNoLoss } from './backupTarget.js';
+import { holdsNothing } from './health.js';
 
-const FORMAT = 1;
 const MEDIA = 'media';
 
 function jsonEntry(name, value) {
@@ -36,83 +34,63 @@ async function* mediaEntries(dataDir, folder = join(dataDir, MEDIA)) {
   }
 }
 
-export async function requireData({ store, settings }) {
-  if ((await store.installation().organizations.cursors()).length > 0) return;
+export async function requireData(context) {
+  if (!(await holdsNothing(context))) return;
+  const { settings } = context;
   const place = settings.databaseUrl ? 'The database in DATABASE_URL' : settings.dataDir;
   throw new SetupError(`${place} holds no organization; is that the right place?`);
 }
 
-/** Writes the database, the media and the key to one encrypted file, while a server keeps running. */
-export async function backUp(context, file, passphrase) {
-  const { store, settings } = context;
-  await requireData(context);
-  const written = { file: resolve(file), rows: 0, files: 0, missingFiles: 0 };
-  const isMissing = ({ id, discardAt }) =>
-    (discardAt ?? Infinity) > context.clock() && !fs.existsSync(pathOf(settings, id));
-
-  // Media is read after the snapshot is taken, so it holds every file that the snapshot names.
-  async function* entries({ migrations, batches }) {
-    yield jsonEntry('manifest.json', { format: FORMAT, secretKey: settings.secretKey, migrations });
+async function addEverything({ store, settings, clock }, add) {
+  const written = { rows: 0, files: 0 };
+  await store.dump(async ({ migrations, batches }) => {
+    const madeAt = new Date(clock()).toISOString();
+    await add(
+      jsonEntry('manifest.json', {
+        format: FORMAT,
+        madeAt,
+        secretKey: settings.secretKey,
+        migrations,
+      }),
+    );
     for await (const batch of batches) {
-      yield jsonEntry(`rows/${written.rows}.json`, batch);
+      await add(jsonEntry(`rows/${written.rows}.json`, batch));
       written.rows += batch.rows.length;
-      if (batch.table === 'media') written.missingFiles += batch.rows.filter(isMissing).length;
     }
-    for await (const entry of mediaEntries(settings.dataDir)) {
-      yield entry;
-      written.files += 1;
-    }
-    // With PostgreSQL the rows are found whatever DATA_DIR says, and the backup would only look whole.
-    if (written.files === 0 && written.missingFiles > 0)
-      throw new SetupError(
-        `This data has media files, but ${settings.dataDir} has none; is DATA_DIR right?`,
-      );
+  });
+  // Media is read after the snapshot, so it holds every file that the snapshot names.
+  for await (const entry of mediaEntries(settings.dataDir)) {
+    await add(entry);
+    written.files += 1;
   }
-
-  await store.dump((contents) => writeArchive(file, passphrase, entries(contents)));
   return written;
 }
 
-async function saveMedia(dataDir, { name, body }) {
-  const path = resolve(dataDir, name);
-  if (!path.startsWith(join(dataDir, MEDIA, sep)))
-    throw new SetupError(`A backup does not hold ${name}`);
-  fs.mkdirSync(dirname(path), { recursive: true });
-  await pipeline(body, fs.createWriteStream(path, { flush: true }));
-}
-
 /**
- * Fills an empty installation from a backup. What happened after the backup is unknown, so every
- * sign-in ends, every device reloads and no pending reply is sent again unasked.
+ * Writes the database, the key and whatever media there is to one encrypted file, while a server
+ * keeps running. The file takes its name only once it has been read back whole.
  */
-export async function restore(context, file, passphrase) {
-  const { store, settings } = context;
-  const archive = readArchive(file, passphrase);
-  const manifest = await json((await archive.next()).value.body);
-  if (manifest.format !== FORMAT) {
-    throw new SetupError(
-      'This backup was made by a newer release of Team Inbox; upgrade to restore it',
-    );
-  }
-  const restored = { rows: 0, files: 0 };
+export async function backUp(context, file, passphrase, { replace } = {}) {
+  await requireData(context);
+  requireFitTarget(context.settings, file);
 
-  async function* batches() {
-    for await (const entry of archive) {
-      if (entry.name.startsWith('rows/')) {
-        const batch = await json(entry.body);
-        restored.rows += batch.rows.length;
-        yield batch;
-      } else {
-        await saveMedia(settings.dataDir, entry);
-        restored.files += 1;
-      }
-    }
-  }
-
-  await store.load({ migrations: manifest.migrations, batches: batches() }, async (tx) => {
-    await tx.restoring.forgetTheRecentPast();
-    if (settings.secretKey) await changeSecretKey(tx, manifest.secretKey, settings.secretKey);
-    else writeKey(settings.dataDir, manifest.secretKey);
+  const contents = await writeArchive(file, passphrase, {
+    fill: (add) => addEverything(context, add),
+    async approve(draft, written) {
+      const read = await inspectBackup(draft, passphrase);
+      if (read.rows !== written.rows || read.files !== written.files)
+        throw new SetupError(
+          `What was read back differs from what was written; ${file} was not made`,
+        );
+      if (!replace) await requireNoLoss(file, passphrase, read);
+      return read;
+    },
   });
-  return restored;
+
+  const lastGood = { madeAt: contents.madeAt, file: resolve(file), bytes: fs.statSync(file).size };
+  // The data of a full disk must still be saved.
+  await recordBackupStatus(context, { lastGood }).catch((err) =>
+    context.log.warn({ err }, 'the backup was made, but its time could not be recorded'),
+  );
+  return describeBackup(lastGood.file, contents);
 }

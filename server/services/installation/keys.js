@@ -8,7 +8,7 @@ import { createVault } from '../../core/vault.js';
 
 const newKey = () => randomBytes(32).toString('hex');
 
-function openDataKey(sealed, secretKey, source) {
+export function openDataKey(sealed, secretKey, source) {
   try {
     return createVault(secretKey).open(sealed);
   } catch {

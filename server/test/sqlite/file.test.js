@@ -1,7 +1,9 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { readSettings } from '../../core/settings.js';
+import { openContext } from '../../services/installation/context.js';
 import { command } from '../support/command.js';
 import { openShop } from '../support/index.js';
 
@@ -57,4 +59,21 @@ test.each([
   if (fillerBytes > 0) await shop.restart();
   expect(await neighbour.mai.messages(niran.id)).toHaveLength(21);
   expect(filesHold(shop, "Lina's secret")).toBe(false);
+});
+
+test('the log does not grow while a backup reads its snapshot', async () => {
+  const shop = await openShop();
+  const backing = await openContext(readSettings(shop.storage.env));
+  onTestFinished(backing.close);
+  const write = (n) =>
+    shop.server.context.store.installationTransaction(({ facts }) =>
+      facts.set('filler', String(n % 10).repeat(2e6)),
+    );
+
+  await backing.store.dump(async ({ batches }) => {
+    await batches.next();
+    for (let n = 0; n < 25; n += 1) await write(n);
+    expect(fs.statSync(`${fileOf(shop)}-wal`).size).toBeLessThan(25e6);
+  });
+  expect(fs.readdirSync(join(shop.storage.env.DATA_DIR, 'incoming'))).toEqual([]);
 });

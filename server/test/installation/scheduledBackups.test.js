@@ -1,0 +1,60 @@
+import fs from 'node:fs';
+import { basename, join } from 'node:path';
+import { expect, test } from 'vitest';
+import { backupStatus } from '../../services/installation/backupStatus.js';
+import { openShop, openStorage, until } from '../support/index.js';
+import { HOUR, LASTING, pdf, upload } from '../support/messages.js';
+
+/** A shop whose server backs itself up from its next start. */
+async function openBackedUpShop(more) {
+  const folder = join((await openStorage()).folder, 'backups');
+  const env = { ...LASTING.env, LOG_LEVEL: 'silent' };
+  const shop = await openShop({ env });
+  await upload(shop, pdf);
+  Object.assign(env, { BACKUP_DIR: folder, ...more });
+  return { shop, folder, status: () => backupStatus(shop.server.context) };
+}
+
+test(
+  'the server backs itself up daily, keeps the stated number, and never its last whole one',
+  { timeout: 240_000 },
+  async () => {
+    const { shop, folder } = await openBackedUpShop({
+      BACKUP_PASSPHRASE: 'kettle',
+      BACKUPS_KEPT: '1',
+    });
+    async function nextBackup(hoursLater) {
+      shop.passTime(hoursLater * HOUR);
+      const from = shop.now();
+      await shop.restart();
+      return until(async () => {
+        const { lastGood, nextAt } = JSON.parse(
+          (await shop.server.context.store.installation().facts.get('backupStatus')) ?? '{}',
+        );
+        return nextAt >= from + 24 * HOUR && basename(lastGood.file);
+      }, 120_000);
+    }
+
+    await nextBackup(0);
+    fs.writeFileSync(join(folder, 'by-hand.age'), '');
+    const second = await nextBackup(25);
+    expect(fs.readdirSync(folder)).toEqual(['by-hand.age', second]);
+
+    fs.rmSync(join(shop.storage.env.DATA_DIR, 'media'), { recursive: true });
+    const third = await nextBackup(25);
+    expect(third).toMatch(/-incomplete\.age$/);
+    expect(fs.readdirSync(folder)).toEqual(['by-hand.age', second, third]);
+  },
+);
+
+test('a backup that cannot be made is recorded with its cause, and the server serves on', async () => {
+  const { shop, status } = await openBackedUpShop();
+  await shop.restart();
+
+  await expect.poll(status).toMatchObject({
+    isScheduled: true,
+    lastGood: null,
+    lastFailure: { reason: 'BACKUP_DIR needs BACKUP_PASSPHRASE too' },
+  });
+  expect((await shop.anyone.get('/health')).status).toBe(200);
+});

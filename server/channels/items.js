@@ -146,6 +146,4 @@ export const eachOf = (parts, read) =>
 
 /** A channel's `read`: it never throws, and gives only items that can be stored. */
 export const reader = (readPayload) => (payload) =>
-  eachOf(eachOf([payload], readPayload), item.parse).filter(
-    (one) => one.customer && !one.connectionId,
-  );
+  eachOf(eachOf([payload], readPayload), item.parse);

@@ -1,4 +1,4 @@
-import { withoutAgentMessages } from '../notifications/agentMessages.js';
+import { customerItems } from './customerItems.js';
 import { amend, applyEarlyAmendments, fillPlaceholder } from '../messages/edits.js';
 import {
   findConversation,
@@ -19,7 +19,8 @@ async function storeMessage(tx, account, known, item) {
   const met = known ?? (await createFromSender(tx, account, item.customer));
   const conversation = await learnAboutSender(tx, met, item.customer, item.ownPhone);
   const fields = await incomingFields(tx, conversation, item);
-  if (item.kind === 'edit') fields.editedAt = fields.createdAt;
+  if (item.kind === 'edit')
+    Object.assign(fields, { editedAt: fields.createdAt, revision: item.revision });
   const window = windowAfter(account, conversation, fields.createdAt);
   await appendFromCustomer(tx, conversation, fields, window);
   await applyEarlyAmendments(tx, conversation, item.externalId);
@@ -50,6 +51,6 @@ async function storeItem(tx, account, item) {
 
 /** Stores a channel's items in order. One that was stored before changes nothing. */
 export async function receive(context, account, items) {
-  const fromCustomers = await withoutAgentMessages(context, account, items);
+  const fromCustomers = await customerItems(context, account, items);
   await inTurns(context, account.orgId, fromCustomers, (tx, item) => storeItem(tx, account, item));
 }

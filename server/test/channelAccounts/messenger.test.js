@@ -42,6 +42,33 @@ test("a Shop's product, a button template's echo and a second link are kept", ()
   });
 });
 
+test('a policy warning shows until the administrator checks, and a block until it is lifted', async () => {
+  const shop = await openPublicShop();
+  const lina = shop.customer('messenger');
+  function notice(action, reason) {
+    shop.passTime(1000);
+    return lina.eventOf('policyEvent', action, reason, shop.now());
+  }
+
+  const warning = notice('warning', 'Too many promotions');
+  await lina.post(warning);
+  expect(await pageSeenBy(shop.mai)).toMatchObject({
+    warning: 'Too many promotions',
+    problem: null,
+  });
+  expect((await shop.channel('check', ['messenger'])).stdout).toContain('Too many promotions');
+  await lina.post(warning);
+  expect((await pageSeenBy(shop.mai)).warning).toBeNull();
+
+  const block = notice('block', 'Spam');
+  await lina.post(block);
+  expect((await pageSeenBy(shop.mai)).problem).toBe('restricted');
+  await lina.post(notice('unblock'));
+  await lina.post(block);
+  expect((await pageSeenBy(shop.mai)).problem).toBeNull();
+  expect(await shop.mai.inbox()).toEqual([]);
+});
+
 test('a chat that another app holds fails alone, and can be taken where the Page allows it', async () => {
   const shop = await openPublicShop();
   const { mai, dara } = shop;

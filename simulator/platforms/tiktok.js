@@ -9,12 +9,15 @@ export { newAccount } from '../accounts/tiktok.js';
 export * from './tiktokEvents.js';
 
 const WINDOW_MS = 48 * 3_600_000;
+const RETRY_SECONDS = 72 * 3600;
 const LISTED_MS = 90 * 24 * 3_600_000;
 
 /** A retry bears the time of the first try. */
 export function sign({ settings }, payload) {
   const body = JSON.stringify(payload);
-  const seconds = Number(payload?.create_time) || Math.floor(Date.now() / 1000);
+  const now = Math.floor(Date.now() / 1000);
+  const age = now - payload?.create_time;
+  const seconds = age > 0 && age <= RETRY_SECONDS ? now - age : now;
   const signature = createHmac('sha256', settings.appSecret)
     .update(`${seconds}.${body}`)
     .digest('hex');

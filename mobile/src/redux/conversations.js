@@ -12,9 +12,11 @@ export const conversationsSlice = createSlice({
     conversationsReceived: (state, { payload: rows }) => rows.forEach((row) => keep(state, row)),
   },
   extraReducers: (builder) =>
-    builder.addCase(fromServer('conversation.updated'), (state, { payload }) =>
-      keep(state, payload),
-    ),
+    builder
+      .addCase(fromServer('conversation.updated'), (state, { payload }) => keep(state, payload))
+      .addCase(fromServer('conversation.deleted'), (state, { payload }) => {
+        delete state.byId[payload.id];
+      }),
   selectors: {
     selectConversationsById: (state) => state.byId,
     selectConversation: (state, id) => state.byId[id],

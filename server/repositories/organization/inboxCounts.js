@@ -47,7 +47,7 @@ export default function inboxCounts({ db, orgId }) {
       }
     };
     if (before) count(before, -1);
-    count(after, 1);
+    if (after) count(after, 1);
     return [...rows.values()].filter((row) => TOTALS.some((name) => row[name] !== 0));
   }
 
@@ -56,6 +56,11 @@ export default function inboxCounts({ db, orgId }) {
     async follow(before, after) {
       if (before && countsAlike(before, after)) return;
       for (const row of differences(before, after)) await addToPlace(db, row);
+    },
+
+    /** Follows a conversation that is being deleted. */
+    async forget(conversation) {
+      for (const row of differences(conversation, null)) await addToPlace(db, row);
     },
 
     /** How many chats each assignee has on `shelves`, and how many of those have each need. */

@@ -1,6 +1,7 @@
 import { channels } from '../../channels/index.js';
 import { replyPhoneOf } from '../../repositories/replyAddress.js';
 import { saveConversation } from '../conversations/timeline.js';
+import { joinChats } from './joinChats.js';
 import { awaitsMerge, linkPhone } from './phoneLinks.js';
 import { looksUnnamed, nameCustomer, nameFor } from './names.js';
 import { announce } from '../shared/records.js';
@@ -108,5 +109,10 @@ export async function learnAboutSender(tx, conversation, sender, ownPhone) {
 export async function followNewIds(tx, account, { customer: former, successor }) {
   const conversation = await findConversation(tx, account, former);
   if (!conversation || !former.ids.some((id) => isCurrent(conversation, id))) return;
-  await readdress(tx, conversation, successor, successor.address, former.phone);
+  const stray = await findConversation(tx, account, successor);
+  // By number alone it could be the chat of whoever had that number before.
+  const isSecond =
+    stray && stray.id !== conversation.id && isCurrent(stray, successor.address.userId);
+  const lasting = isSecond ? await joinChats(tx, stray, conversation) : conversation;
+  await readdress(tx, lasting, successor, successor.address, former.phone);
 }

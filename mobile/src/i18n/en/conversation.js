@@ -44,6 +44,7 @@ export const held = {
 
 export const history = {
   colleague: 'A colleague',
+  newNumber: 'The customer changed their number; their two chats were joined',
   took: '{{actor}} took this conversation',
   tookOver: '{{actor}} took over from {{former}}',
   handedOff: '{{actor}} handed this to {{assignee}}',

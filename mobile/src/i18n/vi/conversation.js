@@ -43,6 +43,7 @@ export const held = {
 };
 
 export const history = {
+  newNumber: 'Khách đã đổi số; hai cuộc trò chuyện đã được gộp lại',
   colleague: 'Một đồng nghiệp',
   took: '{{actor}} đã nhận cuộc trò chuyện',
   tookOver: '{{actor}} đã nhận thay {{former}}',

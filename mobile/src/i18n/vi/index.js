@@ -8,6 +8,7 @@ export * from './inbox';
 export * from './labels';
 export * from './messages';
 export * from './orders';
+export * from './platforms';
 export * from './push';
 export * from './savedReplies';
 export * from './settings';

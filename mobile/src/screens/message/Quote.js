@@ -7,6 +7,8 @@ import { useBubble } from './bubbleContext';
 import { kindIcons } from './kinds';
 import { summaryOf } from '../../../../rules/messages.js';
 
+const HEADINGS = { in: 'message.replyingTo', out: 'message.replyingToTeam' };
+
 /** The message being answered, in a bubble or above the composer. */
 export default function Quote({ quote, customerName, lines = 2, style }) {
   const { t } = useTranslation();
@@ -18,16 +20,14 @@ export default function Quote({ quote, customerName, lines = 2, style }) {
       <View style={[styles.edge, { backgroundColor: colors[palette.strong] }]} />
       <View style={styles.texts}>
         <AppText variant="caption" font="semibold" color={palette.strong} numberOfLines={1}>
-          {quote.direction === 'out'
-            ? t('message.replyingToTeam')
-            : t('message.replyingTo', { name: customerName })}
+          {t(HEADINGS[quote.direction] ?? 'platform.quoteFromElsewhere', { name: customerName })}
         </AppText>
         <View style={styles.line}>
           {icon ? <Icon of={icon} size={14} color={palette.softColor} /> : null}
           <AppText
             variant="small"
             color={palette.softColor}
-            numberOfLines={lines}
+            numberOfLines={quote.direction ? lines : undefined}
             style={styles.words}
           >
             {summaryOf(t, quote) || t('message.earlier')}

@@ -17,7 +17,7 @@ test('a laptop edits the customer beside the chat, and asks before dropping what
   const name = pane.getByRole('textbox', { name: 'Name', exact: true });
   await openChat(page, 'Lina');
 
-  await button(pane, 'Edit').click();
+  await button(pane, 'Edit customer').click();
   await name.fill('Lina Tran');
   await button(pane, 'Save').click();
   await expect(chatWith(page, 'Lina Tran')).toBeVisible();
@@ -26,7 +26,7 @@ test('a laptop edits the customer beside the chat, and asks before dropping what
   await expect(replyBox(page)).toBeVisible();
   await button(pane, 'Back').click();
 
-  await button(pane, 'Edit').click();
+  await button(pane, 'Edit customer').click();
   await name.fill('Lina T');
   await page.getByRole('button', { name: /^Niran,/ }).click();
   await button(page, 'Keep editing').click();

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { weekdays } from '../inboxSettings.js';
 import { openingTimes } from '../openingHours.js';
+import { readTime } from '../openingHoursForm.js';
 
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
@@ -54,4 +55,11 @@ test('open time equals the open hours counted one by one, however spans overlap'
     expect(inSaigon({ openingHours }).openMsBetween(monday, monday + hours * HOUR)).toBe(expected);
   });
   fc.assert(property, { seed: 18, numRuns: 60 });
+});
+
+test('a typed time reads as it is meant, or not at all', () => {
+  const meant = ['20:30', '2030', '20.30', '20h30', ' 8:30 PM', '๒๐:๓๐'];
+  expect(new Set(meant.map(readTime))).toEqual(new Set(['20:30']));
+  expect(['8', '8h', '12am', '24:00'].map(readTime)).toEqual(['08:00', '08:00', '00:00', '00:00']);
+  expect(['', '25', '8:5', '8:60', '13pm', '24:01'].map(readTime)).toEqual(Array(6).fill(null));
 });

@@ -119,3 +119,23 @@ test("a night's chats turn late by opening hours, and a lead is told once", asyn
   await put(somchai, '/inbox-settings', { answerWithinMinutes: null });
   expect(await sweep(0)).toEqual([]);
 });
+
+test('a reply closes its chat only if it answers everything, and a failure opens it again', async () => {
+  const { mai, chat } = await openShop();
+  const lina = await chat('telegram');
+  const statusNow = async () => (await mai.conversation(lina.id)).status;
+  await lina.write('And cancel my order');
+  await mai.reply(lina.id, 'Yes we do', { close: true, seenSeq: 1 });
+  expect(await statusNow()).toBe('open');
+
+  const last = { close: true, clientId: 'last' };
+  await mai.settled((await mai.reply(lina.id, 'Cancelled', last)).body);
+  expect(await statusNow()).toBe('closed');
+  await patchChat(mai, lina, { status: 'open' });
+  await mai.reply(lina.id, 'Cancelled', last);
+  expect(await statusNow()).toBe('open');
+
+  await lina.block();
+  await mai.settled((await mai.reply(lina.id, 'Goodbye', { close: true })).body);
+  expect(await mai.conversation(lina.id)).toMatchObject({ status: 'open', notSentCount: 1 });
+});

@@ -57,7 +57,9 @@ export function openingTimes({ openingHours, holidays = [] }, timezone) {
   const isOpenAt = (time) => isAlwaysOpen || spansBetween(time, time + 1).length > 0;
 
   return {
+    isAlwaysOpen,
     isOpenAt,
+    spansBetween,
 
     openMsBetween: (from, to) =>
       isAlwaysOpen

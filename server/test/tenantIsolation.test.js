@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { resetPassword } from '../services/admin/agentAccounts.js';
+import { storeSomeFigures } from '../services/reports/recount.js';
 import { addAdministrator } from './support/admin.js';
 import { agentClient, openSocket } from './support/clients.js';
 import { until } from './support/index.js';
@@ -66,6 +67,7 @@ async function neighbourRows() {
   return rows;
 }
 await until(async () => (await neighbourRows()).lookups.length === 0);
+await storeSomeFigures(shop.server.context, neighbour.organization.id);
 const untouched = await neighbourRows();
 
 test('the routes that take no token are the listed ones', () => {

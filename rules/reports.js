@@ -1,0 +1,32 @@
+import { tzOffset } from '@date-fns/tz';
+import * as z from 'zod';
+import { channelKinds } from './channels.js';
+import { id, optionalParameter } from './fields.js';
+
+export const DAY_MS = 86_400_000;
+export const MAX_REPORT_DAYS = 3660;
+
+/** Days are counted from 1970-01-01, and written as 2027-01-31. */
+export const dayNumber = (date) => Date.parse(date) / DAY_MS;
+export const dayText = (day) => new Date(day * DAY_MS).toISOString().slice(0, 10);
+
+export const dayAt = (time, timezone) =>
+  Math.floor((time + tzOffset(timezone, new Date(time)) * 60_000) / DAY_MS);
+
+/** The periods that are one tap away, as dates in the organization's zone. */
+export function usualPeriods(now, timezone) {
+  const today = dayAt(now, timezone);
+  const lastDays = (count) => ({ from: dayText(today - count + 1), to: dayText(today) });
+  const { to } = lastDays(1);
+  return { today: lastDays(1), week: lastDays(7), month: { from: `${to.slice(0, 8)}01`, to } };
+}
+
+const date = z.iso.date('date_invalid').refine((text) => text >= '1980', 'date_invalid');
+
+/** Both days count. Without `to` it is today, and without `from` that one day. */
+export const reportQuery = z.object({
+  from: optionalParameter(date),
+  to: optionalParameter(date),
+  agentId: optionalParameter(id),
+  channel: optionalParameter(z.enum(channelKinds)),
+});

@@ -1,11 +1,13 @@
 import { expect, inboxRow, sendReply, shown, test } from './support.js';
 import { button, choose, openChat } from './teamwork.js';
+import { readAll } from './timeline.js';
 
 const writeBurst = (chat) =>
   Promise.all(Array.from({ length: 20 }, (_, n) => chat.write(`Item ${n}\nsize M\nblue`)));
 
 test('a chat follows a burst, as it opens and later', async ({ shop, phoneOf }) => {
   const lina = await shop.chat('whatsapp', { name: 'Lina' });
+  await readAll(shop, lina);
   const mai = await phoneOf('mai');
   await openChat(mai, 'Lina');
 
@@ -23,6 +25,7 @@ test('what arrives while a chat is scrolled up is unread, blocks a Close and hol
   const lina = await shop.chat('whatsapp', { name: 'Lina' });
   await shop.mai.reply(lina.id, 'Hello Lina');
   await writeBurst(lina);
+  await readAll(shop, lina);
   const mai = await phoneOf('mai');
   const unread = async () => (await shop.mai.get(`/conversations/${lina.id}`)).body.unreadCount;
   const toNewest = button(mai, 'Go to the newest');

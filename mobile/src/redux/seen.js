@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { selectConversation } from './conversations';
 import { selectMessages } from './messages';
 
-/** For each open chat that is scrolled up, the `seq` of its newest message when it left the end. */
+/** For each open chat that is scrolled up, the `seq` of the newest message that it has shown. */
 export const seenSlice = createSlice({
   name: 'seen',
   initialState: { leftAt: {} },
@@ -17,7 +17,7 @@ export const seenSlice = createSlice({
   selectors: { selectLeftAt: (state, conversationId) => state.leftAt[conversationId] },
 });
 
-const { endLeft, endReached } = seenSlice.actions;
+export const { endLeft, endReached } = seenSlice.actions;
 export const { selectLeftAt } = seenSlice.selectors;
 
 /** The last message of a chat that this device has shown. */
@@ -29,8 +29,10 @@ export const selectSeenSeq = (state, conversationId) =>
 export const currentSeenSeq = (conversationId) => (_dispatch, getState) =>
   selectSeenSeq(getState(), conversationId);
 
-export const noteScrolledUp = (conversationId, isScrolledUp) => (dispatch, getState) => {
-  if (isScrolledUp === (selectLeftAt(getState(), conversationId) !== undefined)) return;
-  const seq = selectSeenSeq(getState(), conversationId);
-  dispatch(isScrolledUp ? endLeft({ conversationId, seq }) : endReached(conversationId));
+/** Takes note of what a chat's list has in sight: its end, or at the lowest the message at `seq`. */
+export const noteInSight = (conversationId, isAtEnd, seq) => (dispatch, getState) => {
+  const leftAt = selectLeftAt(getState(), conversationId);
+  const seen = Math.max(selectSeenSeq(getState(), conversationId) ?? 0, seq ?? 0);
+  if (isAtEnd && leftAt !== undefined) dispatch(endReached(conversationId));
+  if (!isAtEnd && leftAt !== seen) dispatch(endLeft({ conversationId, seq: seen }));
 };

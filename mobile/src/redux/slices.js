@@ -12,6 +12,7 @@ import { seenSlice } from './seen';
 import { sendQueueSlice, withFileAddress } from './sendQueue';
 import { cacheWiped, sessionSlice, unsentCleared } from './session';
 import { toastSlice } from './toast';
+import { wantedMessageSlice } from './wantedMessage';
 
 /**
  * Every slice, with the action that it is `wipedBy` and how it outlasts a restart: `stored` whole
@@ -30,6 +31,7 @@ export const slices = [
   { slice: quotingSlice, records: 'byConversation', wipedBy: unsentCleared },
   { slice: presenceSlice },
   { slice: seenSlice },
+  { slice: wantedMessageSlice },
   { slice: languageSlice, stored: true },
   { slice: pushDeviceSlice, stored: true },
   { slice: toastSlice },

@@ -8,23 +8,25 @@ export const fullAddress =
 
 const { endpoints } = api.injectEndpoints({
   endpoints: (build) => ({
-    freshAttachments: build.query({
-      query: (messageId) => `/messages/${messageId}`,
-      transformResponse: ({ attachments }) => attachments,
-      keepUnusedDataFor: 0,
-    }),
+    freshMessage: build.query({ query: (id) => `/messages/${id}`, keepUnusedDataFor: 0 }),
+    freshUpload: build.query({ query: (id) => `/uploads/${id}`, keepUnusedDataFor: 0 }),
   }),
 });
 
-/** A newly signed address of an attachment. `field` is `url` or `thumbnailUrl`. */
+const ANEW = { subscribe: false, forceRefetch: true };
+
+export const fetchMessage = (id) => (dispatch) =>
+  dispatch(endpoints.freshMessage.initiate(id, ANEW)).unwrap();
+
+/** A newly signed `url` or `thumbnailUrl` of a message's attachment, or of an upload. */
 export const renewAddress =
   (messageId, attachment, field = 'url') =>
   async (dispatch) => {
-    if (!messageId) return attachment.url;
-    const attachments = await dispatch(
-      endpoints.freshAttachments.initiate(messageId, { subscribe: false, forceRefetch: true }),
-    ).unwrap();
-    const address = attachments.find(({ id }) => id === attachment.id)?.[field];
+    if (!attachment.id) return attachment.url;
+    const fresh = messageId
+      ? (await dispatch(fetchMessage(messageId))).attachments.find(({ id }) => id === attachment.id)
+      : await dispatch(endpoints.freshUpload.initiate(attachment.id, ANEW)).unwrap();
+    const address = fresh?.[field];
     if (!address) throw { code: 'file_not_opened' };
     return dispatch(fullAddress(address));
   };

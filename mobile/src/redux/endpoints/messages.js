@@ -1,16 +1,18 @@
 import { api } from '../api';
 import { messagesReceived } from '../messages';
 
+export const MESSAGES_A_PAGE = 40;
+
 export const { useMessagePageQuery, useLazyMessagePageQuery, useRetryMessageMutation } =
   api.injectEndpoints({
     endpoints: (build) => ({
       messagePage: build.query({
         keepUnusedDataFor: 0,
         providesTags: ['inSlice'],
-        async queryFn({ conversationId, before }, { dispatch }, _options, request) {
+        async queryFn({ conversationId, ...where }, { dispatch }, _options, request) {
           const { data, error } = await request({
             url: `/conversations/${conversationId}/messages`,
-            params: { before, limit: 40 },
+            params: { ...where, limit: MESSAGES_A_PAGE },
           });
           if (error) return { error };
           dispatch(messagesReceived(data.items));

@@ -1,82 +1,84 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
+import { useDispatch } from 'react-redux';
 import InlineError from '../../components/shared/InlineError';
-import LongList from '../../components/LongList';
-import { useIsOnScreen } from '../../hooks/useIsOnScreen';
+import { noteInSight } from '../../redux/seen';
 import { space } from '../../theme/tokens';
-import TimelineRow from './TimelineRow';
+import MediaHost from '../message/media/MediaHost';
+import { stopPlayback } from '../message/media/usePlayback';
+import MessageList from './list/MessageList';
+import TimelineRow, { MoreSign } from './TimelineRow';
+import { timelineRows, UNREAD_LINE } from './timelineRows';
 import ToNewest from './ToNewest';
-import { useFollowEnd } from './useFollowEnd';
+import { usePlace } from './usePlace';
 import { useTimeline } from './useTimeline';
 
-const FROM_THE_END = { startRenderingFromBottom: true };
-
-// A queued message keeps its row when the server's copy replaces it.
-const keyOf = ({ message }) => message.clientId ?? message.id;
-const kindOf = ({ message }) => message.kind;
-
-/** The same object for as long as nothing in it changes, so that the list redraws no other row. */
-const rowOf = weakMapMemoize((message, previous, next, isFirstUnread) => ({
-  message,
-  previous,
-  next,
-  isFirstUnread,
-}));
-
-/** The first message that was unread when the chat came on screen. It stays marked once read. */
-function useFirstUnread({ unreadCount, readSeq }, messages) {
-  const isOnScreen = useIsOnScreen();
-  const [readTo, setReadTo] = useState(unreadCount > 0 ? readSeq : Infinity);
-  if (!isOnScreen && unreadCount > 0 && readTo !== readSeq) setReadTo(readSeq);
-  return messages.find(({ direction, seq }) => direction === 'in' && seq > readTo);
+/** Sending returns to the end, and so does a reply that is refused or held. */
+function useEndOnSending(entry, toEnd) {
+  const sent = entry && `${entry.clientId} ${entry.problem?.code}`;
+  const known = useRef(sent);
+  useEffect(() => {
+    if (sent && sent !== known.current) toEnd();
+    known.current = sent;
+  }, [sent, toEnd]);
 }
 
 export default function Timeline({ conversation }) {
   const { t } = useTranslation();
-  const { messages, isLoading, error, retry, loadOlder } = useTimeline(conversation.id);
-  const { list, frame, toEnd, toMessage } = useFollowEnd(conversation.id, messages);
-  const firstUnread = useFirstUnread(conversation, messages);
+  const dispatch = useDispatch();
+  const { id, customer } = conversation;
+  const { place, readTo, toEnd } = usePlace(conversation);
+  const { messages, older, newer, ...timeline } = useTimeline(conversation, place);
+  useEndOnSending(timeline.lastQueued, toEnd);
+  useEffect(() => stopPlayback, []);
 
+  const wantedSeq = place.isWanted ? place.seq : undefined;
   const rows = useMemo(
-    () =>
-      messages.map((message, at) =>
-        rowOf(message, messages[at - 1], messages[at + 1], message === firstUnread),
-      ),
-    [messages, firstUnread],
+    () => timelineRows(messages, { readTo, wantedSeq }),
+    [messages, readTo, wantedSeq],
   );
+  const isPlace = (row) => (wantedSeq ? row.isWanted : row === UNREAD_LINE);
+  const rowKey = place.seq && rows.find(isPlace)?.key;
+  const goal = useMemo(() => ({ rowKey, isCentered: place.isWanted }), [place, rowKey]);
 
-  const customerName = conversation.customer.name;
   const renderRow = useCallback(
-    ({ item }) => <TimelineRow {...item} customerName={customerName} onJump={toMessage} />,
-    [customerName, toMessage],
+    (row) => <TimelineRow row={row} customerName={customer.name} />,
+    [customer.name],
   );
+  const onSight = ({ isAtEnd, row }) => dispatch(noteInSight(id, isAtEnd, row?.message.seq));
 
-  if (isLoading) return <ActivityIndicator aria-label={t('common.loading')} style={styles.fill} />;
   return (
-    <View {...frame} style={styles.fill}>
-      <InlineError error={error} onRetry={retry} style={styles.error} />
-      <LongList
-        {...list}
-        data={rows}
-        renderItem={renderRow}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        maintainVisibleContentPosition={FROM_THE_END}
-        onStartReached={loadOlder}
-        keyboardDismissMode="interactive"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.rows}
-      />
-      <ToNewest conversationId={conversation.id} messages={messages} onPress={toEnd} />
-    </View>
+    <MediaHost messages={messages}>
+      {timeline.isLoading ? (
+        <ActivityIndicator aria-label={t('common.loading')} style={styles.fill} />
+      ) : (
+        <View style={styles.fill}>
+          <InlineError error={timeline.error} onRetry={timeline.retry} style={styles.error} />
+          <MessageList
+            rows={rows}
+            renderRow={renderRow}
+            goal={goal}
+            older={older}
+            newer={newer}
+            header={older.exists ? <MoreSign {...older} time={messages[0].createdAt} /> : null}
+            footer={newer.exists ? <MoreSign {...newer} /> : null}
+            onSight={onSight}
+          />
+          <ToNewest
+            conversationId={id}
+            messages={timeline.stored}
+            atLeast={newer.exists ? conversation.unreadCount : 0}
+            onPress={toEnd}
+          />
+        </View>
+      )}
+    </MediaHost>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   error: { margin: space.sm },
-  rows: { paddingBottom: space.sm },
 });

@@ -1,6 +1,6 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import AppText from '../../components/AppText';
 import { dayName } from '../../i18n/dates';
 import { isHeld } from '../../redux/heldReplies';
@@ -23,26 +23,46 @@ function NewMessagesLine() {
   );
 }
 
-export default function TimelineRow({ isFirstUnread, ...row }) {
-  const { message, previous } = row;
+function DayLabel({ time }) {
   return (
-    <>
-      {previous && isSameDay(previous.createdAt, message.createdAt) ? null : (
-        <AppText variant="caption" font="semibold" color="muted" centered style={styles.day}>
-          {dayName(message.createdAt)}
-        </AppText>
-      )}
-      {isFirstUnread ? <NewMessagesLine /> : null}
+    <AppText variant="caption" font="semibold" color="muted" centered style={styles.day}>
+      {dayName(time)}
+    </AppText>
+  );
+}
+
+/** Stands where the loaded messages end and the chat does not. Its height never changes. */
+export function MoreSign({ isFetching, time }) {
+  const { t } = useTranslation();
+  const atRest = time ? <DayLabel time={time} /> : null;
+  return (
+    <View style={styles.more}>
+      {isFetching ? <ActivityIndicator size={18} aria-label={t('search.loadingMore')} /> : atRest}
+    </View>
+  );
+}
+
+export default function TimelineRow({
+  row: { type, time, isWanted, key: _key, ...row },
+  customerName,
+}) {
+  const { message } = row;
+  if (type === 'day') return <DayLabel time={time} />;
+  if (type === 'unread') return <NewMessagesLine />;
+  return (
+    <View style={isWanted && styles.wanted}>
       {message.kind === 'activity' ? <ActivityRow line={message} /> : null}
       {message.kind === 'note' ? <NoteRow note={message} /> : null}
-      {message.kind === 'message' ? <MessageRow {...row} /> : null}
+      {message.kind === 'message' ? <MessageRow {...row} customerName={customerName} /> : null}
       {isHeld(message.queued) ? <HeldReply entry={message.queued} /> : null}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   day: { paddingVertical: space.md },
+  more: { justifyContent: 'center', height: 48 },
+  wanted: { backgroundColor: colors.wash },
   unread: {
     flexDirection: 'row',
     alignItems: 'center',

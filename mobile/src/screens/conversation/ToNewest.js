@@ -8,11 +8,12 @@ import { selectLeftAt } from '../../redux/seen';
 import { colors, radius, space } from '../../theme/tokens';
 
 /** The way back down a chat that is scrolled up, with the number of messages that came meanwhile. */
-export default function ToNewest({ conversationId, messages, onPress }) {
+export default function ToNewest({ conversationId, messages, atLeast, onPress }) {
   const { t } = useTranslation();
   const leftAt = useSelector((state) => selectLeftAt(state, conversationId));
   if (leftAt === undefined) return null;
-  const count = messages.filter(({ seq, kind }) => seq > leftAt && kind !== 'activity').length;
+  const loaded = messages.filter(({ seq, kind }) => seq > leftAt && kind !== 'activity').length;
+  const count = Math.max(loaded, atLeast);
 
   return (
     <View style={styles.corner}>

@@ -1,16 +1,17 @@
 import { useEffect, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { readingClearsUnread } from '../../../../rules/conversations.js';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { selectIsOffline } from '../../redux/connection';
 import { useMarkReadMutation } from '../../redux/endpoints/conversations';
 import { selectMessages } from '../../redux/messages';
-import { selectLeftAt } from '../../redux/seen';
+import { currentSeenSeq, selectLeftAt } from '../../redux/seen';
 import { selectMe } from '../../redux/session';
 
 /** Marks as read what has been on screen, when this agent's reading counts. Returns a way to stop. */
 export function useMarkRead(conversation) {
   const [markRead] = useMarkReadMutation();
+  const dispatch = useDispatch();
   const id = conversation?.id;
   const me = useSelector(selectMe);
   const isOffline = useSelector(selectIsOffline);
@@ -30,8 +31,9 @@ export function useMarkRead(conversation) {
     readingClearsUnread(me, conversation);
 
   useEffect(() => {
-    if (isDue) markRead({ id, seq });
-  }, [isDue, id, seq, markRead]);
+    // The timeline may have left its end, for the first unread message, since this was rendered.
+    if (isDue && seq <= dispatch(currentSeenSeq(id))) markRead({ id, seq });
+  }, [isDue, id, seq, markRead, dispatch]);
 
   return () => setHasStopped(true);
 }

@@ -1,8 +1,13 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useEffect, useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useHasPainted } from '../../hooks/useHasPainted';
-import { useLazyMessagePageQuery, useMessagePageQuery } from '../../redux/endpoints/messages';
+import { selectIsOffline } from '../../redux/connection';
+import {
+  MESSAGES_A_PAGE,
+  useLazyMessagePageQuery,
+  useMessagePageQuery,
+} from '../../redux/endpoints/messages';
 import { selectMessages } from '../../redux/messages';
 import { selectQueue } from '../../redux/sendQueue';
 
@@ -20,39 +25,78 @@ const asMessage = weakMapMemoize((entry) => ({
   queued: entry,
 }));
 
-/** A conversation's messages with the queued ones last. Fetches the newest page and any gap. */
-export function useTimeline(conversationId) {
+/** The messages around the one at an index, as far each way as none is missing. */
+function stretchAround(stored, index) {
+  const follows = (at) => stored[at] && stored[at - 1]?.seq === stored[at].seq - 1;
+  let [from, to] = [index, index + 1];
+  while (follows(from)) from -= 1;
+  while (follows(to)) to += 1;
+  return stored.slice(from, to);
+}
+
+/** The pages beyond one end of what is shown. `from` is that end, or nothing if it is the chat's. */
+function useMore(conversationId, side, from, isPaused) {
+  const [loadPage, { isFetching, error, originalArgs }] = useLazyMessagePageQuery();
+
+  /** Tells whether a page is on its way. */
+  function load() {
+    if (!from || isPaused) return false;
+    if (!isFetching) loadPage({ conversationId, [side]: from });
+    return true;
+  }
+
+  const isOurs = Boolean(from) && originalArgs?.[side] === from;
+  return { exists: Boolean(from), isFetching, error: isOurs ? error : undefined, load };
+}
+
+/**
+ * One unbroken stretch of a conversation: around the message at `place`, or else its newest, with
+ * the queued ones last. What lies between two stretches is fetched only by scrolling into it.
+ */
+export function useTimeline({ id: conversationId, lastSeq }, place) {
   const stored = useSelector((state) => selectMessages(state, conversationId));
   const queued = useSelector(
     (state) => selectQueue(state).filter((entry) => entry.conversationId === conversationId),
     shallowEqual,
   );
+  const isOffline = useSelector(selectIsOffline);
+  const index = place.seq ? stored.findIndex(({ seq }) => seq === place.seq) : -1;
+  const isMissing = Boolean(place.seq) && index < 0;
+
   // What the device holds is shown first, and checked with the server afterwards.
-  const skip = !useHasPainted() && stored.length > 0;
+  const [mayWait] = useState(stored.length > 0 && !isMissing);
+  const skip = !useHasPainted() && mayWait;
   const newest = useMessagePageQuery({ conversationId }, { skip });
-  const [loadPage, older] = useLazyMessagePageQuery();
+  const isNeeded = isMissing && (place.seq <= lastSeq - MESSAGES_A_PAGE || newest.isSuccess);
+  const around = useMessagePageQuery({ conversationId, around: place.seq }, { skip: !isNeeded });
+  const isOnItsWay = isMissing && !isOffline && (isNeeded ? around : newest).isFetching;
 
-  const gapBefore = stored.findLast(
-    (message, at) => at > 0 && stored[at - 1].seq !== message.seq - 1,
-  )?.seq;
-  useEffect(() => {
-    if (gapBefore) loadPage({ conversationId, before: gapBefore });
-  }, [conversationId, gapBefore, loadPage]);
+  // A stretch that has reached the end stays the newest, though the row hears of a message first.
+  const [joined, setJoined] = useState(null);
+  const isWindow = index >= 0 && joined !== place;
+  const at = isWindow ? index : stored.length - 1;
+  const stretch = useMemo(() => stretchAround(stored, at), [stored, at]);
+  const [first, last] = [stretch[0]?.seq, stretch.at(-1)?.seq];
+  const hasNewer = isWindow && last < Math.max(lastSeq, stored.at(-1).seq);
+  if (isWindow && !hasNewer) setJoined(place);
 
-  function loadOlder() {
-    const before = gapBefore ?? stored[0]?.seq;
-    if (before > 1 && !skip && !older.isFetching && !newest.isFetching)
-      loadPage({ conversationId, before });
-  }
+  const isPaused = skip || newest.isFetching;
+  const older = useMore(conversationId, 'before', first > 1 && first, isPaused);
+  const newer = useMore(conversationId, 'after', hasNewer && last, isPaused);
+  const failed = [newest, around].find(({ error }) => error);
+  const failedMore = [older, newer].find(({ error }) => error);
 
   return {
     messages: useMemo(
-      () => [...stored, ...queued.map((entry) => asMessage(entry))],
-      [stored, queued],
+      () => (hasNewer ? stretch : [...stretch, ...queued.map((entry) => asMessage(entry))]),
+      [stretch, queued, hasNewer],
     ),
-    isLoading: newest.isLoading && stored.length === 0,
-    error: newest.error ?? older.error,
-    retry: newest.error ? newest.refetch : loadOlder,
-    loadOlder,
+    stored,
+    lastQueued: queued.at(-1),
+    isLoading: isOnItsWay || (newest.isLoading && stored.length === 0),
+    error: (failed ?? failedMore)?.error,
+    retry: failed?.refetch ?? failedMore?.load,
+    older,
+    newer,
   };
 }

@@ -1,17 +1,15 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import Tappable from '../../components/Tappable';
-import { selectMessages } from '../../redux/messages';
+import { Pressable, StyleSheet } from 'react-native';
 import { radius, space } from '../../theme/tokens';
+import { filesOf } from './albums';
+import Answered from './Answered';
 import { BubbleContext, palettes } from './bubbleContext';
 import Content, { Referral } from './Content';
-import { asQuote } from '../../../../rules/messages.js';
 import LinkedText from './LinkedText';
 import Attachment from './media/Attachment';
+import PhotoGrid from './media/PhotoGrid';
 import { PICTURE_WIDTH } from './media/Picture';
-import Quote from './Quote';
 import Remark from './Remark';
 
 const INSET = 4;
@@ -22,41 +20,32 @@ function contentOf({ content, template, askPhone }) {
   return askPhone ? { type: 'phoneRequest' } : content;
 }
 
-/** What a message answers. It leads to that message when that is loaded. */
-function Answered({ message, customerName, onLongPress, onJump }) {
-  const quoteId = message.quote?.id ?? message.quoteId;
-  const quoted = useSelector((state) =>
-    selectMessages(state, message.conversationId).find(({ id }) => id === quoteId),
-  );
-  const quote = message.quote ?? (quoted && asQuote(quoted));
-  const Frame = quoted ? Tappable : View;
-  const jump = quoted && { onPress: () => onJump(quoteId), onLongPress };
-
-  return quote ? (
-    <Frame {...jump} style={styles.quote}>
-      <Quote quote={quote} customerName={customerName} />
-    </Frame>
-  ) : null;
-}
-
 function Deleted() {
   const { t } = useTranslation();
   return <Remark icon={Ban} text={t('message.deleted')} />;
 }
 
-function Parts({ message, customerName, palette, onLongPress, onJump }) {
-  const { text, attachments, referral, quote, quoteId } = message;
+function Files({ messages, onActOn }) {
+  const files = filesOf(messages);
+  const isPhoto = ({ attachment: { type, state } }) => type === 'photo' && state !== 'failed';
+  if (files.length > 1 && files.every(isPhoto))
+    return <PhotoGrid photos={files} onActOn={onActOn} />;
+  // The list reuses rows, and a picture's state must not pass to another message.
+  return files.map(({ key, attachment }) => (
+    <Attachment key={key} fileKey={key} attachment={attachment} />
+  ));
+}
+
+function Parts({ message, album, customerName, palette, onLongPress, onActOn }) {
+  const { text, referral, quote, quoteId } = message;
   const content = contentOf(message);
 
   if (message.deletedAt) return <Deleted />;
   return (
     <>
       {referral ? <Referral referral={referral} /> : null}
-      {quote || quoteId ? <Answered {...{ message, customerName, onLongPress, onJump }} /> : null}
-      {attachments.map((attachment, at) => (
-        // The list reuses rows, and a picture's or player's state must not pass to another message.
-        <Attachment key={`${message.clientId ?? message.id}.${at}`} attachment={attachment} />
-      ))}
+      {quote || quoteId ? <Answered {...{ message, customerName, onLongPress }} /> : null}
+      <Files messages={album ?? [message]} onActOn={onActOn} />
       {content ? <Content content={content} /> : null}
       {text ? (
         <LinkedText
@@ -73,7 +62,7 @@ function Parts({ message, customerName, palette, onLongPress, onJump }) {
 }
 
 /** Everything that a message holds, on its side's colour. */
-export default function Bubble({ message, customerName, startsRun, onLongPress, onJump }) {
+export default function Bubble({ message, album, customerName, startsRun, onLongPress, onActOn }) {
   const { direction, attachments, text, quote, deletedAt } = message;
   const palette = palettes[direction];
   const [{ type, state } = {}] = deletedAt ? [] : attachments;
@@ -93,7 +82,7 @@ export default function Bubble({ message, customerName, startsRun, onLongPress, 
           type === 'photo' && styles.asWideAsPicture,
         ]}
       >
-        <Parts {...{ message, customerName, palette, onLongPress, onJump }} />
+        <Parts {...{ message, album, customerName, palette, onLongPress, onActOn }} />
       </Pressable>
     </BubbleContext>
   );
@@ -111,7 +100,6 @@ const styles = StyleSheet.create({
   in: { borderBottomLeftRadius: radius.tail },
   out: { borderBottomRightRadius: radius.tail },
   asWideAsPicture: { maxWidth: PICTURE_WIDTH + 2 * INSET },
-  quote: { margin: space.xs, marginBottom: 0 },
   text: { paddingHorizontal: space.md, paddingVertical: 5 },
 });
 

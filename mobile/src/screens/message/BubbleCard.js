@@ -34,7 +34,7 @@ export default function BubbleCard({ icon, title, detail, action, busy, onPress,
           {title}
         </AppText>
         {detail ? (
-          <AppText variant="caption" color={palette.softColor} numberOfLines={3}>
+          <AppText variant="caption" color={palette.softColor} numberOfLines={4}>
             {detail}
           </AppText>
         ) : null}

@@ -7,6 +7,7 @@ import Avatar from '../../components/Avatar';
 import Icon from '../../components/Icon';
 import Tappable from '../../components/Tappable';
 import { colors, radius, sizes, space } from '../../theme/tokens';
+import { asOneMessage } from './albums';
 import Bubble from './Bubble';
 import MessageActions, { hasActions } from './MessageActions';
 import MessageFooter from './MessageFooter';
@@ -25,16 +26,22 @@ function Reactions({ emojis }) {
   );
 }
 
-/** One message. `previous` and `next` are its neighbours, which tell where its run starts and ends. */
-export default function MessageRow({ message, previous, next, customerName, onJump }) {
+/**
+ * One message, or an `album` of photos that ends with it. `previous` and `next` are its neighbours,
+ * which tell where its run starts and ends.
+ */
+export default function MessageRow({ message, album, previous, next, customerName }) {
   const { t } = useTranslation();
   const [isPointedAt, setIsPointedAt] = useState(false);
   const [actingOn, setActingOn] = useState(null);
+  const shown = album ? asOneMessage(album) : message;
   const isOut = message.direction === 'out';
   const endsRun = !isSameRun(message, next);
   const isMarked = isOut && (endsRun || needsOwnMark(message, next));
   const hasReactions = message.reactions?.length > 0;
-  const showActions = hasActions(message) ? () => setActingOn(message) : undefined;
+  const showActions = hasActions(message)
+    ? () => setActingOn(album?.find(({ text }) => text) ?? message)
+    : undefined;
 
   function hideActions() {
     setActingOn(null);
@@ -58,11 +65,12 @@ export default function MessageRow({ message, previous, next, customerName, onJu
           </View>
         ) : null}
         <Bubble
-          message={message}
+          message={shown}
+          album={album}
           customerName={customerName}
-          startsRun={!isSameRun(previous, message)}
+          startsRun={!isSameRun(previous, shown)}
           onLongPress={showActions}
-          onJump={onJump}
+          onActOn={showActions && setActingOn}
         />
         {showActions ? (
           // Always there for a keyboard or screen reader, but drawn only when pointed at.

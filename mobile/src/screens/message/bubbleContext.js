@@ -25,3 +25,6 @@ export const BubbleContext = createContext({ palette: palettes.in });
 
 /** `{message, palette, onLongPress}`. A part that takes presses must pass the long one on. */
 export const useBubble = () => use(BubbleContext);
+
+/** Holds a function that shows the file with `{key}` in the viewer; a video needs its `address`. */
+export const OpenViewerContext = createContext();

@@ -15,7 +15,7 @@ const PARTS = {
   video: VideoCard,
 };
 
-export default function Attachment({ attachment }) {
+export default function Attachment({ attachment, fileKey }) {
   const { t } = useTranslation();
   const { type, state, name } = attachment;
   const Part = PARTS[type] ?? FileCard;
@@ -23,7 +23,7 @@ export default function Attachment({ attachment }) {
 
   if (state === 'failed')
     return <BubbleCard icon={CircleAlert} title={title} detail={t('media.notCopied')} />;
-  if (state !== 'copying') return <Part attachment={attachment} title={title} />;
+  if (state !== 'copying') return <Part attachment={attachment} fileKey={fileKey} title={title} />;
   if (Part === Picture) return <LoadingTile attachment={attachment} />;
   return <BubbleCard busy icon={kindIcons[type]} title={title} detail={t('common.loading')} />;
 }

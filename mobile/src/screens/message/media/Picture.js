@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState } from 'react';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
@@ -8,8 +8,7 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Tappable from '../../../components/Tappable';
 import { colors, radius, space } from '../../../theme/tokens';
-import { useBubble } from '../bubbleContext';
-import PhotoViewer from './PhotoViewer';
+import { OpenViewerContext, useBubble } from '../bubbleContext';
 import { usePicture } from './usePicture';
 
 export const PICTURE_WIDTH = 240;
@@ -21,10 +20,10 @@ function frameOf({ type, width, height }) {
   return [styles.photo, { height: PICTURE_WIDTH / Math.min(2, Math.max(0.75, ratio)) }];
 }
 
-export function LoadingTile({ attachment }) {
+export function LoadingTile({ attachment, frame = frameOf(attachment) }) {
   const { t } = useTranslation();
   return (
-    <View style={[frameOf(attachment), styles.tile]}>
+    <View style={[frame, styles.tile]}>
       <ActivityIndicator aria-label={t('media.loadingPhoto')} />
     </View>
   );
@@ -50,13 +49,12 @@ function BrokenPicture({ onRetry, style }) {
 }
 
 /** A sticker, or a photo's thumbnail that opens the viewer. */
-export default function Picture({ attachment }) {
+export default function Picture({ attachment, fileKey, frame = frameOf(attachment) }) {
   const { t } = useTranslation();
   const { onLongPress } = useBubble();
   const isSticker = attachment.type === 'sticker';
   const { image, hasFailed, retry } = usePicture(attachment, isSticker ? 'url' : 'thumbnailUrl');
-  const [isOpen, setIsOpen] = useState(false);
-  const frame = frameOf(attachment);
+  const openViewer = use(OpenViewerContext);
   const alt = t(`message.kinds.${attachment.type}`);
 
   if (hasFailed) return <BrokenPicture onRetry={retry} style={frame} />;
@@ -65,23 +63,14 @@ export default function Picture({ attachment }) {
       <Image {...image} accessible accessibilityLabel={alt} contentFit="contain" style={frame} />
     );
   return (
-    <>
-      <Tappable
-        aria-label={t('media.openPhoto')}
-        onPress={() => setIsOpen(true)}
-        onLongPress={onLongPress}
-        style={frame}
-      >
-        <Image {...image} accessibilityLabel={alt} style={StyleSheet.absoluteFill} />
-      </Tappable>
-      {isOpen ? (
-        <PhotoViewer
-          attachment={attachment}
-          thumbnail={image.source}
-          onClose={() => setIsOpen(false)}
-        />
-      ) : null}
-    </>
+    <Tappable
+      aria-label={t('media.openPhoto')}
+      onPress={() => openViewer({ key: fileKey })}
+      onLongPress={onLongPress}
+      style={frame}
+    >
+      <Image {...image} accessibilityLabel={alt} style={StyleSheet.absoluteFill} />
+    </Tappable>
   );
 }
 

@@ -4,24 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Tappable from '../../../components/Tappable';
+import { playsOgg } from '../../../device/audioFormats';
 import { colors, radius, space } from '../../../theme/tokens';
 import { Disc } from '../BubbleCard';
 import { useBubble } from '../bubbleContext';
 import FileCard, { Trouble } from './FileCard';
 import { usePlayback } from './usePlayback';
 
-const clockOf = (seconds) =>
+export const clockOf = (seconds) =>
   `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 
 /** A voice message or audio file. One that this device cannot play is offered as a file. */
-export default function Recording({ attachment, title }) {
+export default function Recording({ attachment, fileKey, title }) {
   const { t } = useTranslation();
   const { palette, onLongPress } = useBubble();
-  const { playing, currentTime, duration, isBusy, hasFailed, error, toggle } =
-    usePlayback(attachment);
+  const { playing, currentTime, duration, isBusy, hasFailed, error, toggle } = usePlayback(
+    attachment,
+    fileKey,
+  );
   const name = attachment.type === 'voice' ? t('message.kinds.voice') : title;
   const played = duration > 0 ? Math.min(1, currentTime / duration) : 0;
 
+  if (attachment.mimeType === 'audio/ogg' && !playsOgg())
+    return <FileCard attachment={attachment} title={name} detail={t('voice.noOgg')} />;
   if (hasFailed)
     return <FileCard attachment={attachment} title={name} detail={t('media.notPlayed')} />;
   return (

@@ -13,7 +13,7 @@ import { useBubble } from '../bubbleContext';
 import { useOpenFile } from './useAddress';
 
 /** The full screen around a photo or video. `error` is its failure to show, if any. */
-export default function Viewer({ attachment, error, onRetry, onClose, children }) {
+export default function Viewer({ attachment, error, footer, onRetry, onClose, children }) {
   const { t } = useTranslation();
   const { message } = useBubble();
   const { top, right, bottom, left } = useSafeAreaInsets();
@@ -47,6 +47,7 @@ export default function Viewer({ attachment, error, onRetry, onClose, children }
             {message.text}
           </AppText>
         ) : null}
+        {footer}
       </View>
     </Overlay>
   );

@@ -6,11 +6,13 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 const [DOUBLE_TAP_SCALE, LARGEST_SCALE] = [2.5, 6];
+const SWIPE = 60;
 
-/** Pinch or double-tap to zoom, and drag to look around. */
-export default function Zoomable({ children }) {
+/** Pinch or double-tap to zoom, and drag to look around. Unzoomed, a swipe calls `onSwipe(±1)`. */
+export default function Zoomable({ onSwipe, children }) {
   const { width, height } = useWindowDimensions();
   const scale = useSharedValue(1);
   const x = useSharedValue(0);
@@ -27,9 +29,18 @@ export default function Zoomable({ children }) {
     scale.set(clamp(scale.get() * scaleChange, 1, LARGEST_SCALE));
     moveTo(x.get() * scaleChange, y.get() * scaleChange);
   });
-  const drag = Gesture.Pan().onChange(({ changeX, changeY }) => {
-    moveTo(x.get() + changeX, y.get() + changeY);
-  });
+  const drag = Gesture.Pan()
+    .maxPointers(1)
+    .onChange(({ changeX, changeY }) => {
+      if (scale.get() > 1) moveTo(x.get() + changeX, y.get() + changeY);
+      else x.set(x.get() + changeX);
+    })
+    .onEnd(({ translationX }, isWhole) => {
+      if (scale.get() > 1) return;
+      x.set(withTiming(0));
+      if (isWhole && Math.abs(translationX) > SWIPE)
+        scheduleOnRN(onSwipe, translationX < 0 ? 1 : -1);
+    });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(20)

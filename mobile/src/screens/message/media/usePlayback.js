@@ -1,65 +1,74 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
-import { useEffect, useRef, useState } from 'react';
+import { useSyncExternalStore } from 'react';
 import { useWithAddress } from './useAddress';
 
-// The one recording that may sound, so that starting another pauses it.
+// One recording sounds at a time. It is kept here and not in its row, which a list may reuse.
+const IDLE = { currentTime: 0, duration: 0 };
+const statuses = new Map();
+const listeners = new Set();
 let sounding = null;
 
-function playAlone(player) {
-  if (sounding !== player) sounding?.pause();
-  sounding = player;
-  player.play();
+function subscribe(listener) {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
 }
 
-/** Plays a recording. A chat may hold hundreds, so the player is made at the first press. */
-export function usePlayback(attachment) {
-  const playback = useRef({ player: null, isGone: false });
-  const [status, setStatus] = useState({ currentTime: 0, duration: 0 });
+function setStatus(key, status) {
+  if (status) statuses.set(key, status);
+  else statuses.delete(key);
+  listeners.forEach((listener) => listener());
+}
 
-  function onStatus({ playing, isLoaded, currentTime, duration, didJustFinish, error }) {
-    const { player } = playback.current;
-    if (didJustFinish) return setStatus({ currentTime: 0, duration, hasEnded: true });
-    // Started only once loaded, as a browser throws when told to play what it cannot.
-    if (isLoaded && playback.current.isWaiting) {
-      playback.current.isWaiting = false;
-      playAlone(player);
-    }
-    setStatus((before) => ({
-      playing,
-      currentTime,
-      duration,
-      isLoading: !isLoaded,
-      hasEnded: before.hasEnded && !playing,
-      hasFailed: before.hasFailed || Boolean(error),
-    }));
+export function stopPlayback() {
+  const { key, player } = sounding ?? {};
+  sounding = null;
+  player?.pause();
+  player?.release();
+  if (!statuses.get(key)?.hasFailed) setStatus(key, null);
+}
+
+function follow(mine, { playing, isLoaded, currentTime, duration, didJustFinish, error }) {
+  const { key, player } = mine;
+  if (sounding !== mine) return;
+  if (didJustFinish) return setStatus(key, { currentTime: 0, duration, hasEnded: true });
+  // Started only once loaded, as a browser throws when told to play what it cannot.
+  if (isLoaded && !mine.hasStarted) {
+    mine.hasStarted = true;
+    player.play();
   }
-
-  const loading = useWithAddress(attachment, async (getAddress) => {
-    const [uri] = await Promise.all([getAddress(), setAudioModeAsync({ playsInSilentMode: true })]);
-    if (playback.current.isGone) return;
-    const player = createAudioPlayer({ uri }, { updateInterval: 200 });
-    Object.assign(playback.current, { player, isWaiting: true });
-    setStatus({ currentTime: 0, duration: 0, isLoading: true });
-    player.addListener('playbackStatusUpdate', onStatus);
+  const before = statuses.get(key);
+  setStatus(key, {
+    playing,
+    currentTime,
+    // A browser knows the length of a fresh recording only once it has played it.
+    duration: Number.isFinite(duration) ? duration : 0,
+    isLoading: !isLoaded,
+    hasEnded: before.hasEnded && !playing,
+    hasFailed: before.hasFailed || Boolean(error),
   });
+}
 
-  useEffect(() => {
-    const mine = playback.current;
-    mine.isGone = false;
-    return () => {
-      mine.isGone = true;
-      if (sounding === mine.player) sounding = null;
-      mine.player?.pause();
-      mine.player?.release();
-    };
-  }, []);
+async function start(key, getAddress) {
+  stopPlayback();
+  const mine = (sounding = { key });
+  const [uri] = await Promise.all([getAddress(), setAudioModeAsync({ playsInSilentMode: true })]);
+  if (sounding !== mine) return;
+  mine.player = createAudioPlayer({ uri }, { updateInterval: 200 });
+  setStatus(key, { ...IDLE, isLoading: true });
+  mine.player.addListener('playbackStatusUpdate', (status) => follow(mine, status));
+}
+
+/** Plays the recording known by `key`. A chat may hold hundreds, so a player is made at the press. */
+export function usePlayback(attachment, key) {
+  const status = useSyncExternalStore(subscribe, () => statuses.get(key) ?? IDLE);
+  const loading = useWithAddress(attachment, (getAddress) => start(key, getAddress));
 
   async function toggle() {
-    const { player } = playback.current;
+    const player = sounding?.key === key && sounding.player;
     if (!player) return loading.start();
     if (status.playing) return player.pause();
     if (status.hasEnded) await player.seekTo(0);
-    playAlone(player);
+    player.play();
   }
 
   return {

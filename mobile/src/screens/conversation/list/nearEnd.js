@@ -1,0 +1,2 @@
+/** A chat that is scrolled up by no more than this many points still counts as at its end. */
+export const NEAR_END = 40;

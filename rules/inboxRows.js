@@ -29,7 +29,8 @@ const NEEDS = {
 
 /**
  * What the server would list for `filters`, from the rows at hand, as far down as `lastRow`. A row
- * does not say whom it mentions, so `filters.mentionedIn` gives those chats' ids.
+ * does not say whom it mentions, so `filters.mentionedIn` gives those chats' ids. Nor does it have
+ * the former names of a merged customer, so `filters.foundIds` gives those that the server found.
  */
 export function inboxRows(rows, filters, me, lastRow) {
   const { channel, labelId, needs, q, status } = filters;
@@ -45,6 +46,6 @@ export function inboxRows(rows, filters, me, lastRow) {
     (!needs || NEEDS[needs](row, filters)) &&
     (!channel || row.channel === channel) &&
     (!labelId || row.labelIds.includes(labelId)) &&
-    terms.every((term) => textOf(row).includes(term));
+    (terms.every((term) => textOf(row).includes(term)) || filters.foundIds?.has(row.id));
   return rows.filter(isShown).sort(order);
 }

@@ -59,14 +59,18 @@ export function showPhone(phoneE164, country) {
   return number.country === country ? number.formatNational() : number.formatInternational();
 }
 
+const AMOUNT = /^[1-9]\d{0,2}([.,]\d{3})+$/;
+
 /** The numbers written in a text, each as `{phoneE164, start, end}`. */
 export function phonesIn(text, country) {
   // Most messages hold none, and the search is slow.
   const digits = asciiDigits(text);
   if (!/(?:\d\D{0,2}){8}/.test(digits)) return [];
-  return findPhoneNumbersInText(digits, country).map(({ number, startsAt, endsAt }) => ({
-    phoneE164: number.number,
-    start: startsAt,
-    end: endsAt,
-  }));
+  return findPhoneNumbersInText(digits, country)
+    .filter(({ startsAt, endsAt }) => !AMOUNT.test(digits.slice(startsAt, endsAt)))
+    .map(({ number, startsAt, endsAt }) => ({
+      phoneE164: number.number,
+      start: startsAt,
+      end: endsAt,
+    }));
 }

@@ -31,6 +31,6 @@ export function searchTerms(query) {
 }
 
 export function matchesSearch(customer, terms) {
-  const text = searchableText(customer);
+  const text = [customer, ...(customer.aliases ?? [])].map(searchableText).join(' ');
   return terms.every((term) => text.includes(term));
 }

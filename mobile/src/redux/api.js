@@ -29,6 +29,7 @@ export const liveTags = [
   'inboxSettings',
   'label',
   'order',
+  'orderSettings',
   'savedReply',
   'task',
 ];

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import * as z from 'zod';
 import { channelKinds } from '../../../rules/channels.js';
 import { contactSources, customerNotes } from '../../../rules/customers.js';
@@ -20,8 +21,8 @@ const details = z.object({ name: personName, address, notes: customerNotes });
 
 /** A cell's text, without what only keeps a spreadsheet from running it: `="090…"` or `'+84…`. */
 function textOf(cell) {
-  const text = String(cell ?? '')
-    .replaceAll('\0', '')
+  const text = stripVTControlCharacters(String(cell ?? ''))
+    .replace(/(?!\s)\p{Cc}/gu, '')
     .replace(/\r\n?/g, '\n')
     .trim()
     .replace(/^="(.*)"$/s, '$1')

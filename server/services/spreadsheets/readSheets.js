@@ -21,9 +21,10 @@ function isVietnameseWindows(bytes) {
 }
 
 function encodingOf(bytes) {
-  if (isUtf8(bytes) && !bytes.includes(0)) return 'utf-8';
-  // This decoder finds the byte order, with or without its mark.
-  if (bytes.includes(0)) return 'utf-16';
+  // Its digits and separators each have a zero byte. The decoder finds the byte order.
+  const start = bytes.subarray(0, 2000);
+  if (start.filter((byte) => byte === 0).length > start.length / 10) return 'utf-16';
+  if (isUtf8(bytes)) return 'utf-8';
   const sample = bytes.subarray(0, 200_000);
   if (isVietnameseWindows(sample)) return 'windows-1258';
   const detected = detect(sample);

@@ -30,6 +30,7 @@ test.each(
     semicolons: PLAIN,
     'decomposed accents': PLAIN.normalize('NFD'),
     'UTF-16 with tabs': iconv.encode(PLAIN.replaceAll(';', '\t'), 'utf-16le', { addBOM: true }),
+    'a stray control character': PLAIN.replace('Lan', 'L\0an'),
     'Windows-1258': asVietnameseWindows(PLAIN),
     'a title, empty rows and a sep line': `sep=;\nDanh sách khách hàng\n;;\n\n${PLAIN}\n;;\n`,
     'a split name, last part first':

@@ -37,7 +37,11 @@ export const {
           params: { ...queryArg, cursor: pageParam },
         }),
         (page) => page.items,
-        ({ items, nextCursor }) => ({ nextCursor, lastRow: items.at(-1) }),
+        ({ items, nextCursor }) => ({
+          nextCursor,
+          lastRow: items.at(-1),
+          ids: items.map(({ id }) => id),
+        }),
       ),
     }),
     conversation: build.query({

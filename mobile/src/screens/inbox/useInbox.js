@@ -36,11 +36,12 @@ export function useInbox(filters, search) {
   const lastRow = isCut ? query.currentData?.pages.at(-1).lastRow : undefined;
   useDropDeletedLabel(filters.labelId);
 
-  const rows = useMemo(
-    () =>
-      me ? inboxRows(Object.values(byId), { ...filters, q: search, mentionedIn }, me, lastRow) : [],
-    [byId, filters, search, mentionedIn, me, lastRow],
-  );
+  const found = search && settled === search ? query.currentData : undefined;
+  const rows = useMemo(() => {
+    const foundIds = new Set(found?.pages.flatMap(({ ids }) => ids));
+    const wanted = { ...filters, q: search, mentionedIn, foundIds };
+    return me ? inboxRows(Object.values(byId), wanted, me, lastRow) : [];
+  }, [byId, filters, search, found, mentionedIn, me, lastRow]);
 
   // Rows that leave the filter can leave too few to scroll for more.
   const needsMore = isCut && rows.length < SCREENFUL && !isFetching && !error;

@@ -40,13 +40,22 @@ test('an expired sign-in returns to Sign-in and keeps the draft', async ({ phone
   await expect(messageBox(page)).toHaveValue('Your address is 12 Le Loi');
 });
 
-test('the draft is wiped when someone else signs in', async ({ phoneOf, shop }) => {
+test('a colleague who signs in does not see the draft, and its writer gets it back', async ({
+  phoneOf,
+  shop,
+}) => {
   const page = await expireWithDraft({ phoneOf, shop });
   await fillSignIn(page, shop.credentials('dara'));
 
   await inboxRow(page, 'Niran').click();
   await expect(messageBox(page)).toHaveValue('');
-  await expect.poll(() => stored(page)).not.toContain('Le Loi');
+  await page.goBack();
+  await askToSignOut(page);
+  await confirmSignOut(page);
+
+  await fillSignIn(page, shop.credentials('mai'));
+  await inboxRow(page, 'Niran').click();
+  await expect(messageBox(page)).toHaveValue('Your address is 12 Le Loi');
 });
 
 test('the draft is wiped when its writer turns out to be disabled', async ({ phoneOf, shop }) => {

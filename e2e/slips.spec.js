@@ -18,7 +18,7 @@ test('a reply that is refused after its chat was closed is told of, and reopens 
 
   await lina.post(lina.eventOf('receiptEvent', lina.latest(), 'failed'));
 
-  await expect(mai.getByRole('alert')).toContainText('Your reply to Lina may not have arrived');
+  await expect(mai.getByRole('alert')).toContainText('Your reply to Lina was not sent');
   await expect(inboxRow(mai, 'Lina')).toHaveAccessibleName(/Not sent.*Open.*Waiting/);
 });
 

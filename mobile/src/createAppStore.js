@@ -1,6 +1,7 @@
 import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { FLUSH, persistReducer, persistStore } from 'redux-persist';
 import { createConnectionManager } from './realtime/connectionManager';
+import { fetchAhead } from './realtime/fetchAhead';
 import { keepQueriesLive } from './realtime/liveQueries';
 import { drainQueue } from './realtime/sender';
 import { api } from './redux/api';
@@ -8,7 +9,7 @@ import { createHttp } from './redux/http';
 import { followLanguage } from './redux/language';
 import { saveQueries } from './redux/storage/savedQueries';
 import { cacheWiped, selectMe } from './redux/session';
-import { leave } from './redux/signIn';
+import { forgetDisabledAgents, leave } from './redux/signIn';
 import { slices } from './redux/slices';
 import { createCache } from './redux/storage/cache';
 import { storeRecords, withRecord } from './redux/storage/perKeyStorage';
@@ -46,6 +47,8 @@ export function createAppStore(device, connect = createConnectionManager) {
   const link = (extra.link = connect(store, extra));
   const queries = keepQueriesLive(store, extra);
   const sender = drainQueue(store, extra);
+  const ahead = fetchAhead(store, extra);
+  forgetDisabledAgents(extra);
   saveQueries(store, extra);
   followLanguage(listeners);
 
@@ -53,7 +56,10 @@ export function createAppStore(device, connect = createConnectionManager) {
   const ready = new Promise((resolve) => {
     persistor = persistStore(store, { manualPersist: true }, resolve);
   }).then(() => {
-    if (cache.isForeignTo(selectMe(store.getState()))) store.dispatch(cacheWiped());
+    const me = selectMe(store.getState());
+    // The app may have closed just as they signed in.
+    if (me) stored.bringBack(me.id);
+    if (cache.isForeignTo(me)) store.dispatch(cacheWiped());
     cache.start();
     link.start();
   });
@@ -88,7 +94,7 @@ export function createAppStore(device, connect = createConnectionManager) {
 
     stop() {
       listeners.clearListeners();
-      for (const part of [link, sender, queries, stored, cache]) part.stop();
+      for (const part of [link, sender, ahead, queries, stored, cache]) part.stop();
       store.dispatch(api.util.resetApiState());
     },
   };

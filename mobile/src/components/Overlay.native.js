@@ -1,6 +1,7 @@
 import { createContext, use, useEffectEvent, useLayoutEffect, useState } from 'react';
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
+import { useIsScreenInFront } from '../hooks/useIsScreenInFront';
 import { colors } from '../theme/tokens';
 
 // Without these an iPhone's modal stays upright.
@@ -58,12 +59,13 @@ function Window({ onRequestClose, children, ...modal }) {
 }
 
 /**
- * A layer over the whole app, shown for as long as it is rendered. Props are `Modal`'s.
+ * A layer over the whole app, shown while it is rendered and its screen is in front. Props are `Modal`'s.
  *
  * One inside another is drawn in the outer one's window, and sees only the contexts above that. An
  * iPhone that loses a modal together with the one it presents keeps an empty one over the app.
  */
 export default function Overlay(props) {
+  if (!useIsScreenInFront(props.onRequestClose)) return null;
   return use(LayersContext) ? <Layer {...props} /> : <Window {...props} />;
 }
 

@@ -1,4 +1,5 @@
 import { Modal } from 'react-native';
+import { useIsScreenInFront } from '../hooks/useIsScreenInFront';
 
 /** `Modal` makes only the top layer a dialog, and leaves the rest modal and labelled with no role. */
 function keepRole(layer) {
@@ -11,7 +12,8 @@ function keepRole(layer) {
   new MutationObserver(follow).observe(layer, { attributeFilter: ['role'] });
 }
 
-/** A layer over the whole app, shown for as long as it is rendered. Props are `Modal`'s. */
+/** A layer over the whole app, shown while it is rendered and its screen is in front. Props are `Modal`'s. */
 export default function Overlay(props) {
+  if (!useIsScreenInFront(props.onRequestClose)) return null;
   return <Modal ref={keepRole} animationType="fade" {...props} />;
 }

@@ -10,4 +10,6 @@ export const timings = {
   refetchMs: 400,
   /** The least time between two writes of the cache. */
   cacheMs: 1000,
+  /** How long fetching chats ahead gives way to what is on screen. */
+  fetchAheadMs: 3000,
 };

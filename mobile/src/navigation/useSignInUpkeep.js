@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { onSignInNews } from '../device/signInNews';
+import { checkTwoStep } from '../redux/accountState';
 import { selectIsLive } from '../redux/connection';
-import { selectUnfinishedSignOuts } from '../redux/session';
+import { selectAreCodesOwed, selectMe, selectUnfinishedSignOuts } from '../redux/session';
 import { checkSignIn, finishSignOuts, followOtherTab } from '../redux/signIn';
+import { openScreen } from './wantedScreen';
 
 const RETRY_MS = 5000;
 
@@ -11,6 +13,8 @@ const RETRY_MS = 5000;
 export function useSignInUpkeep() {
   const dispatch = useDispatch();
   const hasUnfinished = useSelector((state) => selectUnfinishedSignOuts(state).length > 0);
+  const store = useStore();
+  const myId = useSelector((state) => selectMe(state)?.id);
   const isLive = useSelector(selectIsLive);
 
   useEffect(() => onSignInNews((news) => dispatch(followOtherTab(news))), [dispatch]);
@@ -19,6 +23,15 @@ export function useSignInUpkeep() {
   useEffect(() => {
     if (isLive) dispatch(checkSignIn());
   }, [isLive, dispatch]);
+
+  // Recovery codes that never reached the screen are the first thing to see to.
+  useEffect(() => {
+    if (!myId || !selectAreCodesOwed(store.getState())) return;
+    dispatch(checkTwoStep()).then(
+      (isOn) => isOn && openScreen('TwoStep'),
+      () => {},
+    );
+  }, [myId, store, dispatch]);
 
   useEffect(() => {
     if (!hasUnfinished) return undefined;

@@ -7,6 +7,9 @@ import { selectMe } from '../redux/session';
 import { toastShown } from '../redux/toast';
 import { unsentNotification } from './wording';
 
+const unsentKey = (failureCode) =>
+  failureCode === 'outcome_unknown' ? 'push.unsentTo' : 'message.notSentTo';
+
 /** Sends replies typed into a notification, and tells of any reply that fails out of sight. */
 export function createReplies({ store, ready, sync }, gateway) {
   const awaited = new Set();
@@ -27,17 +30,26 @@ export function createReplies({ store, ready, sync }, gateway) {
       await gateway.show(unsentNotification(clientId, conversationId, reason));
     },
 
-    async noteState({ clientId, conversationId, sentBy, state, failureCode, failureReason }) {
+    async noteState({
+      clientId,
+      conversationId,
+      sentBy,
+      state,
+      failureCode,
+      failureReason,
+      discardedAt,
+    }) {
       const me = selectMe(store.getState());
       if (sentBy !== me.id) return;
       const reason = errorMessage(t, { code: failureCode, message: failureReason });
       const notification = unsentNotification(clientId, conversationId, reason);
+      if (discardedAt) return gateway.clear(notification.id);
       if (state === 'sent' && awaited.delete(clientId)) await gateway.clear(notification.id);
       if (state !== 'failed' || selectOnScreenConversationId(store.getState()) === conversationId)
         return;
 
       const name = selectConversation(store.getState(), conversationId)?.customer.name;
-      store.dispatch(toastShown(t('push.unsentTo', { name: name ?? t('held.aCustomer') })));
+      store.dispatch(toastShown(t(unsentKey(failureCode), { name: name ?? t('held.aCustomer') })));
       if (me.pushEnabled) awaited.add(clientId);
       if (awaited.has(clientId)) await gateway.show(notification);
     },

@@ -2,6 +2,7 @@ import { connectionLost, selectIsConnected } from '../redux/connection';
 import { queuedFileUploaded, selectQueue } from '../redux/sendQueue';
 import { frameAction } from '../redux/serverFrames';
 import { selectMe } from '../redux/session';
+import { recordRead } from '../redux/storage/perKeyStorage';
 import { backOffMs, isRefusal } from './retry';
 
 // An upload gets a minute, and the time that its size takes at 5 kB a second.
@@ -100,9 +101,11 @@ export function drainQueue({ dispatch, getState }, { device, http, link, listene
   startListening({
     predicate: (_action, state, before) =>
       [selectQueue, selectIsConnected, selectMe].some((select) => select(state) !== select(before)),
-    effect(_action, { getOriginalState }) {
+    effect(action, { getOriginalState }) {
       const { byClientId } = getState().sendQueue;
-      for (const { clientId, attachments } of selectQueue(getOriginalState())) {
+      // An entry that storage no longer has was set aside, or another tab has seen to its file.
+      const before = recordRead.match(action) ? [] : selectQueue(getOriginalState());
+      for (const { clientId, attachments } of before) {
         if (attachments.length > 0 && !byClientId[clientId]) device.unsentFiles.remove(clientId);
       }
       review();

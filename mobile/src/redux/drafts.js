@@ -16,3 +16,10 @@ export const draftsSlice = createSlice({
 
 export const { draftChanged } = draftsSlice.actions;
 export const { selectDraft } = draftsSlice.selectors;
+
+/** Puts the words of a reply that did not go back into the composer, before any that are there. */
+export const returnToDraft = (conversationId, words) => (dispatch, getState) => {
+  const draft = selectDraft(getState(), conversationId);
+  if (`${draft}\n`.startsWith(`${words}\n`)) return;
+  dispatch(draftChanged({ conversationId, text: draft ? `${words}\n${draft}` : words }));
+};

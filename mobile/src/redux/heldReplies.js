@@ -1,9 +1,9 @@
 import { selectOnScreenConversationId } from './presence';
-import { selectSeenSeq } from './seen';
 import { queuedMessageResent, selectQueue } from './sendQueue';
 
 /** A queued reply that a colleague overtook, which waits for "Send anyway" or "Discard". */
-export const isHeld = (entry) => entry?.problem?.code === 'answered_meanwhile';
+export const isHeld = (entry) =>
+  ['answered_meanwhile', 'taken_meanwhile'].includes(entry?.problem?.code);
 
 export const selectHeldReplies = (state) => selectQueue(state).filter(isHeld);
 
@@ -12,13 +12,17 @@ export const selectHeldElsewhere = (state) =>
     ({ conversationId }) => conversationId !== selectOnScreenConversationId(state),
   );
 
-/** Sends a held reply. Those queued behind it are not held again for the same answer. */
+/**
+ * Sends a held reply, and those behind it, whatever colleagues had done by then. Each keeps its
+ * `seenSeq`, so that it still answers only what its writer had read.
+ */
 export const sendAnyway = (held) => (dispatch, getState) => {
-  const seenSeq = selectSeenSeq(getState(), held.conversationId);
+  const { seq } = held.problem;
+  // One that an older release held has no `seq`.
+  const changes = seq === undefined ? { seenSeq: null } : { confirmedSeq: seq };
   for (const { clientId, conversationId, problem } of selectQueue(getState())) {
-    if (conversationId === held.conversationId && !problem) {
-      dispatch(queuedMessageResent({ clientId, changes: { seenSeq } }));
-    }
+    if (conversationId === held.conversationId && !problem)
+      dispatch(queuedMessageResent({ clientId, changes }));
   }
-  dispatch(queuedMessageResent({ clientId: held.clientId, changes: { seenSeq: null } }));
+  dispatch(queuedMessageResent({ clientId: held.clientId, changes }));
 };

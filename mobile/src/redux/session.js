@@ -26,6 +26,7 @@ export const sessionSlice = createSlice({
     deviceKey: null,
     signOut: null,
     unfinishedSignOuts: [],
+    codesOwedTo: null,
   },
   reducers: {
     signInGranted(state, { payload: { deviceKey, signOut } }) {
@@ -40,6 +41,15 @@ export const sessionSlice = createSlice({
         lastAgentId: agent.id,
         notice: null,
       });
+    },
+    nextStepChanged(state, { payload: nextStep }) {
+      state.nextStep = nextStep;
+    },
+    recoveryCodesOwed(state) {
+      state.codesOwedTo = state.lastAgentId;
+    },
+    recoveryCodesSettled(state) {
+      state.codesOwedTo = null;
     },
     profileReceived(state, { payload: { organization, ...agent } }) {
       takeAgent(state, agent);
@@ -67,18 +77,30 @@ export const sessionSlice = createSlice({
     selectNextStep: (state) => state.nextStep,
     /** Of whoever is signed in, or whose sign-in has just expired. */
     selectEmail: (state) => state.email,
+    /** The server may have issued recovery codes that this agent has not saved. */
+    selectAreCodesOwed: (state) =>
+      Boolean(state.codesOwedTo) && state.codesOwedTo === state.lastAgentId,
     selectSignInNotice: (state) => state.notice,
     selectUnfinishedSignOuts: (state) => state.unfinishedSignOuts,
   },
 });
 
-export const { signInGranted, signedIn, profileReceived, signInEnded, signOutFinished } =
-  sessionSlice.actions;
+export const {
+  signInGranted,
+  signedIn,
+  profileReceived,
+  signInEnded,
+  signOutFinished,
+  nextStepChanged,
+  recoveryCodesOwed,
+  recoveryCodesSettled,
+} = sessionSlice.actions;
 export const {
   selectMe,
   selectOrganization,
   selectNextStep,
   selectEmail,
+  selectAreCodesOwed,
   selectSignInNotice,
   selectUnfinishedSignOuts,
 } = sessionSlice.selectors;

@@ -1,5 +1,6 @@
 import { deviceName } from '../device/deviceName';
 import { tellOtherTabs } from '../device/signInNews';
+import { selectAgentsQuery } from './endpoints/agents';
 import {
   cacheWiped,
   profileReceived,
@@ -14,19 +15,40 @@ import {
 } from './session';
 
 const enter = (signInState) => (dispatch, getState) => {
-  if (signInState.agent.id !== getState().session.lastAgentId) dispatch(unsentCleared());
   if (signInState.agent.id !== selectMe(getState())?.id) dispatch(cacheWiped());
   dispatch(signedIn(signInState));
 };
 
-/** Goes on from a server's answer that says how the agent now stands, in every tab. */
+/**
+ * Goes on from a server's answer that says how the agent now stands, in every tab. What the last
+ * agent here left unsent is set aside first, and this one's own is brought back.
+ */
 export const proceed =
   ({ agent, organization, nextStep }) =>
-  (dispatch, getState) => {
+  async (dispatch, getState, { stored }) => {
     const signInState = { agent, organization, nextStep };
+    const { lastAgentId } = getState().session;
+    if (agent.id !== lastAgentId) {
+      // A device too full to keep them must still not show them to somebody else.
+      if (lastAgentId) await stored.setAside(lastAgentId).catch(() => {});
+      dispatch(unsentCleared());
+    }
     dispatch(enter(signInState));
     tellOtherTabs({ signInState, signOut: getState().session.signOut });
+    await stored.bringBack(agent.id);
   };
+
+/** Deletes what was set aside for agents who turn out to have been disabled since. */
+export function forgetDisabledAgents({ listeners, stored }) {
+  listeners.startListening({
+    predicate: (_action, state, before) =>
+      selectAgentsQuery(state).data !== selectAgentsQuery(before).data,
+    effect(_action, { getState }) {
+      for (const { id, disabled } of selectAgentsQuery(getState()).data ?? [])
+        if (disabled) stored.forget(id);
+    },
+  });
+}
 
 /** The address for Sign-in's Server field, or null where the server cannot be chosen. */
 export const serverChoice =
@@ -37,7 +59,7 @@ export const serverChoice =
 /** Another `server` is adopted only once it has let the agent in, so a typing slip wipes nothing. */
 export const signIn =
   ({ server, ...form }) =>
-  async (dispatch, getState, { device, http }) => {
+  async (dispatch, getState, { device, http, stored }) => {
     const url = server ?? device.serverUrl();
     const isMoving = url !== device.serverUrl();
     const deviceKey = isMoving ? null : getState().session.deviceKey;
@@ -51,21 +73,24 @@ export const signIn =
       });
     if (isMoving) {
       device.chooseServer(url);
+      stored.forget();
       dispatch(unsentCleared());
     }
     const signOut = { server: url, key: granted.signOutKey };
     dispatch(signInGranted({ deviceKey: granted.deviceKey, signOut }));
-    dispatch(proceed(granted));
+    await dispatch(proceed(granted));
   };
 
-/** Returns to Sign-in. Only an expired sign-in keeps the drafts and the send queue. */
+/** Returns to Sign-in. Drafts and the send queue go when their author signs out or is disabled. */
 const leaveHere =
   (code) =>
-  async (dispatch, _getState, { device, http }) => {
+  async (dispatch, getState, { device, http }) => {
+    // "Back to Sign-in", from a step before the app opens, gives no warning.
+    const clearsUnsent = code ? code !== 'sign_in_required' : selectMe(getState()) !== null;
     const forgetting = http.forgetTokens();
     dispatch(signInEnded(code));
     dispatch(cacheWiped());
-    if (code !== 'sign_in_required') dispatch(unsentCleared());
+    if (clearsUnsent) dispatch(unsentCleared());
     await Promise.allSettled([forgetting, device.clearCachedMedia()]);
   };
 

@@ -14,7 +14,7 @@ const WORDING = {
   subscription: ['reconnect', 'subscription'],
   conflict: ['reconnect', 'subscription'],
   restricted: ['restricted', 'credentials'],
-  unreachable: ['unreachable', 'subscription'],
+  unreachable: ['unreachable', 'unreachable'],
   consent: ['consent', 'consent'],
   removed: ['removed', 'removed'],
 };

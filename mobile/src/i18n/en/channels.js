@@ -9,7 +9,22 @@ export const channelHealth = {
   details: {
     credentials: 'Replies from {{name}} cannot be sent. Tell your administrator.',
     subscription: 'Messages to {{name}} may not arrive. Tell your administrator.',
+    unreachable:
+      'Messages to and from {{name}} are held up. Replies that wait are sent when it is back.',
     consent: 'The owner of {{name}} still has to allow access.',
     removed: 'You can read this chat, but {{name}} can no longer reply.',
   },
+};
+
+export const outage = {
+  failed_one: '{{count}} reply from {{name}} failed in an outage.',
+  failed_other: '{{count}} replies from {{name}} failed in an outage.',
+  retryAll: 'Retry all',
+  question_one: 'Send {{count}} reply again?',
+  question_other: 'Send {{count}} replies again?',
+  mayDouble_one: '{{count}} may have been delivered already, and would then arrive twice.',
+  mayDouble_other: '{{count}} may have been delivered already, and would then arrive twice.',
+  confirm: 'Send again',
+  retried_one: '{{count}} reply is on its way',
+  retried_other: '{{count}} replies are on their way',
 };

@@ -35,6 +35,7 @@ export const account = {
   repeatPassword: 'Repeat it',
   passwordHint: '10 characters or more. A few unrelated words work well.',
   signsOthersOut: 'Your other devices will be signed out.',
+  changedEarlier: 'Your earlier try had worked, so the password is the one you typed then.',
   passwordChanged: 'Password changed',
 };
 
@@ -65,6 +66,8 @@ export const twoStep = {
   useApp: 'Use the authenticator app',
   codesTitle: 'Save your recovery codes',
   codesText: 'If you lose your phone, each one signs you in once. They are not shown again.',
+  codesUnseen:
+    'You have not saved your recovery codes. Get new ones now, in case you lose your phone.',
   copyCodes: 'Copy codes',
   codesSaved: 'I have saved them',
 };

@@ -7,9 +7,20 @@ export const channelHealth = {
     removed: '{{channel}} đã bị ngắt kết nối',
   },
   details: {
+    unreachable:
+      'Tin nhắn đến và đi của {{name}} đang bị gián đoạn. Các trả lời đang chờ sẽ được gửi khi kết nối lại.',
     credentials: 'Không gửi được tin trả lời từ {{name}}. Hãy báo cho quản trị viên.',
     subscription: 'Tin nhắn gửi đến {{name}} có thể không về. Hãy báo cho quản trị viên.',
     consent: 'Chủ tài khoản {{name}} vẫn cần cấp quyền truy cập.',
     removed: 'Bạn vẫn đọc được cuộc trò chuyện này, nhưng {{name}} không thể trả lời nữa.',
   },
+};
+
+export const outage = {
+  failed_other: '{{count}} trả lời của {{name}} không gửi được do sự cố.',
+  retryAll: 'Thử lại tất cả',
+  question_other: 'Gửi lại {{count}} trả lời?',
+  mayDouble_other: '{{count}} tin có thể đã đến nơi, khi đó khách sẽ nhận hai lần.',
+  confirm: 'Gửi lại',
+  retried_other: 'Đang gửi {{count}} trả lời',
 };

@@ -35,6 +35,7 @@ export const account = {
   repeatPassword: 'Nhập lại',
   passwordHint: 'Từ 10 ký tự trở lên. Nên dùng vài từ không liên quan đến nhau.',
   signsOthersOut: 'Các thiết bị khác của bạn sẽ bị đăng xuất.',
+  changedEarlier: 'Lần thử trước đã thành công, nên mật khẩu là mật khẩu bạn nhập lúc đó.',
   passwordChanged: 'Đã đổi mật khẩu',
 };
 
@@ -65,6 +66,7 @@ export const twoStep = {
   useApp: 'Dùng ứng dụng xác thực',
   codesTitle: 'Lưu các mã khôi phục',
   codesText: 'Nếu mất điện thoại, mỗi mã giúp bạn đăng nhập một lần. Các mã sẽ không hiện lại.',
+  codesUnseen: 'Bạn chưa lưu mã khôi phục. Hãy lấy mã mới ngay, phòng khi mất điện thoại.',
   copyCodes: 'Sao chép các mã',
   codesSaved: 'Tôi đã lưu',
 };

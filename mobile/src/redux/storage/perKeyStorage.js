@@ -3,9 +3,13 @@ import i18next from 'i18next';
 import { toastShown } from '../toast';
 
 /** Storage holds `value` for this record, or nothing if it is null. */
-const recordRead = createAction('device/recordRead');
+export const recordRead = createAction('device/recordRead');
 
 const keyOf = (name, id) => `${name}/${id}`;
+
+// What an agent left unsent is kept under these keys while a colleague uses the device.
+const ASIDE = 'aside/';
+const asideFor = (agentId) => `${ASIDE}${agentId}/`;
 
 /** The state of a slice with `records` once a record has been read into it. */
 export function withRecord({ slice, records }, state, action) {
@@ -44,6 +48,15 @@ export function storeRecords(kinds, { dispatch }, { device, listeners }) {
     dispatch(recordRead({ name, id, value }));
   }
 
+  const keysUnder = async (prefix) =>
+    (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+
+  async function move(from, to) {
+    const text = await storage.getItem(from);
+    if (text !== null) await storage.setItem(to, text);
+    await storage.removeItem(from);
+  }
+
   for (const { slice, records } of kinds) {
     const recordsIn = (state) => state[slice.name][records];
     listeners.startListening({
@@ -68,6 +81,35 @@ export function storeRecords(kinds, { dispatch }, { device, listeners }) {
         await write(keyOf(name, id), value);
         dispatch(recordRead({ name, id, value }));
       }),
+
+    /** Takes every record out of the slices, and keeps it until its author is back. */
+    setAside: (agentId) =>
+      inTurn(async () => {
+        for (const { slice } of kinds) {
+          for (const key of await keysUnder(keyOf(slice.name, ''))) {
+            await move(key, asideFor(agentId) + key);
+            await read(key);
+          }
+        }
+      }),
+
+    bringBack: (agentId) =>
+      inTurn(async () => {
+        for (const asideKey of await keysUnder(asideFor(agentId))) {
+          const key = asideKey.slice(asideFor(agentId).length);
+          await move(asideKey, key);
+          await read(key);
+        }
+      }).catch(() => {}),
+
+    /** Deletes what was set aside, with its files: for one agent, or without an id for all. */
+    forget: (agentId) =>
+      inTurn(async () => {
+        for (const key of await keysUnder(agentId ? asideFor(agentId) : ASIDE)) {
+          await storage.removeItem(key);
+          await device.unsentFiles.remove(key.split('/').at(-1));
+        }
+      }).catch(() => {}),
 
     flush: () => turn,
     stop: device.onOtherTabWrite((key) => inTurn(() => read(key))),

@@ -11,23 +11,32 @@ import Card from '../../components/Card';
 import InlineError from '../../components/shared/InlineError';
 import OnlineButton from '../../components/shared/OnlineButton';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { postSecret } from '../../redux/endpoints/account';
+import { askForRecoveryCodes, checkTwoStep } from '../../redux/accountState';
 import { toastShown } from '../../redux/toast';
 import { sizes, space } from '../../theme/tokens';
 import { CodeField } from '../signIn/fields';
 import CopyButton from './CopyButton';
 import QrCode from './QrCode';
 
-/** Hands `secret` to an authenticator app, and turns two-step on with the first code from it. */
+/**
+ * Hands `secret` to an authenticator app, and turns two-step on with the first code from it.
+ * `onDone` gets the server's answer, or null if it is on and the answer was lost.
+ */
 export default function AuthenticatorSetup({ secret: { key, uri }, onDone }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   // A phone cannot scan its own screen.
   const isPhone = useWindowDimensions().width < sizes.wide;
   const form = useForm({ resolver: zodResolver(twoStepForm), defaultValues: { code: '' } });
-  const { submit, error, isBusy } = useFormSubmit(form, async (values) =>
-    onDone(await dispatch(postSecret('/me/two-step', values))),
-  );
+  const { submit, error, isBusy } = useFormSubmit(form, async (values) => {
+    try {
+      onDone(await dispatch(askForRecoveryCodes('/me/two-step', values)));
+    } catch (problem) {
+      if (problem.status === 400 || !(await dispatch(checkTwoStep()).catch(() => false)))
+        throw problem;
+      await onDone(null);
+    }
+  });
   const openApp = () => Linking.openURL(uri).catch(() => dispatch(toastShown(t('twoStep.noApp'))));
 
   return (

@@ -1,16 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import * as z from 'zod';
 import { passwordChange } from '../../../../rules/signIn.js';
 import CredentialsForm from '../../components/CredentialsForm';
 import InlineError from '../../components/shared/InlineError';
 import OnlineButton from '../../components/shared/OnlineButton';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { postSecret } from '../../redux/endpoints/account';
 import { selectEmail } from '../../redux/session';
 import { PasswordField } from '../signIn/fields';
+import { useChangePassword } from './useChangePassword';
 
 // Only the administrator can undo a slip, so the new password is typed twice.
 const typedTwice = (schema) =>
@@ -24,16 +24,13 @@ const replacing = typedTwice(passwordChange.omit({ password: true }));
 
 export default function NewPasswordForm({ isTemporary, onDone }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
   const email = useSelector(selectEmail);
   const form = useForm({
     resolver: zodResolver(isTemporary ? replacing : changing),
     defaultValues: { password: '', newPassword: '', repeated: '' },
   });
   const { control, setFocus } = form;
-  const { submit, error, isBusy } = useFormSubmit(form, async ({ password, newPassword }) =>
-    onDone(await dispatch(postSecret('/me/password', { password, newPassword }))),
-  );
+  const { submit, error, isBusy } = useFormSubmit(form, useChangePassword(isTemporary, onDone));
 
   return (
     <CredentialsForm username={email} onSubmit={submit}>

@@ -9,19 +9,18 @@ import InlineError from '../../components/shared/InlineError';
 import OnlineButton from '../../components/shared/OnlineButton';
 import Sheet from '../../components/Sheet';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { postSecret } from '../../redux/endpoints/account';
 import { selectEmail } from '../../redux/session';
 import { space } from '../../theme/tokens';
 import { PasswordField } from '../signIn/fields';
 
-/** Asks for the password, posts it to `url` and hands the answer to `onDone`. */
-export default function PasswordSheet({ title, url, onDone, onClose }) {
+/** Asks for the password, gives it to the thunk that `post` makes and hands the answer to `onDone`. */
+export default function PasswordSheet({ title, post, onDone, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const email = useSelector(selectEmail);
   const form = useForm({ resolver: zodResolver(passwordForm), defaultValues: { password: '' } });
   const { submit, error, isBusy } = useFormSubmit(form, async (values) =>
-    onDone(await dispatch(postSecret(url, values))),
+    onDone(await dispatch(post(values))),
   );
 
   return (

@@ -1,14 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import { recoveryCodesSettled } from '../../redux/session';
 import { space } from '../../theme/tokens';
 import CopyButton from './CopyButton';
 
 export default function RecoveryCodes({ codes, onDone }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const text = codes.join('\n');
+
+  function confirm() {
+    dispatch(recoveryCodesSettled());
+    onDone();
+  }
+
   return (
     <>
       <AppText role="heading" aria-level={2} variant="heading">
@@ -21,7 +30,7 @@ export default function RecoveryCodes({ codes, onDone }) {
         </AppText>
         <CopyButton label={t('twoStep.copyCodes')} text={text} />
       </Card>
-      <Button label={t('twoStep.codesSaved')} onPress={onDone} />
+      <Button label={t('twoStep.codesSaved')} onPress={confirm} />
     </>
   );
 }

@@ -3,6 +3,8 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import Banner from '../../components/Banner';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
 import FormScreen from '../../components/FormScreen';
@@ -12,20 +14,23 @@ import LeaveGuard from '../../components/LeaveGuard';
 import OnlineButton from '../../components/shared/OnlineButton';
 import Row from '../../components/Row';
 import SkeletonRows from '../../components/SkeletonRows';
-import { useTwoStepQuery } from '../../redux/endpoints/account';
+import { askForRecoveryCodes } from '../../redux/accountState';
+import { postSecret, useTwoStepQuery } from '../../redux/endpoints/account';
+import { selectAreCodesOwed } from '../../redux/session';
 import AuthenticatorSetup from './AuthenticatorSetup';
 import PasswordSheet from './PasswordSheet';
 import RecoveryCodes from './RecoveryCodes';
 
 /** What takes the password first. */
-const ROUTES = {
-  setUp: '/me/two-step/key',
-  newCodes: '/me/two-step/recovery-codes',
-  turnOff: '/me/two-step/off',
+const POSTS = {
+  setUp: (form) => postSecret('/me/two-step/key', form),
+  newCodes: (form) => askForRecoveryCodes('/me/two-step/recovery-codes', form),
+  turnOff: (form) => postSecret('/me/two-step/off', form),
 };
 
 function Standing({ isOn, isRequired, recoveryCodesLeft, onChoose }) {
   const { t } = useTranslation();
+  const areCodesOwed = useSelector(selectAreCodesOwed);
   return (
     <>
       <EmptyState
@@ -33,6 +38,7 @@ function Standing({ isOn, isRequired, recoveryCodesLeft, onChoose }) {
         title={t(isOn ? 'twoStep.on' : 'twoStep.off')}
         hint={t(isRequired ? 'twoStep.required' : 'twoStep.why')}
       />
+      {isOn && areCodesOwed ? <Banner text={t('twoStep.codesUnseen')} /> : null}
       {isOn ? (
         <Card>
           <Row
@@ -90,9 +96,10 @@ export default function TwoStepScreen() {
       {choice ? (
         <PasswordSheet
           title={t(`twoStep.${choice}`)}
-          url={ROUTES[choice]}
+          post={POSTS[choice]}
           onDone={show}
-          onClose={() => setChoice(null)}
+          // A call whose answer was lost may have changed how things stand.
+          onClose={() => show(null)}
         />
       ) : null}
     </FormScreen>

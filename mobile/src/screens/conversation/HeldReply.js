@@ -12,12 +12,13 @@ import { radius, space, tones } from '../../theme/tokens';
 export default function HeldReply({ entry }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const name = useAgent(entry.problem.sentBy)?.displayName ?? t('history.colleague');
+  const { code, sentBy, assigneeId } = entry.problem;
+  const name = useAgent(sentBy ?? assigneeId)?.displayName ?? t('history.colleague');
 
   return (
     <View style={styles.card}>
       <AppText role="alert" variant="small" style={styles.reason}>
-        {t('held.reason', { name })}
+        {t(code === 'taken_meanwhile' ? 'message.heldTaken' : 'held.reason', { name })}
       </AppText>
       <View style={styles.choices}>
         <Button

@@ -1,23 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import { errorMessage } from '../../i18n';
-import { useRetryMessageMutation } from '../../redux/endpoints/messages';
-import { queuedMessageDiscarded, queuedMessageResent } from '../../redux/sendQueue';
+import { useUnsent } from './useUnsent';
 
-/** Why a message failed, with Retry. One that our server refused was never stored, so it can go. */
-export default function FailedSend({
-  message: { id, clientId, queued, failureCode, failureReason },
-}) {
+/** Why a message failed, and the ways to deal with it. */
+export default function FailedSend({ message }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
-  const [retry, { isLoading, error }] = useRetryMessageMutation();
+  const { queued, failureCode, failureReason, sentPart } = message;
+  const { retry, isRetrying, discard, edit } = useUnsent(message);
   const [isAsking, setIsAsking] = useState(false);
-  const problem = error ?? queued?.problem ?? { code: failureCode, message: failureReason };
+  const problem = queued?.problem ?? { code: failureCode, message: failureReason };
+
+  function confirmDiscard() {
+    setIsAsking(false);
+    discard();
+  }
 
   return (
     <>
@@ -25,22 +26,16 @@ export default function FailedSend({
         {errorMessage(t, problem)}
       </AppText>
       <View style={styles.actions}>
-        {queued ? (
-          <Button kind="link" label={t('message.discard')} onPress={() => setIsAsking(true)} />
-        ) : null}
-        <Button
-          kind="link"
-          label={t('common.retry')}
-          busy={isLoading}
-          onPress={() => (queued ? dispatch(queuedMessageResent({ clientId })) : retry(id))}
-        />
+        <Button kind="link" label={t('message.discard')} onPress={() => setIsAsking(true)} />
+        {edit ? <Button kind="link" label={t('message.edit')} onPress={edit} /> : null}
+        <Button kind="link" label={t('common.retry')} busy={isRetrying} onPress={retry} />
       </View>
       {isAsking ? (
         <ConfirmDialog
           danger
-          title={t('message.discardQuestion')}
+          title={t(sentPart ? 'message.discardPartQuestion' : 'message.discardQuestion')}
           confirmLabel={t('message.discard')}
-          onConfirm={() => dispatch(queuedMessageDiscarded(clientId))}
+          onConfirm={confirmDiscard}
           onCancel={() => setIsAsking(false)}
         />
       ) : null}
@@ -50,5 +45,5 @@ export default function FailedSend({
 
 const styles = StyleSheet.create({
   reason: { maxWidth: 480, textAlign: 'right' },
-  actions: { flexDirection: 'row' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

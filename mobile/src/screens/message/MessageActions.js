@@ -8,9 +8,11 @@ import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import { dateAndTime } from '../../i18n/dates';
 import { quoteChosen } from '../../redux/quoting';
-import { queuedMessageDiscarded } from '../../redux/sendQueue';
 import { toastShown } from '../../redux/toast';
 import { asQuote } from '../../../../rules/messages.js';
+import { useUnsent } from './useUnsent';
+
+const isUnsent = ({ state }) => state === 'sending' || state === 'failed';
 
 // Only what the platform holds can be quoted there.
 const canQuote = ({ state }) => state === 'received' || state === 'sent';
@@ -25,11 +27,12 @@ function wordsOf({ text, content }) {
 }
 
 export const hasActions = (message) =>
-  !message.deletedAt && (canQuote(message) || Boolean(message.queued) || wordsOf(message) !== '');
+  !message.deletedAt && (canQuote(message) || isUnsent(message) || wordsOf(message) !== '');
 
 export default function MessageActions({ message, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const unsent = useUnsent(message);
   const words = wordsOf(message);
 
   function quote() {
@@ -44,7 +47,7 @@ export default function MessageActions({ message, onClose }) {
   }
 
   function discard() {
-    dispatch(queuedMessageDiscarded(message.clientId));
+    unsent.discard();
     onClose();
   }
 
@@ -52,7 +55,7 @@ export default function MessageActions({ message, onClose }) {
     <Sheet title={dateAndTime(message.createdAt)} onClose={onClose}>
       {canQuote(message) ? <Row icon={Reply} label={t('message.quote')} onPress={quote} /> : null}
       {words ? <Row icon={Copy} label={t('message.copy')} onPress={copy} /> : null}
-      {message.queued ? (
+      {isUnsent(message) ? (
         <Row danger icon={Trash} label={t('message.discard')} onPress={discard} />
       ) : null}
     </Sheet>

@@ -8,6 +8,7 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import { useAgent } from '../../hooks/useAgent';
 import { timeOfDay } from '../../i18n/dates';
+import { isHeld } from '../../redux/heldReplies';
 import { space } from '../../theme/tokens';
 import FailedSend from './FailedSend';
 import { stageOf } from './runs';
@@ -20,20 +21,27 @@ const MARKS = {
   failed: { icon: CircleAlert, color: 'danger' },
 };
 
+const unsignedKey = ({ senderType }) =>
+  senderType === 'automatic' ? 'message.sentAutomatically' : 'message.sentOutside';
+
+function markKey({ sentPart, attachments }, stage) {
+  if (!sentPart) return `message.${stage}`;
+  return `message.partlySent.${attachments[0].type === 'photo' ? 'photo' : 'file'}.${sentPart}`;
+}
+
 /** Who sent a message and when (if `isSigned`), and how far it has got (if `isMarked`). */
 export default function MessageFooter({ message, isSigned, isMarked }) {
   const { t } = useTranslation();
   const { direction, sentBy, createdAt, editedAt, deletedAt, queued } = message;
   const agent = useAgent(sentBy);
-  const sender = direction === 'out' && !sentBy ? t('message.sentOutside') : agent?.displayName;
+  const sender = direction === 'out' && !sentBy ? t(unsignedKey(message)) : agent?.displayName;
   const words = [
     isSigned && sender,
     isSigned && timeOfDay(createdAt),
     editedAt && !deletedAt && t('message.edited'),
   ].filter(Boolean);
   // A held reply has not failed, and the timeline asks about it.
-  const isHeld = queued?.problem?.code === 'answered_meanwhile';
-  const stage = isMarked && !isHeld ? stageOf(message) : null;
+  const stage = isMarked && !isHeld(queued) ? stageOf(message) : null;
   const mark = MARKS[stage];
 
   if (words.length === 0 && !mark) return null;
@@ -47,7 +55,7 @@ export default function MessageFooter({ message, isSigned, isMarked }) {
           <>
             <Icon of={mark.icon} size={13} color={mark.color} />
             <AppText variant="tiny" color={mark.color}>
-              {t(`message.${stage}`)}
+              {t(markKey(message, stage))}
             </AppText>
           </>
         ) : null}

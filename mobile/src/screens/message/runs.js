@@ -12,6 +12,8 @@ export function stageOf({ direction, state, deliveredAt, readAt }) {
 
 const canJoin = (message) => message?.kind === 'message' && message.state !== 'failed';
 
+const isAutomatic = ({ senderType }) => senderType === 'automatic';
+
 /** Whether `later` follows `earlier` quickly and from the same person. */
 export function isSameRun(earlier, later) {
   if (!canJoin(earlier) || !canJoin(later)) return false;
@@ -19,6 +21,7 @@ export function isSameRun(earlier, later) {
   return (
     earlier.direction === later.direction &&
     earlier.sentBy === later.sentBy &&
+    isAutomatic(earlier) === isAutomatic(later) &&
     Math.abs(to - from) < RUN_GAP_MS &&
     from.getDate() === to.getDate()
   );

@@ -1,5 +1,7 @@
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { followNextStep } from '../../redux/accountState';
 import { selectNextStep } from '../../redux/session';
 import { proceed, signOut } from '../../redux/signIn';
 import NewPasswordForm from '../account/NewPasswordForm';
@@ -14,6 +16,12 @@ export default function EntryScreen() {
   const nextStep = useSelector(selectNextStep);
   const onDone = (signInState) => dispatch(proceed(signInState));
   const onBack = () => dispatch(signOut());
+
+  // A step that was stored when the app closed may have been taken just before.
+  const [wasInterrupted] = useState(Boolean(nextStep));
+  useEffect(() => {
+    if (wasInterrupted) dispatch(followNextStep()).catch(() => {});
+  }, [wasInterrupted, dispatch]);
 
   if (!nextStep) return <SignInScreen />;
   if (nextStep === 'twoStep') return <RequiredTwoStep onDone={onDone} onBack={onBack} />;

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import InlineError from '../../components/shared/InlineError';
+import { followNextStep } from '../../redux/accountState';
 import { postSecret } from '../../redux/endpoints/account';
 import AuthenticatorSetup from '../account/AuthenticatorSetup';
 import RecoveryCodes from '../account/RecoveryCodes';
@@ -18,7 +19,11 @@ export default function RequiredTwoStep({ onDone, onBack }) {
     setProgress({ isBusy: true });
     dispatch(postSecret('/me/two-step/key')).then(
       (made) => setProgress({ secret: made }),
-      (problem) => setProgress({ error: problem }),
+      (problem) => {
+        setProgress({ error: problem });
+        // It may be on already, by a call whose answer was lost.
+        dispatch(followNextStep()).catch(() => {});
+      },
     );
   }
 
@@ -34,7 +39,9 @@ export default function RequiredTwoStep({ onDone, onBack }) {
       {secret ? (
         <AuthenticatorSetup
           secret={secret}
-          onDone={(answer) => setProgress({ confirmed: answer })}
+          onDone={(answer) =>
+            answer ? setProgress({ confirmed: answer }) : dispatch(followNextStep())
+          }
         />
       ) : null}
       {secret || confirmed ? null : (

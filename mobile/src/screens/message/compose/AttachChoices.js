@@ -13,7 +13,7 @@ import { kindIcons } from '../kinds';
 /** What this chat's channel can take besides text. */
 export default function AttachChoices({ conversation: { channel, customer }, onFile, onStep }) {
   const { t } = useTranslation();
-  const { file: files, asksPhone } = channelLimits[channel];
+  const { file: files, asksPhone, label } = channelLimits[channel];
   const [{ picker, error }, setState] = useState({});
 
   async function pickWith(pick) {
@@ -39,15 +39,21 @@ export default function AttachChoices({ conversation: { channel, customer }, onF
       <InlineError error={error} style={styles.error} />
       {source(takePhoto, { icon: Camera, label: t('attach.camera') })}
       {source(choosePhoto, { icon: kindIcons.photo, label: t('attach.library') })}
-      {files
-        ? source(chooseFile, {
-            icon: kindIcons.file,
-            label: t('attach.chooseFile'),
-            detail: t(files.types ? 'attach.someFiles' : 'attach.anyFile', {
-              megabytes: files.bytes / MB,
-            }),
-          })
-        : null}
+      {files ? (
+        source(chooseFile, {
+          icon: kindIcons.file,
+          label: t('attach.chooseFile'),
+          detail: t(files.types ? 'attach.someFiles' : 'attach.anyFile', {
+            megabytes: files.bytes / MB,
+          }),
+        })
+      ) : (
+        <Row
+          icon={kindIcons.file}
+          label={t('attach.noFile')}
+          detail={t('attach.noFiles', { channel: label })}
+        />
+      )}
       {asksPhone && !customer.phoneE164 ? (
         <Row
           opens

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { phoneRequestLength } from '../../../../../rules/channels.js';
 import AttachChoices from './AttachChoices';
 import FileDraft from './FileDraft';
+import QuoteWarning from './QuoteWarning';
 import { TemplateSteps } from './TemplatePicker';
 import WordsForm from './WordsForm';
 import WritingSheet from './WritingSheet';
@@ -34,6 +35,7 @@ export default function AttachSheet({ conversation, firstStep, reply, onClose, c
       {step === 'choices' ? (
         <AttachChoices conversation={conversation} onFile={check} onStep={setStep} />
       ) : null}
+      {step === 'file' ? <QuoteWarning conversation={conversation} /> : null}
       {step === 'file' ? (
         <FileDraft {...sending} file={file} channel={channel} onSend={(text) => send({ text })} />
       ) : null}

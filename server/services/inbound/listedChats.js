@@ -36,7 +36,12 @@ async function importItem(tx, account, item) {
  * Stores a chat as its platform lists it. What was written before the account was connected is
  * history; anything since is a message that a webhook should have brought.
  */
-export async function storeListedChat(context, account, items) {
+export async function storeListedChat(context, account, listed) {
+  if (listed.length === 0) return;
+  const { erasedSenders } = context.store.read(account.orgId);
+  const erasedAt = await erasedSenders.erasedAt(account.id, listed[0].customer.ids[0]);
+  const items = listed.filter(({ at }) => at > erasedAt);
+
   // Meta lists times in whole seconds.
   const isHistory = ({ at }) => at < Math.floor(account.connectedAt / 1000) * 1000;
   await context.store.transaction(account.orgId, async (tx) => {

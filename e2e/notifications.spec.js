@@ -169,3 +169,48 @@ test('a tab in the background does not hold back a Telegram alert, and unlinking
   await mai.getByRole('button', { name: 'Unlink' }).click();
   await expect(mai.getByText(/^Be told on your own Telegram/)).toBeVisible();
 });
+
+test('Settings leads to the missing step, tests it, and alerts follow the language', async ({
+  shop,
+  phoneOf,
+}) => {
+  const somchai = await phoneOf('somchai');
+  const verdict = somchai.getByRole('status').filter({ hasText: /^You will/ });
+  await openTab(somchai, 'Settings');
+  await expect(verdict).toContainText('You will not be reached.');
+  await somchai.getByRole('button', { name: 'Link WhatsApp' }).click();
+  const whatsapp = shop.customer('whatsapp', { name: 'Somchai S' });
+  await whatsapp.write(await somchai.getByText(/^ALERTS-/).textContent());
+  await somchai.getByRole('button', { name: 'Done' }).click();
+  await expect(verdict).toContainText('You will be reached on WhatsApp');
+
+  const team = somchai.getByRole('button', { name: /^Who can be reached/ });
+  await expect(team).toContainText(/Not reached: .*Mai/);
+  await expect(team).not.toContainText('Somchai');
+
+  const told = somchai.waitForResponse(
+    (answer) => answer.request().postData() === '{"language":"vi"}',
+  );
+  await somchai.getByRole('radio', { name: 'Tiếng Việt' }).click();
+  await told;
+  await somchai.getByRole('button', { name: 'Gửi thử cho tôi' }).click();
+  await whatsapp.untilReply('Đây là tin thử. Cảnh báo từ Team Inbox của bạn sẽ đến đây.');
+});
+
+test('a switch whose save is lost says so, though the next one is saved', async ({ phoneOf }) => {
+  const mai = await phoneOf('mai');
+  await openTab(mai, 'Settings');
+  await mai.route('**/me/notifications', (route) => route.abort(), { times: 1 });
+  const [mentions, reminders] = ['Mentions', 'Task reminders'].map((name) =>
+    mai.getByRole('switch', { name }),
+  );
+  const notSaved = mai.getByRole('alert').filter({ hasText: 'Not saved.' });
+  await mentions.click();
+  await reminders.click();
+
+  await expect(reminders).not.toBeChecked();
+  await expect(notSaved).toBeVisible();
+  await expect(mentions).toBeChecked();
+  await mentions.click();
+  await expect(notSaved).toHaveCount(0);
+});

@@ -57,7 +57,8 @@ export const tour = {
   Board: {},
   Settings: {
     reassign: [button('teamwork.reassign')],
-    telegramAlerts: [button('push.telegram.title')],
+    telegramAlerts: [button('alerts.telegram.title')],
+    teamReach: [button('alerts.team.title')],
     signOut: [button('account.signOut')],
   },
   Labels: {

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 /** The shop's own accounts that can carry an alert to an agent's phone. */
-export const alertChannels = ['telegram', 'whatsapp'];
+export const alertChannels = ['whatsapp', 'telegram'];
 
 export const alertLanguages = ['en', 'vi'];
 
@@ -16,6 +16,9 @@ export const alertObstacles = [
   'capReached',
   'lastFailed',
 ];
+
+/** Any message from the agent opens WhatsApp's reply window, inside which alerts need no template. */
+export const isFixedByWriting = (obstacle) => ['windowClosed', 'capReached'].includes(obstacle);
 
 /** Meta bills each template, so a number sends at most this many a day unless told otherwise. */
 export const DEFAULT_DAILY_CAP = 50;

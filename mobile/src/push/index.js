@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import { AppState } from 'react-native';
 import { openScreen } from '../navigation/wantedScreen';
 import { api } from '../redux/api';
@@ -9,6 +10,7 @@ import { fromServer } from '../redux/serverFrames';
 import { selectMe } from '../redux/session';
 import { background } from './background';
 import { createChatNotifier } from './chats';
+import { createDeviceReport } from './deviceReport';
 import { oneAtATime } from './oneAtATime';
 import { pushGateway as gateway } from './pushGateway';
 import { createReminders } from './reminders';
@@ -20,6 +22,7 @@ export function startPush(app) {
   const chats = createChatNotifier(app.store, gateway);
   const reminders = createReminders(app.store, gateway);
   const replies = createReplies(app, gateway);
+  const report = createDeviceReport(app.store, gateway);
   const me = () => selectMe(getState());
   let registeredFor;
 
@@ -36,7 +39,7 @@ export function startPush(app) {
     await background.setCatchingUp(agentId !== null);
   }
 
-  /** Spares the agent a Telegram alert for what they have just been shown. */
+  /** Spares the agent an alert for what they have just been shown. */
   async function tellServer(seen) {
     if (me()?.hasTelegramAlerts && (await gateway.isAttended())) await dispatch(acknowledge(seen));
   }
@@ -59,6 +62,7 @@ export function startPush(app) {
 
   async function updateAll() {
     await update();
+    report.send();
     await reminders.refresh();
   }
 
@@ -82,10 +86,17 @@ export function startPush(app) {
   });
 
   // The agent may have come back from the system's settings, or after the service was stopped.
-  const inFront = AppState.addEventListener('change', (state) => state === 'active' && update());
+  const inFront = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    // Another device may have spoken since.
+    report.reset();
+    update().then(report.send);
+  });
+  i18next.on('languageChanged', report.send);
 
   const endings = [
     () => inFront.remove(),
+    () => i18next.off('languageChanged', report.send),
     reminders.reset,
     onFrame('message.new', (message, meta) => {
       chats.noteMessage(message, meta);
@@ -101,11 +112,12 @@ export function startPush(app) {
 
     onChange(
       (state) => selectMe(state)?.id,
-      () => [chats, reminders].forEach((part) => part.reset()),
+      () => [chats, reminders, report].forEach((part) => part.reset()),
     ),
     onChange(selectMe, updateAll),
     onChange(selectConversationsById, update),
     onChange(selectPushDevice, update),
+    onChange((state) => selectPushDevice(state).staysConnected, report.send),
     onChange((state) => selectPushDevice(state).wasAsked, updateAll),
     onChange(selectOnScreenConversationId, (id) => {
       gateway.setOnScreen(id);

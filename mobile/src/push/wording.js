@@ -71,3 +71,10 @@ export const unsentNotification = (clientId, conversationId, body) => ({
   body,
   data: { stamp: `unsent:${clientId}:${body}`, target: toChat(conversationId) },
 });
+
+export const testNotification = () => ({
+  id: 'test',
+  title: t('common.appName'),
+  body: t('alerts.testBody'),
+  data: { stamp: `test:${Date.now()}`, target: { screen: 'Tabs', params: { screen: 'Settings' } } },
+});

@@ -19,6 +19,7 @@ export const push = {
   title: 'Notifications',
   everywhere: 'On all your devices',
   needsConnection: 'Changing these needs a connection',
+  notSaved: 'Not saved. {{reason}}',
   switches: {
     pushEnabled: 'Notify me',
     mine: 'Messages in my chats',
@@ -43,7 +44,6 @@ export const push = {
       'This browser cannot show notifications here. The app still updates while it is open.',
   },
 
-  whenClosed: 'When the app is closed',
   stay: {
     title: 'Stay connected',
     detail: 'Messages arrive at once. Uses a little more battery.',
@@ -60,20 +60,5 @@ export const push = {
     makerDetail: 'This phone has its own. Let Team Inbox start and keep running.',
     alarms: 'Reminders on time',
     alarmsDetail: 'Allow alarms and reminders, or they may come late.',
-  },
-  telegram: {
-    title: 'Telegram alerts',
-    detail: 'Be told on your own Telegram when you miss a notification',
-    explanation:
-      "When you miss a notification, the shop's bot tells you on your own Telegram. Alerts never quote a customer, and pause while you are away.",
-    open: 'Open Telegram',
-    orSend: 'Open Telegram and tap Start, or send this code to @{{bot}}:',
-    worksUntil: 'Works once, until {{time}}',
-    newCode: 'New code',
-    linkedTo: 'Linked to {{name}}',
-    done: 'Done',
-    unlink: 'Unlink',
-    unlinkQuestion: 'Unlink Telegram?',
-    unlinkText: 'Alerts will no longer be sent to your Telegram.',
   },
 };

@@ -18,6 +18,7 @@ export const push = {
   title: 'Thông báo',
   everywhere: 'Trên mọi thiết bị của bạn',
   needsConnection: 'Cần có kết nối để thay đổi',
+  notSaved: 'Chưa lưu được. {{reason}}',
   switches: {
     pushEnabled: 'Nhận thông báo',
     mine: 'Tin nhắn của khách tôi phụ trách',
@@ -42,7 +43,6 @@ export const push = {
       'Trình duyệt này không thể hiện thông báo ở đây. Ứng dụng vẫn cập nhật khi đang mở.',
   },
 
-  whenClosed: 'Khi ứng dụng đã đóng',
   stay: {
     title: 'Giữ kết nối',
     detail: 'Tin nhắn đến ngay. Tốn thêm một chút pin.',
@@ -59,20 +59,5 @@ export const push = {
     makerDetail: 'Máy này có giới hạn riêng. Hãy cho Team Inbox tự khởi động và chạy nền.',
     alarms: 'Nhắc việc đúng giờ',
     alarmsDetail: 'Hãy cho phép chuông báo và lời nhắc, nếu không lời nhắc có thể đến muộn.',
-  },
-  telegram: {
-    title: 'Cảnh báo qua Telegram',
-    detail: 'Nhận tin trên Telegram của bạn khi bạn lỡ thông báo',
-    explanation:
-      'Khi bạn lỡ một thông báo, bot của cửa hàng sẽ nhắn vào Telegram của bạn. Cảnh báo không trích lời khách và tạm dừng khi bạn vắng mặt.',
-    open: 'Mở Telegram',
-    orSend: 'Mở Telegram rồi nhấn Start, hoặc gửi mã này cho @{{bot}}:',
-    worksUntil: 'Dùng được một lần, đến {{time}}',
-    newCode: 'Lấy mã mới',
-    linkedTo: 'Đã liên kết với {{name}}',
-    done: 'Xong',
-    unlink: 'Hủy liên kết',
-    unlinkQuestion: 'Hủy liên kết Telegram?',
-    unlinkText: 'Cảnh báo sẽ không được gửi đến Telegram của bạn nữa.',
   },
 };

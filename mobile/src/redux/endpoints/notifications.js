@@ -3,7 +3,9 @@ import { frameAction } from '../serverFrames';
 
 export const {
   useSaveNotificationsMutation,
-  useTelegramAlertsQuery,
+  useAlertsQuery,
+  useTeamReachQuery,
+  useSendTestAlertMutation,
   useAlertCodeMutation,
   useUnlinkAlertsMutation,
 } = api.injectEndpoints({
@@ -16,19 +18,18 @@ export const {
         return answer;
       },
     }),
-    telegramAlerts: build.query({
-      query: () => '/me/telegram-alerts',
+    alerts: build.query({ query: () => '/me/alerts', providesTags: ['agent', 'channel'] }),
+    teamReach: build.query({
+      query: () => '/agents/reach',
+      transformResponse: ({ items }) => items,
       providesTags: ['agent', 'channel'],
     }),
     alertCode: build.mutation({
-      query: (language) => ({
-        method: 'POST',
-        url: '/me/telegram-alerts/code',
-        data: { language },
-      }),
+      query: (data) => ({ method: 'POST', url: '/me/alerts/code', data }),
     }),
+    sendTestAlert: build.mutation({ query: () => ({ method: 'POST', url: '/me/alerts/test' }) }),
     unlinkAlerts: build.mutation({
-      query: () => ({ method: 'DELETE', url: '/me/telegram-alerts' }),
+      query: () => ({ method: 'DELETE', url: '/me/alerts' }),
       invalidatesTags: ['agent'],
     }),
   }),
@@ -42,6 +43,10 @@ const unattended =
 
 export const acknowledge = (data) =>
   unattended({ method: 'POST', url: '/me/notifications/seen', data });
+
+/** Tells whether the server has it. */
+export const reportDevice = (data) => async (dispatch) =>
+  (await dispatch(unattended({ method: 'PATCH', url: '/me/alerts', data }))) !== null;
 
 export const fetchReminders = () => async (dispatch) =>
   (await dispatch(unattended({ url: '/me/reminders' })))?.items;

@@ -3,6 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
+import { channelLimits } from '../../../../rules/channels.js';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -12,39 +13,41 @@ import { timeOfDay } from '../../i18n/dates';
 import { useAlertCodeMutation } from '../../redux/endpoints/notifications';
 import { colors, radius, space } from '../../theme/tokens';
 
-function Code({ offer, onRenew }) {
+function Code({ channel, offer, onRenew }) {
   const { t } = useTranslation();
   return (
     <>
       <AppText variant="small" color="muted">
-        {t('push.telegram.orSend', { bot: offer.bot })}
+        {t(`alerts.${channel}.orSend`, { to: offer.to })}
       </AppText>
       <AppText selectable centered variant="title" style={styles.code}>
         {offer.code}
       </AppText>
       <View style={styles.expiry}>
         <AppText variant="caption" color="muted" style={styles.until}>
-          {t('push.telegram.worksUntil', { time: timeOfDay(offer.expiresAt) })}
+          {t('alerts.worksUntil', { time: timeOfDay(offer.expiresAt) })}
         </AppText>
-        <Button kind="link" label={t('push.telegram.newCode')} onPress={onRenew} />
+        <Button kind="link" label={t('alerts.newCode')} onPress={onRenew} />
       </View>
     </>
   );
 }
 
-/** Shows a one-time code, and says so by itself once the bot has had it. */
-export default function LinkTelegramSheet({ linkedTo, onClose }) {
+/** Shows a one-time code, and says so by itself once the shop has had it. */
+export default function LinkAlertsSheet({ channel, linkedTo, onClose }) {
   const { t, i18n } = useTranslation();
   const [getCode, { data: offer, error, isLoading }] = useAlertCodeMutation();
-  const renew = () => getCode(i18n.language);
-  useEffect(() => void getCode(i18n.language), [getCode, i18n.language]);
+  const { language } = i18n;
+  const named = { channel: channelLimits[channel].label };
+  const renew = () => getCode({ channel, language });
+  useEffect(() => void getCode({ channel, language }), [getCode, channel, language]);
 
   const action = linkedTo ? (
-    <Button label={t('push.telegram.done')} onPress={onClose} />
+    <Button label={t('alerts.done')} onPress={onClose} />
   ) : (
     <Button
       icon={Send}
-      label={t('push.telegram.open')}
+      label={t('alerts.open', named)}
       busy={isLoading}
       disabled={!offer}
       onPress={() => Linking.openURL(offer.url)}
@@ -52,17 +55,13 @@ export default function LinkTelegramSheet({ linkedTo, onClose }) {
   );
 
   return (
-    <Sheet title={t('push.telegram.title')} onClose={onClose} footer={action}>
+    <Sheet title={t(`alerts.${channel}.title`)} onClose={onClose} footer={action}>
       <View style={styles.body}>
-        <AppText color="soft">{t('push.telegram.explanation')}</AppText>
+        <AppText color="soft">{t('alerts.explanation', named)}</AppText>
         {linkedTo ? (
-          <Banner
-            tone="green"
-            icon={CircleCheck}
-            text={t('push.telegram.linkedTo', { name: linkedTo })}
-          />
+          <Banner tone="green" icon={CircleCheck} text={t('alerts.linkedTo', { name: linkedTo })} />
         ) : (
-          offer && <Code offer={offer} onRenew={renew} />
+          offer && <Code channel={channel} offer={offer} onRenew={renew} />
         )}
         <InlineError error={error} onRetry={renew} />
       </View>

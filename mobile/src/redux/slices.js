@@ -4,6 +4,7 @@ import { draftsSlice } from './drafts';
 import { inboxFiltersSlice } from './inboxFilters';
 import { languageSlice } from './language';
 import { messagesSlice } from './messages';
+import { orderDraftsSlice } from './orderDrafts';
 import { presenceSlice } from './presence';
 import { pushDeviceSlice } from './pushDevice';
 import { quotingSlice } from './quoting';
@@ -23,6 +24,7 @@ export const slices = [
   { slice: sessionSlice, stored: true },
   { slice: draftsSlice, records: 'byConversation', wipedBy: unsentCleared },
   { slice: sendQueueSlice, records: 'byClientId', revive: withFileAddress, wipedBy: unsentCleared },
+  { slice: orderDraftsSlice, records: 'byKey', wipedBy: unsentCleared },
   { slice: connectionSlice },
   { slice: conversationsSlice, wipedBy: cacheWiped },
   { slice: messagesSlice, wipedBy: cacheWiped },

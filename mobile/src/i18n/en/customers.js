@@ -5,6 +5,8 @@ export const contacts = {
   count_other: '{{count, number}} customers',
   add: 'Add customer',
   exists: 'Customer already exists',
+  list: 'List',
+  lists: { customers: 'Customers', tasks: 'Tasks', deals: 'Deals' },
 };
 
 export const customer = {
@@ -40,4 +42,15 @@ export const customer = {
   deleteText: 'Their deals and tasks are deleted too. This cannot be undone.',
   confirmDelete: 'Delete',
   deleted: 'Customer deleted',
+  address: 'Address',
+  notes: 'Notes',
+  mergeWith: 'Merge with another customer',
+  mergeTitle: 'Merge these customers?',
+  mergeNeedsLead: 'Only a lead can merge these',
+  merged: 'Customers merged',
+  savePhone: 'Save {{phone}} to {{name}}',
+  phoneSaved: 'Number saved',
+  replacePhoneTitle: 'Replace the number?',
+  replacePhoneText: '{{name}} has {{former}}. It will be replaced by {{phone}}.',
+  replacePhone: 'Replace',
 };

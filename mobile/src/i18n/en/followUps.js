@@ -7,6 +7,8 @@ export const deal = {
   stage: 'Stage',
   stages: { new: 'New', negotiating: 'Negotiating', won: 'Won', lost: 'Lost' },
   expectedClose: 'Expected close date',
+  noneAtStage: 'No deals at this stage',
+  addHint: 'Add a deal from a customer’s page.',
 };
 
 export const task = {
@@ -20,4 +22,11 @@ export const task = {
   assignee: 'Assignee',
   done: 'Done',
   overdue: 'Overdue',
+  views: { mine: 'Mine', overdue: 'Overdue', today: 'Today' },
+  noneIn: {
+    mine: 'You have no open tasks',
+    overdue: 'Nothing is overdue',
+    today: 'Nothing is due today',
+  },
+  addHint: 'Add a task from a customer’s page.',
 };

@@ -14,4 +14,8 @@ export const editor = {
   chooseDate: 'Choose a date',
   useDate: 'Use this date',
   clearDate: 'Clear date',
+  phoneDoubtTitle: 'Is a digit missing or extra?',
+  phoneDoubt: '{{phone}} does not look like a whole phone number.',
+  saveAnyway: 'Save anyway',
+  correctPhone: 'Correct it',
 };

@@ -25,6 +25,71 @@ export const orders = {
   cancelTitle: 'Cancel this order?',
   cancelText: 'Its points are removed from the Board. This cannot be undone.',
   keep: 'Keep order',
+  numbered: 'Order #{{number}}',
+  numberCancelled: 'Order #{{number}} cancelled',
+  teamOnly: 'Only your team sees this',
+  moreItems_one: 'and {{count}} more item',
+  moreItems_other: 'and {{count}} more items',
+  make: 'Make an order',
+  soldBefore: 'Sold before',
+  leftOut_one: 'Without item {{numbers}}: check its quantity and price',
+  leftOut_other: 'Without items {{numbers}}: check their quantities and prices',
+  recipient: 'Recipient',
+  useLastAddress: 'Use the last address',
+  noAddress: 'No address',
+  copyRecipient: 'Copy recipient',
+  correct: 'Correct recipient',
+  draftRestored: 'Your unsaved order is back.',
+  startOver: 'Start over',
+  saveAndConfirm: 'Save and send confirmation',
+  repeatTitle: 'Already ordered?',
+  repeatText: '{{name}} saved order #{{number}} for this customer with the same total ({{time}}).',
+  saveAnother: 'Save another',
+  copy: 'Copy to a new order',
+  replace: 'Cancel order #{{number}} when this is saved',
+  search: 'Search by number, name or phone',
+  marks: { toDispatch: 'To dispatch', dispatched: 'Dispatched' },
+  days: 'Choose days',
+  firstDay: 'First day',
+  lastDay: 'Last day',
+  showDays: 'Show these days',
+  anyDay: 'Any day',
+  sums: {
+    active_one: '{{count}} order, {{total}}',
+    active_other: '{{count, number}} orders, {{total}}',
+    cancelled_one: '{{count}} cancelled, {{total}}',
+    cancelled_other: '{{count, number}} cancelled, {{total}}',
+  },
+};
+
+export const confirmation = {
+  title: 'Order confirmation',
+  text: 'Text',
+  hint: 'These are filled from the order: {{slots}}. A line with nothing to fill is left out. Clear the text to go back to the usual one.',
+  usual:
+    'Thank you {name}! Your order #{number}:\n{items}\nTotal: {total}\nPhone: {phone}\nDeliver to: {address}\nPlease tell us if anything is wrong.',
+  preview: 'With your latest order',
+  saved: 'Confirmation saved',
+};
+
+export const courier = {
+  export: 'Export',
+  title: 'Export orders',
+  nothing: 'No orders to export. Choose other filters.',
+  withoutCancelled: 'Cancelled orders are left out.',
+  tooMany:
+    'Up to {{limit, number}} orders can be checked, printed or marked at once. Choose fewer days for that.',
+  incomplete_one: '{{count}} order lacks a phone or an address',
+  incomplete_other: '{{count}} orders lack a phone or an address',
+  mark_one: 'Mark {{count}} order dispatched',
+  mark_other: 'Mark {{count}} orders dispatched',
+  marked_one: '{{count}} order marked dispatched',
+  marked_other: '{{count}} orders marked dispatched',
+  formats: { xlsx: 'Excel file', csv: 'CSV file', slips: 'Print packing slips' },
+  slipsTitle: 'Packing slips',
+  failed: 'That did not work, and nothing was marked. Check your connection, or choose fewer days.',
+  notMarked:
+    'The orders were exported, but may not have been marked dispatched. Check your connection and try again.',
 };
 
 export const board = {

@@ -4,6 +4,8 @@ export const contacts = {
   count_other: '{{count, number}} khách hàng',
   add: 'Thêm khách hàng',
   exists: 'Khách hàng đã tồn tại',
+  list: 'Danh sách',
+  lists: { customers: 'Khách hàng', tasks: 'Công việc', deals: 'Cơ hội' },
 };
 
 export const customer = {
@@ -38,4 +40,15 @@ export const customer = {
   deleteText: 'Các cơ hội và công việc của khách cũng bị xóa. Không thể hoàn tác.',
   confirmDelete: 'Xóa',
   deleted: 'Đã xóa khách hàng',
+  address: 'Địa chỉ',
+  notes: 'Ghi chú',
+  mergeWith: 'Gộp với khách khác',
+  mergeTitle: 'Gộp hai khách này?',
+  mergeNeedsLead: 'Chỉ trưởng nhóm mới gộp được',
+  merged: 'Đã gộp khách hàng',
+  savePhone: 'Lưu {{phone}} cho {{name}}',
+  phoneSaved: 'Đã lưu số điện thoại',
+  replacePhoneTitle: 'Thay số điện thoại?',
+  replacePhoneText: '{{name}} đang dùng số {{former}}. Số này sẽ được thay bằng {{phone}}.',
+  replacePhone: 'Thay',
 };

@@ -7,6 +7,8 @@ export const deal = {
   stage: 'Giai đoạn',
   stages: { new: 'Mới', negotiating: 'Đang thương lượng', won: 'Thành công', lost: 'Thất bại' },
   expectedClose: 'Ngày dự kiến chốt',
+  noneAtStage: 'Không có cơ hội nào ở giai đoạn này',
+  addHint: 'Hãy thêm cơ hội từ trang khách hàng.',
 };
 
 export const task = {
@@ -20,4 +22,11 @@ export const task = {
   assignee: 'Người phụ trách',
   done: 'Đã xong',
   overdue: 'Quá hạn',
+  views: { mine: 'Của tôi', overdue: 'Quá hạn', today: 'Hôm nay' },
+  noneIn: {
+    mine: 'Bạn không còn việc nào',
+    overdue: 'Không có việc quá hạn',
+    today: 'Hôm nay không có việc đến hạn',
+  },
+  addHint: 'Hãy thêm công việc từ trang khách hàng.',
 };

@@ -14,4 +14,8 @@ export const editor = {
   chooseDate: 'Chọn ngày',
   useDate: 'Dùng ngày này',
   clearDate: 'Xóa ngày',
+  phoneDoubtTitle: 'Số có thiếu hay thừa chữ số?',
+  phoneDoubt: '{{phone}} có vẻ không phải một số điện thoại đầy đủ.',
+  saveAnyway: 'Vẫn lưu',
+  correctPhone: 'Sửa lại',
 };

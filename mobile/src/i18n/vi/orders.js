@@ -25,6 +25,64 @@ export const orders = {
   cancelTitle: 'Hủy đơn hàng này?',
   cancelText: 'Điểm của đơn sẽ bị trừ khỏi bảng xếp hạng. Không thể hoàn tác.',
   keep: 'Giữ đơn',
+  numbered: 'Đơn #{{number}}',
+  numberCancelled: 'Đơn #{{number}} đã hủy',
+  teamOnly: 'Chỉ nhóm của bạn thấy',
+  moreItems_other: 'và {{count}} mặt hàng khác',
+  make: 'Lên đơn',
+  soldBefore: 'Đã từng bán',
+  leftOut_other: 'Chưa tính mặt hàng {{numbers}}: hãy kiểm tra số lượng và đơn giá',
+  recipient: 'Người nhận',
+  useLastAddress: 'Dùng địa chỉ lần trước',
+  noAddress: 'Chưa có địa chỉ',
+  copyRecipient: 'Sao chép người nhận',
+  correct: 'Sửa người nhận',
+  draftRestored: 'Đã mở lại đơn chưa lưu.',
+  startOver: 'Làm lại',
+  saveAndConfirm: 'Lưu và gửi xác nhận',
+  repeatTitle: 'Đơn bị trùng?',
+  repeatText: '{{name}} đã lưu đơn #{{number}} cho khách này với cùng tổng tiền ({{time}}).',
+  saveAnother: 'Vẫn lưu đơn mới',
+  copy: 'Chép sang đơn mới',
+  replace: 'Hủy đơn #{{number}} khi lưu đơn này',
+  search: 'Tìm theo số đơn, tên, điện thoại',
+  marks: { toDispatch: 'Chờ gửi', dispatched: 'Đã gửi đi' },
+  days: 'Chọn ngày',
+  firstDay: 'Từ ngày',
+  lastDay: 'Đến ngày',
+  showDays: 'Xem các ngày này',
+  anyDay: 'Mọi ngày',
+  sums: {
+    active_other: '{{count, number}} đơn, {{total}}',
+    cancelled_other: '{{count, number}} đã hủy, {{total}}',
+  },
+};
+
+export const confirmation = {
+  title: 'Tin xác nhận đơn',
+  text: 'Nội dung',
+  hint: 'Các từ sau được điền từ đơn hàng: {{slots}}. Dòng không có gì để điền sẽ bị bỏ. Xóa hết nội dung để dùng lại mẫu có sẵn.',
+  usual:
+    'Cảm ơn {name}! Đơn hàng #{number} của bạn:\n{items}\nTổng cộng: {total}\nĐiện thoại: {phone}\nGiao đến: {address}\nNếu có gì chưa đúng, bạn báo shop nhé.',
+  preview: 'Với đơn mới nhất',
+  saved: 'Đã lưu tin xác nhận',
+};
+
+export const courier = {
+  export: 'Xuất',
+  title: 'Xuất đơn hàng',
+  nothing: 'Không có đơn nào để xuất. Hãy chọn bộ lọc khác.',
+  withoutCancelled: 'Không gồm các đơn đã hủy.',
+  tooMany:
+    'Mỗi lần chỉ kiểm tra, in hoặc đánh dấu được {{limit, number}} đơn. Hãy chọn ít ngày hơn.',
+  incomplete_other: '{{count}} đơn thiếu số điện thoại hoặc địa chỉ',
+  mark_other: 'Đánh dấu {{count}} đơn đã gửi đi',
+  marked_other: 'Đã đánh dấu {{count}} đơn gửi đi',
+  formats: { xlsx: 'Tệp Excel', csv: 'Tệp CSV', slips: 'In phiếu giao hàng' },
+  slipsTitle: 'Phiếu giao hàng',
+  failed:
+    'Không thực hiện được, chưa đơn nào bị đánh dấu. Hãy kiểm tra kết nối hoặc chọn ít ngày hơn.',
+  notMarked: 'Đã xuất đơn nhưng có thể chưa đánh dấu gửi đi. Hãy kiểm tra kết nối rồi thử lại.',
 };
 
 export const board = {

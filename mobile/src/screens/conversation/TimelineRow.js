@@ -6,6 +6,7 @@ import { dayName } from '../../i18n/dates';
 import { isHeld } from '../../redux/heldReplies';
 import { colors, space } from '../../theme/tokens';
 import MessageRow from '../message/MessageRow';
+import OrderCard, { isOrderCard } from '../orders/OrderCard';
 import HeldReply from './HeldReply';
 import ActivityRow from './ActivityRow';
 import NoteRow from './NoteRow';
@@ -51,7 +52,8 @@ export default function TimelineRow({
   if (type === 'unread') return <NewMessagesLine />;
   return (
     <View style={isWanted && styles.wanted}>
-      {message.kind === 'activity' ? <ActivityRow line={message} /> : null}
+      {isOrderCard(message) ? <OrderCard activity={message} /> : null}
+      {message.kind === 'activity' && !isOrderCard(message) ? <ActivityRow line={message} /> : null}
       {message.kind === 'note' ? <NoteRow note={message} /> : null}
       {message.kind === 'message' ? <MessageRow {...row} customerName={customerName} /> : null}
       {isHeld(message.queued) ? <HeldReply entry={message.queued} /> : null}

@@ -29,7 +29,7 @@ export const adminErrors = {
   consent_not_offered: '{{platform}} has no consent link; update the account with a new token',
   consent_link_invalid: 'This link was used or has expired. Ask your administrator for a new one',
   consent_declined: 'Access was not given. Open the link again to allow it',
-  erase_unconfirmed: "To erase a customer, confirm with that customer's id",
+  erase_unconfirmed: "Erasing cannot be undone. To go on, repeat the customer's id after --confirm",
   customer_erased: 'This customer has been erased',
   period_backwards: 'The first day comes after the last',
   period_too_long: 'A report covers at most {{days}} days',

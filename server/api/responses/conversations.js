@@ -14,6 +14,7 @@ export const conversationSchema = record(
     replyPhone: z.string().nullable(),
     status: z.enum(['open', 'pending', 'closed']),
     spam: z.boolean(),
+    erased: z.boolean(),
     snoozed: z.boolean(),
     snoozedUntil: time.nullable(),
     labelIds: z.array(id),

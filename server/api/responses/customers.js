@@ -11,6 +11,7 @@ export const customerSchema = record(
     address: z.string().nullable(),
     notes: z.string().nullable(),
     aliases: z.array(record({ name: z.string(), phoneE164: z.string().nullable() })),
+    erased: z.boolean(),
     createdBy: id.nullable(),
     createdAt: time,
     updatedAt: time,

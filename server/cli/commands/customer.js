@@ -3,6 +3,7 @@ import { extname } from 'node:path';
 import { contactSources } from '../../../rules/customers.js';
 import { MAX_IMPORT_BYTES, sheetTypes } from '../../../rules/spreadsheets.js';
 import { invalid, SetupError } from '../../core/errors.js';
+import { eraseCustomer } from '../../services/erasure/eraseCustomer.js';
 import { exportCustomers } from '../../services/spreadsheets/exportCustomers.js';
 import { importCustomers } from '../../services/spreadsheets/importCustomers.js';
 import { adminCommand, inOrganization } from '../admin.js';
@@ -37,8 +38,13 @@ async function exportFile(context, actor, file) {
   return { file, count };
 }
 
+function erase(context, actor, id, { confirm }) {
+  if (confirm !== id) throw invalid('erase_unconfirmed');
+  return eraseCustomer(context, actor, { id });
+}
+
 export default function customerCommands(program) {
-  const customer = program.command('customer').description('Import and export customers');
+  const customer = program.command('customer').description('Import, export and erase customers');
 
   adminCommand(
     customer,
@@ -60,4 +66,13 @@ export default function customerCommands(program) {
     "Write every customer to a CSV or .xlsx file, by the file's ending",
     'customer export lotus customers.xlsx',
   ).action(inOrganization(exportFile, ({ file, count }) => `Wrote ${count} customers to ${file}`));
+
+  adminCommand(
+    customer,
+    'erase <org> <id>',
+    'Forget a customer for good; their orders remain, without a name',
+    'customer erase lotus ID --confirm ID',
+  )
+    .option('--confirm <id>', "the customer's id again")
+    .action(inOrganization(erase, ({ id }) => `Erased the customer ${id}`));
 }

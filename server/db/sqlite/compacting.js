@@ -8,6 +8,10 @@ function compact(database) {
   // The new copy is as large as the data.
   database.pragma('temp_store = FILE');
   try {
+    // A search index only marks what is deleted, until it is merged.
+    const indexes = "select name from sqlite_schema where sql like 'create virtual table % fts5%'";
+    for (const name of database.prepare(indexes).pluck().all())
+      database.exec(`insert into "${name}" ("${name}") values ('optimize')`);
     database.exec('vacuum');
   } finally {
     database.pragma('temp_store = MEMORY');

@@ -103,6 +103,7 @@ export default function conversations(scope) {
       replyPhone: replyPhoneOf(conversation),
       status: conversation.status,
       spam: Boolean(conversation.spam),
+      erased: Boolean(conversation.erased),
       snoozed: Boolean(conversation.snoozed),
       snoozedUntil: isoTime(conversation.snoozedUntil),
       labelIds: labelIdsOf(conversation),

@@ -103,6 +103,7 @@ export default function customers(scope) {
       address: customer.address,
       notes: customer.notes,
       aliases: fromJson(customer.aliases) ?? [],
+      erased: Boolean(customer.erasedAt),
       createdBy: customer.createdBy,
       createdAt: isoTime(customer.createdAt),
       updatedAt: isoTime(customer.updatedAt),

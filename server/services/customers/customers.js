@@ -32,6 +32,7 @@ export function editCustomer({ store }, agent, id, { phone, ...changes }) {
   return store.transaction(agent.orgId, async (tx) => {
     const { customers } = tx;
     const customer = found(await customers.get(id));
+    if (customer.erasedAt) throw conflict('customer_erased');
     if (changes.name && changes.name !== customer.name) changes.namedBy = 'agent';
     if (phone !== undefined) {
       changes.phoneE164 = await phoneFrom(tx, phone);
@@ -53,6 +54,7 @@ export function mergeCustomers({ store }, agent, id, intoId) {
     if (customer.id === survivor.id) return customers.view(survivor);
     // An old id must not merge away, or below delete, a record that the agent never chose.
     if (customer.id !== id) throw notFound();
+    if (customer.erasedAt || survivor.erasedAt) throw conflict('customer_erased');
     if (!mayMerge(agent, customer)) throw forbidden('merge_needs_lead');
     return customers.view(await mergeCustomer(tx, customer, survivor, agent.id));
   });

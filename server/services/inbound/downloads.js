@@ -41,7 +41,7 @@ async function copyFile(context, { account, conversation, details, crashes }, si
 /** `facts` is null when the file was given up. */
 async function recordFile(tx, { details: { id, type, name, messageId } }, facts) {
   const message = await tx.messages.get(messageId);
-  const attachments = fromJson(message.attachments) ?? [];
+  const attachments = fromJson(message?.attachments ?? null) ?? [];
   const attachment = attachments.find((existing) => existing.id === id);
 
   // What claims to be a picture and is something else, or too large to open, is never shown.
@@ -51,7 +51,7 @@ async function recordFile(tx, { details: { id, type, name, messageId } }, facts)
   const isMisnamed = ['photo', 'sticker'].includes(type) && !isShowable;
   const file = facts && { width: null, height: null, ...facts, type: isMisnamed ? 'file' : type };
   if (file && !(await tx.media.get(id))) {
-    // Its message may have been deleted during the copy.
+    // Its message may have been deleted or erased during the copy.
     await tx.media.add({ ...file, id, name, discardAt: attachment ? null : tx.now });
   }
   if (attachment?.state !== 'copying') return;

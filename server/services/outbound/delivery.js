@@ -73,7 +73,8 @@ const refusedBy = ({ now }, error) => ({
 /** An answer that comes after the call was given up for lost still counts, unless Retry was faster. */
 async function recordLate(tx, { conversation, part, message: called }, { taken, error }) {
   const message = await tx.messages.get(called.id);
-  if (!isOutcomeUnknown(message) || message.attempt !== called.attempt) return;
+  // Its customer may have been erased during the call.
+  if (!message || !isOutcomeUnknown(message) || message.attempt !== called.attempt) return;
   if (taken) await markSentLate(tx, conversation, message, part, taken.externalId);
   else if (error instanceof PlatformRejection)
     await failMessage(tx, message, failed(error.failureCode ?? 'refused', error.message));

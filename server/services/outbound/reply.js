@@ -29,6 +29,7 @@ async function checkNotOvertaken({ messages, agents }, agent, conversation, inpu
 export async function storeReply(tx, agent, conversationId, input) {
   const { conversations, messages, deliveries } = tx;
   const conversation = found(await conversations.get(conversationId));
+  if (conversation.erased) throw conflict('customer_erased');
   const known = await messages.byClientId(conversationId, input.clientId);
   if (known) return { message: messages.view(known), isNew: false };
 

@@ -20,6 +20,8 @@ import { ClosingContext, useMovingOn } from './useClosing';
 import { useMarkRead } from './useMarkRead';
 import { useViewing } from './usePresence';
 
+const ERASED = { code: 'customer_erased' };
+
 /**
  * A whole chat, as a screen with `back` or beside the Inbox. Key it by its conversation. The customer
  * and their forms open in `sidePane`, or without one in a sheet under the messages.
@@ -58,7 +60,11 @@ export default function ConversationPane({ conversationId, back, sidePane, onLea
         <AboveKeyboard>
           <Timeline conversation={conversation} />
           <View style={isSheetUp ? styles.hidden : styles.composer}>
-            <Composer conversation={conversation} />
+            {conversation.erased ? (
+              <InlineError error={ERASED} style={styles.error} />
+            ) : (
+              <Composer conversation={conversation} />
+            )}
           </View>
           {sheet.opened ? (
             <PaneSheet

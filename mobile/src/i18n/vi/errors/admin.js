@@ -27,7 +27,7 @@ export default {
   consent_not_offered: '{{platform}} không có liên kết cấp quyền; hãy cập nhật mã truy cập mới',
   consent_link_invalid: 'Liên kết đã dùng hoặc hết hạn. Hãy xin quản trị viên liên kết mới',
   consent_declined: 'Chưa được cấp quyền. Mở lại liên kết để cho phép',
-  erase_unconfirmed: 'Để xóa dữ liệu khách hàng, hãy xác nhận bằng mã của khách hàng đó',
+  erase_unconfirmed: 'Không thể hoàn tác. Để tiếp tục, nhập lại mã khách hàng sau --confirm',
   customer_erased: 'Dữ liệu của khách hàng này đã bị xóa',
   period_backwards: 'Ngày bắt đầu nằm sau ngày kết thúc',
   period_too_long: 'Một báo cáo dài tối đa {{days}} ngày',

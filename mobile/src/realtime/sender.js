@@ -3,10 +3,8 @@ import { queuedFileUploaded, selectQueue } from '../redux/sendQueue';
 import { frameAction } from '../redux/serverFrames';
 import { selectMe } from '../redux/session';
 import { recordRead } from '../redux/storage/perKeyStorage';
+import { uploadKept } from '../redux/uploads';
 import { backOffMs, isRefusal } from './retry';
-
-// An upload gets a minute, and the time that its size takes at 5 kB a second.
-const uploadMs = ({ size }) => 60_000 + Math.ceil((size ?? 0) / 5);
 
 /** Sends each conversation's oldest queued message, and the next once the server has stored it. */
 export function drainQueue({ dispatch, getState }, { device, http, link, listeners }) {
@@ -15,15 +13,7 @@ export function drainQueue({ dispatch, getState }, { device, http, link, listene
 
   async function upload({ clientId, attachments: [attachment] }, signal) {
     if (!(await device.unsentFiles.uriOf(clientId))) throw { status: 410, code: 'file_gone' };
-    const { id } = await http.request({
-      method: 'POST',
-      url: '/media',
-      data: await device.unsentFiles.asForm(clientId, attachment),
-      // Without it axios tells Android's networking that the form is URL-encoded.
-      headers: { 'Content-Type': 'multipart/form-data' },
-      timeout: uploadMs(attachment),
-      signal,
-    });
+    const { id } = await uploadKept({ device, http }, clientId, attachment, signal);
     dispatch(queuedFileUploaded({ clientId, mediaId: id }));
   }
 

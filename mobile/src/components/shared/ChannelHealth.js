@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
 import { selectChannelsQuery } from '../../redux/endpoints/channels';
@@ -15,42 +16,60 @@ const WORDING = {
   conflict: ['reconnect', 'subscription'],
   restricted: ['restricted', 'credentials'],
   unreachable: ['unreachable', 'unreachable'],
+  moved: ['moved', 'moved'],
   consent: ['consent', 'consent'],
   removed: ['removed', 'removed'],
 };
 
-function Notice({ account: { kind, name, problem, removed } }) {
-  const { t } = useTranslation();
+function healthOf({ problem, removed }) {
   const [title, detail] = WORDING[removed ? 'removed' : problem] ?? WORDING.credentials;
-  const { fill, text: color } = removed ? tones.grey : tones.rose;
+  return { title, detail, tone: removed ? 'grey' : 'rose' };
+}
+
+const WARNING = { title: 'warning', detail: 'warning', tone: 'orange' };
+const IMPORTING = { title: 'importing', detail: 'importing', tone: 'cyan', isProgress: true };
+
+/** What is said of an account in the Inbox, or in one of its own chats. */
+const noticesOf = (account, isInChat) =>
+  [
+    (account.problem || (isInChat && account.removed)) && healthOf(account),
+    !isInChat && account.warning && WARNING,
+    !isInChat && account.importing && IMPORTING,
+  ].flatMap((notice) => (notice ? { ...notice, account } : []));
+
+function Notice({ account: { kind, name, warning, importing }, title, detail, tone, isProgress }) {
+  const { t } = useTranslation();
+  const { fill, text: color } = tones[tone];
+  const facts = isProgress ? { name, count: importing.chats } : { name, warning };
   return (
-    <View role="alert" style={[styles.notice, { backgroundColor: fill }]}>
+    <View role={isProgress ? 'status' : 'alert'} style={[styles.notice, { backgroundColor: fill }]}>
       <ChannelMark channel={kind} size={24} />
       <View style={styles.texts}>
         <AppText variant="small" font="bold" style={{ color }}>
           {t(`channelHealth.titles.${title}`, { channel: channelLimits[kind].label })}
         </AppText>
         <AppText variant="caption" style={{ color }}>
-          {t(`channelHealth.details.${detail}`, { name })}
+          {t(`channelHealth.details.${detail}`, facts)}
         </AppText>
       </View>
+      {isProgress ? <ActivityIndicator size={18} color={color} aria-hidden /> : null}
     </View>
   );
 }
 
-/** A banner for every account with a problem, or with `accountId` for that one, removed or ailing. */
+/** Banners for every account's problem, warning and import, or with `accountId` for that one's health. */
 export default function ChannelHealth({ accountId }) {
   const { data: accounts = [] } = useSelector(selectChannelsQuery);
   const isFocused = useIsFocused();
-  const shown = accounts.filter(({ id, problem, removed }) =>
-    accountId ? id === accountId && (problem || removed) : problem,
-  );
+  const shown = accounts
+    .filter(({ id }) => !accountId || id === accountId)
+    .flatMap((account) => noticesOf(account, Boolean(accountId)));
   if (shown.length === 0 || !isFocused) return null;
 
   return (
     <ScrollView style={styles.list} contentContainerStyle={styles.notices}>
-      {shown.map((account) => (
-        <Notice key={account.id} account={account} />
+      {shown.map((notice) => (
+        <Notice key={notice.account.id + notice.title} {...notice} />
       ))}
     </ScrollView>
   );

@@ -4,6 +4,9 @@ export const channelHealth = {
     consent: '{{channel}} is not connected yet',
     restricted: '{{channel}} is refusing replies',
     unreachable: '{{channel}} cannot be reached',
+    moved: 'The {{channel}} number has moved',
+    warning: 'Meta has warned your {{channel}} Page',
+    importing: 'Bringing in recent {{channel}} chats',
     removed: '{{channel}} was disconnected',
   },
   details: {
@@ -12,6 +15,10 @@ export const channelHealth = {
     unreachable:
       'Messages to and from {{name}} are held up. Replies that wait are sent when it is back.',
     consent: 'The owner of {{name}} still has to allow access.',
+    moved: '{{name}} is in another business account now. Tell your administrator.',
+    warning: '{{name}} may be blocked. Tell your administrator. Meta says: {{warning}}',
+    importing_one: '{{count}} conversation from {{name}} so far',
+    importing_other: '{{count}} conversations from {{name}} so far',
     removed: 'You can read this chat, but {{name}} can no longer reply.',
   },
 };

@@ -1,11 +1,14 @@
 import { api } from '../api';
 
-export const { useChannelsQuery } = api.injectEndpoints({
+export const { useChannelsQuery, useTakeControlMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     channels: build.query({
       query: () => '/channels',
       transformResponse: ({ items }) => items,
       providesTags: ['channel'],
+    }),
+    takeControl: build.mutation({
+      query: (messageId) => ({ method: 'POST', url: `/messages/${messageId}/take-control` }),
     }),
   }),
 });

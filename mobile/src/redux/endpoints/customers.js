@@ -1,8 +1,15 @@
 import { api } from '../api';
+import { uploadPicked } from '../uploads';
 import { intoSlice } from './conversations';
 import { listAt, oneAt, saveAt } from './definitions';
 
 const chatsUrl = (customerId) => `/customers/${customerId}/conversations`;
+
+const postFirstMessage = intoSlice(
+  ({ customerId, ...data }) => ({ method: 'POST', url: chatsUrl(customerId), data }),
+  Array.of,
+  ({ id }) => id,
+);
 
 export const {
   useCustomersInfiniteQuery,
@@ -27,11 +34,14 @@ export const {
       ),
     }),
     startChat: build.mutation({
-      queryFn: intoSlice(
-        ({ customerId, ...data }) => ({ method: 'POST', url: chatsUrl(customerId), data }),
-        Array.of,
-        ({ id }) => id,
-      ),
+      async queryFn({ file, ...first }, store, ...rest) {
+        try {
+          const mediaId = file ? (await uploadPicked(store.extra, file)).id : undefined;
+          return await postFirstMessage({ ...first, mediaId }, store, ...rest);
+        } catch (error) {
+          return { error };
+        }
+      },
     }),
     saveCustomer: build.mutation(saveAt('/customers', ['customer'])),
     mergeCustomer: build.mutation({

@@ -13,8 +13,14 @@ function FirstMessage({ customerId, accountId, onClose }) {
   const [clientId] = useState(() => nanoid());
   const [start, { isLoading, error }] = useStartChatMutation();
 
-  async function send(template) {
-    const { data: conversationId } = await start({ customerId, accountId, clientId, template });
+  async function send(template, _text, file) {
+    const { data: conversationId } = await start({
+      customerId,
+      accountId,
+      clientId,
+      template,
+      file,
+    });
     if (!conversationId) return;
     onClose();
     navigation.navigate('Conversation', { conversationId });

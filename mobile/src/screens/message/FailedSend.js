@@ -5,6 +5,7 @@ import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import { errorMessage } from '../../i18n';
+import TakeControl from './TakeControl';
 import { useUnsent } from './useUnsent';
 
 /** Why a message failed, and the ways to deal with it. */
@@ -25,6 +26,7 @@ export default function FailedSend({ message }) {
       <AppText role="alert" variant="caption" color="danger" style={styles.reason}>
         {errorMessage(t, problem)}
       </AppText>
+      {failureCode === 'held_by_other_app' ? <TakeControl messageId={message.id} /> : null}
       <View style={styles.actions}>
         <Button kind="link" label={t('message.discard')} onPress={() => setIsAsking(true)} />
         {edit ? <Button kind="link" label={t('message.edit')} onPress={edit} /> : null}

@@ -19,8 +19,8 @@ export default function AttachSheet({ conversation, firstStep, reply, onClose, c
   const [file, setFile] = useState();
   const [sending, setSending] = useState({});
 
-  const send = (body) =>
-    reply(body, file, (queuing) => {
+  const send = (body, attached = file) =>
+    reply(body, attached, (queuing) => {
       setSending({ busy: true });
       queuing.then(onClose, () => setSending({ error: { code: 'file_not_picked' } }));
     });
@@ -55,7 +55,7 @@ export default function AttachSheet({ conversation, firstStep, reply, onClose, c
         <TemplateSteps
           {...sending}
           accountId={accountId}
-          onSend={(template, text) => send({ text, template })}
+          onSend={(template, text, header) => send({ text, template }, header)}
         />
       ) : null}
       {children}

@@ -3,34 +3,43 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
-import { fillTemplate, templateValue } from '../../../../../rules/templates.js';
+import { filledTemplate, ruleOfField, templateValue } from '../../../../../rules/templates.js';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Field from '../../../components/Field';
 import InlineError from '../../../components/shared/InlineError';
 import TextField from '../../../components/TextField';
 import { colors, radius, space } from '../../../theme/tokens';
+import TemplateFile from './TemplateFile';
 import { fieldLabel, inWords, withBlanks } from './templateWords';
 import { useKeepTyped } from './WritingSheet';
 
 // The form holds a list: fields are often named 1 and 2, which it would take for positions anyway.
-const resolver = zodResolver(z.object({ values: z.array(templateValue) }));
+const formFor = ({ fields, header }) =>
+  z.object({
+    values: z.tuple(fields.map(ruleOfField)),
+    file: z.any().refine((file) => file || !header, `template_needs_${header}`),
+  });
 
 /** A template's fields, under the message as the customer will get it. */
 export default function TemplateForm({ template, busy, error, onSend, onBack }) {
   const { t } = useTranslation();
-  const { name, language, text, fields } = template;
+  const { name, language, fields } = template;
   const { control, handleSubmit, formState } = useForm({
-    resolver,
-    defaultValues: { values: fields.map(() => '') },
+    resolver: zodResolver(formFor(template)),
+    defaultValues: { values: fields.map(() => ''), file: null },
   });
   const typed = useWatch({ control, name: 'values' });
   useKeepTyped(formState.isDirty);
 
   const byField = (values) => Object.fromEntries(fields.map((field, at) => [field, values[at]]));
   const cleaned = typed.map((value) => templateValue.safeParse(value).data);
-  const send = handleSubmit(({ values }) =>
-    onSend({ name, language, values: byField(values) }, fillTemplate(text, byField(values))),
+  const send = handleSubmit(({ values, file }) =>
+    onSend(
+      { name, language, values: byField(values) },
+      filledTemplate(template, byField(values)),
+      file,
+    ),
   );
 
   return (
@@ -42,6 +51,7 @@ export default function TemplateForm({ template, busy, error, onSend, onBack }) 
           </AppText>
         </View>
       </Field>
+      {template.header ? <TemplateFile control={control} template={template} /> : null}
       {fields.map((field, at) => (
         <TextField
           key={field}

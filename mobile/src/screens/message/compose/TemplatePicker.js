@@ -13,6 +13,7 @@ import SkeletonRows from '../../../components/SkeletonRows';
 import { selectIsOffline } from '../../../redux/connection';
 import { useTemplatesQuery } from '../../../redux/endpoints/templates';
 import { space } from '../../../theme/tokens';
+import { kindIcons } from '../kinds';
 import TemplateForm from './TemplateForm';
 import { inWords, withBlanks } from './templateWords';
 import WritingSheet from './WritingSheet';
@@ -50,6 +51,7 @@ function TemplateList({ accountId, onChoose }) {
           <Row
             key={keyOf(template)}
             opens
+            icon={kindIcons[template.header ?? 'template']}
             label={keyOf(template)}
             detail={start === text ? start : `${start}…`}
             onPress={() => onChoose(template)}
@@ -84,7 +86,7 @@ export function TemplateSteps({ accountId, ...form }) {
 }
 
 /**
- * Picks and fills a WhatsApp template, then calls `onSend({name, language, values}, filledText)`.
+ * Picks and fills a WhatsApp template, then calls `onSend({name, language, values}, filledText, file)`.
  * It stays open until its owner stops rendering it, showing `busy` and `error` meanwhile.
  */
 export default function TemplatePicker({ onClose, ...steps }) {

@@ -1,4 +1,9 @@
-import { fillTemplate } from '../../../../../rules/templates.js';
+import {
+  fillTemplate,
+  isCouponField,
+  linkButtonOf,
+  sentValue,
+} from '../../../../../rules/templates.js';
 
 /** `order_ready` as "Order ready". */
 export const inWords = (name) =>
@@ -7,7 +12,8 @@ export const inWords = (name) =>
 export function fieldLabel(t, field) {
   if (/^\d+$/.test(field)) return t('templates.field', { field });
   if (/^header_\d+$/.test(field)) return t('templates.heading');
-  const button = /^button(\d+)_/.exec(field)?.[1];
+  if (isCouponField(field)) return t('templateExtras.coupon');
+  const button = linkButtonOf(field);
   return button ? t('templates.buttonLink', { button }) : inWords(field);
 }
 
@@ -16,6 +22,9 @@ export const withBlanks = (t, { text, fields }, values = []) =>
   fillTemplate(
     text,
     Object.fromEntries(
-      fields.map((field, at) => [field, values[at] ?? `[${fieldLabel(t, field)}]`]),
+      fields.map((field, at) => [
+        field,
+        values[at] ? sentValue(field, values[at]) : `[${fieldLabel(t, field)}]`,
+      ]),
     ),
   );

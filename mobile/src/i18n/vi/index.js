@@ -1,6 +1,7 @@
 export * from './alerts';
 export * from './channels';
 export * from './common';
+export * from './composing';
 export * from './conversation';
 export * from './customers';
 export * from './followUps';

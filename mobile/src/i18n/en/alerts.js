@@ -38,6 +38,7 @@ export const alerts = {
   explanation:
     'When you miss a notification, the shop tells you on your own {{channel}}. Alerts never quote a customer, and pause while you are away.',
   open: 'Open {{channel}}',
+  scan: "Scan with your phone's camera",
   worksUntil: 'Works once, until {{time}}',
   newCode: 'New code',
   linkedTo: 'Linked to {{name}}',

@@ -38,6 +38,7 @@ export const alerts = {
   explanation:
     'Khi bạn lỡ một thông báo, cửa hàng sẽ nhắn vào {{channel}} của bạn. Cảnh báo không trích lời khách và tạm dừng khi bạn vắng mặt.',
   open: 'Mở {{channel}}',
+  scan: 'Quét bằng máy ảnh của điện thoại',
   worksUntil: 'Dùng được một lần, đến {{time}}',
   newCode: 'Lấy mã mới',
   linkedTo: 'Đã liên kết với {{name}}',

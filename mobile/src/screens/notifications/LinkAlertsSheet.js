@@ -9,16 +9,28 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import InlineError from '../../components/shared/InlineError';
 import Sheet from '../../components/Sheet';
+import { useIsWide } from '../../hooks/useIsWide';
 import { timeOfDay } from '../../i18n/dates';
 import { useAlertCodeMutation } from '../../redux/endpoints/notifications';
 import { colors, radius, space } from '../../theme/tokens';
+import QrCode from '../account/QrCode';
 
 function Code({ channel, offer, onRenew }) {
   const { t } = useTranslation();
+  // On a computer, the account to link is on the agent's phone.
+  const isWide = useIsWide();
   return (
     <>
+      {isWide ? (
+        <View style={styles.scan}>
+          <QrCode text={offer.url} label={t('alerts.scan')} />
+          <AppText variant="small" color="muted">
+            {t('alerts.scan')}
+          </AppText>
+        </View>
+      ) : null}
       <AppText variant="small" color="muted">
-        {t(`alerts.${channel}.orSend`, { to: offer.to })}
+        {t(`alerts.${channel}.orSend`, { to: offer.to.replaceAll(' ', '\u00A0') })}
       </AppText>
       <AppText selectable centered variant="title" style={styles.code}>
         {offer.code}
@@ -73,5 +85,6 @@ const styles = StyleSheet.create({
   body: { gap: space.md, paddingHorizontal: space.lg },
   code: { padding: space.md, borderRadius: radius.field, backgroundColor: colors.page },
   expiry: { flexDirection: 'row', alignItems: 'center', marginTop: -space.sm },
+  scan: { alignItems: 'center', gap: space.xs },
   until: { flex: 1 },
 });

@@ -38,6 +38,7 @@ export const tour = {
     templates: [attach, button('attach.template')],
     templateForm: [attach, button('attach.template'), button('Follow up')],
     askOwner: [typing('composer.label', 'Hello'), button('composer.send')],
+    askShortcut: [typing('composer.label', '/thankz'), button('composer.send')],
     savedReplies: [typing('composer.label', '/')],
     note: [radio('composer.kinds.note'), typing('composer.noteLabel', '@')],
   },
@@ -56,6 +57,7 @@ export const tour = {
   Order: { cancel: [button('orders.cancel')] },
   Board: {},
   Settings: {
+    whoIsAway: [button('teamwork.whoIsAway')],
     reassign: [button('teamwork.reassign')],
     telegramAlerts: [button('alerts.telegram.title')],
     teamReach: [button('alerts.team.title')],

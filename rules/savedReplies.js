@@ -53,3 +53,6 @@ export function savedRepliesFor(written, replies) {
   );
   return [...leading, ...others];
 }
+
+/** Whether a reply, such as `/thankz`, was more likely meant to call up a saved one than to be sent. */
+export const looksLikeShortcut = (draft) => /^\/[\p{L}\p{N}][^\n]*$/u.test(draft.trim());

@@ -10,7 +10,7 @@ export const fromServer = (frameType) => `server/${frameType}`;
 export const frameAction = ({ type, data, cursor }, isCatchUp = false) => ({
   type: fromServer(type),
   payload: data,
-  meta: { cursor, isCatchUp, [SHOULD_AUTOBATCH]: cursor !== undefined },
+  meta: { cursor, isCatchUp, receivedAt: Date.now(), [SHOULD_AUTOBATCH]: cursor !== undefined },
 });
 
 /** Responses and events can cross on the way, so an older copy never replaces a newer one. */

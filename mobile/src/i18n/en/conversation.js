@@ -1,4 +1,7 @@
 export const conversation = {
+  earlierNotHere: 'Earlier messages are not on this device. They load when you are back online.',
+  sameNumber: '{{name}} has this number too. It may have a new holder.',
+  samePerson: 'Are they the same person?',
   customerPage: 'Customer page of {{name}}',
   newOrder: 'New order',
   more: 'Conversation options',
@@ -11,6 +14,9 @@ export const conversation = {
 };
 
 export const composer = {
+  shortcutQuestion: 'Send “{{text}}” to the customer?',
+  shortcutText: 'It looks like the shortcut of a saved reply, and would arrive exactly as typed.',
+  sendAsTyped: 'Send as typed',
   label: 'Message',
   placeholder: 'Reply (/ for saved)',
   send: 'Send',
@@ -37,12 +43,14 @@ export const held = {
   reason: '{{name}} replied first, so yours has not been sent.',
   sendAnyway: 'Send anyway',
   discard: 'Discard',
-  notice: 'Your reply to {{name}} was not sent: a colleague replied first.',
+  notice: 'Your reply to {{name}} was not sent: a colleague got there first.',
   aCustomer: 'a customer',
   review: 'Review',
 };
 
 export const history = {
+  resent: 'A reply that failed here was sent again below',
+  discarded: 'A reply was discarded',
   colleague: 'A colleague',
   newNumber: 'The customer changed their number; their two chats were joined',
   took: '{{actor}} took this conversation',

@@ -8,7 +8,6 @@ export const message = {
   deleted: 'This message was deleted',
   sentAutomatically: 'Automatic reply',
   edit: 'Edit',
-  discarded: 'A reply was discarded',
   discardPartQuestion: 'Discard the part that was not sent?',
   partlySent: {
     photo: { file: 'Photo sent, caption not', caption: 'Caption sent, photo not' },

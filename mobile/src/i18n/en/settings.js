@@ -4,6 +4,8 @@ export const entry = {
 };
 
 export const teamwork = {
+  whoIsAway: 'Who is away',
+  setAway: 'Set {{name}} to Away',
   title: 'Inbox',
   away: 'Away',
   awayMeaning: 'New and reopened conversations go to the others',

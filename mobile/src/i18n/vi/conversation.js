@@ -1,4 +1,8 @@
 export const conversation = {
+  earlierNotHere:
+    'Các tin nhắn trước đó không có trên thiết bị này. Chúng sẽ được tải khi có mạng.',
+  sameNumber: '{{name}} cũng có số này. Số có thể đã đổi chủ.',
+  samePerson: 'Đây có phải cùng một người không?',
   customerPage: 'Trang khách hàng của {{name}}',
   newOrder: 'Tạo đơn',
   more: 'Tùy chọn cuộc trò chuyện',
@@ -11,6 +15,10 @@ export const conversation = {
 };
 
 export const composer = {
+  shortcutQuestion: 'Gửi “{{text}}” cho khách?',
+  shortcutText:
+    'Nội dung này giống phím tắt của một trả lời mẫu, và khách sẽ nhận đúng như bạn gõ.',
+  sendAsTyped: 'Vẫn gửi',
   label: 'Tin nhắn',
   placeholder: 'Trả lời (/ chọn mẫu)',
   send: 'Gửi',
@@ -37,12 +45,14 @@ export const held = {
   reason: '{{name}} đã trả lời trước nên tin của bạn chưa được gửi.',
   sendAnyway: 'Vẫn gửi',
   discard: 'Bỏ',
-  notice: 'Tin bạn trả lời {{name}} chưa được gửi: đồng nghiệp đã trả lời trước.',
+  notice: 'Tin bạn trả lời {{name}} chưa được gửi: đồng nghiệp đã xử lý trước.',
   aCustomer: 'một khách hàng',
   review: 'Xem lại',
 };
 
 export const history = {
+  resent: 'Trả lời bị lỗi ở đây đã được gửi lại bên dưới',
+  discarded: 'Một trả lời đã bị bỏ',
   newNumber: 'Khách đã đổi số; hai cuộc trò chuyện đã được gộp lại',
   colleague: 'Một đồng nghiệp',
   took: '{{actor}} đã nhận cuộc trò chuyện',

@@ -8,7 +8,6 @@ export const message = {
   deleted: 'Tin nhắn này đã bị xóa',
   sentAutomatically: 'Trả lời tự động',
   edit: 'Sửa',
-  discarded: 'Một trả lời đã bị bỏ',
   discardPartQuestion: 'Bỏ phần chưa gửi được?',
   partlySent: {
     photo: { file: 'Đã gửi ảnh, chưa gửi chú thích', caption: 'Đã gửi chú thích, chưa gửi ảnh' },

@@ -4,6 +4,8 @@ export const entry = {
 };
 
 export const teamwork = {
+  whoIsAway: 'Ai đang vắng mặt',
+  setAway: 'Đặt {{name}} là Vắng mặt',
   title: 'Hộp thư',
   away: 'Vắng mặt',
   awayMeaning: 'Cuộc trò chuyện mới và mở lại sẽ chuyển cho người khác',

@@ -1,11 +1,14 @@
 import { api } from '../api';
 
-export const { useAgentsQuery } = api.injectEndpoints({
+export const { useAgentsQuery, useSetAgentAwayMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     agents: build.query({
       query: () => '/agents',
       transformResponse: ({ items }) => items,
       providesTags: ['agent'],
+    }),
+    setAgentAway: build.mutation({
+      query: ({ id, away }) => ({ method: 'PUT', url: `/agents/${id}/away`, data: { away } }),
     }),
   }),
 });

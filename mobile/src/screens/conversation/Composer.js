@@ -11,7 +11,7 @@ import IconButton from '../../components/IconButton';
 import InlineError from '../../components/shared/InlineError';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
 import { sendReply } from '../../redux/quoting';
-import { currentSeenSeq } from '../../redux/seen';
+import { seenSeqForReply } from '../../redux/seen';
 import { sendMessage } from '../../redux/sendQueue';
 import { type } from '../../theme/fonts';
 import { colors, radius, space, tones } from '../../theme/tokens';
@@ -24,6 +24,7 @@ import ComposerTabs from './ComposerTabs';
 import SpamNotice from './SpamNotice';
 import Suggestions from './Suggestions';
 import { useAskOwner } from './useAskOwner';
+import { useAskShortcut } from './useAskShortcut';
 import { useClosing } from './useClosing';
 import { useDraft } from './useDraft';
 import { useSuggestions } from './useSuggestions';
@@ -36,6 +37,7 @@ function Composer({ conversation }) {
   const draft = useDraft(conversation.id);
   const suggestions = useSuggestions(draft, conversation.customer);
   const { ask, question } = useAskOwner(conversation);
+  const shortcut = useAskShortcut();
   const { expectClose } = useClosing();
   const [attachStep, setAttachStep] = useState(null);
   const { kind, text } = draft;
@@ -57,20 +59,22 @@ function Composer({ conversation }) {
 
   /** Everything for the customer goes this way. `onQueuing` gets the promise of its being queued. */
   function reply(body, file, onQueuing) {
-    const seenSeq = dispatch(currentSeenSeq(conversation.id));
+    const seenSeq = dispatch(seenSeqForReply(conversation.id));
     ask(() => onQueuing(dispatch(sendReply(conversation.id, { ...body, seenSeq }, file))));
+  }
+
+  function sendText(close) {
+    if (!close) return reply({ text }, undefined, () => fill(''));
+    reply({ text, close }, undefined, () => {
+      draft.setText('');
+      expectClose();
+    });
   }
 
   function send({ close } = {}) {
     // With saved replies on offer, the box holds a shortcut, which must not reach the customer.
     if (problem || (!isNote && suggestions.onKey('Enter'))) return;
-    if (close) {
-      return reply({ text, close }, undefined, () => {
-        draft.setText('');
-        expectClose();
-      });
-    }
-    if (!isNote) return reply({ text }, undefined, () => fill(''));
+    if (!isNote) return shortcut.ask(text, () => sendText(close));
     dispatch(sendMessage(conversation.id, { kind, text, mentions: mentionedIn(text, agents) }));
     fill('');
   }
@@ -136,7 +140,7 @@ function Composer({ conversation }) {
           {question}
         </AttachSheet>
       ) : (
-        question
+        (shortcut.question ?? question)
       )}
     </View>
   );

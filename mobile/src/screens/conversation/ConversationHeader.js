@@ -21,8 +21,13 @@ import { selectMe } from '../../redux/session';
 import { colors, space } from '../../theme/tokens';
 import { useShortcuts } from '../shortcuts/useShortcuts';
 import ConversationControls from './ConversationControls';
+import MergeOffer from './MergeOffer';
 import AssignSheet from './sheets/AssignSheet';
 import ChoicesSheet from './sheets/ChoicesSheet';
+
+/** On WhatsApp, where replies go, which need not be the number on the customer's page. */
+const phoneShown = ({ channel, customer, replyPhone = customer.phoneE164 }) =>
+  channel === 'whatsapp' ? replyPhone : customer.phoneE164;
 
 function CustomerLink({ conversation }) {
   const { t } = useTranslation();
@@ -45,7 +50,7 @@ function CustomerLink({ conversation }) {
           <Icon of={ChevronRight} size={16} color="muted" />
         </View>
         <AppText variant="caption" color="muted" numberOfLines={1}>
-          {[account, customer.phoneE164].filter(Boolean).join(' · ')}
+          {[account, phoneShown(conversation)].filter(Boolean).join(' · ')}
         </AppText>
       </View>
     </Tappable>
@@ -69,6 +74,7 @@ function TakeButton({ conversation: { id }, disabled }) {
 
 export default function ConversationHeader({ conversation, back, onLeave }) {
   const { t } = useTranslation();
+  const { customer, replyPhone } = conversation;
   const isOffline = useSelector(selectIsOffline);
   const [sheet, open] = useState(null);
   const close = () => open(null);
@@ -90,6 +96,9 @@ export default function ConversationHeader({ conversation, back, onLeave }) {
         />
       </View>
       <ConversationControls conversation={conversation} disabled={isOffline} onOpen={open} />
+      {replyPhone && !customer.phoneE164 ? (
+        <MergeOffer customer={customer} phone={replyPhone} />
+      ) : null}
       {sheet === 'assign' ? <AssignSheet conversation={conversation} onClose={close} /> : null}
       {sheet && sheet !== 'assign' ? (
         <ChoicesSheet

@@ -9,6 +9,7 @@ import { space } from '../../theme/tokens';
 import MediaHost from '../message/media/MediaHost';
 import { stopPlayback } from '../message/media/usePlayback';
 import MessageList from './list/MessageList';
+import NotHere from './NotHere';
 import TimelineRow, { MoreSign } from './TimelineRow';
 import { timelineRows, UNREAD_LINE } from './timelineRows';
 import ToNewest from './ToNewest';
@@ -47,6 +48,7 @@ export default function Timeline({ conversation }) {
     (row) => <TimelineRow row={row} customerName={customer.name} />,
     [customer.name],
   );
+  const moreAbove = older.exists ? <MoreSign {...older} time={messages[0].createdAt} /> : null;
   const onSight = ({ isAtEnd, row }) => dispatch(noteInSight(id, isAtEnd, row?.message.seq));
 
   return (
@@ -62,7 +64,7 @@ export default function Timeline({ conversation }) {
             goal={goal}
             older={older}
             newer={newer}
-            header={older.exists ? <MoreSign {...older} time={messages[0].createdAt} /> : null}
+            header={timeline.lacksEarlier ? <NotHere /> : moreAbove}
             footer={newer.exists ? <MoreSign {...newer} /> : null}
             onSight={onSight}
           />

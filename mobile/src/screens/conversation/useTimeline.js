@@ -25,13 +25,24 @@ const asMessage = weakMapMemoize((entry) => ({
   queued: entry,
 }));
 
+/** A discarded reply keeps its `seq`, as a line of history. */
+const asDiscarded = weakMapMemoize((message) => ({
+  ...message,
+  kind: 'activity',
+  text: '',
+  attachments: [],
+  content: { type: 'discarded' },
+}));
+
+const asShown = (message) => (message.discardedAt ? asDiscarded(message) : message);
+
 /** The messages around the one at an index, as far each way as none is missing. */
 function stretchAround(stored, index) {
   const follows = (at) => stored[at] && stored[at - 1]?.seq === stored[at].seq - 1;
   let [from, to] = [index, index + 1];
   while (follows(from)) from -= 1;
   while (follows(to)) to += 1;
-  return stored.slice(from, to);
+  return stored.slice(from, to).map(asShown);
 }
 
 /** The pages beyond one end of what is shown. `from` is that end, or nothing if it is the chat's. */
@@ -92,6 +103,7 @@ export function useTimeline({ id: conversationId, lastSeq }, place) {
       [stretch, queued, hasNewer],
     ),
     stored,
+    lacksEarlier: isOffline && (stored.length === 0 ? lastSeq > 0 : older.exists),
     lastQueued: queued.at(-1),
     isLoading: isOnItsWay || (newest.isLoading && stored.length === 0),
     error: (failed ?? failedMore)?.error,

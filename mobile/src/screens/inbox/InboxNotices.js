@@ -12,6 +12,7 @@ import { selectMe } from '../../redux/session';
 import { space } from '../../theme/tokens';
 import NotificationOffer from '../notifications/NotificationOffer';
 import UpdateNotice from '../webApp/UpdateNotice';
+import OutageNotices from './OutageNotices';
 import { useHeldText } from './useHeldReplyToast';
 
 /** What an agent must not forget: a reply that waits for their decision, being away, and notifications. */
@@ -34,6 +35,7 @@ export default function InboxNotices({ onOpen }) {
           />
         </Banner>
       ) : null}
+      <OutageNotices style={styles.notice} />
       {isAway ? (
         <Banner icon={Moon} tone="grey" text={t('teamwork.youAreAway')} style={styles.notice}>
           <Button

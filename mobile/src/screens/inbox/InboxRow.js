@@ -17,7 +17,6 @@ import { useAccountName } from '../../hooks/useAccountName';
 import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
 import { shortMoment } from '../../i18n/dates';
-import { selectMessages } from '../../redux/messages';
 import { selectOnScreenConversationId } from '../../redux/presence';
 import { selectQueue } from '../../redux/sendQueue';
 import { colors, space } from '../../theme/tokens';
@@ -32,14 +31,13 @@ import { useLastWriter } from './useLastWriter';
 import Wait, { useWait } from './Wait';
 
 /** What was written in a chat and has not reached the customer, with the word for it. */
-function selectUnsent(state, id) {
+function selectUnsent(state, { id, notSentCount }) {
+  if (notSentCount > 0) return { word: 'inbox.notSent' };
   // The open chat is left out, so that typing in it redraws no row.
   if (selectOnScreenConversationId(state) === id) return null;
   const queued = selectQueue(state).find(({ conversationId }) => conversationId === id);
   if (queued)
     return { word: queued.problem ? 'inbox.notSent' : 'message.sending', text: queued.body.text };
-  const last = selectMessages(state, id).findLast(({ kind }) => kind === 'message');
-  if (last?.state === 'failed') return { word: 'inbox.notSent', text: last.text };
   const text = selectDraftText(state, id);
   return text ? { word: 'inbox.draft', text } : null;
 }
@@ -54,7 +52,7 @@ function InboxRow({ conversation, isChosen, isSelected = null, onOpen, onToggle 
   const company = useViewers(id);
   const wait = useWait(conversation.waitingSince);
   const closing = useClosingSoon(conversation);
-  const unsent = useSelector((state) => selectUnsent(state, id), shallowEqual);
+  const unsent = useSelector((state) => selectUnsent(state, conversation), shallowEqual);
   const isUnread = unreadCount > 0;
   // What the customer has just said matters more than words that were left in the box.
   const isOwnText = Boolean(unsent?.text) && !(isUnread && unsent.word === 'inbox.draft');

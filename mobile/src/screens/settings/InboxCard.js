@@ -22,6 +22,7 @@ import {
 import { selectMe } from '../../redux/session';
 import ShortcutsRow from '../shortcuts/ShortcutsRow';
 import ReassignSheet from './ReassignSheet';
+import TeamAwaySheet from './TeamAwaySheet';
 import TurnsSheet from './TurnsSheet';
 
 function LeadRows({ isOffline }) {
@@ -30,6 +31,7 @@ function LeadRows({ isOffline }) {
   const toastOnError = useToastOnError();
   const { data: settings } = useInboxSettingsQuery();
   const [saveSettings] = useSaveInboxSettingsMutation();
+  const [isSettingAway, setIsSettingAway] = useState(false);
   const [isReassigning, setIsReassigning] = useState(false);
   const [isChoosingTurns, setIsChoosingTurns] = useState(false);
 
@@ -72,6 +74,14 @@ function LeadRows({ isOffline }) {
         label={t('labels.title')}
         onPress={() => navigation.navigate('Labels')}
       />
+      <Row
+        opens
+        icon={Moon}
+        label={t('teamwork.whoIsAway')}
+        disabled={isOffline}
+        onPress={() => setIsSettingAway(true)}
+      />
+      {isSettingAway ? <TeamAwaySheet onClose={() => setIsSettingAway(false)} /> : null}
       <Row
         opens
         icon={ArrowRightLeft}

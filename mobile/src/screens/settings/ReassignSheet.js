@@ -7,10 +7,11 @@ import AssigneeChoices from '../../components/shared/AssigneeChoices';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import InlineError from '../../components/shared/InlineError';
-import Row from '../../components/Row';
+import Row, { SwitchRow } from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import SkeletonRows from '../../components/SkeletonRows';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
+import { useSetAgentAwayMutation } from '../../redux/endpoints/agents';
 import { useInboxCountsQuery, useReassignChatsMutation } from '../../redux/endpoints/inboxSettings';
 import { toastShown } from '../../redux/toast';
 
@@ -48,8 +49,12 @@ export default function ReassignSheet({ onClose }) {
   const [from, setFrom] = useState(null);
   const [assigneeId, setAssigneeId] = useState(undefined);
   const [reassign, { isLoading, error }] = useReassignChatsMutation();
+  const [setAway, away] = useSetAgentAwayMutation();
+  // Their closed chats are not moved, and would come back to them.
+  const [alsoAway, setAlsoAway] = useState(true);
 
   async function move() {
+    if (alsoAway && !from.away && (await setAway({ id: from.id, away: true })).error) return;
     const { data } = await reassign({ fromId: from.id, assigneeId });
     if (!data) return;
     dispatch(toastShown(t('teamwork.moved', { count: data.moved })));
@@ -58,12 +63,20 @@ export default function ReassignSheet({ onClose }) {
 
   const footer = from && (
     <>
-      <InlineError error={error} />
+      {from.away ? null : (
+        <SwitchRow
+          label={t('teamwork.setAway', { name: from.displayName })}
+          detail={t('teamwork.awayMeaning')}
+          value={alsoAway}
+          onChange={setAlsoAway}
+        />
+      )}
+      <InlineError error={error ?? away.error} />
       <Button
         compact
         label={t('teamwork.move')}
         disabled={assigneeId === undefined}
-        busy={isLoading}
+        busy={isLoading || away.isLoading}
         onPress={move}
       />
     </>

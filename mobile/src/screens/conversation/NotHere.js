@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppText from '../../components/AppText';
+import { space } from '../../theme/tokens';
+
+/** Offline, stands above the messages that this device has when the chat has more. */
+export default function NotHere() {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.line}>
+      <AppText variant="caption" color="muted" centered>
+        {t('conversation.earlierNotHere')}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { justifyContent: 'center', minHeight: 48, paddingHorizontal: space.xxl },
+});

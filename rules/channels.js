@@ -20,13 +20,15 @@ const WHATSAPP_FILE_TYPES = [
 const photosUpTo = (bytes) => ({ types: PHOTO_TYPES, bytes });
 
 /**
- * One row per channel. Lengths are UTF-16 units and megabytes are decimal, the stricter reading of
- * each platform's limit. Text longer than `captionLength` follows its file in a call of its own.
+ * One row per channel. `textLength` is in characters. A platform's own limits, `textUnits` and
+ * `captionLength`, are taken as UTF-16 units and its megabytes as decimal, the stricter reading of
+ * each. Text longer than `captionLength` follows its file in a call of its own.
  */
 export const channelLimits = {
   messenger: {
     label: 'Messenger',
     textLength: 1999,
+    textUnits: 1999,
     captionLength: 0,
     replyWindowMs: 24 * HOUR,
     photo: photosUpTo(8 * MB),
@@ -36,6 +38,7 @@ export const channelLimits = {
   telegram: {
     label: 'Telegram',
     textLength: 4000,
+    textUnits: 4096,
     captionLength: 1024,
     replyWindowMs: null,
     photo: photosUpTo(10 * MB),
@@ -45,6 +48,7 @@ export const channelLimits = {
   tiktok: {
     label: 'TikTok',
     textLength: 4000,
+    textUnits: 6000,
     captionLength: 0,
     replyWindowMs: 48 * HOUR,
     photo: photosUpTo(3 * MB),
@@ -55,6 +59,7 @@ export const channelLimits = {
   whatsapp: {
     label: 'WhatsApp',
     textLength: 4000,
+    textUnits: 4096,
     captionLength: 1024,
     replyWindowMs: 24 * HOUR,
     photo: photosUpTo(5 * MB),

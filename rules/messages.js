@@ -3,7 +3,7 @@ import { channelLimits, MB } from './channels.js';
 import { clientId, id, optionalParameter, pageQuery } from './fields.js';
 import { teamworkFields } from './notes.js';
 import { templateChoice } from './templates.js';
-import { firstCodePoints } from './text.js';
+import { codePoints, firstCodePoints } from './text.js';
 
 export const PREVIEW_LENGTH = 100;
 
@@ -35,11 +35,28 @@ export const outgoingMessage = z.object({
   ...teamworkFields,
 });
 
+/** A text's `length` and its `limit` on a channel, by whichever count leaves it less room. */
+export function measureText(text, channel) {
+  const { textLength, textUnits } = channelLimits[channel];
+  const length = codePoints(text);
+  return text.length > length && textUnits - text.length < textLength - length
+    ? { length: text.length, limit: textUnits }
+    : { length, limit: textLength };
+}
+
+/** `context` chooses the wording that says why the length is more than it looks. */
+export const tooLong = (text, { length, limit }) => ({
+  code: 'text_too_long',
+  length,
+  limit,
+  ...(length > codePoints(text) && { context: 'emoji' }),
+});
+
 /** Why `text` cannot go out on `channel`, as an error code with its details; null when it can. */
 export function textProblem(text, channel, hasFile = false) {
-  const limit = channelLimits[channel].textLength;
   if (text.trim() === '' && !hasFile) return { code: 'text_required' };
-  return text.length > limit ? { code: 'text_too_long', limit } : null;
+  const measure = measureText(text, channel);
+  return measure.length > measure.limit ? tooLong(text, measure) : null;
 }
 
 /** A message in one line: its words, or else the name of its kind. */

@@ -31,6 +31,7 @@ export const adminErrors = {
   consent_declined: 'Access was not given. Open the link again to allow it',
   erase_unconfirmed: "Erasing cannot be undone. To go on, repeat the customer's id after --confirm",
   customer_erased: 'This customer has been erased',
+  audit_action_unknown: 'No action is called "{{action}}"; use one of: {{known}}',
   period_backwards: 'The first day comes after the last',
   period_too_long: 'A report covers at most {{days}} days',
 };

@@ -1,6 +1,9 @@
 export const conversationErrors = {
   text_required: 'Write a message first',
-  text_too_long: 'This channel takes up to {{limit}} characters in a message',
+  text_too_long:
+    'This channel takes up to {{limit}} characters in a message; this one has {{length}}',
+  text_too_long_emoji:
+    'This channel takes up to {{limit}} characters, with an emoji counted as two; this message has {{length}}',
   not_failed: 'Only a failed message can be sent again',
   not_discardable: 'That message is already on its way to the customer',
   taken_meanwhile: '{{name}} has taken this conversation in the meantime',

@@ -25,5 +25,9 @@ export const errorTexts = {
   ...notificationErrors,
 };
 
+/** As in the app's translations, `details.context` chooses a variant of the text. */
 export const errorText = (code, details = {}) =>
-  errorTexts[code].replace(/{{(\w+)}}/g, (_, name) => details[name]);
+  (errorTexts[`${code}_${details.context}`] ?? errorTexts[code]).replace(
+    /{{(\w+)}}/g,
+    (_, name) => details[name],
+  );

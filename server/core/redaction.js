@@ -33,11 +33,14 @@ export const withoutMessage =
       firstCodePoints(one.text, PREVIEW_LENGTH),
     );
 
+    // It was renumbered if its chat has been joined to another.
+    const firstSeq = Math.min(seq, ...versions.map((one) => one.seq));
+
     for (const data of versions) Object.assign(data, NOTHING_SAID, { deletedAt });
     for (const { data } of events) {
       if (data.quote?.id === id) Object.assign(data.quote, { text: '', type: 'deleted' });
       if (
-        data.lastSeq >= seq &&
+        data.lastSeq >= firstSeq &&
         data.lastMessagePreview &&
         previews.includes(data.lastMessagePreview)
       )

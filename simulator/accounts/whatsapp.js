@@ -1,5 +1,5 @@
 // A number's own side of WhatsApp: its registration, its business account and their webhooks.
-import { APP_ID, pageOf, subscribe } from '../platforms/graph.js';
+import { APP_ID, pageOf, subscribe, unsubscribe } from '../platforms/graph.js';
 
 /** Only the fields that are ticked in the App Dashboard are delivered. */
 export function isAskedFor({ dashboardFields }, payload) {
@@ -47,6 +47,7 @@ export const accountEndpoints = ({ id, formerAccountId, settings: { businessAcco
   [`GET ${businessAccountId}/phone_numbers`]: listing([{ id }]),
   [`GET ${businessAccountId}/subscribed_apps`]: listApps,
   [`POST ${businessAccountId}/subscribed_apps`]: subscribeAnew,
+  [`DELETE ${businessAccountId}/subscribed_apps`]: unsubscribe,
 });
 
 export function moveNumber(account, businessAccountId) {

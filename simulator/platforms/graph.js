@@ -60,7 +60,7 @@ export function subscribe({ world, account, query }) {
   return { success: true };
 }
 
-function unsubscribe({ world, account }) {
+export function unsubscribe({ world, account }) {
   account.subscribedFields = null;
   account.webhook = null;
   world.changed();

@@ -25,5 +25,6 @@ i18next.use(initReactI18next).init({
 export const errorMessage = (t, error) =>
   t([`errors.${error.code}`, `deviceErrors.${error.code}`], {
     replace: error,
+    context: error.context,
     defaultValue: error.message,
   });

@@ -20,6 +20,7 @@ export function createChatNotifier({ getState }, gateway) {
   let shown = new Map();
   let missed = [];
   let due = [];
+  let deleted = [];
   let badge = null;
 
   const me = () => selectMe(getState());
@@ -69,6 +70,32 @@ export function createChatNotifier({ getState }, gateway) {
       );
   }
 
+  /** Takes deleted messages' words out of the notifications that are still up, without a sound. */
+  async function redrawWithout(messages) {
+    const text = summaryOf(t, { type: 'deleted' });
+    const isAmong = (notice) =>
+      messages.some(
+        ({ conversationId, seq }) => conversationId === notice.conversationId && seq === notice.seq,
+      );
+    const blanked = (notices) =>
+      notices.map((notice) => (isAmong(notice) ? { ...notice, text } : notice));
+    [missed, due] = [blanked(missed), blanked(due)];
+
+    const upIds = (await gateway.shown()).map(({ id }) => id);
+    for (const conversationId of chatsOf(messages)) {
+      const id = chatNotificationId(conversationId);
+      if (!shown.get(id)?.some(isAmong)) continue;
+      shown.set(id, blanked(shown.get(id)));
+      if (!upIds.includes(id) || !rowOf(conversationId) || !shown.get(id).some(isNews)) {
+        await gateway.clear(id);
+        continue;
+      }
+      const { data, ...redrawn } = chatNotification(me(), rowOf(conversationId), shown.get(id));
+      const stamp = `${data.stamp}:without:${messages.map(({ seq }) => seq)}`;
+      await gateway.show({ ...redrawn, isQuiet: true, data: { ...data, stamp } });
+    }
+  }
+
   async function clearSettled() {
     for (const [id, notices] of [...shown]) {
       if (notices.some(isNews)) continue;
@@ -101,7 +128,7 @@ export function createChatNotifier({ getState }, gateway) {
     },
 
     reset() {
-      [shown, missed, due, badge] = [new Map(), [], [], null];
+      [shown, missed, due, deleted, badge] = [new Map(), [], [], [], null];
     },
 
     noteMessage(message, { cursor, isCatchUp }) {
@@ -109,12 +136,23 @@ export function createChatNotifier({ getState }, gateway) {
       const conversation = rowOf(conversationId);
       if (message.sentBy === me().id) forgetChat(conversationId);
       const kind = conversation && reasonToNotify(me(), { message, conversation });
-      if (!kind) return;
+      if (!kind || message.deletedAt) return;
 
       const words = firstCodePoints(message.text?.trim() ?? '', LINE_LENGTH);
       const text = summaryOf(t, { ...asQuote(message), text: words }) || t('push.newMessage');
       const notice = { conversationId, kind, seq, text, cursor, isCatchUp };
       (isCatchUp ? missed : due).push({ ...notice, isHandover: isHandover(message) });
+    },
+
+    noteDeleted: (message) => deleted.push(message),
+
+    /** Clears the notifications that can hold a message's or a task's words. */
+    async clearWorded() {
+      for (const { id, data } of await gateway.shown()) {
+        if (id === SUMMARY || !(data.about || data.task)) continue;
+        shown.delete(id);
+        await gateway.clear(id);
+      }
     },
 
     endCatchUp() {
@@ -123,6 +161,7 @@ export function createChatNotifier({ getState }, gateway) {
 
     /** Brings the notifications and the badge up to date. Gives the cursor of the latest news. */
     async update() {
+      if (deleted.length > 0) await redrawWithout(deleted.splice(0));
       const notices = due.splice(0);
       await showDue(notices.filter((notice) => isNews(notice) && !isShown(notice)));
       await clearSettled();

@@ -16,6 +16,8 @@ import { pushGateway as gateway } from './pushGateway';
 import { createReminders } from './reminders';
 import { createReplies } from './replies';
 
+const hidesText = (state) => selectMe(state)?.notifications.hideText ?? null;
+
 /** Turns the store's events into notifications, with or without a screen. Returns how to stop. */
 export function startPush(app) {
   const { dispatch, getState } = app.store;
@@ -107,6 +109,11 @@ export function startPush(app) {
       updateAll();
     }),
     onFrame('message.state', replies.noteState),
+    onFrame('message.state', (message) => {
+      if (!message.deletedAt) return;
+      chats.noteDeleted(message);
+      update();
+    }),
     onFrame('task.updated', reminders.noteTask),
     onFrame('task.deleted', reminders.noteTask),
 
@@ -114,6 +121,10 @@ export function startPush(app) {
       (state) => selectMe(state)?.id,
       () => [chats, reminders, report].forEach((part) => part.reset()),
     ),
+    app.startListening({
+      predicate: (_action, state, before) => hidesText(state) && hidesText(before) === false,
+      effect: chats.clearWorded,
+    }),
     onChange(selectMe, updateAll),
     onChange(selectConversationsById, update),
     onChange(selectPushDevice, update),

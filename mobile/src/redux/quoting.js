@@ -1,5 +1,14 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { messagesReceived } from './messages';
 import { sendMessage } from './sendQueue';
+import { fromServer } from './serverFrames';
+
+/** What a customer has deleted can be neither shown nor answered. */
+function dropDeleted({ byConversation }, messages) {
+  for (const { id, conversationId, deletedAt } of messages)
+    if (deletedAt && byConversation[conversationId]?.id === id)
+      delete byConversation[conversationId];
+}
 
 /** For each conversation, the `{id, direction, text, type}` of the message being answered. */
 export const quotingSlice = createSlice({
@@ -13,6 +22,10 @@ export const quotingSlice = createSlice({
       delete state.byConversation[conversationId];
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(fromServer('message.state'), (state, { payload }) => dropDeleted(state, [payload]))
+      .addCase(messagesReceived, (state, { payload }) => dropDeleted(state, payload)),
   selectors: { selectQuote: (state, conversationId) => state.byConversation[conversationId] },
 });
 

@@ -2,9 +2,11 @@ import notifee, { AlarmType, AuthorizationStatus } from '@notifee/react-native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as TaskManager from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
+import { asQuote } from '../../../rules/messages.js';
 import Providers from '../../src/navigation/Providers';
 import { startPush } from '../../src/push';
 import { selectIsLive } from '../../src/redux/connection';
+import { quoteChosen, selectQuote } from '../../src/redux/quoting';
 import { signIn, signOut } from '../../src/redux/signIn';
 import FirstSignIn from '../../src/screens/notifications/FirstSignIn';
 import { newDevice, openApp, startApp } from '../support/phone';
@@ -79,6 +81,43 @@ test('a chat has one notification, cleared when it is answered elsewhere, even a
   await pocketOf();
   await expectTexts();
   expect(tray.posted).toHaveLength(count);
+});
+
+test('a deleted message leaves the notification and the quote bar, also after a restart', async () => {
+  const { tray, shop, as, lina, pocketOf, expectTexts } = await shopWithLina();
+  const removeLatest = () =>
+    shop.run((all, id) => all.chats[id].remove(all.chats[id].latest()), lina.id);
+  const app = await pocketOf('mai');
+  await lina.write('Hello?');
+  await lina.write('My card is 4111');
+  await expectTexts('Lina Tran (2): My card is 4111');
+  const message = (await as('mai', 'get', `/conversations/${lina.id}/messages`)).items.at(-1);
+  app.store.dispatch(quoteChosen({ conversationId: lina.id, quote: asQuote(message) }));
+
+  await removeLatest();
+  await waitFor(() => expect(JSON.stringify(tray.shown())).not.toContain('My card'));
+  expect(tray.shown()).toHaveLength(1);
+  expect(selectQuote(app.store.getState(), lina.id)).toBeUndefined();
+
+  await lina.write('My PIN is 1234');
+  await waitFor(() => expect(JSON.stringify(tray.shown())).toContain('My PIN'));
+  await app.sync();
+  app.kill();
+  await removeLatest();
+  await pocketOf();
+  await waitFor(() => expect(JSON.stringify(tray.shown())).not.toContain('My PIN'));
+});
+
+test('turning on Hide message text clears what is already shown', async () => {
+  const { as, lina, pocketOf, expectTexts } = await shopWithLina();
+  await pocketOf('mai');
+  await lina.write('My address is 12 Le Loi');
+  await expectTexts('Lina Tran: My address is 12 Le Loi');
+
+  await as('mai', 'patch', '/me/notifications', { hideText: true });
+  await expectTexts();
+  await lina.write('Second floor');
+  await expectTexts('Lina Tran (2): New message');
 });
 
 test("an agent hears of being assigned or mentioned, and not of a colleague's chat", async () => {

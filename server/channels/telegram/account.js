@@ -45,7 +45,7 @@ export const isSigned = ({ webhookSecret }, { headers }) =>
 export const makeWayForPolls = (client) => callBot(client, (api) => api.deleteWebhook());
 
 /** A webhook that another program has set since is left alone. */
-export async function disconnect(client, webhookPath) {
+export async function disconnect(client, { webhookPath }) {
   if (!setsWebhook(client.settings)) return;
   await callBot(client, async (api) => {
     if ((await api.getWebhookInfo()).url.endsWith(webhookPath)) await api.deleteWebhook();

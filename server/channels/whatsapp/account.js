@@ -90,3 +90,12 @@ export async function connect(client, options) {
   const { display_phone_number: shown } = number;
   return [...(shown ? [`Customers write to ${shown}`] : []), ...notesOnOverride(number, options)];
 }
+
+/** The subscription is the Business Account's, so it stays while another of its numbers is connected. */
+export async function disconnect(client, { others }) {
+  const { businessAccountId, appSecret } = client.settings;
+  const sharesIt = (other) =>
+    other.businessAccountId === businessAccountId && other.appSecret === appSecret;
+  if (!others.some(sharesIt))
+    await call(client, `${businessAccountId}/subscribed_apps`, { method: 'DELETE' });
+}

@@ -13,10 +13,16 @@ const known = (userId, waId, name) => ({
   phone: waId && `+${waId}`,
 });
 
+/** A batch can hold thousands of cards, which are looked up and not searched. The first of an id wins. */
+function indexCards(cards) {
+  const by = (field) => new Map(cards.map((card) => [card?.[field], card]).reverse());
+  return { first: cards[0], byUserId: by('user_id'), byWaId: by('wa_id') };
+}
+
 /** Either id can be missing from an item and present on its entry in `contacts`. */
 function customerOf(userId, waId, contacts) {
-  const fits = (card) => (userId && card?.user_id === userId) || (waId && card?.wa_id === waId);
-  const card = contacts.find(fits) ?? (userId || waId ? {} : contacts[0]);
+  const fitting = (userId && contacts.byUserId.get(userId)) || (waId && contacts.byWaId.get(waId));
+  const card = fitting || (userId || waId ? {} : contacts.first);
   const { name, username } = card.profile ?? {};
   return known(userId || card.user_id, waId || card.wa_id, name || username);
 }
@@ -110,7 +116,7 @@ function readChange({ field, value }) {
   const account = value.metadata.phone_number_id;
   if (!FIELDS.includes(field) || !account) return null;
   const traffic = value.standby ?? value;
-  const contacts = listOf(traffic.contacts);
+  const contacts = indexCards(listOf(traffic.contacts));
   return [
     ...eachOf(traffic.messages, (message) => readMessage(message, contacts)),
     ...eachOf(traffic.message_echoes, (echo) => readEcho(echo, contacts)),

@@ -55,6 +55,12 @@ export default function joinedChats(scope) {
         .where('orgId', '=', orgId)
         .where('customerId', '=', stray.customerId)
         .execute();
+      // So that a deletion or an erasure still finds what was said under the old id.
+      await db
+        .updateTable('events')
+        .set({ subjectId: lasting.id })
+        .where('subjectId', '=', stray.id)
+        .execute();
       await scope.inboxCounts.forget(stray);
       await scope.labelled.follow(stray, { ...stray, labelIds: null });
       await db

@@ -1,8 +1,9 @@
 import { TZDate } from '@date-fns/tz';
 import { auditFilters } from '../../../rules/admin.js';
-import { found, parse } from '../../core/errors.js';
+import { found, invalid, parse } from '../../core/errors.js';
 import { viewPage } from '../../repositories/paging.js';
 import { requireAdministrator } from '../shared/actors.js';
+import { actionsInsteadOf } from './auditActions.js';
 
 function startOfDay(day, timezone, daysLater = 0) {
   const [year, month, date] = day.split('-').map(Number);
@@ -21,5 +22,13 @@ export async function readAuditLog({ store }, actor, input) {
     since: since && startOfDay(since, timezone),
     before: until && startOfDay(until, timezone, 1),
   });
+  // An empty page for a mistyped name would say that nothing had happened.
+  const meant = page.items.length === 0 && rest.action && actionsInsteadOf(rest.action);
+  if (meant)
+    throw invalid('audit_action_unknown', {
+      field: 'action',
+      action: rest.action,
+      known: meant.join(', '),
+    });
   return viewPage(page, audit.view);
 }

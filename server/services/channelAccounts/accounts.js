@@ -147,8 +147,10 @@ export async function removeAccount(context, account, { check, by = null }) {
   const { disconnect } = channels[kind];
   const notes = [];
   if (check && disconnect && account.externalId) {
+    const inUse = await context.store.installation().channelAccounts.inUse(kind);
+    const others = inUse.map(({ settings }) => settings);
     await openClient(context, kind, account.settings)
-      .run((client) => disconnect(client, webhookPath(account)))
+      .run((client) => disconnect(client, { webhookPath: webhookPath(account), others }))
       .catch((error) =>
         notes.push(`${channelLimits[kind].label} was not told to stop. ${explain(kind, error)}`),
       );

@@ -50,8 +50,9 @@ const byGrace = (links) =>
 /** The events that some link has not dealt with and whose grace is over. */
 async function overdueEvents({ alerts, now }, { links, dueUntil }, limit) {
   const events = await alerts.eventsAfter(Math.min(...links.map(({ cursor }) => cursor)), limit);
-  // Another process's clock may be ahead, which must not delay an alert that has no grace.
-  const firstInGrace = dueUntil < now ? events.findIndex((one) => one.createdAt > dueUntil) : -1;
+  // A clock that was far ahead delays no alert, and one a little ahead none that has no grace.
+  const isInGrace = ({ createdAt }) => createdAt > dueUntil && createdAt < now + GRACE_MS;
+  const firstInGrace = dueUntil < now ? events.findIndex(isInGrace) : -1;
   return firstInGrace < 0 ? events : events.slice(0, firstInGrace);
 }
 

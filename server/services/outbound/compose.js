@@ -1,5 +1,5 @@
 import { phoneRequestLength, channelLimits, fileProblem } from '../../../rules/channels.js';
-import { textProblem } from '../../../rules/messages.js';
+import { textProblem, tooLong } from '../../../rules/messages.js';
 import { filledTemplate, headerProblem, ruleOfField } from '../../../rules/templates.js';
 import { channels } from '../../channels/index.js';
 import { invalid, ApiError } from '../../core/errors.js';
@@ -57,7 +57,7 @@ function askingForPhone({ channel }, { text, phoneButton }) {
   const { asksPhone, label } = channelLimits[channel];
   if (!asksPhone) throw invalid('phone_request_refused', { channel: label });
   const limit = phoneRequestLength(channel);
-  if (text.length > limit) throw invalid('text_too_long', { limit });
+  if (text.length > limit) refuseIf(tooLong(text, { length: text.length, limit }));
   return {
     text: text.trim() === '' ? 'Could you share your phone number?' : text,
     content: { type: 'phoneRequest', ...(phoneButton && { button: phoneButton }) },

@@ -96,6 +96,8 @@ test('a bad order is refused in one line that names the cause', async () => {
     'org change lotus --currency VND': 'not converted',
     'org remove lotus': 'add: --confirm lotus',
     'org remove lotus --confirm yes': 'nothing was changed',
+    'audit lotus --action login': 'No action is called "login"; use one of: agent, alerts',
+    'audit lotus --action sign_in.faild': 'use one of: sign_in, sign_in.failed',
     'audit lotus --since yesterday': 'give a day such as',
   };
 

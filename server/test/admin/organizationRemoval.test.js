@@ -31,5 +31,18 @@ test("a removed shop's own subscriptions end", async () => {
 
   await removeOrganization(shop.server.context, shop.organization);
   expect(atPlatform('messenger').subscribedFields).toBeNull();
+  expect(atPlatform('whatsapp').subscribedFields).toBeNull();
   expect(atPlatform('telegram').webhook).toBeNull();
+});
+
+test("a WhatsApp Business Account stays subscribed while another shop's number is on it", async () => {
+  const shop = await openShop();
+  const neighbour = await shop.addShop('orchid');
+  const leaving = shop.simulator.world.accounts.get(shop.accounts.whatsapp.externalId);
+  const { appSecret, businessAccountId } = leaving.settings;
+  const settings = { appSecret, businessAccountId };
+  await updateAccount(shop.server.context, neighbour.accounts.whatsapp, { settings, check: false });
+
+  await removeOrganization(shop.server.context, shop.organization);
+  expect(leaving.subscribedFields).not.toBeNull();
 });

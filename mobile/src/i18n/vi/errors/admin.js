@@ -29,6 +29,7 @@ export default {
   consent_declined: 'Chưa được cấp quyền. Mở lại liên kết để cho phép',
   erase_unconfirmed: 'Không thể hoàn tác. Để tiếp tục, nhập lại mã khách hàng sau --confirm',
   customer_erased: 'Dữ liệu của khách hàng này đã bị xóa',
+  audit_action_unknown: 'Không có thao tác nào tên "{{action}}"; hãy dùng một trong: {{known}}',
   period_backwards: 'Ngày bắt đầu nằm sau ngày kết thúc',
   period_too_long: 'Một báo cáo dài tối đa {{days}} ngày',
 };

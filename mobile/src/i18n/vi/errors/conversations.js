@@ -1,6 +1,8 @@
 export default {
   text_required: 'Hãy viết tin nhắn trước',
-  text_too_long: 'Kênh này nhận tối đa {{limit}} ký tự mỗi tin nhắn',
+  text_too_long: 'Kênh này nhận tối đa {{limit}} ký tự mỗi tin nhắn; tin này có {{length}}',
+  text_too_long_emoji:
+    'Kênh này nhận tối đa {{limit}} ký tự, mỗi emoji tính là hai; tin này có {{length}}',
   not_failed: 'Chỉ gửi lại được tin nhắn bị lỗi',
   not_discardable: 'Tin nhắn này đã trên đường đến khách hàng',
   taken_meanwhile: '{{name}} vừa nhận cuộc trò chuyện này',

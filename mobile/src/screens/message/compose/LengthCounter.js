@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { channelLimits } from '../../../../../rules/channels.js';
+import { measureText } from '../../../../../rules/messages.js';
 import AppText from '../../../components/AppText';
 import { space } from '../../../theme/tokens';
 
 const SHOWN_FROM = 0.8;
 
 /** How much of the channel's limit a text has used, once that starts to matter. */
-export default function LengthCounter({ text: { length }, channel }) {
+export default function LengthCounter({ text, channel }) {
   const { t } = useTranslation();
-  const limit = channelLimits[channel].textLength;
+  const { length, limit } = measureText(text, channel);
   if (length < limit * SHOWN_FROM) return null;
 
   return (

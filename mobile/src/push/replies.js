@@ -1,6 +1,8 @@
 import { t } from 'i18next';
+import { looksLikeShortcut } from '../../../rules/savedReplies.js';
 import { errorMessage } from '../i18n';
 import { selectConversation } from '../redux/conversations';
+import { returnToDraft } from '../redux/drafts';
 import { selectOnScreenConversationId } from '../redux/presence';
 import { selectQueue, sendMessage } from '../redux/sendQueue';
 import { selectMe } from '../redux/session';
@@ -20,6 +22,12 @@ export function createReplies({ store, ready, sync }, gateway) {
       const { agentId, conversationId, seenSeq } = data.replyTo;
       await gateway.clear(id);
       if (!text.trim() || selectMe(store.getState())?.id !== agentId) return;
+      // A notification can neither offer saved replies nor ask, so the chat does.
+      if (looksLikeShortcut(text)) {
+        store.dispatch(returnToDraft(conversationId, text));
+        await gateway.show(unsentNotification(id, conversationId, t('message.shortcutKept')));
+        return;
+      }
 
       const clientId = await store.dispatch(sendMessage(conversationId, { text, seenSeq }));
       awaited.add(clientId);
@@ -43,6 +51,7 @@ export function createReplies({ store, ready, sync }, gateway) {
       if (sentBy !== me.id) return;
       const reason = errorMessage(t, { code: failureCode, message: failureReason });
       const notification = unsentNotification(clientId, conversationId, reason);
+      if (failureCode === 'outcome_unknown') notification.title = t('message.mayNotHaveArrived');
       if (discardedAt) return gateway.clear(notification.id);
       if (state === 'sent' && awaited.delete(clientId)) await gateway.clear(notification.id);
       if (state !== 'failed' || selectOnScreenConversationId(store.getState()) === conversationId)

@@ -176,6 +176,18 @@ test('a reply typed in the notification goes out, and one that is refused says s
   await expectTexts(expect.stringMatching(/^Your reply was not sent: .*blocked/));
 });
 
+test('a shortcut typed in the notification is kept from the customer', async () => {
+  const { tray, lina, pocketOf, expectTexts } = await shopWithLina();
+  await pocketOf('mai');
+  await lina.write('Any oolong?');
+  await expectTexts('Lina Tran: Any oolong?');
+
+  await tray.reply(tray.shown()[0], '/thanks');
+
+  await expectTexts(expect.stringMatching(/^Your reply was not sent: .*shortcut/));
+  expect(await lina.replies()).toEqual(['Hello Lina']);
+});
+
 test("after Mai signs out offline, nothing of hers reaches the shop's phone", async () => {
   const { tray, shop, lina, pocketOf, expectTexts } = await shopWithLina();
   const { store } = await pocketOf('mai');

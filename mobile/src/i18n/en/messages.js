@@ -14,6 +14,8 @@ export const message = {
     file: { file: 'File sent, caption not', caption: 'Caption sent, file not' },
   },
   heldTaken: '{{name}} took this conversation first, so your reply has not been sent.',
+  mayNotHaveArrived: 'Your reply may not have arrived',
+  shortcutKept: 'It looks like the shortcut of a saved reply. Open the chat to finish it.',
   notSentTo: 'Your reply to {{name}} was not sent. Open the chat to see why.',
   sentOutside: 'Sent outside the app',
   unsupported: 'This kind of message cannot be shown here',

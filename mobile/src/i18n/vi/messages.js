@@ -14,6 +14,8 @@ export const message = {
     file: { file: 'Đã gửi tệp, chưa gửi chú thích', caption: 'Đã gửi chú thích, chưa gửi tệp' },
   },
   heldTaken: '{{name}} đã nhận cuộc trò chuyện này trước, nên trả lời của bạn chưa được gửi.',
+  mayNotHaveArrived: 'Trả lời của bạn có thể chưa đến nơi',
+  shortcutKept: 'Nội dung giống phím tắt của một câu trả lời mẫu. Mở cuộc trò chuyện để hoàn tất.',
   notSentTo: 'Trả lời của bạn cho {{name}} chưa được gửi. Mở cuộc trò chuyện để xem lý do.',
   sentOutside: 'Gửi ngoài ứng dụng',
   unsupported: 'Không thể hiển thị loại tin nhắn này ở đây',

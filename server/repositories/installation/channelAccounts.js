@@ -1,8 +1,25 @@
+import { sql } from 'kysely';
 import { firstCompiledOnce } from '../../db/compiledOnce.js';
 import { unsealAccount } from '../organization/channelAccounts.js';
 
+const bothIds = sql`${sql.ref('chatId')} || ' ' || coalesce(${sql.ref('otherChatId')}, '')`;
+
+/** The ids of the chats that agents have linked for alerts, so that a webhook needs no second query. */
+const linkedChatIds = (eb) =>
+  eb
+    .selectFrom('alertLinks')
+    .select(sql`coalesce(string_agg(${bothIds}, ' '), '')`.as('ids'))
+    .whereRef('alertLinks.orgId', '=', 'channelAccounts.orgId')
+    .whereRef('alertLinks.accountId', '=', 'channelAccounts.id')
+    .as('linkedChatIds');
+
 const byAddress = firstCompiledOnce((db, { kind, id }) =>
-  db.selectFrom('channelAccounts').selectAll().where('kind', '=', kind).where('id', '=', id),
+  db
+    .selectFrom('channelAccounts')
+    .selectAll()
+    .select(linkedChatIds)
+    .where('kind', '=', kind)
+    .where('id', '=', id),
 );
 
 export default function channelAccounts({ db, vault, now }) {

@@ -1,6 +1,6 @@
 import { compiledOnce } from '../../db/compiledOnce.js';
 
-// Asked for every webhook of a channel that carries alerts.
+// Asked for every poll of a channel that carries alerts.
 const ofAccount = compiledOnce((db, { orgId, accountId }) =>
   db
     .selectFrom('alertLinks')

@@ -49,12 +49,20 @@ async function followNewIds({ alertLinks }, account, links, successor) {
   for (const { agentId } of links) await alertLinks.update(agentId, chatOf(account, successor));
 }
 
+/** An account that was read for a webhook knows which chats are linked. */
+function mayBeLinked(account, items) {
+  const linked = account.linkedChatIds?.split(' ');
+  return items.some(
+    ({ customer }) => !linked || idsOf(account, customer).some((id) => linked.includes(id)),
+  );
+}
+
 /** Answers link codes and linked agents' own messages, and returns the customers' items. */
 export async function withoutAgentMessages({ store }, account, items) {
-  if (!alertCarriers[account.kind] || items.length === 0) return items;
+  if (!alertCarriers[account.kind]) return items;
 
   const readLinks = () => store.read(account.orgId).alertLinks.ofAccount(account.id);
-  let links = await readLinks();
+  let links = mayBeLinked(account, items) ? await readLinks() : [];
   async function save(work) {
     await store.transaction(account.orgId, work);
     links = await readLinks();
@@ -62,7 +70,7 @@ export async function withoutAgentMessages({ store }, account, items) {
 
   const fromCustomers = [];
   for (const item of items) {
-    const own = item.customer ? linksOf(links, idsOf(account, item.customer)) : [];
+    const own = linksOf(links, idsOf(account, item.customer));
     if (item.kind === 'receipt') {
       if (!alertIdIn(item.reference)) fromCustomers.push(item);
       else if (item.status === 'failed') await save((tx) => noteFailure(tx, item));

@@ -67,6 +67,7 @@ async function neighbourRows() {
   return rows;
 }
 await until(async () => (await neighbourRows()).lookups.length === 0);
+await until(async () => (await neighbourRows()).messagesToIndex.length === 0);
 await storeSomeFigures(shop.server.context, neighbour.organization.id);
 const untouched = await neighbourRows();
 

@@ -109,6 +109,8 @@ export const panes = {
   chooseOrder: 'Choose an order',
 };
 
+export const tables = { source: 'Source', items: 'Items', saved: 'Saved' };
+
 export const shortcuts = {
   title: 'Keyboard shortcuts',
   singleKeys: 'One-key shortcuts',

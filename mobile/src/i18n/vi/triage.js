@@ -113,6 +113,8 @@ export const panes = {
   chooseOrder: 'Chọn một đơn hàng',
 };
 
+export const tables = { source: 'Nguồn', items: 'Mặt hàng', saved: 'Lưu lúc' };
+
 export const shortcuts = {
   title: 'Phím tắt',
   singleKeys: 'Phím tắt một phím',

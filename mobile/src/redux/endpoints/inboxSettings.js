@@ -11,7 +11,7 @@ export const {
   endpoints: (build) => ({
     inboxCounts: build.query({
       query: (params) => ({ url: '/conversations/counts', params }),
-      providesTags: ['conversation'],
+      providesTags: ['conversation', 'forYou'],
     }),
     availability: build.query({
       query: () => '/agents/availability',

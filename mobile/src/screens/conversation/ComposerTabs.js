@@ -1,5 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -14,30 +15,36 @@ const KINDS = [
   { kind: 'note', icon: Lock, color: tones.note.text },
 ];
 
-/** Reply or Note, and beside them whoever else is in the chat. Children sit at the end. */
-export default function ComposerTabs({ conversationId, kind: chosen, onChange, children }) {
+const Kinds = memo(function Kinds({ chosen, onChange }) {
   const { t } = useTranslation();
+  return (
+    <View role="radiogroup" aria-label={t('composer.kind')} style={styles.tabs}>
+      {KINDS.map(({ kind, icon, color }) => (
+        <Tappable
+          key={kind}
+          role="radio"
+          aria-checked={kind === chosen}
+          onPress={() => onChange(kind)}
+        >
+          <View style={[styles.tab, kind === chosen && { borderBottomColor: color }]}>
+            <Icon of={icon} size={14} color={kind === chosen ? color : 'muted'} />
+            <AppText variant="label" color="muted" style={kind === chosen && { color: color }}>
+              {t(`composer.kinds.${kind}`)}
+            </AppText>
+          </View>
+        </Tappable>
+      ))}
+    </View>
+  );
+});
+
+/** Reply or Note, and beside them whoever else is in the chat. Children sit at the end. */
+export default function ComposerTabs({ conversationId, kind, onChange, children }) {
   const company = useViewers(conversationId);
 
   return (
     <View style={styles.bar}>
-      <View role="radiogroup" aria-label={t('composer.kind')} style={styles.tabs}>
-        {KINDS.map(({ kind, icon, color }) => (
-          <Tappable
-            key={kind}
-            role="radio"
-            aria-checked={kind === chosen}
-            onPress={() => onChange(kind)}
-          >
-            <View style={[styles.tab, kind === chosen && { borderBottomColor: color }]}>
-              <Icon of={icon} size={14} color={kind === chosen ? color : 'muted'} />
-              <AppText variant="label" color="muted" style={kind === chosen && { color: color }}>
-                {t(`composer.kinds.${kind}`)}
-              </AppText>
-            </View>
-          </Tappable>
-        ))}
-      </View>
+      <Kinds chosen={kind} onChange={onChange} />
       <View aria-live="polite" style={styles.company}>
         {company ? <ViewersLine company={company} /> : null}
       </View>

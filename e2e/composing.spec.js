@@ -26,10 +26,8 @@ test('a large photo is shown first, then goes scaled down with its caption', asy
   await button(mai, 'Attach').click();
   await pick(mai, 'Choose a photo', { name: 'kettle.jpeg', mimeType: 'image/jpeg', buffer });
   await expect(mai.getByRole('img', { name: 'kettle.jpg' })).toBeVisible();
-  await mai.getByLabel('Caption').fill('The blue one');
-  await mai.keyboard.press('Escape');
-  await button(mai, 'Keep editing').click();
-  await button(mai, 'Send photo').click();
+  await mai.getByRole('textbox', { name: 'Message' }).fill('The blue one');
+  await button(mai, 'Send').click();
 
   await lina.untilReply('The blue one');
   expect(lina.received()).toMatchObject([{ file: { type: 'photo' } }]);
@@ -50,9 +48,9 @@ test("a file in a colleague's chat asks first, and is kept if the answer is no",
 
   await button(mai, 'Attach').click();
   await pick(mai, /^Choose a file/, pdf);
-  await button(mai, 'Send file').click();
+  await button(mai, 'Send').click();
   await button(mai, 'Cancel').click();
-  await button(mai, 'Send file').click();
+  await button(mai, 'Send').click();
   await button(mai, 'Send reply').click();
 
   await expect

@@ -105,7 +105,7 @@ test('a photo queued without the server outlasts a reload', async ({ shop, phone
   const choosing = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a photo' }).click();
   await (await choosing).setFiles({ name: 'tea.png', mimeType: 'image/png', buffer });
-  await page.getByRole('button', { name: 'Send photo' }).click();
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(shown(page, 'Sending')).toBeVisible();
 
   await page.reload();

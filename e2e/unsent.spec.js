@@ -51,8 +51,8 @@ test('a photo that went without its caption says so, and Retry sends only the ca
   lina.next('send', { answer: 'refusal' });
   await button(mai, 'Attach').click();
   await pickPhoto(mai);
-  await mai.getByLabel('Caption').fill('The blue one');
-  await button(mai, 'Send photo').click();
+  await mai.getByRole('textbox', { name: 'Message' }).fill('The blue one');
+  await button(mai, 'Send').click();
 
   await expect(shown(mai, 'Photo sent, caption not')).toBeVisible();
   await button(mai, 'Retry').click();

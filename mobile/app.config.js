@@ -1,5 +1,7 @@
 const PAGE = '#020406';
 
+const MICROPHONE = 'Record voice notes to send to your customers.';
+
 const APP_ID = process.env.APP_ID ?? 'app.teaminbox';
 
 // Asked for, not assumed: it takes a paid Apple account and two files on the server's domain.
@@ -70,17 +72,15 @@ module.exports = {
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     './plugins/withReleaseKey',
     ['./plugins/withNotifee', { icon: './assets/status-icon.png' }],
-    // Recordings are played in the open app, and never made.
-    [
-      'expo-audio',
-      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
-    ],
+    // Voice notes are played and recorded only in the open app.
+    ['expo-audio', { microphonePermission: MICROPHONE, enableBackgroundPlayback: false }],
     [
       'expo-image-picker',
       {
         cameraPermission: 'Take photos to send to your customers.',
         photosPermission: 'Choose photos to send to your customers.',
-        microphonePermission: false,
+        // With `false` here, this plugin would take the permission out again.
+        microphonePermission: MICROPHONE,
       },
     ],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 120, backgroundColor: PAGE }],

@@ -49,13 +49,16 @@ function checkLength(text, limit) {
   return text;
 }
 
-function mediaIn(world, account, type, { id, caption, filename }) {
+function mediaIn(world, account, type, { id, caption, filename, voice }) {
   const [kind, ...limits] = MEDIA[type];
   const file = world.files.get(id);
   if (file?.accountId !== account.id || !fits(file, ...limits))
     refuse(131053, `That media cannot be sent as ${type}`);
   if (caption !== undefined) checkLength(caption, type === 'audio' ? 0 : 1024);
-  return { text: caption ?? '', file: { ...withoutBytes(file), type: kind, name: filename } };
+  return {
+    text: caption ?? '',
+    file: { ...withoutBytes(file), type: voice ? 'voice' : kind, name: filename },
+  };
 }
 
 function fieldsOf(world, account, { type, [type]: content = {} }) {

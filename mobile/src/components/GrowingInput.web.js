@@ -4,6 +4,14 @@ import { TextInput } from 'react-native';
 // Safari ends composing before the Enter that confirms it, and marks that key only by this code.
 const INPUT_METHOD_KEY = 229;
 
+// A screen's keyboard has none of these, and no Shift+Return for a new line.
+const HARDWARE_KEY = /^(Tab|Escape|Arrow)/;
+let hasKeyboard = false;
+document.addEventListener('keydown', ({ key }) => (hasKeyboard ||= HARDWARE_KEY.test(key)), true);
+
+const isScreenKeyboard = ({ ctrlKey, metaKey }) =>
+  !hasKeyboard && !ctrlKey && !metaKey && matchMedia('(pointer: coarse)').matches;
+
 /** A text box that grows with its text. `onKey(key)` returns true for a key that it has used. */
 export default function GrowingInput({ ref, onKey, ...input }) {
   const box = useRef(null);
@@ -24,6 +32,7 @@ export default function GrowingInput({ ref, onKey, ...input }) {
   function press(event) {
     const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
     if (shiftKey || isComposing || keyCode === INPUT_METHOD_KEY) return;
+    if (key === 'Enter' && isScreenKeyboard(event.nativeEvent)) return;
     if (onKey(key)) event.preventDefault();
   }
 

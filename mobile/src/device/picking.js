@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { mayBeTransparent } from '../../../rules/channels.js';
+import { MAX_FILES } from '../../../rules/messages.js';
 import { sizeOfFile } from './mediaFiles';
 
 // The shorter side is what is limited, so that a long screenshot stays readable.
@@ -43,7 +44,7 @@ function photoFrom({ canceled, assets }) {
   return canceled ? null : asPhoto({ ...assets[0], name: assets[0].fileName });
 }
 
-// Each of these resolves to a file for the send queue, or to null if the agent backed out.
+// The next two resolve to a file for the send queue, or to null if the agent backed out.
 
 export async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
@@ -55,11 +56,8 @@ export async function takePhoto() {
 export const choosePhoto = async () =>
   photoFrom(await ImagePicker.launchImageLibraryAsync(ONLY_PHOTOS));
 
-export async function chooseFile() {
-  const { canceled, assets } = await getDocumentAsync({ base64: false });
-  if (canceled) return null;
-  const [{ uri, name, mimeType, size }] = assets;
-  if (PHOTO.test(mimeType)) return asPhoto({ uri, name, mimeType });
+async function asFile({ uri, name, fileName, mimeType, size }, isPhoto) {
+  if (isPhoto || PHOTO.test(mimeType)) return asPhoto({ uri, name: name ?? fileName, mimeType });
   return {
     uri,
     name,
@@ -67,3 +65,31 @@ export async function chooseFile() {
     size: size ?? (await sizeOfFile(uri)),
   };
 }
+
+/** Makes picked things into `files` for the send queue. `problem` is why any was left out. */
+export async function readPicked(picked, { arePhotos } = {}) {
+  const files = [];
+  let problem = picked.length > MAX_FILES ? { code: 'too_many_files' } : undefined;
+  // One at a time, since a camera's photo takes 50 MB while it is open.
+  for (const one of picked.slice(0, MAX_FILES)) {
+    try {
+      files.push(await asFile(one, arePhotos));
+    } catch (error) {
+      problem = error instanceof Error ? { code: 'file_not_picked' } : error;
+    }
+  }
+  return { files, problem };
+}
+
+export async function choosePhotos() {
+  const { assets } = await ImagePicker.launchImageLibraryAsync({
+    ...ONLY_PHOTOS,
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit: MAX_FILES,
+  });
+  return readPicked(assets ?? [], { arePhotos: true });
+}
+
+export const chooseFiles = async () =>
+  readPicked((await getDocumentAsync({ base64: false, multiple: true })).assets ?? []);

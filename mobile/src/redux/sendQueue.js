@@ -3,6 +3,9 @@ import { messagesReceived } from './messages';
 import { fromServer } from './serverFrames';
 import { selectMe } from './session';
 
+// A saved reply's file is on the server already, and has an id there.
+const isOnDevice = (file) => Boolean(file) && !file.id;
+
 function dropStored(state, messages) {
   for (const { clientId } of messages) delete state.byClientId[clientId];
 }
@@ -25,7 +28,7 @@ export const sendQueueSlice = createSlice({
       const entry = state.byClientId[clientId];
       if (!entry) return;
       // The server does not keep an unused upload for ever.
-      if (entry.attachments.length > 0) delete entry.body.mediaId;
+      if (entry.attachments.some(isOnDevice)) delete entry.body.mediaId;
       Object.assign(entry.body, changes);
       entry.problem = null;
     },
@@ -56,15 +59,15 @@ export const { selectQueue } = sendQueueSlice.selectors;
 /** A kept file's address lasts only as long as the app runs, so it is looked up on every read. */
 export async function withFileAddress(entry, { unsentFiles }) {
   const [attachment] = entry.attachments;
-  if (!attachment) return entry;
+  if (!isOnDevice(attachment)) return entry;
   return {
     ...entry,
     attachments: [{ ...attachment, url: await unsentFiles.uriOf(entry.clientId) }],
   };
 }
 
-const asAttachment = ({ name, mimeType, size, width = null, height = null }) => ({
-  type: mimeType.startsWith('image/') ? 'photo' : 'file',
+const asAttachment = ({ type, name, mimeType, size, width = null, height = null }) => ({
+  type: type ?? (mimeType.startsWith('image/') ? 'photo' : 'file'),
   state: 'ready',
   name,
   mimeType,
@@ -74,7 +77,7 @@ const asAttachment = ({ name, mimeType, size, width = null, height = null }) => 
 });
 
 /**
- * Queues a message, with a picked `file` if given. It is in storage before its bubble shows.
+ * Queues a message, with a picked or saved `file` if given. It is in storage before its bubble shows.
  * Resolves to its `clientId`, and rejects only when the file cannot be copied.
  */
 export const sendMessage =
@@ -84,13 +87,13 @@ export const sendMessage =
     const agentId = selectMe(getState())?.id;
 
     await stored.add(sendQueueSlice.name, clientId, async () => {
-      if (file) await device.unsentFiles.keep(clientId, file.uri);
+      if (isOnDevice(file)) await device.unsentFiles.keep(clientId, file.uri);
       const entry = {
         clientId,
         conversationId,
         agentId,
-        body,
-        attachments: file ? [asAttachment(file)] : [],
+        body: file?.id ? { ...body, mediaId: file.id } : body,
+        attachments: file ? [file.id ? file : asAttachment(file)] : [],
         createdAt: new Date().toISOString(),
         // Last in line even if the clock has been set back.
         place: Math.max(Date.now(), (selectQueue(getState()).at(-1)?.place ?? 0) + 1),

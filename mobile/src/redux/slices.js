@@ -12,6 +12,7 @@ import { savedQueriesSlice } from './storage/savedQueries';
 import { seenSlice } from './seen';
 import { sendQueueSlice, withFileAddress } from './sendQueue';
 import { cacheWiped, sessionSlice, unsentCleared } from './session';
+import { stagedFilesSlice } from './stagedFiles';
 import { toastSlice } from './toast';
 import { wantedMessageSlice } from './wantedMessage';
 
@@ -31,6 +32,7 @@ export const slices = [
   { slice: savedQueriesSlice, wipedBy: cacheWiped },
   { slice: inboxFiltersSlice, stored: true, wipedBy: unsentCleared },
   { slice: quotingSlice, records: 'byConversation', wipedBy: unsentCleared },
+  { slice: stagedFilesSlice, wipedBy: unsentCleared },
   { slice: presenceSlice },
   { slice: seenSlice },
   { slice: wantedMessageSlice },

@@ -5,7 +5,7 @@ const uploadMs = ({ size }) => 60_000 + Math.ceil((size ?? 0) / 5);
 export const uploadKept = async ({ device, http }, key, file, signal) =>
   http.request({
     method: 'POST',
-    url: '/media',
+    url: file.type === 'voice' ? '/media?as=voice' : '/media',
     data: await device.unsentFiles.asForm(key, file),
     // Without it axios tells Android's networking that the form is URL-encoded.
     headers: { 'Content-Type': 'multipart/form-data' },

@@ -160,8 +160,9 @@ test('a quoted file and a template reach the customer', async () => {
   await press('Quote in reply');
   await press('Attach');
   await press(/Choose a file/);
-  fireEvent.changeText(await screen.findByLabelText('Caption'), 'Our menu');
-  await press('Send file');
+  await screen.findByLabelText('Remove Menu.txt');
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Our menu');
+  await press('Send');
   await screen.findByText('Sent');
   await screen.findByRole('button', { name: /Replying to Lina/ });
 

@@ -17,7 +17,9 @@ const messagingType = ({ humanAgent }, silenceMs) =>
 
 function messageOf({ text, file, asksPhone }) {
   if (file)
-    return { attachment: { type: file.type === 'photo' ? 'image' : file.type, payload: {} } };
+    return {
+      attachment: { type: { photo: 'image', voice: 'audio' }[file.type] ?? file.type, payload: {} },
+    };
   return { text, ...(asksPhone && { quick_replies: [{ content_type: 'user_phone_number' }] }) };
 }
 

@@ -29,7 +29,8 @@ export async function send(client, { address, text, file, quotes, asksPhone, pho
     if (!file) return api.sendMessage(chatId, text, options);
     // grammy writes the name into its header bare, where a space or semicolon would break it.
     const upload = new InputFile(() => file.blob.stream(), `"${file.name.replaceAll('"', "'")}"`);
-    const method = goesAsPhoto(file) ? 'sendPhoto' : 'sendDocument';
+    const asFile = file.type === 'voice' ? 'sendVoice' : 'sendDocument';
+    const method = goesAsPhoto(file) ? 'sendPhoto' : asFile;
     return api[method](chatId, upload, { ...options, caption: text || undefined });
   });
   return { externalId: String(sent.message_id) };

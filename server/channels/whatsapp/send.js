@@ -1,19 +1,25 @@
 import { formWith, nothingWasSent } from '../uploads.js';
 import { call } from './account.js';
 
-const TYPES = { photo: 'image', video: 'video', audio: 'audio', file: 'document' };
+const TYPES = { photo: 'image', video: 'video', audio: 'audio', voice: 'audio', file: 'document' };
+const OPUS = 'audio/ogg; codecs=opus';
 const ASK = 'request_contact_info';
 
 // Without the plus, Meta may put the business's own country code in front.
 const recipientOf = ({ waId, userId }) => (waId ? { to: `+${waId}` } : { recipient: userId });
 
-async function uploaded(client, file, caption) {
+async function uploaded(client, stored, caption) {
+  // Only Opus is drawn as a voice message, and Meta takes it only under its full name.
+  const voice = (stored.type === 'voice' && stored.mimeType === 'audio/ogg') || undefined;
+  const file = voice
+    ? { ...stored, mimeType: OPUS, blob: stored.blob.slice(0, undefined, OPUS) }
+    : stored;
   const { id } = await call(client, `${client.settings.phoneNumberId}/media`, {
     body: formWith('file', file, { messaging_product: 'whatsapp', type: file.mimeType }),
   }).catch(nothingWasSent);
   const type = TYPES[file.type];
   const filename = type === 'document' ? file.name : undefined;
-  return { type, [type]: { id, caption: caption || undefined, filename } };
+  return { type, [type]: { id, caption: caption || undefined, filename, voice } };
 }
 
 async function templateWith(client, template, file) {

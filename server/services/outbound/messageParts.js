@@ -27,7 +27,7 @@ export function partsOf({ text, attachments, template }, channel) {
   const [file] = fromJson(attachments) ?? [];
   // A template's words are no caption: they go with its header.
   if (template) return [{ file, text }];
-  const room = file?.type === 'audio' ? 0 : channelLimits[channel].captionLength;
+  const room = ['audio', 'voice'].includes(file?.type) ? 0 : channelLimits[channel].captionLength;
   return file && text.length > room ? [{ file, text: '' }, { text }] : [{ file, text }];
 }
 

@@ -28,6 +28,12 @@ export const deviceErrors = {
   file_gone: 'The file is no longer on this device. Discard this and attach it again.',
   unreachable: 'Could not reach the server. Check your connection.',
   camera_denied: 'Allow the camera for Team Inbox in your phone’s settings, then try again.',
+  microphone_denied:
+    'Allow the microphone for Team Inbox in your phone’s settings, then try again.',
+  microphone_blocked:
+    'The microphone is blocked. Allow it in this site’s settings, beside the address, then try again.',
+  microphone_missing: 'No microphone could be used. Connect one, or close the app that has it.',
+  microphone_insecure: 'This browser records only on an https:// address.',
   file_not_picked: 'That could not be attached. Try again, or choose another.',
   file_not_opened: 'The file could not be opened. Check your connection and try again.',
   photo_not_read: 'That photo could not be read here. Choose a JPEG or PNG.',

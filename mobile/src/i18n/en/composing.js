@@ -40,6 +40,7 @@ export const search = {
   noPhotos: 'No photos in this chat',
   noFiles: 'No files in this chat',
   more: 'Show more',
+  moreChats: 'Show all chats',
   note: 'Note',
   team: 'Team',
   offline: 'Searching messages needs a connection.',

@@ -28,6 +28,11 @@ export const deviceErrors = {
   file_gone: 'Tệp không còn trên thiết bị này. Hãy bỏ tin nhắn này và đính kèm lại.',
   unreachable: 'Không kết nối được máy chủ. Hãy kiểm tra mạng.',
   camera_denied: 'Hãy cho phép Team Inbox dùng máy ảnh trong cài đặt điện thoại rồi thử lại.',
+  microphone_denied: 'Hãy cho phép Team Inbox dùng micrô trong cài đặt điện thoại rồi thử lại.',
+  microphone_blocked:
+    'Micrô đang bị chặn. Hãy cho phép trong cài đặt trang, cạnh thanh địa chỉ, rồi thử lại.',
+  microphone_missing: 'Không dùng được micrô. Hãy cắm micrô, hoặc đóng ứng dụng đang dùng nó.',
+  microphone_insecure: 'Trình duyệt này chỉ ghi âm được ở địa chỉ https://.',
   file_not_picked: 'Không đính kèm được. Hãy thử lại hoặc chọn mục khác.',
   file_not_opened: 'Không mở được tệp. Hãy kiểm tra mạng rồi thử lại.',
   photo_not_read: 'Không đọc được ảnh này ở đây. Hãy chọn ảnh JPEG hoặc PNG.',

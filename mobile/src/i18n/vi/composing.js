@@ -39,6 +39,7 @@ export const search = {
   noPhotos: 'Cuộc trò chuyện này chưa có ảnh',
   noFiles: 'Cuộc trò chuyện này chưa có tệp',
   more: 'Xem thêm',
+  moreChats: 'Xem mọi cuộc trò chuyện',
   note: 'Ghi chú',
   team: 'Nhóm',
   offline: 'Cần có kết nối để tìm tin nhắn.',

@@ -1,25 +1,27 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { channelLimits } from '../../../../rules/channels.js';
 import { textProblem } from '../../../../rules/messages.js';
 import { mentionedIn, noteProblem } from '../../../../rules/notes.js';
-import Button from '../../components/Button';
-import GrowingInput from '../../components/GrowingInput';
-import IconButton from '../../components/IconButton';
 import InlineError from '../../components/shared/InlineError';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
 import { sendReply } from '../../redux/quoting';
 import { seenSeqForReply } from '../../redux/seen';
 import { sendMessage } from '../../redux/sendQueue';
-import { type } from '../../theme/fonts';
-import { colors, radius, space, tones } from '../../theme/tokens';
+import { sendStaged } from '../../redux/stagedFiles';
+import { colors, space } from '../../theme/tokens';
 import AttachSheet from '../message/compose/AttachSheet';
+import QuoteWarning from '../message/compose/QuoteWarning';
+import Recorder from '../message/compose/Recorder';
 import ReplyExtras, { useQuoteChosen } from '../message/compose/ReplyExtras';
+import StagedFiles from '../message/compose/StagedFiles';
+import { useDroppedFiles } from '../message/compose/useDroppedFiles';
+import { useStagedFiles } from '../message/compose/useStagedFiles';
 import WindowNotice from '../message/compose/WindowNotice';
 import { useShortcuts } from '../shortcuts/useShortcuts';
 import CloseButton from './CloseButton';
+import ComposerField from './ComposerField';
 import ComposerTabs from './ComposerTabs';
 import SpamNotice from './SpamNotice';
 import Suggestions from './Suggestions';
@@ -30,19 +32,26 @@ import { useDraft } from './useDraft';
 import { useSuggestions } from './useSuggestions';
 
 function Composer({ conversation }) {
-  const { t } = useTranslation();
   const dispatch = useDispatch();
   const input = useRef(null);
   const agents = useActiveAgents();
   const draft = useDraft(conversation.id);
-  const suggestions = useSuggestions(draft, conversation.customer);
+  const staged = useStagedFiles(conversation);
+  const suggestions = useSuggestions(draft, conversation.customer, {
+    onText: fill,
+    onFiles: (files) => staged.add({ files }),
+  });
   const { ask, question } = useAskOwner(conversation);
   const shortcut = useAskShortcut();
   const { expectClose } = useClosing();
   const [attachStep, setAttachStep] = useState(null);
+  const [isRecording, setIsRecording] = useState(false);
+  const isQueuing = useRef(false);
   const { kind, text } = draft;
   const isNote = kind === 'note';
-  const problem = isNote ? noteProblem(text) : textProblem(text, conversation.channel);
+  const hasFiles = !isNote && staged.files.length > 0;
+  const problem = isNote ? noteProblem(text) : textProblem(text, conversation.channel, hasFiles);
+  const mayRecord = !isNote && !text && !hasFiles && channelLimits[conversation.channel].file;
 
   function fill(next) {
     draft.setText(next);
@@ -57,13 +66,36 @@ function Composer({ conversation }) {
   useQuoteChosen(conversation.id, () => startWriting('message'));
   useShortcuts({ reply: () => startWriting('message'), note: () => startWriting('note') });
 
+  const isDropping = useDroppedFiles((reading) => {
+    startWriting('message');
+    staged.addWhenRead(reading);
+  });
+
   /** Everything for the customer goes this way. `onQueuing` gets the promise of its being queued. */
   function reply(body, file, onQueuing) {
     const seenSeq = dispatch(seenSeqForReply(conversation.id));
     ask(() => onQueuing(dispatch(sendReply(conversation.id, { ...body, seenSeq }, file))));
   }
 
+  function sendFiles(close) {
+    const body = { text, close, seenSeq: dispatch(seenSeqForReply(conversation.id)) };
+    ask(async () => {
+      if (isQueuing.current) return;
+      isQueuing.current = true;
+      draft.setText('');
+      try {
+        await dispatch(sendStaged(conversation, body));
+        if (close) expectClose();
+      } catch {
+        draft.setText(text);
+        staged.fail({ code: 'file_not_picked' });
+      }
+      isQueuing.current = false;
+    });
+  }
+
   function sendText(close) {
+    if (hasFiles) return sendFiles(close);
     if (!close) return reply({ text }, undefined, () => fill(''));
     reply({ text, close }, undefined, () => {
       draft.setText('');
@@ -72,8 +104,8 @@ function Composer({ conversation }) {
   }
 
   function send({ close } = {}) {
-    // With saved replies on offer, the box holds a shortcut, which must not reach the customer.
-    if (problem || (!isNote && suggestions.onKey('Enter'))) return;
+    // A shortcut that is still in the box must not reach the customer.
+    if (problem || staged.isAdding || suggestions.finishShortcut()) return;
     if (!isNote) return shortcut.ask(text, () => sendText(close));
     dispatch(sendMessage(conversation.id, { kind, text, mentions: mentionedIn(text, agents) }));
     fill('');
@@ -87,9 +119,7 @@ function Composer({ conversation }) {
 
   return (
     <View style={styles.bar}>
-      {suggestions.items.length > 0 ? (
-        <Suggestions items={suggestions.items} at={suggestions.at} onPick={fill} />
-      ) : null}
+      <Suggestions {...suggestions.list} />
       {conversation.spam && !isNote ? <SpamNotice conversationId={conversation.id} /> : null}
       <WindowNotice conversation={conversation} onTemplates={() => setAttachStep('template')} />
       <ComposerTabs conversationId={conversation.id} kind={kind} onChange={draft.setKind}>
@@ -100,41 +130,48 @@ function Composer({ conversation }) {
         />
       </ComposerTabs>
       {isNote ? null : <ReplyExtras conversation={conversation} text={text} />}
-      <InlineError error={problem?.code !== 'text_required' && problem} style={styles.problem} />
-      <View style={[styles.field, isNote && styles.noteField]}>
-        {isNote ? null : (
-          <IconButton
-            icon={Plus}
-            color="accent"
-            label={t('attach.choices')}
-            onPress={() => setAttachStep('choices')}
-            style={styles.attach}
-          />
-        )}
-        <GrowingInput
+      {hasFiles && !text ? <QuoteWarning conversation={conversation} /> : null}
+      {isNote ? null : (
+        <StagedFiles
+          {...{ staged, isDropping }}
+          channel={conversation.channel}
+          hasCaption={text !== ''}
+        />
+      )}
+      <InlineError
+        error={
+          (problem?.code !== 'text_required' && problem) || (!isNote && !attachStep && staged.error)
+        }
+        style={styles.problem}
+      />
+      {isRecording ? (
+        <Recorder
+          onEnd={(recorded) => {
+            setIsRecording(false);
+            staged.add(recorded);
+          }}
+        />
+      ) : (
+        <ComposerField
           ref={input}
-          aria-label={t(isNote ? 'composer.noteLabel' : 'composer.label')}
-          placeholder={t(isNote ? 'composer.notePlaceholder' : 'composer.placeholder')}
-          placeholderTextColor={colors.muted}
+          {...{ isNote, hasFiles, onKey }}
           value={text}
           onChangeText={draft.setText}
-          onKey={onKey}
-          style={styles.input}
+          onSelectionChange={suggestions.onSelectionChange}
+          canSend={!problem && !staged.isAdding}
+          isListOpen={suggestions.isBrowsing}
+          onAttach={() => setAttachStep('choices')}
+          onSavedReplies={suggestions.browse}
+          onRecord={mayRecord ? () => setIsRecording(true) : undefined}
+          onSend={() => send()}
         />
-        <Button
-          compact
-          kind={problem ? 'plain' : 'main'}
-          label={t(isNote ? 'composer.addNote' : 'composer.send')}
-          disabled={Boolean(problem)}
-          onPress={() => send()}
-          style={isNote && !problem && styles.noteButton}
-        />
-      </View>
+      )}
       {attachStep ? (
         <AttachSheet
           conversation={conversation}
           firstStep={attachStep}
           reply={reply}
+          staged={staged}
           onClose={() => setAttachStep(null)}
         >
           {question}
@@ -156,26 +193,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.composer,
   },
   problem: { marginBottom: space.sm },
-  field: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: space.xs,
-    padding: 5,
-    borderWidth: 1,
-    borderColor: colors.composerField,
-    borderRadius: radius.bar,
-    backgroundColor: colors.composerField,
-  },
-  attach: { marginRight: -space.md },
-  noteField: { borderColor: tones.note.border, backgroundColor: tones.note.fill },
-  noteButton: { backgroundColor: tones.note.text },
-  input: {
-    ...type.message,
-    flex: 1,
-    minWidth: 0,
-    maxHeight: 140,
-    paddingHorizontal: space.sm,
-    paddingVertical: 10,
-    color: colors.text,
-  },
 });

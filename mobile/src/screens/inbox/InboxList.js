@@ -1,6 +1,6 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useImperativeHandle, useRef } from 'react';
+import { useCallback, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Button from '../../components/Button';
@@ -9,6 +9,8 @@ import PagedList from '../../components/PagedList';
 import { api } from '../../redux/api';
 import { useInboxCountsQuery } from '../../redux/endpoints/inboxSettings';
 import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
+import FoundMessages from '../search/FoundMessages';
+import { useFoundMessages } from '../search/useFoundMessages';
 import InboxRow from './InboxRow';
 import RowSwipe from './RowSwipe';
 import { useRowKeys } from './useRowKeys';
@@ -16,6 +18,9 @@ import { useInbox } from './useInbox';
 
 // A row that moves counts as a new one, or the list would follow it to its new place.
 const keyOf = ({ id, lastMessageAt, waitingSince }) => `${id} ${lastMessageAt} ${waitingSince}`;
+
+// A common name would otherwise put the messages that were found out of reach.
+const CHATS_ABOVE_MESSAGES = 4;
 
 function NoRows({ filters: { sort, ...filters }, search }) {
   const { t } = useTranslation();
@@ -65,7 +70,21 @@ export default function InboxList({ ref, filters, search, chosenId, triage, onOp
     ),
     [chosenId, isOffline, selected, act, toggle, onOpen],
   );
-  const empty = <NoRows filters={filters} search={search} />;
+  const { t } = useTranslation();
+  const found = useFoundMessages(search);
+  const [widened, setWidened] = useState(null);
+  const hasMessages = found.messages.length > 0;
+  const isCut = hasMessages && widened !== search && rows.length > CHATS_ABOVE_MESSAGES;
+  const mayHaveMessages = search !== '' && (hasMessages || !found.isSettled);
+  const empty = mayHaveMessages ? null : <NoRows filters={filters} search={search} />;
+  const messages = (
+    <>
+      {isCut ? (
+        <Button kind="link" label={t('search.moreChats')} onPress={() => setWidened(search)} />
+      ) : null}
+      <FoundMessages found={found} title={t('search.messages')} onOpen={onOpen} />
+    </>
+  );
 
   return (
     <PagedList
@@ -73,7 +92,9 @@ export default function InboxList({ ref, filters, search, chosenId, triage, onOp
       key={JSON.stringify([filters, search !== ''])}
       ref={list}
       query={query}
-      data={rows}
+      data={isCut ? rows.slice(0, CHATS_ABOVE_MESSAGES) : rows}
+      {...(search && { ListFooterComponent: messages })}
+      {...(isCut && { onEndReached: undefined })}
       keyOf={keyOf}
       onPull={() => dispatch(api.util.invalidateTags(['conversation']))}
       renderItem={renderRow}

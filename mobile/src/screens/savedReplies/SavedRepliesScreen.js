@@ -1,3 +1,4 @@
+import i18next from 'i18next';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { NAME_SLOT, savedReplyFields } from '../../../../rules/savedReplies.js';
@@ -9,6 +10,7 @@ import {
   useSaveReplyMutation,
 } from '../../redux/endpoints/savedReplies';
 import SharedListScreen from '../settings/SharedListScreen';
+import SavedReplyFiles from './SavedReplyFiles';
 
 function SavedReplyFields({ control }) {
   const { t } = useTranslation();
@@ -29,19 +31,22 @@ function SavedReplyFields({ control }) {
         label={t('savedReplies.text')}
         hint={t('savedReplies.textHint', { slot: NAME_SLOT })}
       />
+      <SavedReplyFiles control={control} />
     </>
   );
 }
 
-function rowOf({ shortcut, text }) {
+function rowOf({ shortcut, text, mediaIds }) {
   const start = firstCodePoints(text, 120);
-  return { label: `/${shortcut}`, detail: start === text ? text : `${start}…` };
+  const files = mediaIds?.length > 0 && i18next.t('staged.count', { count: mediaIds.length });
+  const detail = [start === text ? text : `${start}…`, files].filter(Boolean).join(' · ');
+  return { label: `/${shortcut}`, detail };
 }
 
 const savedReplies = {
   texts: 'savedReplies',
   icon: Zap,
-  blank: { shortcut: '', text: '' },
+  blank: { shortcut: '', text: '', mediaIds: [] },
   schema: savedReplyFields,
   Fields: SavedReplyFields,
   useSave: useSaveReplyMutation,

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { mayAssign, mayManageInbox } from '../../../../../rules/permissions.js';
@@ -12,6 +12,39 @@ import FormSheet from '../../../components/FormSheet';
 import TextField from '../../../components/TextField';
 import { useUpdateConversationMutation } from '../../../redux/endpoints/conversations';
 import { selectMe } from '../../../redux/session';
+import Suggestions from '../Suggestions';
+import { useSuggestions } from '../useSuggestions';
+
+/** The hand-off note, which offers colleagues after `@` as the Note box does. */
+function NoteField({ form: { control, setValue, setFocus } }) {
+  const { t } = useTranslation();
+  const text = useWatch({ control, name: 'note' });
+  const suggestions = useSuggestions({ kind: 'note', text }, null, {
+    onText(next) {
+      setValue('note', next, { shouldDirty: true });
+      setFocus('note');
+    },
+  });
+
+  return (
+    <>
+      <Suggestions {...suggestions.list} />
+      <TextField
+        multiline
+        control={control}
+        name="note"
+        label={t('assign.note')}
+        maxLength={NOTE_LENGTH}
+        onSelectionChange={suggestions.onSelectionChange}
+        onKeyPress={(event) =>
+          !event.nativeEvent.isComposing &&
+          suggestions.onKey(event.nativeEvent.key) &&
+          event.preventDefault()
+        }
+      />
+    </>
+  );
+}
 
 /** Taking and releasing are one tap. Giving the chat to a colleague first offers a note. */
 export default function AssignSheet({ conversation, onClose }) {
@@ -20,7 +53,8 @@ export default function AssignSheet({ conversation, onClose }) {
   const { id, assigneeId: ownerId } = conversation;
   const [update, { isLoading, error }] = useUpdateConversationMutation();
   const [colleagueId, setColleagueId] = useState(null);
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { note: '' } });
+  const form = useForm({ defaultValues: { note: '' } });
+  const { handleSubmit, formState } = form;
   const hasSay = mayManageInbox(me) || ownerId === me.id;
 
   async function assign(assigneeId, note) {
@@ -48,13 +82,7 @@ export default function AssignSheet({ conversation, onClose }) {
       )}
       {colleagueId ? (
         <>
-          <TextField
-            multiline
-            control={control}
-            name="note"
-            label={t('assign.note')}
-            maxLength={NOTE_LENGTH}
-          />
+          <NoteField form={form} />
           <Button
             compact
             label={t(ownerId === me.id ? 'assign.handOff' : 'assign.title')}

@@ -5,6 +5,7 @@ import Sheet from '../../../components/Sheet';
 import { useToastOnError } from '../../../hooks/useToastOnError';
 import { useUpdateConversationMutation } from '../../../redux/endpoints/conversations';
 import { currentSeenSeq } from '../../../redux/seen';
+import FindInChat from '../../search/FindInChat';
 import { useClosing } from '../useClosing';
 import LabelChoices from './LabelChoices';
 import MoreChoices from './MoreChoices';
@@ -12,6 +13,7 @@ import SnoozeChoices from './SnoozeChoices';
 import StatusChoices from './StatusChoices';
 
 const STEPS = {
+  find: { title: 'search.find', Choices: FindInChat },
   status: { title: 'status.title', Choices: StatusChoices },
   snooze: { title: 'snooze.title', Choices: SnoozeChoices },
   labels: { title: 'labels.title', Choices: LabelChoices },

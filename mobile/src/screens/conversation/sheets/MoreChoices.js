@@ -1,6 +1,7 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Ban from 'lucide-react-native/icons/ban';
 import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
+import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import Row from '../../../components/Row';
@@ -22,6 +23,7 @@ export default function MoreChoices({ conversation, onOpen, onChange, onClose, o
 
   return (
     <>
+      <Row opens icon={Search} label={t('search.find')} onPress={() => onOpen('find')} />
       <Row opens icon={Tag} label={t('labels.title')} onPress={() => onOpen('labels')} />
       <Row opens icon={AlarmClock} label={t('snooze.title')} onPress={() => onOpen('snooze')} />
       <Row icon={MessageSquareDot} label={t('conversation.markUnread')} onPress={leaveUnread} />

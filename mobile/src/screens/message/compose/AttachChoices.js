@@ -3,15 +3,22 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
-import { channelLimits, fileProblem, MB } from '../../../../../rules/channels.js';
+import { channelLimits, MB } from '../../../../../rules/channels.js';
 import InlineError from '../../../components/shared/InlineError';
 import Row from '../../../components/Row';
-import { chooseFile, choosePhoto, takePhoto } from '../../../device/picking';
+import { chooseFiles, choosePhotos, takePhoto } from '../../../device/picking';
 import { space } from '../../../theme/tokens';
 import { kindIcons } from '../kinds';
 
+const fromCamera = async () => ({ files: [await takePhoto()].filter(Boolean) });
+
 /** What this chat's channel can take besides text. */
-export default function AttachChoices({ conversation: { channel, customer }, onFile, onStep }) {
+export default function AttachChoices({
+  conversation: { channel, customer },
+  staged,
+  onAdded,
+  onStep,
+}) {
   const { t } = useTranslation();
   const { file: files, asksPhone, label } = channelLimits[channel];
   const [{ picker, error }, setState] = useState({});
@@ -19,10 +26,10 @@ export default function AttachChoices({ conversation: { channel, customer }, onF
   async function pickWith(pick) {
     setState({ picker: pick });
     try {
-      const file = await pick();
-      const problem = file && fileProblem(file, channel);
-      setState({ error: problem });
-      if (file && !problem) onFile(file);
+      const { count, refusal } = staged.add(await pick());
+      setState({ error: refusal });
+      if (count > 0) onAdded();
+      else staged.fail(undefined);
     } catch (problem) {
       setState({ error: problem instanceof Error ? { code: 'file_not_picked' } : problem });
     }
@@ -37,10 +44,10 @@ export default function AttachChoices({ conversation: { channel, customer }, onF
   return (
     <>
       <InlineError error={error} style={styles.error} />
-      {source(takePhoto, { icon: Camera, label: t('attach.camera') })}
-      {source(choosePhoto, { icon: kindIcons.photo, label: t('attach.library') })}
+      {source(fromCamera, { icon: Camera, label: t('attach.camera') })}
+      {source(choosePhotos, { icon: kindIcons.photo, label: t('attach.library') })}
       {files ? (
-        source(chooseFile, {
+        source(chooseFiles, {
           icon: kindIcons.file,
           label: t('attach.chooseFile'),
           detail: t(files.types ? 'attach.someFiles' : 'attach.anyFile', {

@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { phoneRequestLength } from '../../../../../rules/channels.js';
 import AttachChoices from './AttachChoices';
-import FileDraft from './FileDraft';
-import QuoteWarning from './QuoteWarning';
 import { TemplateSteps } from './TemplatePicker';
 import WordsForm from './WordsForm';
 import WritingSheet from './WritingSheet';
@@ -12,32 +10,27 @@ import WritingSheet from './WritingSheet';
  * Sends whatever is not plain text, starting at `firstStep`. `reply(body, file, onQueuing)` is the
  * composer's, and may first put a question, which is passed as `children` to show above the sheet.
  */
-export default function AttachSheet({ conversation, firstStep, reply, onClose, children }) {
+export default function AttachSheet({ conversation, firstStep, reply, staged, onClose, children }) {
   const { t } = useTranslation();
   const { channel, accountId } = conversation;
   const [step, setStep] = useState(firstStep);
-  const [file, setFile] = useState();
   const [sending, setSending] = useState({});
 
-  const send = (body, attached = file) =>
-    reply(body, attached, (queuing) => {
+  const send = (body, file) =>
+    reply(body, file, (queuing) => {
       setSending({ busy: true });
       queuing.then(onClose, () => setSending({ error: { code: 'file_not_picked' } }));
     });
 
-  function check(picked) {
-    setFile(picked);
-    setStep('file');
-  }
-
   return (
     <WritingSheet title={t(`attach.${step}`)} onClose={onClose}>
       {step === 'choices' ? (
-        <AttachChoices conversation={conversation} onFile={check} onStep={setStep} />
-      ) : null}
-      {step === 'file' ? <QuoteWarning conversation={conversation} /> : null}
-      {step === 'file' ? (
-        <FileDraft {...sending} file={file} channel={channel} onSend={(text) => send({ text })} />
+        <AttachChoices
+          conversation={conversation}
+          staged={staged}
+          onAdded={onClose}
+          onStep={setStep}
+        />
       ) : null}
       {step === 'askPhone' ? (
         <WordsForm

@@ -8,26 +8,23 @@ import { space } from '../../../theme/tokens';
 import LengthCounter from './LengthCounter';
 import { useKeepTyped } from './WritingSheet';
 
-/** The words that go with a file or a phone request, and the button that sends them. */
+/** The words that go with a phone request, and the button that sends them. */
 export default function WordsForm({
   channel,
-  hasFile,
   initialText = '',
   sendLabel,
   busy,
   error,
   onSend,
-  children,
   ...field
 }) {
   const { control, handleSubmit, formState } = useForm({ defaultValues: { text: initialText } });
   const text = useWatch({ control, name: 'text' });
-  const problem = textProblem(text, channel, hasFile);
+  const problem = textProblem(text, channel);
   useKeepTyped(formState.isDirty);
 
   return (
     <View style={styles.form}>
-      {children}
       <TextField multiline control={control} name="text" {...field} />
       <LengthCounter text={text} channel={channel} />
       <InlineError error={problem?.code === 'text_too_long' ? problem : error} />

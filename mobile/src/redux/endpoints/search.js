@@ -1,0 +1,16 @@
+import { api } from '../api';
+import { listAt } from './definitions';
+
+export const { useFoundMessagesInfiniteQuery, useChatFilesInfiniteQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    foundMessages: build.infiniteQuery({ ...listAt('/messages'), keepUnusedDataFor: 0 }),
+    chatFiles: build.infiniteQuery({
+      ...listAt(),
+      query: ({ queryArg: conversationId, pageParam }) => ({
+        url: `/conversations/${conversationId}/files`,
+        params: { cursor: pageParam, limit: 60 },
+      }),
+      keepUnusedDataFor: 0,
+    }),
+  }),
+});

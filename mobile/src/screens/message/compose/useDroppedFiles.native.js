@@ -1,0 +1,2 @@
+/** Nothing is dropped on a phone’s screen. */
+export const useDroppedFiles = () => false;

@@ -7,11 +7,22 @@ export const LONGEST = 3;
 function piecesOf(word, length) {
   const letters = [...word];
   const count = Math.max(1, letters.length - length + 1);
-  return Array.from({ length: count }, (_, at) => letters.slice(at, at + length).join(''));
+  // Plain loops: this runs for every customer who is added, and an import adds thousands.
+  const pieces = [];
+  for (let at = 0; at < count; at += 1) {
+    let piece = '';
+    for (let next = at; next < at + length; next += 1) piece += letters[next] ?? '';
+    pieces.push(piece);
+  }
+  return pieces;
 }
 
-export const piecesOfText = (text) =>
-  text.split(' ').flatMap((word) => [1, 2, LONGEST].flatMap((length) => piecesOf(word, length)));
+export function piecesOfText(text) {
+  const pieces = [];
+  for (const word of text.split(' '))
+    for (let length = 1; length <= LONGEST; length += 1) pieces.push(...piecesOf(word, length));
+  return pieces;
+}
 
 const everyPiece = (terms) => terms.flatMap((term) => piecesOf(term, LONGEST));
 const firstPieces = (terms) => terms.map((term) => piecesOf(term, LONGEST)[0]);

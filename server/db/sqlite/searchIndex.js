@@ -27,11 +27,21 @@ function startOf(section) {
   return String.fromCodePoint(...codes.slice(0, codes.findLastIndex(Boolean) + 1));
 }
 
+// Names and numbers are made of few pieces, and a buffer for each is the slowest part of indexing.
+const MAX_KNOWN_PIECES = 20_000;
+const knownHex = new Map();
+
+function hexOf(piece) {
+  if (knownHex.size === MAX_KNOWN_PIECES) knownHex.clear();
+  if (!knownHex.has(piece)) knownHex.set(piece, Buffer.from(piece).toString('hex'));
+  return knownHex.get(piece);
+}
+
 // Hex keeps FTS5 from reading anything into a piece, and the prefix gives each organization its own.
-const asTokens = (orgId, pieces) =>
-  [...new Set(pieces)]
-    .map((piece) => orgId.slice(-6) + Buffer.from(piece).toString('hex'))
-    .join(' ');
+function asTokens(orgId, pieces) {
+  const prefix = orgId.slice(-6);
+  return [...new Set(pieces)].map((piece) => prefix + hexOf(piece)).join(' ');
+}
 
 const SECTION_START = `(search_section(new.searchText) << ${SERIAL_BITS})`;
 const placeOf = (row) => `(select place from searchKeys where id = ${row}.id)`;

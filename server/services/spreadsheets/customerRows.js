@@ -21,7 +21,8 @@ const details = z.object({ name: personName, address, notes: customerNotes });
 
 /** A cell's text, without what only keeps a spreadsheet from running it: `="090…"` or `'+84…`. */
 function textOf(cell) {
-  const text = stripVTControlCharacters(String(cell ?? ''))
+  if (cell === null || cell === '') return '';
+  const text = stripVTControlCharacters(String(cell))
     .replace(/(?!\s)\p{Cc}/gu, '')
     .replace(/\r\n?/g, '\n')
     .trim()
@@ -64,7 +65,7 @@ function readRow(cells, columns, country) {
 }
 
 /**
- * The `columns` of a file of customers, and its `rows`: each has its `row` number with a
+ * The `columns` of a file of customers, and an iterator of its `rows`: each has its `row` number with a
  * customer's fields, or with why it is `refused`.
  */
 export async function readCustomerRows({ bytes, country }) {
@@ -78,23 +79,25 @@ export async function readCustomerRows({ bytes, country }) {
 
   const { at: headerAt, columns } = sheet.header;
   const table = sheet.rows();
-  const rows = [];
-  for (let at = headerAt + 1; at < table.length; at += 1) {
-    const cells = table[at].map(textOf);
-    // Let go as it is read, so that a large file is not held twice.
-    table[at] = null;
-    const isHeaderAgain = columns.every(({ header }, place) => header === (cells[place] ?? ''));
-    if (isHeaderAgain || !cells.some(Boolean)) continue;
-    if (rows.length === MAX_IMPORT_ROWS)
-      throw invalid('sheet_too_long', { limit: MAX_IMPORT_ROWS });
+  const filled = table.filter((cells) => cells.some(Boolean)).length;
+  if (filled - 1 > MAX_IMPORT_ROWS) throw invalid('sheet_too_long', { limit: MAX_IMPORT_ROWS });
 
-    // A separator in an unquoted cell has moved the cells after it.
-    const isShifted = sheet.isText && cells.slice(columns.length).some(Boolean);
-    const read = isShifted
-      ? { refused: refusal('row_too_wide') }
-      : readRow(cells, columns, country);
-    rows.push({ row: at + 1, ...read });
+  function* rows() {
+    for (let at = headerAt + 1; at < table.length; at += 1) {
+      const cells = table[at].map(textOf);
+      // Let go as it is read, so that a large file is not held twice.
+      table[at] = null;
+      const isHeaderAgain = columns.every(({ header }, place) => header === (cells[place] ?? ''));
+      if (isHeaderAgain || !cells.some(Boolean)) continue;
+
+      // A separator in an unquoted cell has moved the cells after it.
+      const isShifted = sheet.isText && cells.slice(columns.length).some(Boolean);
+      const read = isShifted
+        ? { refused: refusal('row_too_wide') }
+        : readRow(cells, columns, country);
+      yield { row: at + 1, ...read };
+    }
   }
   const found = columns.filter(({ header }) => header);
-  return { columns: found.map(({ header, part }) => ({ header, field: part })), rows };
+  return { columns: found.map(({ header, part }) => ({ header, field: part })), rows: rows() };
 }

@@ -1,5 +1,4 @@
-import { TZDate } from '@date-fns/tz/date';
-import { itemLine } from '../../../rules/orders.js';
+import { dayIn, itemLine } from '../../../rules/orders.js';
 import { mayExportOrders } from '../../../rules/permissions.js';
 import { showPhone } from '../../../rules/phone.js';
 import { MAX_EXPORTED_ORDERS } from '../../../rules/spreadsheets.js';
@@ -41,8 +40,6 @@ const WORDS = {
   },
 };
 
-const dayOf = (time, timezone) => new TZDate(time, timezone).toISOString().slice(0, 10);
-
 function columnsFor({ country, timezone }, words, format) {
   // In a CSV file only its spaces keep Excel from taking a number for a quantity.
   const phone = (number) => {
@@ -57,7 +54,7 @@ function columnsFor({ country, timezone }, words, format) {
     { valueOf: ({ items }) => items.map(itemLine).join('; '), width: 40 },
     { valueOf: ({ total }) => Number(total), isNumber: true },
     { valueOf: ({ deliveryNote }) => deliveryNote, width: 30 },
-    { valueOf: ({ createdAt }) => dayOf(createdAt, timezone), width: 12 },
+    { valueOf: ({ createdAt }) => dayIn(createdAt, timezone), width: 12 },
     { valueOf: ({ status }) => words[status] },
   ].map((column, at) => ({ ...column, title: words.titles[at] }));
 }
@@ -73,7 +70,7 @@ export async function exportOrders({ store }, lead, { format, language, ...query
 
   const organization = await scope.organization.get();
   const records = (await allPages(scope.orders, filters)).reverse().map(scope.orders.view);
-  const name = `orders-${query.to ?? dayOf(scope.now, organization.timezone)}`;
+  const name = `orders-${query.to ?? dayIn(scope.now, organization.timezone)}`;
   const columns = columnsFor(organization, WORDS[language], format);
   const file = await writeSheet({ name, format, columns, records });
   await store.transaction(lead.orgId, ({ audit }) =>

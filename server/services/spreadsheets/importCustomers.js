@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { phoneForms } from '../../../rules/phoneForms.js';
 import { importOptions, MAX_IMPORT_BYTES } from '../../../rules/spreadsheets.js';
 import { invalid, parse } from '../../core/errors.js';
@@ -7,7 +7,9 @@ import { administratorTransaction, requireAdministrator } from '../shared/actors
 import { inThread } from './inThread.js';
 
 // One transaction, and one event. Webhooks wait for at most one batch.
-const BATCH = 100;
+const BATCH = 200;
+// SQLite keeps no queue between processes: a server gets its turn only if it looks during a gap.
+const GAP_MS = 10;
 const PREVIEW = 5;
 
 /** What a row can give a stored customer: only what they lack. */
@@ -77,13 +79,12 @@ export async function importCustomers(context, actor, { bytes, ...options }) {
   if (bytes.length > MAX_IMPORT_BYTES)
     throw invalid('sheet_too_large', { limit: MAX_IMPORT_BYTES / 2 ** 20 });
   const { country } = await store.read(actor.orgId).organization.get();
-  const { columns, rows } = await inThread('readCustomers', { bytes, country });
 
   const usual = { namedBy: 'agent', source, createdBy: actor.id };
-  const result = { added: 0, existing: 0, refused: [], doubtful: [], columns, preview: [] };
+  const result = { added: 0, existing: 0, refused: [], doubtful: [], preview: [] };
   const wouldAdd = new Map();
-  for (let at = 0; at < rows.length; at += BATCH) {
-    const batch = rows.slice(at, at + BATCH);
+
+  async function take(batch) {
     const { toAdd, existing, refused, doubtful } = await (dryRun
       ? plan(store.read(actor.orgId), batch, wouldAdd)
       : administratorTransaction(context, actor, (tx) => storeBatch(tx, batch, usual)));
@@ -96,8 +97,9 @@ export async function importCustomers(context, actor, { bytes, ...options }) {
       PREVIEW - result.preview.length,
     ))
       result.preview.push({ name, phoneE164, address, notes });
-    await nextTurn();
+    await (actor.isCommandLine && !dryRun ? sleep(GAP_MS) : nextTurn());
   }
+  const columns = await inThread('readCustomers', { bytes, country, batchSize: BATCH }, take);
 
   if (!dryRun) {
     const counts = {
@@ -109,5 +111,5 @@ export async function importCustomers(context, actor, { bytes, ...options }) {
       audit.add('customer.imported', actor.id, counts),
     );
   }
-  return result;
+  return { ...result, columns };
 }

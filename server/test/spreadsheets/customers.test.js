@@ -8,8 +8,9 @@ import { command } from '../support/command.js';
 import { openShop } from '../support/index.js';
 import { addWalkIn, listOf } from '../support/records.js';
 
-const read = async (file) =>
-  (await readCustomerRows({ bytes: Buffer.from(file), country: 'VN' })).rows;
+const read = async (file) => [
+  ...(await readCustomerRows({ bytes: Buffer.from(file), country: 'VN' })).rows,
+];
 const workbook = (...sheets) =>
   writeExcelFile(sheets.map((data, at) => ({ data, sheet: `Sheet ${at}` }))).toBuffer();
 

@@ -66,7 +66,7 @@ test('changes made after a save whose answer was lost are not dropped in silence
   expect(await listOf(shop.mai, '/orders')).toHaveLength(1);
 });
 
-test('the order editor outlasts a reload, names bad input, and asks before it is left', async ({
+test('the order editor outlasts a reload, names bad input, and keeps what is typed when it is left', async ({
   shop,
   phoneOf,
 }) => {
@@ -77,8 +77,12 @@ test('the order editor outlasts a reload, names bad input, and asks before it is
   await button(mai, 'Save').click();
   await expect(mai.getByRole('alert')).toHaveText([/whole number/, /Thousands or decimals/]);
 
+  await expect(shown(mai, /^Without item 1/)).toBeVisible();
+
   await button(mai, 'Back').click();
-  await button(mai, 'Keep editing').click();
+  await openCustomer(mai, 'Lina Tran');
+  await button(mai, 'Record order').click();
+  await mai.reload();
   await expect(field(mai, 'Item name')).toHaveValue('Lotus tea');
   await fillItem(mai, 'Lotus tea', '1', '1500');
   await button(mai, 'Add item').click();

@@ -30,6 +30,8 @@ test('in a VND shop, 150.000 and 150,000 are one price, and big points leave roo
     await button(mai, 'Record order').click();
     await fillItem(mai, name, '2', price);
     await button(mai, 'Save').click();
+    // The same total again, so the app asks.
+    if (name === 'Cups') await button(mai, 'Save another').click();
     await expect(row(mai, name)).toContainText('₫300,000');
   }
   expect(await boardOf(shop.mai)).toEqual(['1 Mai 600000']);

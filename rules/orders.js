@@ -14,6 +14,7 @@ import {
   typedPhone,
 } from './fields.js';
 import { fitsLimit, typedMoney, unitPrice } from './money.js';
+import { normalisePhone } from './phone.js';
 import { asciiDigits } from './text.js';
 
 export const MAX_ITEMS = 100;
@@ -72,12 +73,41 @@ export const newOrder = orderWith({ qty, unitPrice }).extend({
 
 const typedLine = (currency) => ({ qty: typedQty, unitPrice: typedMoney(unitPrice, currency) });
 
-export const orderForm = (currency) => orderWith(typedLine(currency));
+/** A recipient as typed, which comes out as an order holds it. */
+const typedRecipient = (country) =>
+  z
+    .object({
+      name: personName,
+      phone: typedPhone.refine(
+        (typed) => typed.trim() === '' || normalisePhone(typed, country) !== null,
+        'phone_invalid',
+      ),
+      address,
+    })
+    .transform(({ name, phone, address }) => ({
+      name,
+      phoneE164: normalisePhone(phone, country),
+      address,
+    }));
 
-/** The total of those lines of a form that can be read so far. */
+export const orderForm = (currency, country) =>
+  orderWith(typedLine(currency)).extend({ recipient: typedRecipient(country).optional() });
+
+export const correctionForm = (country) =>
+  z.object({ recipient: typedRecipient(country), deliveryNote });
+
+/**
+ * The `total` of those lines of a form that can be read so far, and the numbers of the lines that
+ * it has `leftOut`. A line on which nothing is typed yet is not one of them.
+ */
 export function typedTotal(lines, currency) {
   const line = z.object(typedLine(currency));
-  return totalOf(lines.flatMap((typed) => line.safeParse(typed).data ?? []));
+  const read = lines.map((typed) => line.safeParse(typed).data);
+  const isLeftOut = ({ name, unitPrice }, at) => !read[at] && Boolean(name || unitPrice);
+  return {
+    total: totalOf(read.filter(Boolean)),
+    leftOut: lines.flatMap((typed, at) => (isLeftOut(typed, at) ? at + 1 : [])),
+  };
 }
 
 export const orderCorrection = z.object({ recipient: recipient.optional(), deliveryNote });
@@ -101,7 +131,26 @@ export const orderFilters = z.object({
   upTo: optionalParameter(z.coerce.number().int().min(0)),
 });
 
+export const daysForm = z
+  .object({
+    from: z.iso.date('date_invalid').nullable(),
+    to: z.iso.date('date_invalid').nullable(),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, { error: 'dates_reversed', path: ['to'] });
+
 export const ordersQuery = orderFilters.extend(pageQuery.shape);
+
+const dayFormats = new Map();
+
+/** The day (2027-01-31) that a time falls on in a zone. */
+export function dayIn(time, timeZone) {
+  const digits = { year: 'numeric', month: '2-digit', day: '2-digit' };
+  if (!dayFormats.has(timeZone))
+    dayFormats.set(timeZone, new Intl.DateTimeFormat('en-US', { timeZone, ...digits }));
+  const written = dayFormats.get(timeZone).format(new Date(time));
+  const [month, date, year] = written.match(/\d+/g);
+  return `${year}-${month}-${date}`;
+}
 
 export const soldItemsQuery = z.object({ q: searchQuery, limit: pageLimit(6) });
 

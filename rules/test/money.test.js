@@ -102,5 +102,5 @@ test('a form names each wrong field, and its total counts the lines that can be 
     'items.1.qty qty_invalid',
     'items.1.unitPrice amount_ambiguous',
   ]);
-  expect(typedTotal(items, 'USD')).toBe('301.00');
+  expect(typedTotal(items, 'USD')).toEqual({ total: '301.00', leftOut: [2] });
 });

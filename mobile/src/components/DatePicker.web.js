@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { fonts } from '../theme/fonts';
 import { colors, radius, sizes, space } from '../theme/tokens';
 
@@ -12,13 +12,21 @@ const MOMENT = { type: 'datetime-local', max: '9999-12-31T23:59', pattern: "yyyy
 export default function DatePicker({ label, value, withTime, onChange }) {
   const { type, max, pattern } = withTime ? MOMENT : DAY;
   // The input keeps its own text, since a half-typed date has no value to give back to it.
-  const [start] = useState(isValid(value) ? format(value, pattern) : '');
+  const text = isValid(value) ? format(value, pattern) : '';
+  const [start] = useState(text);
   const [isFocused, setIsFocused] = useState(false);
+  const input = useRef(null);
+  const isHalfTyped = isFocused || (Boolean(value) && !text);
+  // A value from elsewhere, such as a colleague's edit, replaces it.
+  useEffect(() => {
+    if (!isHalfTyped && input.current.value !== text) input.current.value = text;
+  }, [text, isHalfTyped]);
   const report = ({ target }) =>
     onChange(target.value || target.validity.badInput ? parseISO(target.value) : null);
 
   return (
     <input
+      ref={input}
       aria-label={label}
       type={type}
       max={max}

@@ -1,4 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectIsOffline } from '../../redux/connection';
+import { space } from '../../theme/tokens';
+import Button from '../Button';
 import FormScreen from '../FormScreen';
 import Header from '../Header';
 import InlineError from './InlineError';
@@ -6,10 +11,27 @@ import LeaveGuard from '../LeaveGuard';
 import OnlineButton from './OnlineButton';
 import ConfirmDialog from '../ConfirmDialog';
 
-/** A record's form over `saving`, from `useSaveRecord`. `summary` is pinned above Save. */
-export default function RecordForm({ title, subtitle, saving, summary, children }) {
+function SaveButtons({ saving: { submit, isBusy }, mainAction }) {
   const { t } = useTranslation();
-  const { submit, error, earlier, isBusy, hasUnsaved } = saving;
+  const isOffline = useSelector(selectIsOffline);
+  const save = { label: t('common.save'), onPress: () => submit() };
+  if (!mainAction || isOffline) return <OnlineButton {...save} busy={isBusy} />;
+
+  return (
+    <View style={styles.buttons}>
+      <Button {...save} kind="plain" disabled={isBusy} />
+      <Button {...mainAction} busy={isBusy} style={styles.main} />
+    </View>
+  );
+}
+
+/**
+ * A record's form over `saving`, from `useSaveRecord`. `summary` is pinned above Save, and
+ * `mainAction`, a `Button`'s props, beside it.
+ */
+export default function RecordForm({ title, subtitle, saving, summary, mainAction, children }) {
+  const { t } = useTranslation();
+  const { again, error, earlier, doubtfulPhone, isBusy, hasUnsaved } = saving;
   const mayPass = error?.status === 0 || error?.status >= 500;
   const customerGone = error?.status === 404 && { message: t('editor.customerGone') };
 
@@ -18,14 +40,24 @@ export default function RecordForm({ title, subtitle, saving, summary, children 
       header={<Header back title={title} subtitle={subtitle} />}
       footer={
         <>
-          <InlineError error={customerGone || error} onRetry={mayPass ? submit : undefined} />
+          <InlineError error={customerGone || error} onRetry={mayPass ? again : undefined} />
           {summary}
-          <OnlineButton label={t('common.save')} busy={isBusy} onPress={() => submit()} />
+          <SaveButtons saving={saving} mainAction={mainAction} />
         </>
       }
     >
       {children}
       <LeaveGuard when={hasUnsaved} />
+      {doubtfulPhone ? (
+        <ConfirmDialog
+          title={t('editor.phoneDoubtTitle')}
+          text={t('editor.phoneDoubt', { phone: doubtfulPhone })}
+          confirmLabel={t('editor.saveAnyway')}
+          cancelLabel={t('editor.correctPhone')}
+          onConfirm={() => again({ checkedPhone: doubtfulPhone })}
+          onCancel={saving.forgetDoubt}
+        />
+      ) : null}
       {earlier && !isBusy ? (
         <ConfirmDialog
           title={t('editor.savedEarlierTitle')}
@@ -39,3 +71,8 @@ export default function RecordForm({ title, subtitle, saving, summary, children 
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: space.sm },
+  main: { flex: 1 },
+});

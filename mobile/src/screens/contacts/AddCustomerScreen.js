@@ -24,7 +24,14 @@ export default function AddCustomerScreen({ navigation, route }) {
   const [saveCustomer] = useSaveCustomerMutation();
   const form = useForm({
     resolver: zodResolver(customerForm(country)),
-    defaultValues: { name: '', phone: '', source: '', ...fromSearch(route.params?.sought) },
+    defaultValues: {
+      name: '',
+      phone: '',
+      source: '',
+      address: '',
+      notes: '',
+      ...fromSearch(route.params?.sought),
+    },
   });
 
   // The device knows only the contacts it has loaded; the server checks them all.
@@ -36,6 +43,7 @@ export default function AddCustomerScreen({ navigation, route }) {
 
   const saving = useSaveRecord(form, {
     save,
+    newPhoneIn: ({ phone }) => normalisePhone(phone, country),
     onSaved: ({ id }) => navigation.popTo('Customer', { customerId: id }),
   });
 

@@ -1,64 +1,36 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { matchesSearch, searchTerms } from '../../../../rules/search.js';
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
+import { ChipBar, ChipChoice } from '../../components/Chips';
 import Header from '../../components/Header';
-import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
-import SearchBox from '../../components/SearchBox';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { useTabBarRoom } from '../../hooks/useTabBarRoom';
-import { narrowedList } from '../../redux/cachedLists';
-import { useCustomerCountQuery, useCustomersInfiniteQuery } from '../../redux/endpoints/customers';
-import { sizes, space } from '../../theme/tokens';
-import ContactRow from './ContactRow';
+import { useCustomerCountQuery } from '../../redux/endpoints/customers';
+import { DealList, TaskList } from '../followUps/FollowUpLists';
+import CustomerList from './CustomerList';
 
-const renderRow = ({ item }) => <ContactRow customer={item} />;
+const LISTS = { customers: CustomerList, tasks: TaskList, deals: DealList };
 
-export default function ContactsScreen({ navigation }) {
+export default function ContactsScreen() {
   const { t } = useTranslation();
-  const bottom = useTabBarRoom();
-  const [search, setSearch] = useState('');
-  const terms = searchTerms(search);
   const count = useCustomerCountQuery().data?.count;
-  const list = narrowedList(
-    useCustomersInfiniteQuery({ q: useDebouncedValue(search.trim()) || undefined }),
-    useCustomersInfiniteQuery({}),
-    (customer) => terms.length === 0 || matchesSearch(customer, terms),
-  );
-  const isNotFound = terms.length > 0 && list.data.length === 0;
+  const [shown, setShown] = useState('customers');
+  const options = Object.keys(LISTS).map((value) => ({
+    value,
+    label: t(`contacts.lists.${value}`),
+  }));
+  const List = LISTS[shown];
 
   return (
     <Screen>
       <Header title={t('tabs.Contacts')} subtitle={count ? t('contacts.count', { count }) : ' '} />
-      <SearchBox label={t('contacts.search')} value={search} onChange={setSearch} />
-      <PagedList
-        // A search starts at the top.
-        key={terms.length > 0}
-        {...list}
-        renderItem={renderRow}
-        contentContainerStyle={{
-          paddingTop: space.xs,
-          paddingBottom: bottom + sizes.field + space.md,
-        }}
-        empty={
-          <EmptyState icon={Users} title={t(search ? 'common.noResults' : 'contacts.empty')} />
-        }
-      />
-      <Button
-        icon={Plus}
-        label={t('contacts.add')}
-        onPress={() =>
-          navigation.navigate('AddCustomer', isNotFound ? { sought: search.trim() } : undefined)
-        }
-        style={[styles.add, { bottom }]}
-      />
+      <ChipBar>
+        <ChipChoice
+          label={t('contacts.list')}
+          options={options}
+          value={shown}
+          onChange={setShown}
+        />
+      </ChipBar>
+      <List />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ add: { position: 'absolute', right: space.lg } });

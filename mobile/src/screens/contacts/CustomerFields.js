@@ -39,6 +39,14 @@ export default function CustomerFields({ form: { control, setFocus }, withSource
           labelOf={(source) => sourceName(t, source)}
         />
       ) : null}
+      <TextField
+        multiline
+        control={control}
+        name="address"
+        label={t('customer.address')}
+        autoComplete="off"
+      />
+      <TextField multiline control={control} name="notes" label={t('customer.notes')} />
     </>
   );
 }

@@ -5,35 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { contactSources, customerForm } from '../../../../rules/customers.js';
 import { mayMerge } from '../../../../rules/permissions.js';
+import { normalisePhone } from '../../../../rules/phone.js';
 import RecordForm from '../../components/shared/RecordForm';
-import ConfirmDialog from '../../components/ConfirmDialog';
-import { useSaveRecord } from '../../hooks/useSaveRecord';
-import { useMergeCustomerMutation, useSaveCustomerMutation } from '../../redux/endpoints/customers';
+import { following, useSaveRecord } from '../../hooks/useSaveRecord';
+import { useSaveCustomerMutation } from '../../redux/endpoints/customers';
 import { selectMe, selectOrganization } from '../../redux/session';
+import MergeQuestion from '../customer/MergeQuestion';
 import WithCustomer from '../customer/WithCustomer';
 import CustomerFields from './CustomerFields';
-
-function MergeOffer({ customer, holder, onMerged, onCancel }) {
-  const { t } = useTranslation();
-  const [merge, { isLoading, error }] = useMergeCustomerMutation();
-
-  async function confirm() {
-    const { data } = await merge({ id: customer.id, intoId: holder.customerId });
-    if (data) onMerged(data);
-  }
-
-  return (
-    <ConfirmDialog
-      title={t('errors.phone_taken', { name: holder.name })}
-      text={t('customer.mergeText', { name: customer.name, survivor: holder.name })}
-      confirmLabel={t('customer.merge')}
-      busy={isLoading}
-      error={error}
-      onConfirm={confirm}
-      onCancel={onCancel}
-    />
-  );
-}
 
 function CustomerEditor({ customer, onSaved }) {
   const { t } = useTranslation();
@@ -42,15 +21,18 @@ function CustomerEditor({ customer, onSaved }) {
   const [saveCustomer] = useSaveCustomerMutation();
   const form = useForm({
     resolver: zodResolver(customerForm(country, customer)),
-    defaultValues: {
+    ...following({
       name: customer.name,
       phone: customer.phoneE164 ?? '',
       source: customer.source,
-    },
+      address: customer.address ?? '',
+      notes: customer.notes ?? '',
+    }),
   });
   const saving = useSaveRecord(form, {
     id: customer.id,
     save: (body) => saveCustomer({ ...body, phone: body.phone?.trim() || undefined }).unwrap(),
+    newPhoneIn: ({ phone }) => phone !== customer.phoneE164 && normalisePhone(phone, country),
     onSaved,
   });
 
@@ -70,9 +52,9 @@ function CustomerEditor({ customer, onSaved }) {
     >
       <CustomerFields form={form} withSource={contactSources.includes(customer.source)} />
       {offersMerge ? (
-        <MergeOffer
+        <MergeQuestion
           customer={customer}
-          holder={holder}
+          survivor={{ id: holder.customerId, name: holder.name }}
           onMerged={saving.finish}
           onCancel={saving.clearError}
         />

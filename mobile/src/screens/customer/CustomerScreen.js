@@ -11,12 +11,13 @@ import IconButton from '../../components/IconButton';
 import { rowsOf } from '../../redux/cachedLists';
 import { selectConversationsById } from '../../redux/conversations';
 import { useOrdersInfiniteQuery } from '../../redux/endpoints/orders';
-import OrderRow from '../orders/OrderRow';
 import ChatsSection from './ChatsSection';
 import CustomerHead from './CustomerHead';
 import DeleteCard from './DeleteCard';
+import DetailsCard from './DetailsCard';
 import { DealsSection, TasksSection } from './FollowUpSections';
-import Section from './Section';
+import MergeCard from './MergeCard';
+import OrdersSection from './OrdersSection';
 import WithCustomer from './WithCustomer';
 
 const selectChatsOf = (state, customerId) =>
@@ -47,18 +48,12 @@ function CustomerPage({ customer, customerId }) {
       footer={<Button icon={Plus} label={t('orders.record')} onPress={open('OrderEditor')} />}
     >
       <CustomerHead customer={customer} />
+      <DetailsCard customer={customer} />
       <ChatsSection customer={customer} chats={chats} />
-      <Section title={t('tabs.Orders')} query={ordersQuery} empty={t('orders.empty')}>
-        {orders.map((order) => (
-          <OrderRow
-            key={order.id}
-            order={order}
-            title={order.items.map(({ name }) => name).join(', ')}
-          />
-        ))}
-      </Section>
+      <OrdersSection customerId={customerId} query={ordersQuery} />
       <DealsSection customerId={customerId} />
       <TasksSection customerId={customerId} />
+      <MergeCard customer={customer} />
       <DeleteCard
         customer={customer}
         problem={deletionProblem({

@@ -1,30 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { isPast } from 'date-fns/isPast';
-import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import Pill from '../../components/Pill';
-import Row from '../../components/Row';
-import { useAgent } from '../../hooks/useAgent';
-import { useMoney } from '../../hooks/useMoney';
-import { dateAndTime, fullDate } from '../../i18n/dates';
+import { useNow } from '../../hooks/useNow';
 import { rowsOf } from '../../redux/cachedLists';
 import {
   useCustomerDealsInfiniteQuery,
   useCustomerTasksInfiniteQuery,
 } from '../../redux/endpoints/followUps';
+import { DealRow, TaskRow } from '../followUps/FollowUpRows';
 import Section from './Section';
-
-const STAGE_TONES = { new: 'cyan', negotiating: 'orange', won: 'green', lost: 'rose' };
-
-const joined = (...parts) => parts.filter(Boolean).join(' · ');
-
-const unbroken = (text) => text.replace(/ /g, '\u00a0');
 
 export function DealsSection({ customerId }) {
   const { t } = useTranslation();
-  const { money } = useMoney();
   const navigation = useNavigation();
   const query = useCustomerDealsInfiniteQuery({ customerId, limit: 10 });
+  const open = (dealId) => navigation.navigate('DealEditor', { customerId, dealId });
 
   return (
     <Section
@@ -32,65 +21,46 @@ export function DealsSection({ customerId }) {
       query={query}
       empty={t('deal.none')}
       addLabel={t('deal.add')}
-      onAdd={() => navigation.navigate('DealEditor', { customerId })}
+      onAdd={() => open()}
     >
-      {rowsOf(query.currentData).map(({ id, title, amount, stage, expectedClose }) => (
-        <Row
-          key={id}
-          opens
-          label={title}
-          detail={joined(
-            money(amount),
-            expectedClose && unbroken(fullDate(parseISO(expectedClose))),
-          )}
-          onPress={() => navigation.navigate('DealEditor', { customerId, dealId: id })}
-        >
-          <Pill label={t(`deal.stages.${stage}`)} tone={STAGE_TONES[stage]} />
-        </Row>
+      {rowsOf(query.currentData).map((deal) => (
+        <DealRow key={deal.id} deal={deal} onPress={() => open(deal.id)} />
       ))}
     </Section>
   );
 }
 
-function TaskRow({ task, onPress }) {
-  const { t } = useTranslation();
-  const assignee = useAgent(task.assigneeId);
-  const isOverdue = !task.done && isPast(task.dueAt);
-  return (
-    <Row
-      opens
-      label={task.title}
-      detail={joined(dateAndTime(task.dueAt), assignee?.displayName)}
-      onPress={onPress}
-    >
-      {task.done ? <Pill label={t('task.done')} tone="green" /> : null}
-      {isOverdue ? <Pill label={t('task.overdue')} tone="orange" /> : null}
-    </Row>
-  );
-}
-
+/** Open tasks, soonest first, and then finished ones, latest first. */
 export function TasksSection({ customerId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useCustomerTasksInfiniteQuery({ customerId, limit: 100 });
-  const openFirst = rowsOf(query.currentData).sort(
-    (a, b) => a.done - b.done || a.dueAt.localeCompare(b.dueAt),
+  const now = useNow();
+  const toDo = useCustomerTasksInfiniteQuery({ customerId, done: false, limit: 100 });
+  const done = useCustomerTasksInfiniteQuery({ customerId, done: true, order: 'desc', limit: 5 });
+  const isOnToDo = toDo.hasNextPage || toDo.isError || !toDo.currentData;
+  const listed = [
+    ...rowsOf(toDo.currentData),
+    ...(toDo.hasNextPage ? [] : rowsOf(done.currentData)),
+  ];
+  // The two lists arrive apart, so a task that has just changed can be in both.
+  const tasks = listed.filter(
+    (task, at) =>
+      !listed.some(
+        (other, place) => other.id === task.id && (other.version - task.version || at - place) > 0,
+      ),
   );
+  const open = (taskId) => navigation.navigate('TaskEditor', { customerId, taskId });
 
   return (
     <Section
       title={t('task.section')}
-      query={query}
+      query={isOnToDo ? toDo : done}
       empty={t('task.none')}
       addLabel={t('task.add')}
-      onAdd={() => navigation.navigate('TaskEditor', { customerId })}
+      onAdd={() => open()}
     >
-      {openFirst.map((task) => (
-        <TaskRow
-          key={task.id}
-          task={task}
-          onPress={() => navigation.navigate('TaskEditor', { customerId, taskId: task.id })}
-        />
+      {tasks.map((task) => (
+        <TaskRow key={task.id} task={task} now={now} onPress={() => open(task.id)} />
       ))}
     </Section>
   );

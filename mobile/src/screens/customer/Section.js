@@ -8,7 +8,8 @@ import InlineError from '../../components/shared/InlineError';
 import { space } from '../../theme/tokens';
 
 /** One of the Customer page's lists: its rows, as children, and the state of their `query`. */
-export default function Section({ title, query, empty, addLabel, onAdd, footer, children }) {
+export default function Section({ title, query, empty, addLabel, onAdd, ...parts }) {
+  const { head, footer, children } = parts;
   const { t } = useTranslation();
   const waiting = t(query.isError ? 'customer.notLoaded' : 'common.loading');
 
@@ -17,6 +18,7 @@ export default function Section({ title, query, empty, addLabel, onAdd, footer, 
       title={title}
       action={onAdd ? <Button kind="link" icon={Plus} label={addLabel} onPress={onAdd} /> : null}
     >
+      {head || null}
       {children.length > 0 ? (
         children
       ) : (

@@ -19,6 +19,7 @@ export default function AssigneeField({ control }) {
 
   function choose(id) {
     field.onChange(id);
+    field.onBlur();
     setIsOpen(false);
   }
 

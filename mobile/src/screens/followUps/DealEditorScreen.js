@@ -10,6 +10,7 @@ import RecordForm from '../../components/shared/RecordForm';
 import RecordLoader from '../../components/shared/RecordLoader';
 import TextField from '../../components/TextField';
 import { useMoney } from '../../hooks/useMoney';
+import { following } from '../../hooks/useSaveRecord';
 import { useDealQuery, useSaveDealMutation } from '../../redux/endpoints/followUps';
 import { useFollowUpSaving } from './useFollowUpSaving';
 
@@ -18,12 +19,12 @@ function DealEditor({ deal }) {
   const { currency } = useMoney();
   const form = useForm({
     resolver: zodResolver(dealForm(currency)),
-    defaultValues: {
+    ...following({
       title: deal?.title ?? '',
       amount: deal ? asTyped(deal.amount, currency) : '',
       stage: deal?.stage ?? 'new',
       expectedClose: deal?.expectedClose ?? null,
-    },
+    }),
   });
   const { control, setFocus } = form;
   const editor = useFollowUpSaving(form, deal, useSaveDealMutation());

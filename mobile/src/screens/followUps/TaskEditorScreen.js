@@ -13,6 +13,7 @@ import RecordForm from '../../components/shared/RecordForm';
 import RecordLoader from '../../components/shared/RecordLoader';
 import { SwitchRow } from '../../components/Row';
 import TextField from '../../components/TextField';
+import { following } from '../../hooks/useSaveRecord';
 import { useSaveTaskMutation, useTaskQuery } from '../../redux/endpoints/followUps';
 import { selectMe } from '../../redux/session';
 import AssigneeField from './AssigneeField';
@@ -23,17 +24,22 @@ function TaskEditor({ task }) {
   const me = useSelector(selectMe);
   const form = useForm({
     resolver: zodResolver(taskForm),
-    defaultValues: {
+    ...following({
       title: task?.title ?? '',
       dueAt: task?.dueAt ?? setHours(startOfTomorrow(), 9).toISOString(),
       assigneeId: task?.assigneeId ?? me?.id,
       done: task?.done ?? false,
-    },
+    }),
   });
   const { control } = form;
   const { field: done } = useController({ control, name: 'done' });
   const reminder = isPast(useWatch({ control, name: 'dueAt' })) ? 'task.past' : 'task.reminder';
   const editor = useFollowUpSaving(form, task, useSaveTaskMutation());
+
+  function setDone(isDone) {
+    done.onChange(isDone);
+    done.onBlur();
+  }
 
   return (
     <RecordForm title={t(task ? 'task.edit' : 'task.add')} {...editor}>
@@ -47,7 +53,7 @@ function TaskEditor({ task }) {
       />
       <AssigneeField control={control} />
       <Card>
-        <SwitchRow label={t('task.done')} value={done.value} onChange={done.onChange} />
+        <SwitchRow label={t('task.done')} value={done.value} onChange={setDone} />
       </Card>
     </RecordForm>
   );

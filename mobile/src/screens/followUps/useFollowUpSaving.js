@@ -5,13 +5,14 @@ import { useCustomerQuery } from '../../redux/endpoints/customers';
 /** `Editor`'s `subtitle` and `saving` for a deal or task of the customer in the screen's address. */
 export function useFollowUpSaving(form, record, [saveRecord]) {
   const navigation = useNavigation();
-  const { customerId } = useRoute().params;
+  const { customerId, fromList } = useRoute().params;
   return {
     subtitle: useCustomerQuery(customerId).currentData?.name,
     saving: useSaveRecord(form, {
       id: record?.id,
       save: (body) => saveRecord(record ? body : { ...body, customerId }).unwrap(),
-      onSaved: () => navigation.popTo('Customer', { customerId }),
+      onSaved: () =>
+        fromList ? navigation.goBack() : navigation.popTo('Customer', { customerId }),
     }),
   };
 }

@@ -9,6 +9,7 @@ import Sheet from '../../components/Sheet';
 import { dateAndTime } from '../../i18n/dates';
 import { quoteChosen } from '../../redux/quoting';
 import { toastShown } from '../../redux/toast';
+import MessageOrderActions from '../orders/MessageOrderActions';
 import { asQuote } from '../../../../rules/messages.js';
 import { useUnsent } from './useUnsent';
 
@@ -55,6 +56,7 @@ export default function MessageActions({ message, onClose }) {
     <Sheet title={dateAndTime(message.createdAt)} onClose={onClose}>
       {canQuote(message) ? <Row icon={Reply} label={t('message.quote')} onPress={quote} /> : null}
       {words ? <Row icon={Copy} label={t('message.copy')} onPress={copy} /> : null}
+      <MessageOrderActions message={message} onClose={onClose} />
       {isUnsent(message) ? (
         <Row danger icon={Trash} label={t('message.discard')} onPress={discard} />
       ) : null}

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useFieldArray } from 'react-hook-form';
+import { useState } from 'react';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ITEMS } from '../../../../rules/orders.js';
@@ -8,58 +9,77 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import TextField from '../../components/TextField';
+import { useMoney } from '../../hooks/useMoney';
 import { space } from '../../theme/tokens';
+import ItemOffers from './ItemOffers';
+import { BLANK_ITEM, typedPrice } from './orderValues';
 
-export const BLANK_ITEM = { name: '', qty: '1', unitPrice: '' };
-
-export default function ItemFields({ form: { control, setFocus }, currency }) {
+function Item({ form: { control, setFocus, setValue }, at, onRemove }) {
   const { t } = useTranslation();
-  const { fields, append, remove } = useFieldArray({ control, name: 'items' });
+  const { currency } = useMoney();
+  const path = `items.${at}`;
+  const { name = '', unitPrice } = useWatch({ control, name: path }) ?? {};
+  const [isNaming, setIsNaming] = useState(false);
+  const number = at + 1;
 
-  const removeButton = (at) => (
+  function choose(sold) {
+    const asIfTyped = { shouldDirty: true, shouldValidate: true };
+    setValue(`${path}.name`, sold.name, asIfTyped);
+    setValue(`${path}.unitPrice`, typedPrice(sold.unitPrice, currency), asIfTyped);
+    setIsNaming(false);
+  }
+
+  const removeButton = onRemove && (
     <IconButton
       icon={Trash}
       size={18}
       color="danger"
-      label={t('orders.removeItem', { number: at + 1 })}
-      onPress={() => remove(at)}
+      label={t('orders.removeItem', { number })}
+      onPress={onRemove}
     />
   );
 
   return (
+    <Card title={t('orders.item', { number })} action={removeButton} style={styles.item}>
+      <TextField
+        control={control}
+        name={`${path}.name`}
+        label={t('orders.itemName')}
+        autoComplete="off"
+        enterKeyHint="next"
+        onChange={() => setIsNaming(true)}
+        onSubmitEditing={() => setFocus(`${path}.qty`)}
+      />
+      {isNaming || !unitPrice ? <ItemOffers typed={name} onChoose={choose} /> : null}
+      <View style={styles.numbers}>
+        <TextField
+          control={control}
+          name={`${path}.qty`}
+          label={t('orders.qty')}
+          inputMode="numeric"
+          selectTextOnFocus
+          style={styles.qty}
+        />
+        <TextField
+          control={control}
+          name={`${path}.unitPrice`}
+          label={t('orders.unitPrice', { currency })}
+          inputMode="decimal"
+          style={styles.price}
+        />
+      </View>
+    </Card>
+  );
+}
+
+export default function ItemFields({ form }) {
+  const { t } = useTranslation();
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'items' });
+
+  return (
     <>
       {fields.map(({ id }, at) => (
-        <Card
-          key={id}
-          title={t('orders.item', { number: at + 1 })}
-          action={fields.length > 1 ? removeButton(at) : null}
-          style={styles.item}
-        >
-          <TextField
-            control={control}
-            name={`items.${at}.name`}
-            label={t('orders.itemName')}
-            enterKeyHint="next"
-            onSubmitEditing={() => setFocus(`items.${at}.qty`)}
-          />
-          <View style={styles.numbers}>
-            <TextField
-              control={control}
-              name={`items.${at}.qty`}
-              label={t('orders.qty')}
-              inputMode="numeric"
-              selectTextOnFocus
-              style={styles.qty}
-            />
-            <TextField
-              control={control}
-              name={`items.${at}.unitPrice`}
-              label={t('orders.unitPrice', { currency })}
-              inputMode="decimal"
-              style={styles.price}
-            />
-          </View>
-        </Card>
+        <Item key={id} form={form} at={at} onRemove={fields.length > 1 ? () => remove(at) : null} />
       ))}
       {fields.length < MAX_ITEMS ? (
         <Button

@@ -5,12 +5,13 @@ import { space } from '../../theme/tokens';
 
 const TONES = { chat: 'cyan', outside: 'grey', active: 'green', cancelled: 'rose' };
 
-export default function OrderBadges({ order: { source, status } }) {
+export default function OrderBadges({ order: { source, status, dispatchedAt } }) {
   const { t } = useTranslation();
   return (
     <View style={styles.badges}>
       <Pill label={t(`orders.sources.${source}`)} tone={TONES[source]} />
       <Pill label={t(`orders.statuses.${status}`)} tone={TONES[status]} />
+      {dispatchedAt ? <Pill label={t('orders.marks.dispatched')} tone="note" /> : null}
     </View>
   );
 }

@@ -1,66 +1,70 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useTranslation } from 'react-i18next';
-import { fitsLimit } from '../../../../rules/money.js';
-import { orderForm, typedTotal } from '../../../../rules/orders.js';
-import RecordForm from '../../components/shared/RecordForm';
-import InlineError from '../../components/shared/InlineError';
-import TextField from '../../components/TextField';
-import { useMoney } from '../../hooks/useMoney';
-import { useSaveRecord } from '../../hooks/useSaveRecord';
-import { useSaveOrderMutation } from '../../redux/endpoints/orders';
+import { useSelector } from 'react-redux';
+import RecordLoader from '../../components/shared/RecordLoader';
+import { selectConversation } from '../../redux/conversations';
+import { useConversationQuery } from '../../redux/endpoints/conversations';
 import { useCustomerQuery } from '../../redux/endpoints/customers';
-import ItemFields, { BLANK_ITEM } from './ItemFields';
-import Total from './Total';
+import { useOrderMessageQuery, useOrderQuery } from '../../redux/endpoints/orders';
+import { selectMessages } from '../../redux/messages';
+import { selectOrganization } from '../../redux/session';
+import OrderEditor from './OrderEditor';
 
-function LiveTotal({ control, currency }) {
-  const total = typedTotal(useWatch({ control, name: 'items' }), currency);
-  return (
-    <>
-      <InlineError error={!fitsLimit(total) && { code: 'total_too_large' }} />
-      <Total amount={total} />
-    </>
-  );
-}
-
+/**
+ * Gathers what an order starts from: the customer, and the message (`messageId`) or the order
+ * (`copyOf`) that it is made of.
+ */
 export default function OrderEditorScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const { customerId, conversationId } = route.params;
-  const { currency } = useMoney();
-  const customer = useCustomerQuery(customerId).currentData;
-  const [saveOrder] = useSaveOrderMutation();
-  const form = useForm({
-    resolver: zodResolver(orderForm(currency)),
-    defaultValues: { items: [BLANK_ITEM], deliveryNote: '' },
-  });
+  const { customerId, conversationId, messageId, copyOf } = route.params;
+  const title = t(conversationId || copyOf ? 'orders.new' : 'orders.record');
+  const organization = useSelector(selectOrganization);
+  const conversation = useSelector((state) => selectConversation(state, conversationId));
+  useConversationQuery(conversationId && !conversation ? conversationId : skipToken);
+  const customerQuery = useCustomerQuery(customerId);
+  const originalQuery = useOrderQuery(copyOf ?? skipToken);
+  const loaded = useSelector((state) =>
+    selectMessages(state, conversationId).find(({ id }) => id === messageId),
+  );
+  const messageQuery = useOrderMessageQuery(messageId && !loaded ? messageId : skipToken);
+  const message = loaded ?? messageQuery.currentData;
 
-  function leave() {
+  function leave(order) {
+    if (copyOf) return navigation.popTo('Order', { orderId: order.id });
     if (!conversationId) return navigation.popTo('Customer', { customerId });
     // Opened by its address, the editor has no conversation under it to go back to.
     if (route.path) navigation.popTo('Conversation', { conversationId });
     else navigation.goBack();
   }
 
-  const saving = useSaveRecord(form, {
-    save: (body) => saveOrder({ ...body, customerId, conversationId }).unwrap(),
-    savedText: t('orders.saved'),
-    onSaved: leave,
-  });
+  const editor = (original) => {
+    // A chat's row names its customer, so the form need not wait for the rest of the record.
+    const customer = customerQuery.currentData ?? conversation?.customer;
+    const isWaiting = !organization || (messageId && !message && !messageQuery.error);
+    return (
+      <RecordLoader
+        title={title}
+        query={isWaiting ? {} : { ...customerQuery, currentData: customer }}
+        id={isWaiting ? null : customerId}
+        listedIn="customers"
+      >
+        {(known) => (
+          <OrderEditor
+            key={`${customerId} ${conversationId} ${messageId} ${copyOf}`}
+            {...{ title, conversationId, conversation, message, original }}
+            customer={known}
+            onDone={leave}
+          />
+        )}
+      </RecordLoader>
+    );
+  };
 
-  return (
-    <RecordForm
-      title={t(conversationId ? 'orders.new' : 'orders.record')}
-      subtitle={customer?.name}
-      saving={saving}
-      summary={<LiveTotal control={form.control} currency={currency} />}
-    >
-      <ItemFields form={form} currency={currency} />
-      <TextField
-        multiline
-        control={form.control}
-        name="deliveryNote"
-        label={t('orders.deliveryNote')}
-      />
-    </RecordForm>
+  return copyOf ? (
+    <RecordLoader title={title} query={originalQuery} id={copyOf} listedIn="orders">
+      {editor}
+    </RecordLoader>
+  ) : (
+    editor()
   );
 }

@@ -14,8 +14,13 @@ export default function OrderRow({ order, title }) {
   const navigation = useNavigation();
   const total = useMoney().money(order.total);
   const creator = useAgent(order.createdBy);
-  const made = [shortMoment(order.createdAt), creator?.displayName].filter(Boolean);
+  const made = [
+    order.number && `#${order.number}`,
+    shortMoment(order.createdAt),
+    creator?.displayName,
+  ].filter(Boolean);
   const badges = [t(`orders.sources.${order.source}`), t(`orders.statuses.${order.status}`)];
+  if (order.dispatchedAt) badges.push(t('orders.marks.dispatched'));
   const isCancelled = order.status === 'cancelled';
 
   return (

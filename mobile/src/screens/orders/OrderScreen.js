@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { totalOf } from '../../../../rules/orders.js';
 import { mayCancelOrder } from '../../../../rules/permissions.js';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
@@ -23,6 +25,7 @@ import { selectMe } from '../../redux/session';
 import { space } from '../../theme/tokens';
 import CancelOrder from './CancelOrder';
 import OrderBadges from './OrderBadges';
+import RecipientCard from './RecipientCard';
 import Total from './Total';
 
 function History({ order }) {
@@ -65,12 +68,13 @@ function OrderDetail({ order, query }) {
   const navigation = useNavigation();
   const { money } = useMoney();
   const me = useSelector(selectMe);
-  const { customerId, conversationId } = order;
+  const { number, customerId, conversationId } = order;
+  const copy = { customerId, conversationId: conversationId ?? undefined, copyOf: order.id };
   const mayCancel = me && order.status === 'active' && mayCancelOrder(me, order);
 
   return (
     <FormScreen
-      header={<Header back title={t('orders.title')} />}
+      header={<Header back title={number ? t('orders.numbered', { number }) : t('orders.title')} />}
       footer={mayCancel ? <CancelOrder order={order} /> : null}
     >
       <InlineError error={query.error} onRetry={query.refetch} />
@@ -78,6 +82,7 @@ function OrderDetail({ order, query }) {
         <OrderBadges order={order} />
         <Total amount={order.total} />
       </Card>
+      {order.recipient ? <RecipientCard order={order} /> : null}
       <Card>
         <Row
           opens
@@ -95,11 +100,17 @@ function OrderDetail({ order, query }) {
         ) : null}
       </Card>
       <Card title={t('orders.items')}>
-        {order.items.map(({ name, qty, unitPrice }, at) => (
-          <Row key={at} label={name}>
-            <AppText color="soft">{`${qty} × ${money(unitPrice)}`}</AppText>
+        {order.items.map((item, at) => (
+          <Row key={at} label={item.name} detail={`${item.qty} × ${money(item.unitPrice)}`}>
+            <AppText color="soft">{money(totalOf([item]))}</AppText>
           </Row>
         ))}
+        <Row
+          opens
+          icon={CopyPlus}
+          label={t('orders.copy')}
+          onPress={() => navigation.navigate('OrderEditor', copy)}
+        />
       </Card>
       {order.deliveryNote ? (
         <Card title={t('orders.deliveryNote')} style={styles.padded}>

@@ -5,4 +5,14 @@ export const orderRoutes = [
     load: () => require('./OrderEditorScreen'),
   },
   { name: 'Order', path: 'orders/:orderId', load: () => require('./OrderScreen') },
+  {
+    name: 'CorrectOrder',
+    path: 'orders/:orderId/recipient',
+    load: () => require('./CorrectOrderScreen'),
+  },
+  {
+    name: 'OrderConfirmation',
+    path: 'order-confirmation',
+    load: () => require('./ConfirmationScreen'),
+  },
 ];

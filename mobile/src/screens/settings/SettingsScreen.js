@@ -7,6 +7,7 @@ import { space } from '../../theme/tokens';
 import InboxCard from './InboxCard';
 import NotificationCards from '../notifications/NotificationCards';
 import InstallCard from '../webApp/InstallCard';
+import OrderSettingsCard from '../orders/OrderSettingsCard';
 import AccountCard from './AccountCard';
 import LanguageCard from './LanguageCard';
 import ProfileHead from './ProfileHead';
@@ -21,6 +22,7 @@ export default function SettingsScreen() {
       <ScrollView contentContainerStyle={[styles.cards, { paddingBottom }]}>
         <ProfileHead />
         <InboxCard />
+        <OrderSettingsCard />
         <NotificationCards />
         <InstallCard />
         <AccountCard />

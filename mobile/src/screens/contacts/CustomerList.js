@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { matchesSearch, searchTerms } from '../../../../rules/search.js';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import PagedList from '../../components/PagedList';
+import SearchBox from '../../components/SearchBox';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useTabBarRoom } from '../../hooks/useTabBarRoom';
+import { narrowedList } from '../../redux/cachedLists';
+import { useCustomersInfiniteQuery } from '../../redux/endpoints/customers';
+import { sizes, space } from '../../theme/tokens';
+import ContactRow from './ContactRow';
+
+const renderRow = ({ item }) => <ContactRow customer={item} />;
+
+export default function CustomerList() {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const bottom = useTabBarRoom();
+  const [search, setSearch] = useState('');
+  const terms = searchTerms(search);
+  const list = narrowedList(
+    useCustomersInfiniteQuery({ q: useDebouncedValue(search.trim()) || undefined }),
+    useCustomersInfiniteQuery({}),
+    (customer) => terms.length === 0 || matchesSearch(customer, terms),
+  );
+  const isNotFound = terms.length > 0 && list.data.length === 0;
+
+  return (
+    <>
+      <SearchBox label={t('contacts.search')} value={search} onChange={setSearch} />
+      <PagedList
+        // A search starts at the top.
+        key={terms.length > 0}
+        {...list}
+        renderItem={renderRow}
+        contentContainerStyle={{
+          paddingTop: space.xs,
+          paddingBottom: bottom + sizes.field + space.md,
+        }}
+        empty={
+          <EmptyState icon={Users} title={t(search ? 'common.noResults' : 'contacts.empty')} />
+        }
+      />
+      <Button
+        icon={Plus}
+        label={t('contacts.add')}
+        onPress={() =>
+          navigation.navigate('AddCustomer', isNotFound ? { sought: search.trim() } : undefined)
+        }
+        style={[styles.add, { bottom }]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ add: { position: 'absolute', right: space.lg } });

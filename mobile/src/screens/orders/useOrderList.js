@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { dayIn } from '../../../../rules/orders.js';
+import { matchesSearch, searchTerms } from '../../../../rules/search.js';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useNow } from '../../hooks/useNow';
+import { narrowedList } from '../../redux/cachedLists';
+import { useOrdersInfiniteQuery } from '../../redux/endpoints/orders';
+import { selectOrganization } from '../../redux/session';
+
+const DAY_MS = 86_400_000;
+
+/** The days that `chosen` stands for: `today`, `yesterday`, or its own `from` and `to`. */
+function daysOf({ day, from, to }, today) {
+  const yesterday = new Date(Date.parse(today) - DAY_MS).toISOString().slice(0, 10);
+  const one = { today, yesterday }[day];
+  return one ? { from: one, to: one } : { from, to };
+}
+
+function fits(order, { status, source, dispatched, from, to }, timezone) {
+  const day = (from || to) && dayIn(order.createdAt, timezone);
+  return (
+    order.status === (status ?? order.status) &&
+    order.source === (source ?? order.source) &&
+    (dispatched === undefined || dispatched === Boolean(order.dispatchedAt)) &&
+    !(day < from || day > to)
+  );
+}
+
+const isFound = (order, q) =>
+  String(order.number) === q.replace('#', '') ||
+  [order.customer, order.recipient].some((one) => one && matchesSearch(one, searchTerms(q)));
+
+/** The Orders tab's search and `chosen` chips, the `filters` that they make, and the `list`. */
+export function useOrderList() {
+  const timezone = useSelector(selectOrganization)?.timezone;
+  const [search, setSearch] = useState('');
+  const [chosen, setChosen] = useState({});
+  const q = useDebouncedValue(search.trim()) || undefined;
+  const filters = {
+    q,
+    status: chosen.status,
+    source: chosen.source,
+    dispatched: chosen.mark && chosen.mark === 'dispatched',
+    ...daysOf(chosen, dayIn(useNow(), timezone)),
+  };
+  // What is cancelled is not waiting to go.
+  if (chosen.mark === 'toDispatch') filters.status ??= 'active';
+
+  const narrowed = useOrdersInfiniteQuery(filters);
+  const list = narrowedList(
+    narrowed,
+    useOrdersInfiniteQuery({}),
+    (order) =>
+      Boolean(narrowed.currentData) ||
+      (fits(order, filters, timezone) && (!q || isFound(order, q))),
+  );
+
+  return {
+    list,
+    filters,
+    isFiltered: Object.values(filters).some((value) => value !== undefined),
+    search,
+    setSearch,
+    chosen,
+    choose: (changes) => setChosen((before) => ({ ...before, ...changes })),
+  };
+}

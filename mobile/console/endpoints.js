@@ -9,6 +9,8 @@ export const {
   useChannelKindsQuery,
   useTeamQuery,
   useAccountsQuery,
+  useOwnersQuery,
+  useAlertTemplateQuery,
   useBackupQuery,
   useAuditInfiniteQuery,
   useFoundCustomersQuery,
@@ -17,6 +19,15 @@ export const {
     channelKinds: build.query(get('/admin/channel-kinds')),
     team: build.query(get('/admin/agents', ['agent'])),
     accounts: build.query(get('/admin/channels', ['channel'])),
+    owners: build.query({
+      ...whileShown,
+      query: (id) => `/admin/channels/${id}/owners`,
+      providesTags: ['channel'],
+    }),
+    alertTemplate: build.query({
+      ...whileShown,
+      query: (id) => `/admin/channels/${id}/alert-template`,
+    }),
     backup: build.query(get('/admin/backup')),
     audit: build.infiniteQuery({ ...whileShown, ...listAt('/admin/audit') }),
     foundCustomers: build.query({

@@ -1,6 +1,7 @@
 import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { FLUSH, persistReducer, persistStore } from 'redux-persist';
 import { createConnectionManager } from './realtime/connectionManager';
+import { followErasures } from './realtime/erasure';
 import { fetchAhead } from './realtime/fetchAhead';
 import { keepQueriesLive } from './realtime/liveQueries';
 import { drainQueue } from './realtime/sender';
@@ -49,6 +50,7 @@ export function createAppStore(device, connect = createConnectionManager) {
   const sender = drainQueue(store, extra);
   const ahead = fetchAhead(store, extra);
   forgetDisabledAgents(extra);
+  followErasures(store, extra);
   saveQueries(store, extra);
   followLanguage(listeners);
 

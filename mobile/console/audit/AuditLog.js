@@ -13,12 +13,14 @@ import { useAuditInfiniteQuery, useTeamQuery } from '../endpoints';
 import { layout } from '../parts/layout';
 import Loaded from '../parts/Loaded';
 
-const GROUPS = ['', 'sign_in', 'agent', 'two_step', 'channel', 'customer', 'organization'];
+const GROUPS = ['', 'sign_in', 'agent', 'two_step', 'channel', 'customer', 'order', 'organization'];
 
 const factsOf = (details) =>
   Object.entries(details)
     .filter(([name, value]) => name !== 'id' && value !== null)
-    .map(([name, value]) => (typeof value === 'string' ? value : `${name}: ${value}`));
+    .map(([name, value]) =>
+      typeof value === 'string' ? value : `${name}: ${JSON.stringify(value)}`,
+    );
 
 function Entry({ entry: { action, by, createdAt, details } }) {
   const { t } = useTranslation();

@@ -14,12 +14,23 @@ import { dateAndTime } from '../../src/i18n/dates';
 import { space } from '../../src/theme/tokens';
 import { useAdminAction } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
+import AlertTemplateSheet from './AlertTemplateSheet';
+import OwnersSheet from './OwnersSheet';
+
+/** What only one platform has to set. */
+const EXTRAS = {
+  telegram: { label: 'owners.title', Extra: OwnersSheet },
+  whatsapp: { label: 'alertTemplate.title', Extra: AlertTemplateSheet },
+};
 
 export default function AccountCard({ account, onEdit, onOutcome }) {
   const { t } = useTranslation();
   const { run, isBusy, error } = useAdminAction();
   const [isRemoving, setIsRemoving] = useState(false);
+  const [isExtraOpen, setIsExtraOpen] = useState(false);
   const { kind, name, problem, problemDetail, lastMessageAt } = account;
+  const { warning, importing, historyFailure } = account;
+  const { label: extraLabel, Extra } = EXTRAS[kind] ?? {};
   const url = `/admin/channels/${account.id}`;
   const title = `${channelLimits[kind].label} · ${name}`;
 
@@ -57,10 +68,20 @@ export default function AccountCard({ account, onEdit, onOutcome }) {
         </Row>
         <View style={styles.body}>
           {problemDetail ? <Banner tone="rose" text={problemDetail} /> : null}
+          {warning ? <Banner text={warning} /> : null}
+          {importing ? (
+            <Banner tone="cyan" role="status" text={t('accounts.importing', importing)} />
+          ) : null}
+          {historyFailure ? (
+            <Banner text={t('accounts.historyFailure', { historyFailure })} />
+          ) : null}
           {isRemoving ? null : <InlineError error={error} />}
           <View style={layout.wrapped}>
             <Button kind="link" label={t('accounts.check')} busy={isBusy} onPress={check} />
             <Button kind="link" label={t('accounts.update')} onPress={onEdit} />
+            {Extra ? (
+              <Button kind="link" label={t(extraLabel)} onPress={() => setIsExtraOpen(true)} />
+            ) : null}
             {kind === 'tiktok' ? (
               <Button kind="link" label={t('accounts.newConsent')} onPress={offerConsent} />
             ) : null}
@@ -68,6 +89,7 @@ export default function AccountCard({ account, onEdit, onOutcome }) {
           </View>
         </View>
       </Card>
+      {isExtraOpen ? <Extra account={account} onClose={() => setIsExtraOpen(false)} /> : null}
       {isRemoving ? (
         <ConfirmDialog
           danger

@@ -12,6 +12,7 @@ import { forYouRoutes } from '../screens/forYou/routes';
 import { labelRoutes } from '../screens/labels/routes';
 import { openingHoursRoutes } from '../screens/openingHours/routes';
 import { orderRoutes } from '../screens/orders/routes';
+import { reportRoutes } from '../screens/reports/routes';
 import { savedReplyRoutes } from '../screens/savedReplies/routes';
 
 /** A screen's code runs when `load` is first called, so the start pays for the Inbox alone. */
@@ -59,6 +60,7 @@ export const pushedScreens = [
   ...customerRoutes,
   ...followUpRoutes,
   ...orderRoutes,
+  ...reportRoutes,
   ...accountRoutes,
 ];
 

@@ -43,7 +43,11 @@ export function keepQueriesLive({ dispatch, getState }, { device, listeners }) {
   });
 
   startListening({ actionCreator: cacheWiped, effect: () => dispatch(api.util.resetApiState()) });
-  startListening({ type: fromServer('reset'), effect: () => dispatch(cacheWiped()) });
+  startListening({
+    type: fromServer('reset'),
+    // After an erasure this app drops only that customer, so nobody's open form is lost.
+    effect: ({ payload }) => void (payload?.isErasure || dispatch(cacheWiped())),
+  });
 
   return { stop: () => resting.forEach((timer) => clearTimeout(timer)) };
 }

@@ -35,7 +35,7 @@ export const liveTags = [
 ];
 
 /** `inSlice` marks a query whose records live in a slice, which the events feed directly. */
-const allTags = [...liveTags, 'inSlice'];
+export const allTags = [...liveTags, 'inSlice'];
 
 /** The one API. Each file of `endpoints/` adds its area, with axios request options as queries. */
 export const api = createApi({ baseQuery: overAxios, tagTypes: allTags, endpoints: () => ({}) });

@@ -1,4 +1,5 @@
 import { createSlice, original } from '@reduxjs/toolkit';
+import { recordsErased } from './erased';
 import { fromServer, isNewer } from './serverFrames';
 
 const NONE = [];
@@ -32,6 +33,10 @@ export const messagesSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
+      .addCase(recordsErased, (state, { payload: ids }) => {
+        for (const id of ids) delete state.byConversation[id];
+        state.unplaced = state.unplaced.filter((message) => !ids.includes(message.conversationId));
+      })
       .addCase(fromServer('message.new'), (state, { payload }) => merge(state, [payload]))
       .addCase(fromServer('message.ack'), (state, { payload }) => merge(state, [payload.message]))
       .addCase(fromServer('message.state'), (state, { payload }) => {

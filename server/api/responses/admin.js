@@ -88,3 +88,11 @@ export const backupSchema = record({
   lastGoodAt: time.nullable(),
   lastFailedAt: time.nullable(),
 });
+
+export const businessOwnerSchema = record({
+  id,
+  name: text,
+  username: text,
+  mayReply: z.boolean(),
+  approved: z.boolean(),
+});

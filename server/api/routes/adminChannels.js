@@ -2,9 +2,11 @@ import * as z from 'zod';
 import { accountName } from '../../../rules/admin.js';
 import { channelKinds } from '../../../rules/channels.js';
 import { idParameter as params } from '../../../rules/fields.js';
+import { approveBusinessOwner, listBusinessOwners } from '../../services/admin/businessOwners.js';
 import * as channels from '../../services/admin/channels.js';
 import {
   accountWithNotesSchema,
+  businessOwnerSchema,
   channelKindsSchema,
   consentSchema,
   reviewedAccountSchema,
@@ -15,6 +17,7 @@ import { shortList } from '../shortLists.js';
 
 const account = z.object({ name: accountName, settings: z.record(z.string(), z.unknown()) });
 const newAccount = account.extend({ kind: z.enum(channelKinds) });
+const approval = z.object({ owner: z.string().max(64), approved: z.boolean() });
 
 export default function adminChannelRoutes(app, context) {
   app.get('/admin/channel-kinds', { schema: { response: ok(channelKindsSchema) } }, ({ agent }) =>
@@ -55,5 +58,21 @@ export default function adminChannelRoutes(app, context) {
     '/admin/channels/:id/consent',
     { schema: { params, response: ok(consentSchema) } },
     (request) => channels.offerChannelConsent(context, request.agent, request.params),
+  );
+
+  app.get(
+    '/admin/channels/:id/owners',
+    shortList(businessOwnerSchema, { params }),
+    async (request) => ({
+      items: await listBusinessOwners(context, request.agent, request.params),
+      nextCursor: null,
+    }),
+  );
+
+  app.post(
+    '/admin/channels/:id/owners',
+    { schema: { params, body: approval, response: ok(businessOwnerSchema) } },
+    (request) =>
+      approveBusinessOwner(context, request.agent, { ...request.body, ...request.params }),
   );
 }

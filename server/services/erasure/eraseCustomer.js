@@ -86,8 +86,8 @@ async function eraseTheRest(tx, actor, id, files) {
   await audit.add('customer.erased', actor.id, { customerId: customer.id });
   const erased = announce(tx, 'customer', customer);
   events.add('customer.erased', { id: customer.id, conversationIds });
-  // Their words can be in any list that a device keeps, and every client drops those on this.
-  events.add('reset');
+  // A client that does not know that event, such as the 1.0.0 app, drops all that it keeps on this.
+  events.add('reset', { isErasure: true });
   return erased;
 }
 

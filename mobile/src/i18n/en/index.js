@@ -12,6 +12,7 @@ export * from './messages';
 export * from './orders';
 export * from './platforms';
 export * from './push';
+export * from './reports';
 export * from './savedReplies';
 export * from './settings';
 export * from './signIn';

@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import i18next from 'i18next';
+import { mentionsAny } from '../erased';
 import { toastShown } from '../toast';
 
 /** Storage holds `value` for this record, or nothing if it is null. */
@@ -110,6 +111,22 @@ export function storeRecords(kinds, { dispatch }, { device, listeners }) {
           await device.unsentFiles.remove(key.split('/').at(-1));
         }
       }).catch(() => {}),
+
+    /** Deletes every agent's records that hold one of the ids. `idsOf` is asked only if there are any. */
+    async removeAbout(idsOf) {
+      const prefixes = [ASIDE, ...kinds.map(({ slice }) => keyOf(slice.name, ''))];
+      const allKeys = async () => (await Promise.all(prefixes.map(keysUnder))).flat();
+      const ids = (await inTurn(allKeys)).length > 0 ? await idsOf() : [];
+      if (ids.length === 0) return;
+      await inTurn(async () => {
+        for (const key of await allKeys()) {
+          if (!mentionsAny(key + (await storage.getItem(key)), ids)) continue;
+          await storage.removeItem(key);
+          await device.unsentFiles.remove(key.split('/').at(-1));
+          await read(key);
+        }
+      });
+    },
 
     flush: () => turn,
     stop: device.onOtherTabWrite((key) => inTurn(() => read(key))),

@@ -1,6 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import { api } from '../api';
+import { mentionsAny, recordsErased } from '../erased';
 
 const MAX_QUERIES = 200;
 const MAX_PAGES = 4;
@@ -19,6 +20,10 @@ export const savedQueriesSlice = createSlice({
       return { answers: [...inUse, ...others].slice(0, MAX_QUERIES) };
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(recordsErased, (state, { payload: ids }) => ({
+      answers: original(state).answers.filter((one) => !mentionsAny(JSON.stringify(one), ids)),
+    })),
   selectors: { selectSaved: (state, key) => state.answers.find((answer) => answer.key === key) },
 });
 

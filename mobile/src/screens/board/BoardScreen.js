@@ -10,6 +10,7 @@ import Screen from '../../components/Screen';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useMoney } from '../../hooks/useMoney';
 import { useBoardQuery } from '../../redux/endpoints/orders';
+import ReportsButton from '../reports/ReportsButton';
 import BoardRow from './BoardRow';
 
 const renderRow = ({ item }) => <BoardRow standing={item} />;
@@ -30,7 +31,9 @@ export default function BoardScreen() {
 
   return (
     <Screen>
-      <Header title={t('tabs.Board')} subtitle={t('board.rule', { unit: money(1) })} />
+      <Header title={t('tabs.Board')} subtitle={t('board.rule', { unit: money(1) })}>
+        <ReportsButton />
+      </Header>
       <ChipBar>
         <ChipChoice
           label={t('board.period')}

@@ -13,14 +13,16 @@ const UNITS = [
   ['minutes', MINUTE],
 ];
 
-function waitText(t, since) {
+const asWaiting = (t, unit, amount) => t(`inbox.waiting.${unit}`, { amount });
+
+function waitText(t, since, word) {
   const waitedMs = Date.now() - Date.parse(since);
   const [unit, size] = UNITS.find(([, ms]) => waitedMs >= ms) ?? ['now', Infinity];
-  return t(`inbox.waiting.${unit}`, { amount: Math.floor(waitedMs / size) });
+  return word(t, unit, Math.floor(waitedMs / size));
 }
 
 /** How long a customer has waited, in words that keep up with the clock; null if they are not. */
-export function useWait(since) {
+export function useWait(since, word = asWaiting) {
   const { t } = useTranslation();
   const subscribe = useCallback(
     (onTick) => {
@@ -29,7 +31,7 @@ export function useWait(since) {
     },
     [since],
   );
-  return useSyncExternalStore(subscribe, () => since && waitText(t, since));
+  return useSyncExternalStore(subscribe, () => since && waitText(t, since, word));
 }
 
 export default function Wait({ text }) {

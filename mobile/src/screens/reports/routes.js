@@ -1,0 +1,3 @@
+export const reportRoutes = [
+  { name: 'Reports', path: 'reports', load: () => require('./ReportsScreen') },
+];

@@ -1,4 +1,5 @@
-import { expect, test } from './support.js';
+import { addWalkIn, postOrder } from '../server/test/support/records.js';
+import { expect, openTab, test } from './support.js';
 import { button, openChat, replyBox } from './teamwork.js';
 
 const LAPTOP = { viewport: { width: 1280, height: 800 } };
@@ -88,4 +89,23 @@ test('the keyboard works the Inbox', async ({ shop, phoneOf }) => {
   await expect.poll(lina.replies).toEqual(['take a jar']);
   await keyboard.press('e');
   await expect.poll(async () => (await shop.mai.conversation(niran.id)).status).toBe('closed');
+});
+
+test('Contacts and Orders are tables with the detail beside them', async ({ shop, phoneOf }) => {
+  const lina = await addWalkIn(shop.mai, { name: 'Lina Tran', phone: '090 123 4567' });
+  await postOrder(shop.mai, lina.id);
+  const page = await phoneOf('mai', LAPTOP);
+  const pane = details(page).filter({ visible: true }).last();
+  const row = page.getByRole('button', { name: /^Lina Tran,/ }).last();
+
+  await openTab(page, 'Contacts');
+  await row.click();
+  await expect(pane.getByRole('heading', { name: 'Lina Tran' })).toBeVisible();
+  await expect(row).toBeVisible();
+
+  await openTab(page, 'Orders');
+  await page.getByRole('button', { name: /^Lina Tran,.*Outside, Active/ }).click();
+  await button(pane, 'Cancel order').click();
+  await button(page.getByRole('dialog'), 'Cancel order').click();
+  await expect(page.getByRole('button', { name: /^Lina Tran,.*Cancelled/ })).toBeVisible();
 });

@@ -13,6 +13,7 @@ import { seenSlice } from './seen';
 import { sendQueueSlice, withFileAddress } from './sendQueue';
 import { cacheWiped, sessionSlice, unsentCleared } from './session';
 import { stagedFilesSlice } from './stagedFiles';
+import { shortcutsSlice } from './shortcuts';
 import { toastSlice } from './toast';
 import { wantedMessageSlice } from './wantedMessage';
 
@@ -38,5 +39,6 @@ export const slices = [
   { slice: wantedMessageSlice },
   { slice: languageSlice, stored: true },
   { slice: pushDeviceSlice, stored: true },
+  { slice: shortcutsSlice, stored: true },
   { slice: toastSlice },
 ];

@@ -34,7 +34,8 @@ export const RECORD_AT = {
 /** The body, or for a GET the query. A list holds several, where fields exclude each other. */
 export const SAMPLE_REQUESTS = {
   'GET /conversations': { labelId: '$label', assigneeId: '$agent' },
-  'GET /conversations/counts': { labelId: '$label' },
+  'GET /conversations/counts': { labelId: '$label', assigneeId: '$agent' },
+  'PUT /inbox-settings': { roundRobinExcludedIds: ['$agent'] },
   'PATCH /conversations/:id': { assigneeId: '$agent', seenAssigneeId: null },
   'POST /conversations/:id/read': { seq: 1 },
   'POST /conversations/:id/messages': [message, note],

@@ -10,18 +10,22 @@ import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
 import SearchBox from '../../components/SearchBox';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsDesk } from '../../hooks/useIsWide';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { narrowedList } from '../../redux/cachedLists';
 import { useCustomersInfiniteQuery } from '../../redux/endpoints/customers';
 import { sizes, space } from '../../theme/tokens';
 import ContactRow from './ContactRow';
+import { ContactsTableHead, ContactsTableRow } from './ContactsTable';
 
 const renderRow = ({ item }) => <ContactRow customer={item} />;
+const renderTableRow = ({ item }) => <ContactsTableRow customer={item} />;
 
 export default function CustomerList() {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const bottom = useTabBarRoom();
+  const isDesk = useIsDesk();
   const [search, setSearch] = useState('');
   const terms = searchTerms(search);
   const list = narrowedList(
@@ -34,11 +38,12 @@ export default function CustomerList() {
   return (
     <>
       <SearchBox label={t('contacts.search')} value={search} onChange={setSearch} />
+      {isDesk ? <ContactsTableHead /> : null}
       <PagedList
         // A search starts at the top.
         key={terms.length > 0}
         {...list}
-        renderItem={renderRow}
+        renderItem={isDesk ? renderTableRow : renderRow}
         contentContainerStyle={{
           paddingTop: space.xs,
           paddingBottom: bottom + sizes.field + space.md,

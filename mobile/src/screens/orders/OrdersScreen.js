@@ -4,11 +4,13 @@ import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import ListCard from '../../components/ListCard';
 import PagedList from '../../components/PagedList';
-import Screen from '../../components/Screen';
 import SearchBox from '../../components/SearchBox';
+import { useIsDesk } from '../../hooks/useIsWide';
+import ListScreen from '../panes/ListScreen';
 import ExportButton from './ExportButton';
 import OrderFilters from './OrderFilters';
 import OrderRow from './OrderRow';
+import { OrdersTableHead, OrdersTableRow } from './OrdersTable';
 import { useOrderList } from './useOrderList';
 import { useOrderSums } from './useOrderSums';
 
@@ -18,27 +20,31 @@ const renderRow = ({ item }) => (
   </ListCard>
 );
 
+const renderTableRow = ({ item }) => <OrdersTableRow order={item} />;
+
 export default function OrdersScreen() {
   const { t } = useTranslation();
   const { list, filters, isFiltered, search, setSearch, chosen, choose } = useOrderList();
+  const isDesk = useIsDesk();
   const empty = isFiltered
     ? { title: t('common.noResults') }
     : { title: t('orders.empty'), hint: t('orders.emptyHint') };
 
   return (
-    <Screen>
+    <ListScreen icon={ClipboardList} prompt={t('panes.chooseOrder')}>
       <Header title={t('tabs.Orders')} subtitle={useOrderSums(filters) || ' '}>
         <ExportButton filters={filters} />
       </Header>
       <SearchBox label={t('orders.search')} value={search} onChange={setSearch} />
       <OrderFilters chosen={chosen} choose={choose} />
+      {isDesk ? <OrdersTableHead /> : null}
       <PagedList
         // Another filter starts at the top.
         key={JSON.stringify(filters)}
         {...list}
-        renderItem={renderRow}
+        renderItem={isDesk ? renderTableRow : renderRow}
         empty={<EmptyState icon={ClipboardList} {...empty} />}
       />
-    </Screen>
+    </ListScreen>
   );
 }

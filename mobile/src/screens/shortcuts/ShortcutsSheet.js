@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Pill from '../../components/Pill';
+import { SwitchRow } from '../../components/Row';
 import Sheet from '../../components/Sheet';
+import { selectUsesSingleKeys, singleKeysSwitched } from '../../redux/shortcuts';
 import { space } from '../../theme/tokens';
 import { shortcutKeys } from './keys';
 
 export default function ShortcutsSheet({ onClose }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const usesSingleKeys = useSelector(selectUsesSingleKeys);
 
   return (
     <Sheet title={t('shortcuts.title')} onClose={onClose}>
@@ -19,6 +24,12 @@ export default function ShortcutsSheet({ onClose }) {
           ))}
         </View>
       ))}
+      <SwitchRow
+        label={t('shortcuts.singleKeys')}
+        detail={t('shortcuts.singleKeysMeaning')}
+        value={usesSingleKeys}
+        onChange={(isOn) => dispatch(singleKeysSwitched(isOn))}
+      />
     </Sheet>
   );
 }

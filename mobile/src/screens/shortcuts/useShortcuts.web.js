@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
+import { useSelector } from 'react-redux';
 import { tinykeys } from 'tinykeys';
+import { selectUsesSingleKeys } from '../../redux/shortcuts';
 import { shortcutKeys } from './keys';
 
 export const hasShortcuts = true;
@@ -10,6 +12,7 @@ const isTextBox = (element) => element.matches?.('input, textarea');
 /** Binds `handlers`, named as in `shortcutKeys`, while their screen is in front and under no sheet. */
 export function useShortcuts(handlers) {
   const isFocused = useIsFocused();
+  const usesSingleKeys = useSelector(selectUsesSingleKeys);
   const names = Object.keys(handlers).join();
 
   const press = useEffectEvent((name, event) => {
@@ -17,7 +20,7 @@ export function useShortcuts(handlers) {
     // The box may have a use for Escape too, such as closing its suggestions.
     if (name === 'leaveField') return isTextBox(event.target) && handlers[name](event);
     const isSingleKey = !(event.altKey || event.ctrlKey || event.metaKey);
-    if (isSingleKey && isTextBox(event.target)) return;
+    if (isSingleKey && (!usesSingleKeys || isTextBox(event.target))) return;
     event.preventDefault();
     event.stopPropagation();
     // A key held down must not close one chat after another.

@@ -129,7 +129,7 @@ test('a new name and photo reach the team', async ({ phoneOf, shop }) => {
   const { id } = await shop.chat('telegram', { name: 'Niran' });
   await shop.mai.reply(id, 'Hello');
   const [mai, dara] = [await phoneOf('mai'), await phoneOf('dara')];
-  const create = { width: 900, height: 600, channels: 3, background: 'orange' };
+  const create = { width: 900, height: 600, channels: 4, background: '#0000' };
   const buffer = await sharp({ create }).png().toBuffer();
 
   await openSetting(mai, 'Name and photo');
@@ -142,4 +142,7 @@ test('a new name and photo reach the team', async ({ phoneOf, shop }) => {
 
   await expect(shown(mai, 'Mai Nguyễn')).toBeVisible();
   await expect(dara.locator('img[src*="/photos/"]').first()).toHaveJSProperty('naturalWidth', 320);
+  const photo = await fetch(new URL((await shop.mai.get('/me')).body.avatarUrl, shop.url));
+  // What was transparent is white.
+  expect((await sharp(await photo.arrayBuffer()).stats()).channels[0].min).toBe(255);
 });

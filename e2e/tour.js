@@ -37,6 +37,7 @@ export const tour = {
     attach: [attach],
     templates: [attach, button('attach.template')],
     templateForm: [attach, button('attach.template'), button('Follow up')],
+    templateWithFile: [attach, button('attach.template'), button('Invoice')],
     askOwner: [typing('composer.label', 'Hello'), button('composer.send')],
     askShortcut: [typing('composer.label', '/thankz'), button('composer.send')],
     savedReplies: [typing('composer.label', '/')],

@@ -2,7 +2,7 @@
 export const platformErrors = {
   held_by_other_app: 'Another app is answering this chat, so Messenger refused the reply',
   control_refused:
-    "Meta did not hand this chat over. Ask your administrator to let this app take control, in the Page's conversation routing. ({{reason}})",
+    "Meta did not hand this chat over. Ask your administrator to let this app take control, in the Page's conversation routing. Meta says: {{reason}}",
   business_window_closed: "Telegram takes replies here for 24 hours after the customer's message",
   business_chat_not_shared: "The account's owner has not shared this chat with the bot",
   business_disconnected: "The account's owner has detached the bot, or does not let it reply",

@@ -131,7 +131,7 @@ test('a HEIC photo is scaled and saved as JPEG, and a refused camera says what t
   const saved = new File(Paths.cache, 'scaled.jpg');
   saved.create({ intermediates: true });
   saved.write('pixels');
-  const saveAsync = jest.fn(async () => ({ uri: saved.uri, width: 2309, height: 1732 }));
+  const saveAsync = jest.fn(async () => ({ uri: saved.uri, width: 2304, height: 1728 }));
   const context = { renderAsync: async () => ({ width: 4032, height: 3024, saveAsync }) };
   context.resize = jest.fn(() => context);
   ImageManipulator.manipulate.mockReturnValue(context);
@@ -146,7 +146,7 @@ test('a HEIC photo is scaled and saved as JPEG, and a refused camera says what t
   await press('Choose a photo');
 
   await screen.findByLabelText('IMG_1.jpg');
-  expect(context.resize).toHaveBeenCalledWith({ width: 2309 });
+  expect(context.resize).toHaveBeenCalledWith({ width: 2304 });
   expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
 });
 

@@ -55,6 +55,7 @@ async function eraseSomeMessages({ erasure, media }, conversationId, files) {
 
 async function eraseChat(tx, chat, customer, files) {
   while (!(await eraseSomeMessages(tx, chat.id, files)));
+  await tx.erasedSenders.add(chat);
   await tx.erasure.ofIdentities(chat.id);
   await tx.erasure.ofAlerts(chat.id);
   const changes = await recounted(tx, chat, { ...EMPTY_CHAT, searchText: customer.searchText });

@@ -58,10 +58,7 @@ async function storePage(context, account, cursor, signal) {
   const read = (client) => channels[account.kind].history(client, { cursor, since });
   const page = await callAccount(context, account, read, { signal });
   // A transaction for each chat, so that live messages get their turn.
-  for (const items of page.chats) {
-    const wanted = account.historyUntil ? items.filter(({ at }) => at >= since) : items;
-    await storeListedChat(context, account, wanted);
-  }
+  for (const items of page.chats) await storeListedChat(context, account, items);
   return page;
 }
 

@@ -3,13 +3,16 @@ import { createFromSender, findConversation, learnAboutSender } from '../custome
 import { findMessage, incomingFields, windowAfter } from '../messages/fromPlatform.js';
 import { receive } from './receive.js';
 
+// No platform takes a free reply after this, so an older chat is no open work.
+const OPEN_FOR_MS = 7 * 24 * 3_600_000;
+
 /** A chat only grows at its end, so history that is older than what it holds is left out. */
 async function fitsAtEnd(tx, conversation, item) {
   const newest = await tx.messages.newest(conversation.id);
   return !(newest?.createdAt > item.at) && !(await findMessage(tx, conversation, item.externalId));
 }
 
-async function importItem(tx, account, item) {
+async function importItem(tx, account, item, isLongQuiet) {
   const known = await findConversation(tx, account, item.customer);
   if (known && !(await fitsAtEnd(tx, known, item))) return;
 
@@ -27,6 +30,7 @@ async function importItem(tx, account, item) {
     { ...fields, ...sender },
     {
       lastMessageAt: fields.createdAt,
+      ...(!known && isLongQuiet && { status: 'closed' }),
       ...(isFromCustomer && windowAfter(account, conversation, fields.createdAt)),
     },
   );
@@ -45,7 +49,8 @@ export async function storeListedChat(context, account, listed) {
   // Meta lists times in whole seconds.
   const isHistory = ({ at }) => at < Math.floor(account.connectedAt / 1000) * 1000;
   await context.store.transaction(account.orgId, async (tx) => {
-    for (const item of items.filter(isHistory)) await importItem(tx, account, item);
+    const isLongQuiet = tx.now - items.at(-1)?.at > OPEN_FOR_MS;
+    for (const item of items.filter(isHistory)) await importItem(tx, account, item, isLongQuiet);
   });
   await receive(
     context,

@@ -8,15 +8,22 @@ import {
 } from '../customers/identities.js';
 import { incomingFields, timeOf, windowAfter } from '../messages/fromPlatform.js';
 import { applyEcho, applyReceipt, referencedConversation } from '../outbound/receipts.js';
+import { findOwner } from '../conversations/assignment.js';
 import { saveConversation } from '../conversations/timeline.js';
 import { appendFromCustomer } from '../conversations/waitingState.js';
 import { inTurns } from '../shared/inTurns.js';
+
+/** An open chat that holds only history was dealt to nobody, and is as good as new. */
+const isOnlyHistory = ({ connectedAt }, { status, assigneeId, customerWroteAt, unansweredSince }) =>
+  status === 'open' && !assigneeId && !unansweredSince && customerWroteAt < connectedAt;
 
 async function storeMessage(tx, account, known, item) {
   if (known?.knownMessageId)
     return fillPlaceholder(tx, known, await tx.messages.get(known.knownMessageId), item);
 
-  const met = known ?? (await createFromSender(tx, account, item.customer));
+  const dealt =
+    known?.lastSeq > 0 && isOnlyHistory(account, known) ? await findOwner(tx, known) : known;
+  const met = dealt ?? (await createFromSender(tx, account, item.customer));
   const conversation = await learnAboutSender(tx, met, item.customer, item.ownPhone);
   const fields = await incomingFields(tx, conversation, item);
   if (item.kind === 'edit')

@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { picture } from '../../../simulator/samples.js';
 import { checkAccounts } from '../../services/channelAccounts/healthChecks.js';
+import { eraseCustomer } from '../../services/erasure/eraseCustomer.js';
 import { openPublicShop } from '../support/accounts.js';
+import { connectedIds } from '../support/teamwork.js';
 import { until } from '../support/index.js';
 import { answered, copiedFile, gate, HOUR, hurrying, LASTING, said } from '../support/messages.js';
 
@@ -159,4 +161,44 @@ test('a token that may not read past messages is told so, and the account works 
   await outlet.check();
   expect(await mai.inbox()).toHaveLength(1);
   expect((await shop.stored(outlet.id)).historyFailure).toBeNull();
+});
+
+test('history is dealt to nobody until its customer writes, and a long quiet chat comes closed', async () => {
+  const { shop, mai, outlet } = await openWithPast('messenger');
+  await shop.somchai.call('PUT', '/inbox-settings', { roundRobin: true });
+  const [bao, lina] = [outlet.customer('Bao'), outlet.customer('Lina')];
+  shop.passTime(-8 * 24 * HOUR);
+  bao.compose('Long ago');
+  shop.passTime(8 * 24 * HOUR);
+  lina.compose('Lately');
+  shop.passTime(HOUR);
+
+  await outlet.connect();
+  await outlet.untilRead();
+  expect(await mai.inbox()).toMatchObject([
+    { status: 'open', assigneeId: null },
+    { status: 'closed', assigneeId: null },
+  ]);
+
+  await mai.socket();
+  await expect.poll(() => connectedIds(shop)).toContain(mai.id);
+  for (const customer of [bao, lina]) await customer.write('Again');
+  const dealt = { status: 'open', unreadCount: 1, assigneeId: expect.any(String) };
+  expect(await mai.inbox()).toMatchObject([dealt, dealt]);
+});
+
+test("an erased customer's messages do not come back from the list", async () => {
+  const { shop, mai, outlet } = await openWithPast('messenger');
+  await outlet.connect();
+  const lina = outlet.customer('Lina');
+  await lina.write('Forget me');
+  await outlet.untilRead();
+  await shop.administer(eraseCustomer, { id: (await mai.inbox())[0].customerId });
+
+  shop.passTime(2000);
+  lina.compose('Hello again');
+  await outlet.check();
+
+  const texts = await Promise.all((await mai.inbox()).map((row) => said(mai, row)));
+  expect(texts.flat().map(({ text }) => text)).toEqual(['Hello again']);
 });

@@ -2,7 +2,7 @@ export default {
   held_by_other_app:
     'Một ứng dụng khác đang trả lời cuộc trò chuyện này nên Messenger từ chối tin nhắn',
   control_refused:
-    'Meta không chuyển giao cuộc trò chuyện này. Hãy nhờ quản trị viên cho phép ứng dụng này giành quyền kiểm soát trong phần định tuyến cuộc trò chuyện của Trang. ({{reason}})',
+    'Meta không chuyển giao cuộc trò chuyện này. Hãy nhờ quản trị viên cho phép ứng dụng này giành quyền kiểm soát trong phần định tuyến cuộc trò chuyện của Trang. Meta cho biết: {{reason}}',
   business_window_closed: 'Ở đây Telegram chỉ nhận trả lời trong 24 giờ sau tin nhắn của khách',
   business_chat_not_shared: 'Chủ tài khoản chưa chia sẻ cuộc trò chuyện này với bot',
   business_disconnected: 'Chủ tài khoản đã gỡ bot hoặc không cho bot trả lời',

@@ -38,7 +38,8 @@ export default function messageSearch(scope) {
     const byId = new Map(rows.map((row) => [row.id, row]));
     return candidates.flatMap(({ id, place }) => {
       const row = byId.get(id);
-      const isInChat = row && (!conversationId || row.conversationId === conversationId);
+      const isShown = row && !row.discardedAt;
+      const isInChat = isShown && (!conversationId || row.conversationId === conversationId);
       return isInChat && holdsTerms(textOf(row), terms) ? [Object.assign(row, { place })] : [];
     });
   }

@@ -1,9 +1,10 @@
 import { phoneRequestLength, channelLimits, fileProblem } from '../../../rules/channels.js';
-import { textProblem, tooLong } from '../../../rules/messages.js';
+import { dropsQuote, textProblem, tooLong } from '../../../rules/messages.js';
 import { filledTemplate, headerProblem, ruleOfField } from '../../../rules/templates.js';
 import { channels } from '../../channels/index.js';
 import { invalid, ApiError } from '../../core/errors.js';
 import { quoteOf } from '../conversations/timeline.js';
+import { quotableId } from './sendToPlatform.js';
 
 function refuseIf(problem) {
   if (problem) throw invalid(problem.code, problem);
@@ -73,18 +74,19 @@ function bodyOf(tx, conversation, input) {
   return { text: input.text };
 }
 
-async function quoting({ messages }, conversation, quoteId) {
+/** A quote that the customer would not get is not stored either, so that the bubble shows what went. */
+async function quoting({ messages }, conversation, quoteId, { text }) {
   const quoted = await messages.get(quoteId);
   if (!quoted) throw new ApiError(404, 'quote_missing');
   if (quoted.conversationId !== conversation.id || quoted.kind !== 'message')
     throw invalid('quote_missing');
-  return quoteOf(quoted);
+  const isLost =
+    dropsQuote(conversation.channel, text) || (quoted.externalId && !quotableId(quoted));
+  return isLost ? null : quoteOf(quoted);
 }
 
 /** The stored fields of what an agent wants to send, once it fits the conversation's channel. */
 export async function composeOutgoing(tx, conversation, input) {
-  return {
-    ...(await bodyOf(tx, conversation, input)),
-    ...(input.quoteId && (await quoting(tx, conversation, input.quoteId))),
-  };
+  const body = await bodyOf(tx, conversation, input);
+  return { ...body, ...(input.quoteId && (await quoting(tx, conversation, input.quoteId, body))) };
 }

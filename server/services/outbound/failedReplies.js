@@ -6,6 +6,12 @@ import { requireLead } from '../shared/permissions.js';
 import { failed, NOT_FAILED } from './messageParts.js';
 
 const CHATS_AT_ONCE = 50;
+const NO_PREVIEW = {
+  lastMessagePreview: null,
+  lastMessageType: null,
+  lastSenderType: null,
+  lastSentBy: null,
+};
 
 /** The customer gets the reply now, so it goes last. A history line keeps its old `seq` filled. */
 async function moveToEnd(tx, conversation, message, changes) {
@@ -70,9 +76,7 @@ export function discardMessage({ store }, agent, messageId) {
 
     await saveMessage(tx, message, discarding(message, now));
     const newest = await messages.newest(message.conversationId);
-    const preview = newest
-      ? previewOf(newest)
-      : { lastMessagePreview: null, lastMessageType: null };
+    const preview = newest ? previewOf(newest) : NO_PREVIEW;
     await recount(tx, await conversations.get(message.conversationId), preview);
   });
 }

@@ -33,7 +33,7 @@ async function openFile(settings, channel, file) {
 }
 
 /** Ids that we made up for want of the platform's look like `postback:1799…`, and cannot be quoted. */
-const quotableId = (quoted) =>
+export const quotableId = (quoted) =>
   quoted?.externalId && !quoted.deletedAt && !/^[\w-]+(:\w+)+$/.test(quoted.externalId)
     ? quoted.externalId
     : undefined;

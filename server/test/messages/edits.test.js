@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { channelKinds } from '../../../rules/channels.js';
 import { picture } from '../../../simulator/samples.js';
@@ -9,6 +10,7 @@ import {
   fetchFile,
   latestIn,
   said,
+  upload,
 } from '../support/messages.js';
 
 const LINA = { name: 'Lina Tran', phone: '+84901234567' };
@@ -30,6 +32,20 @@ test.each(channelKinds)('quotes work both ways on %s', async (kind) => {
 
   await lina.write({ text: 'This one', quoteId: lina.latest().id });
   expect((await latestIn(mai, lina)).quote).toMatchObject({ id: reply.id, direction: 'out' });
+});
+
+test('a photo without words is stored as TikTok gets it, without its quote', async () => {
+  const shop = await openShop();
+  const { mai } = shop;
+  const lina = await shop.chat('tiktok');
+  const { id: quoteId } = await latestIn(mai, lina);
+  const create = { width: 40, height: 40, channels: 3, background: '#2f6fb5' };
+  const bytes = await sharp({ create }).jpeg().toBuffer();
+  const { id: mediaId } = (await upload(shop, { bytes, mimeType: 'image/jpeg' })).body;
+
+  expect((await answered(mai, lina, '', { mediaId, quoteId })).quote).toBeNull();
+  expect((await answered(mai, lina, 'This one', { mediaId, quoteId })).quote.id).toBe(quoteId);
+  expect(lina.received().map((sent) => Boolean(sent.quoteId))).toEqual([false, false, true]);
 });
 
 test("a note or another chat's message cannot be quoted", async () => {

@@ -2,7 +2,17 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { expect, test } from 'vitest';
 import { openShop, until } from '../support/index.js';
-import { answered, gate, HOUR, LASTING, reloaded, retried, said } from '../support/messages.js';
+import {
+  answered,
+  gate,
+  HOUR,
+  LASTING,
+  pdf,
+  reloaded,
+  retried,
+  said,
+  upload,
+} from '../support/messages.js';
 import { patchChat } from '../support/teamwork.js';
 
 const problemOn = async (agent, kind) =>
@@ -151,4 +161,25 @@ test('a reply can be discarded while it waits or once it has failed, and at no o
   expect(await discard(await answered(mai, lina, 'Sent'))).toBe(409);
   expect(await discard((await said(mai, lina))[0])).toBe(409);
   expect(lina.replies()).toEqual(['Sent']);
+  expect((await mai.get('/messages?q=going')).body.items).toEqual([]);
+});
+
+test('discarding a refused caption leaves its file sent', async () => {
+  const shop = await openShop();
+  const { mai } = shop;
+  const lina = await shop.chat('messenger');
+  const { id: mediaId } = (await upload(shop, pdf)).body;
+  lina.next('send', {});
+  lina.next('send', { answer: 'refusal' });
+  const message = await answered(mai, lina, 'Your invoice', { mediaId });
+  expect(message).toMatchObject({ state: 'failed', sentPart: 'file' });
+
+  await mai.delete(`/messages/${message.id}`);
+
+  expect(await reloaded(mai, message)).toMatchObject({
+    state: 'sent',
+    text: '',
+    discardedAt: null,
+  });
+  expect(await mai.conversation(lina.id)).toMatchObject({ notSentCount: 0, waitingSince: null });
 });

@@ -24,8 +24,8 @@ export const channelHealth = {
 };
 
 export const outage = {
-  failed_one: '{{count}} reply from {{name}} failed in an outage.',
-  failed_other: '{{count}} replies from {{name}} failed in an outage.',
+  failed_one: '{{count}} {{channel}} reply from {{name}} failed in an outage.',
+  failed_other: '{{count}} {{channel}} replies from {{name}} failed in an outage.',
   retryAll: 'Retry all',
   question_one: 'Send {{count}} reply again?',
   question_other: 'Send {{count}} replies again?',

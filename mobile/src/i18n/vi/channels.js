@@ -23,7 +23,7 @@ export const channelHealth = {
 };
 
 export const outage = {
-  failed_other: '{{count}} trả lời của {{name}} không gửi được do sự cố.',
+  failed_other: '{{count}} trả lời {{channel}} của {{name}} không gửi được do sự cố.',
   retryAll: 'Thử lại tất cả',
   question_other: 'Gửi lại {{count}} trả lời?',
   mayDouble_other: '{{count}} tin có thể đã đến nơi, khi đó khách sẽ nhận hai lần.',

@@ -2,6 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { channelLimits } from '../../../../rules/channels.js';
 import { mayManageInbox } from '../../../../rules/permissions.js';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
@@ -12,7 +13,7 @@ import { useOutagesQuery, useRetryAfterOutageMutation } from '../../redux/endpoi
 import { selectMe } from '../../redux/session';
 import { toastShown } from '../../redux/toast';
 
-function Notice({ outage: { accountId, count, unknownCount }, name, style }) {
+function Notice({ outage: { accountId, count, unknownCount }, account: { kind, name }, style }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [isAsking, setIsAsking] = useState(false);
@@ -26,7 +27,11 @@ function Notice({ outage: { accountId, count, unknownCount }, name, style }) {
   }
 
   return (
-    <Banner icon={RotateCw} text={t('outage.failed', { count, name })} style={style}>
+    <Banner
+      icon={RotateCw}
+      text={t('outage.failed', { count, name, channel: channelLimits[kind].label })}
+      style={style}
+    >
       <Button kind="link" label={t('outage.retryAll')} onPress={() => setIsAsking(true)} />
       {isAsking ? (
         <ConfirmDialog
@@ -54,6 +59,6 @@ export default function OutageNotices({ style }) {
   return outages.map((outage) => {
     const account = accounts.find(({ id }) => id === outage.accountId);
     if (!account || account.removed) return null;
-    return <Notice key={account.id} outage={outage} name={account.name} style={style} />;
+    return <Notice key={account.id} outage={outage} account={account} style={style} />;
   });
 }

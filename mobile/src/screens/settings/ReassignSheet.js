@@ -1,6 +1,7 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AgentAvatar from '../../components/AgentAvatar';
 import AssigneeChoices from '../../components/shared/AssigneeChoices';
@@ -14,6 +15,7 @@ import { useActiveAgents } from '../../hooks/useActiveAgents';
 import { useSetAgentAwayMutation } from '../../redux/endpoints/agents';
 import { useInboxCountsQuery, useReassignChatsMutation } from '../../redux/endpoints/inboxSettings';
 import { toastShown } from '../../redux/toast';
+import { space } from '../../theme/tokens';
 
 /** The agents who have chats that are not closed, with how many. */
 function Owners({ onChoose }) {
@@ -64,12 +66,14 @@ export default function ReassignSheet({ onClose }) {
   const footer = from && (
     <>
       {from.away ? null : (
-        <SwitchRow
-          label={t('teamwork.setAway', { name: from.displayName })}
-          detail={t('teamwork.awayMeaning')}
-          value={alsoAway}
-          onChange={setAlsoAway}
-        />
+        <View style={styles.fullWidth}>
+          <SwitchRow
+            label={t('teamwork.setAway', { name: from.displayName })}
+            detail={t('teamwork.awayMeaning')}
+            value={alsoAway}
+            onChange={setAlsoAway}
+          />
+        </View>
       )}
       <InlineError error={error ?? away.error} />
       <Button
@@ -101,3 +105,5 @@ export default function ReassignSheet({ onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ fullWidth: { marginHorizontal: -space.lg } });

@@ -2,8 +2,10 @@ import AxeBuilder from '@axe-core/playwright';
 import { tour } from './tour.js';
 import { addAgent } from '../server/services/admin/agentAccounts.js';
 import { updateOrganization } from '../server/services/admin/organizations.js';
+import { addAdministrator } from '../server/test/support/admin.js';
 import { seedShop } from '../server/test/support/seed.js';
 import { turnOnTwoStep } from '../server/test/support/twoStep.js';
+import { openConsole } from './console.js';
 import { button } from './records.js';
 import { expect, fillSignIn, inboxRow, openTab, test } from './support.js';
 import { addressOf, paths, settle, visit, en, vi } from './touring.js';
@@ -155,4 +157,32 @@ test('offline, a screen with nothing to show says why', async ({ phoneOf }) => {
   await button(page, 'Devices').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Could not reach' })).toBeVisible();
   await expectAccessible(page, 'Devices, offline');
+});
+
+test("the administrator's console, with its sheets, is accessible on a small phone", async ({
+  page,
+  shop,
+}) => {
+  const sheets = {
+    Team: ['Add an agent', 'mai@lotus'],
+    Channels: ['Connect Messenger', 'Telegram Business', 'Alert template'],
+    Customers: [],
+    'Audit log': [],
+    Organization: [],
+  };
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openConsole(page, shop, await addAdministrator(shop));
+
+  for (const [section, openers] of Object.entries(sheets)) {
+    await openTab(page, section);
+    await settle(page);
+    await expectAccessible(page, section);
+    for (const name of openers) {
+      await page.getByRole('button', { name }).click();
+      await settle(page);
+      await expectAccessible(page, name);
+      await page.keyboard.press('Escape');
+      await expect(page.getByRole('dialog')).toHaveCount(0);
+    }
+  }
 });

@@ -61,6 +61,7 @@ export const tour = {
   OrderConfirmation: {},
   Order: { cancel: [button('orders.cancel')] },
   Board: {},
+  Reports: { dates: [radio('reports.periods.dates')], export: [button('reports.export')] },
   Settings: {
     whoIsAway: [button('teamwork.whoIsAway')],
     reassign: [button('teamwork.reassign')],

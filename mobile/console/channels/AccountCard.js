@@ -10,7 +10,7 @@ import ConfirmDialog from '../../src/components/ConfirmDialog';
 import Pill from '../../src/components/Pill';
 import Row from '../../src/components/Row';
 import InlineError from '../../src/components/shared/InlineError';
-import { dateAndTime } from '../../src/i18n/dates';
+import { shortMoment } from '../../src/i18n/dates';
 import { space } from '../../src/theme/tokens';
 import { useAdminAction } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
@@ -57,7 +57,7 @@ export default function AccountCard({ account, onEdit, onOutcome }) {
           label={title}
           detail={
             lastMessageAt
-              ? t('accounts.lastMessage', { time: dateAndTime(lastMessageAt) })
+              ? t('accounts.lastMessage', { time: shortMoment(lastMessageAt) })
               : t('accounts.noMessage')
           }
         >

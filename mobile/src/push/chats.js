@@ -144,6 +144,14 @@ export function createChatNotifier({ getState }, gateway) {
       (isCatchUp ? missed : due).push({ ...notice, isHandover: isHandover(message) });
     },
 
+    /** A summary that names the customer goes whole. */
+    forgetErased(conversationId) {
+      const isTheirs = (notice) => notice.conversationId === conversationId;
+      if (shown.get(SUMMARY)?.some(isTheirs)) shown.set(SUMMARY, []);
+      due = due.filter((notice) => !isTheirs(notice));
+      forgetChat(conversationId);
+    },
+
     noteDeleted: (message) => deleted.push(message),
 
     /** Clears the notifications that can hold a message's or a task's words. */

@@ -114,6 +114,10 @@ export function startPush(app) {
       chats.noteDeleted(message);
       update();
     }),
+    onFrame('customer.erased', ({ conversationIds }) => {
+      conversationIds.forEach(chats.forgetErased);
+      update();
+    }),
     onFrame('task.updated', reminders.noteTask),
     onFrame('task.deleted', reminders.noteTask),
 

@@ -36,7 +36,7 @@ export function useFigures() {
   /** The figure of the period before, and whether this one is better. */
   function compare(name, value, before) {
     if (value === null || before === null) return {};
-    const rise = Math.sign(value - before);
+    const rise = show(name, value) === show(name, before) ? 0 : Math.sign(value - before);
     const gain = KINDS[name] === 'duration' ? -rise : rise;
     return {
       note: t(`reports.trend.${['down', 'same', 'up'][rise + 1]}`, { before: show(name, before) }),

@@ -2,7 +2,7 @@ import { expect, inboxRow, sendReply, shown, test } from './support.js';
 import { button, choose, openChat, replyBox } from './teamwork.js';
 
 const WIDE = { viewport: { width: 1280, height: 800 } };
-const title = (page, name) => page.getByRole('heading', { name, exact: true });
+const title = (page, name) => page.getByRole('heading', { name, exact: true, level: 1 });
 const heightOf = async (locator) => (await locator.boundingBox()).height;
 
 test('a wide screen shows list and chat side by side, with addresses, Back and reload', async ({

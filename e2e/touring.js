@@ -42,7 +42,9 @@ async function take(page, texts, step) {
 export async function visit(page, { address, screen, texts }, look) {
   await page.goto(address);
   for (const [stop, steps] of [['screen', []], ...Object.entries(tour[screen])]) {
-    if (page.url() !== address) await page.goto(address);
+    // What opens in a pane has no address of its own.
+    const paneBack = page.getByRole('complementary').getByLabel(texts.common.back, { exact: true });
+    if (page.url() !== address || (await paneBack.count()) > 0) await page.goto(address);
     else await page.keyboard.press('Escape');
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await settle(page);

@@ -1,10 +1,11 @@
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipBar, ChipChoice } from '../../components/Chips';
 import Header from '../../components/Header';
-import Screen from '../../components/Screen';
 import { useCustomerCountQuery } from '../../redux/endpoints/customers';
 import { DealList, TaskList } from '../followUps/FollowUpLists';
+import ListScreen from '../panes/ListScreen';
 import CustomerList from './CustomerList';
 
 const LISTS = { customers: CustomerList, tasks: TaskList, deals: DealList };
@@ -20,7 +21,7 @@ export default function ContactsScreen() {
   const List = LISTS[shown];
 
   return (
-    <Screen>
+    <ListScreen icon={Users} prompt={t('panes.chooseCustomer')}>
       <Header title={t('tabs.Contacts')} subtitle={count ? t('contacts.count', { count }) : ' '} />
       <ChipBar>
         <ChipChoice
@@ -31,6 +32,6 @@ export default function ContactsScreen() {
         />
       </ChipBar>
       <List />
-    </Screen>
+    </ListScreen>
   );
 }

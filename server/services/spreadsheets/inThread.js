@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { invalid } from '../../core/errors.js';
 
 // A small young generation and a cap keep a large file's garbage from piling up.
-const resourceLimits = { maxOldGenerationSizeMb: 300, maxYoungGenerationSizeMb: 12 };
+const resourceLimits = { maxOldGenerationSizeMb: 300, maxYoungGenerationSizeMb: 8 };
 
 // One file of each kind at a time, so that a long import holds up no export.
 const turns = { write: pLimit(1), readCustomers: pLimit(1) };

@@ -24,6 +24,7 @@ export async function readEverything(url) {
   const answers = {
     board: await read('/board?period=all'),
     counts: await read('/conversations/counts'),
+    soldItems: await read('/orders/items'),
     search: await read('/customers?q=hong'),
   };
   for (const list of LISTS) answers[list] = await read(`/${list}?limit=100`);

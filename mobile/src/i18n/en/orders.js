@@ -34,6 +34,7 @@ export const orders = {
   soldBefore: 'Sold before',
   leftOut_one: 'Without item {{numbers}}: check its quantity and price',
   leftOut_other: 'Without items {{numbers}}: check their quantities and prices',
+  goesTo: 'To: {{place}}',
   recipient: 'Recipient',
   useLastAddress: 'Use the last address',
   noAddress: 'No address',
@@ -77,6 +78,8 @@ export const courier = {
   title: 'Export orders',
   nothing: 'No orders to export. Choose other filters.',
   withoutCancelled: 'Cancelled orders are left out.',
+  alreadyGone_one: '{{count}} is already dispatched. Choose To dispatch to leave it out.',
+  alreadyGone_other: '{{count}} are already dispatched. Choose To dispatch to leave them out.',
   tooMany:
     'Up to {{limit, number}} orders can be checked, printed or marked at once. Choose fewer days for that.',
   incomplete_one: '{{count}} order lacks a phone or an address',

@@ -32,6 +32,7 @@ export const orders = {
   make: 'Lên đơn',
   soldBefore: 'Đã từng bán',
   leftOut_other: 'Chưa tính mặt hàng {{numbers}}: hãy kiểm tra số lượng và đơn giá',
+  goesTo: 'Giao đến: {{place}}',
   recipient: 'Người nhận',
   useLastAddress: 'Dùng địa chỉ lần trước',
   noAddress: 'Chưa có địa chỉ',
@@ -73,6 +74,7 @@ export const courier = {
   title: 'Xuất đơn hàng',
   nothing: 'Không có đơn nào để xuất. Hãy chọn bộ lọc khác.',
   withoutCancelled: 'Không gồm các đơn đã hủy.',
+  alreadyGone_other: '{{count}} đơn đã gửi đi rồi. Chọn Chờ gửi để bỏ các đơn đó.',
   tooMany:
     'Mỗi lần chỉ kiểm tra, in hoặc đánh dấu được {{limit, number}} đơn. Hãy chọn ít ngày hơn.',
   incomplete_other: '{{count}} đơn thiếu số điện thoại hoặc địa chỉ',

@@ -70,6 +70,7 @@ export default function ExportSheet({ filters: listed, onClose }) {
   // One day's orders, or those that wait, are for the courier; a longer list is for the books.
   const isOneDay = Boolean(filters.from) && filters.from === filters.to;
   const [marks, setMarks] = useState(filters.dispatched === false || isOneDay);
+  const goneCount = filters.dispatched ? 0 : orders.filter((order) => order.dispatchedAt).length;
   const waiting = t(query.currentData ? 'courier.nothing' : 'common.loading');
 
   const footer = (
@@ -103,6 +104,11 @@ export default function ExportSheet({ filters: listed, onClose }) {
             {t('courier.withoutCancelled')}
           </AppText>
         )}
+        {goneCount > 0 ? (
+          <AppText variant="caption" color="warning">
+            {t('courier.alreadyGone', { count: goneCount })}
+          </AppText>
+        ) : null}
         {isWhole ? null : (
           <AppText variant="caption" color="warning">
             {t('courier.tooMany', { limit: MAX_DISPATCHED })}

@@ -17,7 +17,7 @@ import { sendMessage } from '../../redux/sendQueue';
 import { selectMe } from '../../redux/session';
 import { useAskOwner } from '../conversation/useAskOwner';
 import ItemFields from './ItemFields';
-import LiveTotal from './LiveTotal';
+import OrderSummary from './OrderSummary';
 import { asRequest } from './orderValues';
 import RecipientFields from './RecipientFields';
 import RepeatQuestion from './RepeatQuestion';
@@ -84,7 +84,7 @@ export default function OrderEditor({ title, conversation, onDone, ...from }) {
       subtitle={customer.name}
       // The draft keeps what is typed, so leaving needs no question.
       saving={{ ...saving, hasUnsaved: false, error: repeated ? null : saving.error }}
-      summary={<LiveTotal control={draft.form.control} />}
+      summary={<OrderSummary control={draft.form.control} />}
       mainAction={andConfirm}
     >
       {draft.isRestored ? (

@@ -41,8 +41,8 @@ export default function OrderRow({ order, title }) {
           {total}
         </AppText>
       </View>
-      <View style={styles.line}>
-        <AppText variant="caption" color="muted" numberOfLines={1} style={styles.fill}>
+      <View style={styles.facts}>
+        <AppText variant="caption" color="muted" numberOfLines={1} style={styles.made}>
           {made.join(' · ')}
         </AppText>
         <OrderBadges order={order} />
@@ -54,6 +54,8 @@ export default function OrderRow({ order, title }) {
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: 10 },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  made: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -7,7 +7,19 @@ import InlineError from '../../components/shared/InlineError';
 import { useMoney } from '../../hooks/useMoney';
 import Total from './Total';
 
-export default function LiveTotal({ control }) {
+/** The recipient's fields are mostly out of sight, so what they hold is said beside Save. */
+function Destination({ control }) {
+  const { t } = useTranslation();
+  const { phone, address } = useWatch({ control, name: 'recipient' });
+  const place = [phone.trim() || t('customer.noPhone'), address.trim() || t('orders.noAddress')];
+  return (
+    <AppText variant="caption" color="soft" numberOfLines={2}>
+      {t('orders.goesTo', { place: place.join(' · ').replace(/\s+/g, ' ') })}
+    </AppText>
+  );
+}
+
+export default function OrderSummary({ control }) {
   const { t } = useTranslation();
   const { total, leftOut } = typedTotal(useWatch({ control, name: 'items' }), useMoney().currency);
   return (
@@ -18,6 +30,7 @@ export default function LiveTotal({ control }) {
           {t('orders.leftOut', { count: leftOut.length, numbers: leftOut.join(', ') })}
         </AppText>
       ) : null}
+      <Destination control={control} />
       <Total amount={total} />
     </>
   );

@@ -31,6 +31,7 @@ export const tour = {
     status: [button('status.title')],
     options: [options],
     labels: [options, button('labels.title')],
+    find: [options, button('search.find')],
     snooze: [options, button('snooze.title')],
     messageActions: [button('message.actions')],
     photo: [button('media.openPhoto')],

@@ -1,13 +1,13 @@
 import { assigneeShown, shelfOf, shelvesFor, sortOf, waitRankOf } from './conversations.js';
-import { searchableText, searchTerms } from './search.js';
+import { holdsTerm, searchableText, searchTerms } from './search.js';
 
 /** Works `compute` out once per row, since thousands are gone through on every event. */
 function oncePerRow(compute) {
   const known = new WeakMap();
-  return (row) => known.get(row) ?? known.set(row, compute(row)).get(row);
+  return (row, given) => known.get(row) ?? known.set(row, compute(row, given)).get(row);
 }
 
-const textOf = oncePerRow(({ customer }) => searchableText(customer));
+const textOf = oncePerRow(({ customer }, country) => searchableText(customer, country));
 const timeOf = oncePerRow(({ lastMessageAt }) => Date.parse(lastMessageAt));
 const rankOf = oncePerRow((row) =>
   waitRankOf(row.waitingSince && Date.parse(row.waitingSince), timeOf(row)),
@@ -36,7 +36,7 @@ export function inboxRows(rows, filters, me, lastRow) {
   const { channel, labelId, needs, q, status } = filters;
   const assigneeId = assigneeShown(filters, me);
   const shelves = shelvesFor(status);
-  const terms = searchTerms(q);
+  const terms = searchTerms(q, filters.country);
   const order = ORDERS[sortOf(filters)];
 
   const isShown = (row) =>
@@ -46,6 +46,7 @@ export function inboxRows(rows, filters, me, lastRow) {
     (!needs || NEEDS[needs](row, filters)) &&
     (!channel || row.channel === channel) &&
     (!labelId || row.labelIds.includes(labelId)) &&
-    (terms.every((term) => textOf(row).includes(term)) || filters.foundIds?.has(row.id));
+    (terms.every((term) => holdsTerm(textOf(row, filters.country), term)) ||
+      filters.foundIds?.has(row.id));
   return rows.filter(isShown).sort(order);
 }

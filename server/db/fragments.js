@@ -1,10 +1,28 @@
 // Parts of a query that each database needs worded in its own way.
 import { sql, SqliteAdapter } from 'kysely';
+import { SHORTEST_RUN_TOGETHER } from '../../rules/search.js';
 
 export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
 
-export const contains = (db, column, text) =>
-  sql`${sql.raw(isSqlite(db) ? 'instr' : 'strpos')}(${sql.ref(column)}, ${text}) > 0`;
+const within = (db, whole, part) =>
+  sql`${sql.raw(isSqlite(db) ? 'instr' : 'strpos')}(${whole}, ${part}) > 0`;
+
+export const contains = (db, column, text) => within(db, sql.ref(column), text);
+
+/** `holdsTerm` of the rules. */
+export function holdsTerm(db, column, term) {
+  const text = sql.ref(column);
+  const starts = [3, 1, 2].map((cut) => {
+    const head = sql`' ' || substr(${term}, 1, ${sql.lit(cut)})`;
+    const start =
+      cut === 3
+        ? head
+        : sql`${head} || ' ' || substr(${term}, ${sql.lit(cut + 1)}, ${sql.lit(3 - cut)})`;
+    return within(db, sql`' ' || ${text}`, start);
+  });
+  return sql`(${within(db, text, term)} or (length(${term}) >= ${sql.lit(SHORTEST_RUN_TOGETHER)}
+    and ${within(db, sql`replace(${text}, ' ', '')`, term)} and (${sql.join(starts, sql` or `)})))`;
+}
 
 /** The ids of the `candidates` that the search index gave, as a subquery. */
 export const idsOf = (db, candidates) =>

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
-// The index holds every piece of one to three letters of each customer's search text. A customer
-// with the pieces that are looked up is a candidate; the caller still checks for the terms.
+// The index holds every piece of one to three letters of each customer's search text, without its
+// spaces. A customer with the pieces that are looked up is a candidate; the caller still checks for
+// the terms.
 export const LONGEST = 3;
 
 function piecesOf(word, length) {
@@ -18,10 +19,8 @@ function piecesOf(word, length) {
 }
 
 export function piecesOfText(text) {
-  const pieces = [];
-  for (const word of text.split(' '))
-    for (let length = 1; length <= LONGEST; length += 1) pieces.push(...piecesOf(word, length));
-  return pieces;
+  const letters = text.replaceAll(' ', '');
+  return [1, 2, LONGEST].flatMap((length) => piecesOf(letters, length));
 }
 
 const everyPiece = (terms) => terms.flatMap((term) => piecesOf(term, LONGEST));
@@ -35,9 +34,14 @@ export const tooManyIn = (orgId) =>
   sql`(select cast(sqrt(3 * "customerCount") as integer) + 20 from organizations where id = ${orgId})`;
 
 /** The search index over one database's queries. Its `candidates` are a text that `idsOf` reads. */
-export const searchIndexOver = ({ schema, upToTooMany, firstByName }) => ({
+export const searchIndexOver = ({ schema, refill, upToTooMany, firstByName }) => ({
   async create(db) {
     for (const statement of schema) await sql.raw(statement).execute(db);
+  },
+
+  /** Works every customer's pieces out again, after a change to how they are made. */
+  async rebuild(db) {
+    for (const statement of refill) await sql.raw(statement).execute(db);
   },
 
   /** Gives `{candidates, count}`, or null when they are too many to sort. */

@@ -1,19 +1,22 @@
 import { sql } from 'kysely';
 import { searchTerms } from '../../rules/search.js';
-import { contains } from '../db/fragments.js';
+import { holdsTerm } from '../db/fragments.js';
 
 /**
  * The `terms` in what an agent typed. When few customers can match, they are the `candidates`;
  * otherwise a list is read down its own index, which holds the search text.
  */
-export async function lookUp({ db, orgId, searchIndex }, typed = '') {
-  const terms = searchTerms(typed);
+export async function lookUp(scope, typed = '') {
+  const { db, orgId, searchIndex } = scope;
+  // Only a number needs the country, which costs a query.
+  const country = /\p{N}/u.test(typed) ? (await scope.organization.get()).country : undefined;
+  const terms = searchTerms(typed, country);
   const few = terms.length > 0 ? await searchIndex.few(db, orgId, terms) : null;
   return { terms, candidates: few?.candidates, isNobody: few?.count === 0 };
 }
 
 export const matching = (db, table, terms) =>
-  terms.map((term) => contains(db, `${table}.searchText`, term));
+  terms.map((term) => holdsTerm(db, `${table}.searchText`, term));
 
 /**
  * Checks conditions on each row as it is read. Neither planner looks inside `coalesce`, so neither

@@ -108,7 +108,7 @@ async function send({ world, account, body }) {
 
 async function upload({ world, account, body: { messaging_product: product, type, file } }) {
   const isTaken = Object.values(MEDIA).some(([, ...limits]) => fits(file, ...limits));
-  if (product !== 'whatsapp' || !isTaken || type !== file.mimeType)
+  if (product !== 'whatsapp' || !isTaken || type?.split(';')[0] !== file.mimeType)
     refuse(100, 'Param file must be a file of a supported type and size');
   if (type.startsWith('image/') && (await factsOfPicture(file)).space !== 'srgb')
     refuse(131053, 'Images must be 8-bit, RGB or RGBA');

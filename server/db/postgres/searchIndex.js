@@ -9,7 +9,7 @@ const SCHEMA = [
     language sql immutable parallel safe cost 100000 as $$
       select array(
         select distinct right(org, 6) || substr(word, start, size)
-        from unnest(string_to_array(words, ' ')) word,
+        from replace(words, ' ', '') word,
           generate_series(1, length(word)) start, generate_series(1, ${LONGEST}) size)
     $$`,
   `create index "searchIndex" on customers using gin (search_pieces("orgId", "searchText"))
@@ -62,6 +62,7 @@ const firstFrom = firstCompiledOnce((db, { orgId, pieces, tokens, after }) => {
 
 export const postgresSearchIndex = searchIndexOver({
   schema: SCHEMA,
+  refill: [SCHEMA[0], 'reindex index "searchIndex"'],
   upToTooMany: (db, orgId, pieces) => upToTooMany(db, { orgId, tokens: asTokens(orgId, pieces) }),
   firstByName: (db, orgId, pieces, after) =>
     firstFrom(db, { orgId, pieces, tokens: asTokens(orgId, pieces), after }),

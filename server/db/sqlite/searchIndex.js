@@ -92,6 +92,11 @@ export function sqliteSearchIndex(database) {
 
   return searchIndexOver({
     schema: SCHEMA,
+    refill: [
+      `insert into searchIndex (searchIndex) values ('delete-all')`,
+      `insert into searchIndex (rowid, pieces) select place, search_pieces(orgId, searchText)
+        from searchKeys cross join customers using (id) order by place`,
+    ],
     upToTooMany: (db, orgId, pieces) => upToTooMany(db, { orgId, tokens: asTokens(orgId, pieces) }),
     async firstByName(db, orgId, pieces, after) {
       const values = { tokens: asTokens(orgId, pieces), section: sectionOf(after) };

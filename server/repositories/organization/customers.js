@@ -16,9 +16,12 @@ const changeCount = writeCompiledOnce((db, { orgId, delta }) =>
 const MAX_SEARCH_TEXT = 600;
 
 /** A customer is also found by the names and numbers of the records merged into them. */
-function searchTextOf(customer) {
+function searchTextOf(customer, country) {
   const people = [customer, ...(fromJson(customer.aliases ?? null) ?? [])];
-  return firstCodePoints(people.map(searchableText).join(' '), MAX_SEARCH_TEXT);
+  return firstCodePoints(
+    people.map((person) => searchableText(person, country)).join(' '),
+    MAX_SEARCH_TEXT,
+  );
 }
 
 export default function customers(scope) {
@@ -28,10 +31,16 @@ export default function customers(scope) {
   const survivorOf = (id) => db.selectFrom('mergedCustomers').select('intoId').where('id', '=', id);
   const addToCount = (delta) => changeCount(db, { orgId, delta });
 
-  const asNew = (customer) => ({
+  // Only a number needs the country, which costs a query.
+  const countryFor = async (...list) =>
+    list.some(({ phoneE164, aliases }) => phoneE164 || aliases)
+      ? (await scope.organization.get()).country
+      : undefined;
+
+  const asNew = (customer, country) => ({
     ...customer,
     id: newId(),
-    searchText: searchTextOf(customer),
+    searchText: searchTextOf(customer, country),
     createdAt: now,
     updatedAt: now,
     version: 1,
@@ -53,13 +62,14 @@ export default function customers(scope) {
 
     async add(customer) {
       await addToCount(1);
-      return insertRow(scope, 'customers', asNew(customer));
+      return insertRow(scope, 'customers', asNew(customer, await countryFor(customer)));
     },
 
     async addAll(list) {
       if (list.length === 0) return;
       await addToCount(list.length);
-      const rows = list.map((customer) => ({ ...asNew(customer), orgId }));
+      const country = await countryFor(...list);
+      const rows = list.map((customer) => ({ ...asNew(customer, country), orgId }));
       await db.insertInto('customers').values(rows).execute();
     },
 
@@ -70,10 +80,10 @@ export default function customers(scope) {
       return [...(await having('id', ids)), ...(await having('phoneE164', phones))];
     },
 
-    update: (customer, changes) =>
+    update: async (customer, changes) =>
       updateVersioned(scope, 'customers', customer, {
         ...changes,
-        searchText: searchTextOf({ ...customer, ...changes }),
+        searchText: searchTextOf({ ...customer, ...changes }, await countryFor(customer, changes)),
         updatedAt: now,
       }),
 

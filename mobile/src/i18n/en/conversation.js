@@ -18,7 +18,7 @@ export const composer = {
   shortcutText: 'It looks like the shortcut of a saved reply, and would arrive exactly as typed.',
   sendAsTyped: 'Send as typed',
   label: 'Message',
-  placeholder: 'Reply (/ for saved)',
+  placeholder: 'Reply…',
   send: 'Send',
   kind: 'What to write',
   kinds: { message: 'Reply', note: 'Note' },

@@ -20,7 +20,7 @@ export const composer = {
     'Nội dung này giống phím tắt của một trả lời mẫu, và khách sẽ nhận đúng như bạn gõ.',
   sendAsTyped: 'Vẫn gửi',
   label: 'Tin nhắn',
-  placeholder: 'Trả lời (/ chọn mẫu)',
+  placeholder: 'Trả lời…',
   send: 'Gửi',
   kind: 'Loại nội dung',
   kinds: { message: 'Trả lời', note: 'Ghi chú' },

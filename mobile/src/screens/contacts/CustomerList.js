@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 import { matchesSearch, searchTerms } from '../../../../rules/search.js';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
@@ -14,6 +15,7 @@ import { useIsDesk } from '../../hooks/useIsWide';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
 import { narrowedList } from '../../redux/cachedLists';
 import { useCustomersInfiniteQuery } from '../../redux/endpoints/customers';
+import { selectOrganization } from '../../redux/session';
 import { sizes, space } from '../../theme/tokens';
 import ContactRow from './ContactRow';
 import { ContactsTableHead, ContactsTableRow } from './ContactsTable';
@@ -27,11 +29,12 @@ export default function CustomerList() {
   const bottom = useTabBarRoom();
   const isDesk = useIsDesk();
   const [search, setSearch] = useState('');
-  const terms = searchTerms(search);
+  const country = useSelector(selectOrganization)?.country;
+  const terms = searchTerms(search, country);
   const list = narrowedList(
     useCustomersInfiniteQuery({ q: useDebouncedValue(search.trim()) || undefined }),
     useCustomersInfiniteQuery({}),
-    (customer) => terms.length === 0 || matchesSearch(customer, terms),
+    (customer) => terms.length === 0 || matchesSearch(customer, terms, country),
   );
   const isNotFound = terms.length > 0 && list.data.length === 0;
 

@@ -8,7 +8,7 @@ import { useInboxInfiniteQuery } from '../../redux/endpoints/conversations';
 import { selectNoticedIds } from '../../redux/endpoints/forYou';
 import { useLabelsQuery } from '../../redux/endpoints/labels';
 import { filtersChanged } from '../../redux/inboxFilters';
-import { selectMe } from '../../redux/session';
+import { selectMe, selectOrganization } from '../../redux/session';
 
 const SCREENFUL = 15;
 
@@ -23,6 +23,7 @@ function useDropDeletedLabel(labelId) {
 /** The rows that match, from all that the device holds, as far down as the pages have reached. */
 export function useInbox(filters, search) {
   const me = useSelector(selectMe);
+  const country = useSelector(selectOrganization)?.country;
   const byId = useSelector(selectConversationsById);
   const isOffline = useSelector(selectIsOffline);
   const mentionedIn = useSelector(
@@ -39,9 +40,9 @@ export function useInbox(filters, search) {
   const found = search && settled === search ? query.currentData : undefined;
   const rows = useMemo(() => {
     const foundIds = new Set(found?.pages.flatMap(({ ids }) => ids));
-    const wanted = { ...filters, q: search, mentionedIn, foundIds };
+    const wanted = { ...filters, q: search, country, mentionedIn, foundIds };
     return me ? inboxRows(Object.values(byId), wanted, me, lastRow) : [];
-  }, [byId, filters, search, found, mentionedIn, me, lastRow]);
+  }, [byId, filters, search, country, found, mentionedIn, me, lastRow]);
 
   // Rows that leave the filter can leave too few to scroll for more.
   const needsMore = isCut && rows.length < SCREENFUL && !isFetching && !error;

@@ -22,12 +22,13 @@ export default function MessageList({ rows, renderRow, goal, older, newer, ...li
   const hasPainted = useHasPainted();
   const indexOf = (key) => rows.findIndex((row) => row.key === key);
 
-  // The highest row that is drawn. Should it go, as into a grid, all are drawn.
+  // The highest row that is drawn. Without one all are, so an older page comes in a single step.
   const [drawn, setDrawn] = useState({});
+  const drawFrom = (at) => setDrawn({ goal, firstKey: at > 0 ? rows[at].key : undefined });
   if (drawn.goal !== goal) {
     const goalAt = goal.rowKey ? indexOf(goal.rowKey) : rows.length;
-    const [start, known] = [Math.max(0, goalAt - SCREENFUL), indexOf(drawn.firstKey)];
-    setDrawn({ goal, firstKey: rows[known < 0 ? start : Math.min(known, start)]?.key });
+    const [start, known] = [goalAt - SCREENFUL, indexOf(drawn.firstKey)];
+    drawFrom(known < 0 ? start : Math.min(known, start));
   }
   const from = Math.max(0, indexOf(drawn.firstKey));
 
@@ -38,7 +39,7 @@ export default function MessageList({ rows, renderRow, goal, older, newer, ...li
     list.onSight({ isAtEnd: sight.isAtEnd && !newer.exists, row });
     if (sight.isNearEnd && !newer.error) newer.load();
     if (!sight.isNearStart || !(hasPainted || sight.hasRoom)) return;
-    if (from > 0) setDrawn({ goal, firstKey: rows[Math.max(0, from - STEP)].key });
+    if (from > 0) drawFrom(from - STEP);
     else if (!older.error) older.load();
   });
 

@@ -5,7 +5,7 @@ import { MB } from '../../rules/channels.js';
 const MAX_PIXELS = 120_000_000;
 // A JPEG's own limit. A PNG of 3,000,000 × 10 pixels would take 3 GB.
 const MAX_SIDE = 65_535;
-const MAX_BYTES = 150 * MB;
+const MAX_BYTES = 120 * MB;
 const SMALL_BYTES = 16 * MB;
 const MAX_SECONDS = 30;
 // About as many rows as resizing keeps of a picture that is read from top to bottom.
@@ -32,6 +32,8 @@ export async function withPicture(input, use) {
   const { default: sharp } = await import('sharp');
   // Its cache would keep each decoder, with all the memory that it took.
   sharp.cache(false);
+  // Each of a picture's threads keeps rows of its own.
+  sharp.concurrency(1);
   const picture = sharp(input, { autoOrient: true, failOn: 'error', limitInputPixels: MAX_PIXELS });
   picture.timeout({ seconds: MAX_SECONDS });
 

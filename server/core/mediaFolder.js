@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { LARGEST_FILE, PHOTO_TYPES } from '../../rules/channels.js';
 import { typeOfFile } from './fileTypes.js';
-import { previewOf } from './pictures.js';
+import { previewOf } from './previews.js';
 import { randomToken } from './secrets.js';
 
 export const BITMAPS = [...PHOTO_TYPES, 'image/gif'];

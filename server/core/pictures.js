@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { withPicture } from './decoding.js';
 
-const THUMBNAIL_PIXELS = 640;
 // The shorter side is what is limited, since it decides whether a long screenshot can be read.
 const MAX_SHORTER_SIDE = 2560;
 const MAX_JPEG_SIDE = 65_500;
@@ -12,14 +11,6 @@ const within = (pixels) => ({
   fit: 'inside',
   withoutEnlargement: true,
 });
-
-/** A picture's size as it is shown, and a WebP thumbnail. Rejects when it cannot be opened. */
-export const previewOf = (path) =>
-  withPicture(path, async (picture, { autoOrient }) => ({
-    ...autoOrient,
-    // The usual effort takes twice the time for a few percent.
-    thumbnail: await picture.resize(within(THUMBNAIL_PIXELS)).webp({ effort: 2 }).toBuffer(),
-  }));
 
 /** 8-bit RGB with nothing to see through: platforms refuse other colours, and paint holes black. */
 async function isPlain(picture, { format, space, depth, hasAlpha, exif, xmp }) {

@@ -66,6 +66,12 @@ async function asFile({ uri, name, fileName, mimeType, size }, isPhoto) {
   };
 }
 
+/** One file, or null if the agent backed out. */
+export async function chooseFile() {
+  const { canceled, assets } = await getDocumentAsync({ base64: false });
+  return canceled ? null : asFile(assets[0]);
+}
+
 /** Makes picked things into `files` for the send queue. `problem` is why any was left out. */
 export async function readPicked(picked, { arePhotos } = {}) {
   const files = [];

@@ -99,7 +99,7 @@ test('calls on two connections to the database share one renewal', async () => {
   const account = shop.accounts.tiktok;
   const list = (line) =>
     call(line, 'business/message/conversation/list', {
-      query: { business_id: account.externalId },
+      query: { business_id: account.externalId, conversation_type: 'SINGLE' },
     });
   shop.affect('tiktok', 'expire');
 

@@ -106,6 +106,10 @@ test('Contacts and Orders are tables with the detail beside them', async ({ shop
   await openTab(page, 'Orders');
   await page.getByRole('button', { name: /^Lina Tran,.*Outside, Active/ }).click();
   await button(pane, 'Cancel order').click();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await openTab(page, 'Orders');
+  await button(pane, 'Cancel order').click();
   await button(page.getByRole('dialog'), 'Cancel order').click();
   await expect(page.getByRole('button', { name: /^Lina Tran,.*Cancelled/ })).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { patchChat, put } from '../server/test/support/teamwork.js';
 import { expect, inboxRow, openTab, shown, test } from './support.js';
-import { button, openChat, replyBox } from './teamwork.js';
+import { button, openChat } from './teamwork.js';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const filter = (page, name) => page.getByRole('checkbox', { name, exact: true });
@@ -25,7 +25,10 @@ async function swipe(page, row, by) {
   await touch('touchEnd');
 }
 
-test('Send and close leads to the longest wait, and Undo back', async ({ shop, phoneOf }) => {
+test('three taps answer, close and open the longest wait, and Undo leads back', async ({
+  shop,
+  phoneOf,
+}) => {
   const [daras, lina, niran, answered] = await chatsOf(shop, 'Sokha', 'Lina', 'Niran', 'Hong');
   await patchChat(shop.dara, daras, { assigneeId: shop.dara.id });
   await shop.dara.reply(answered.id, 'Yes we do');
@@ -36,7 +39,7 @@ test('Send and close leads to the longest wait, and Undo back', async ({ shop, p
   await filter(page, 'Waiting 3').click();
   await expect(inboxRow(page, 'Hong')).toBeHidden();
   await openChat(page, 'Lina');
-  await replyBox(page).fill('/');
+  await button(page, 'Saved replies').click();
   await page.getByRole('button', { name: /^\/hours/ }).click();
   await button(page, 'Send and close').click();
   await expect(heading(page, 'Niran')).toBeVisible();

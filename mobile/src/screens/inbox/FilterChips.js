@@ -14,7 +14,7 @@ import NeedsChips from './NeedsChips';
 import { useInboxCounts } from './useInboxCounts';
 
 /** Mine, Unassigned and All with their counts, each other filter that is on, and what needs the team. */
-export default function FilterChips({ filters, isCounted, children }) {
+export default function FilterChips({ filters, isCounted }) {
   const { t, i18n } = useTranslation();
   const dispatch = useDispatch();
   const { view, needs, channel, labelId, assigneeId, sort } = filters;
@@ -34,19 +34,15 @@ export default function FilterChips({ filters, isCounted, children }) {
 
   return (
     <>
-      <View style={styles.views}>
-        <View style={styles.grow}>
-          <ChipBar>
-            <ChipChoice
-              label={t('filters.view')}
-              options={options}
-              value={view}
-              onChange={(next) => dispatch(filtersChanged({ view: next }))}
-            />
-          </ChipBar>
-        </View>
-        {children}
-      </View>
+      <ChipBar>
+        <ChipChoice
+          label={t('filters.view')}
+          options={options}
+          value={view}
+          onChange={(next) => dispatch(filtersChanged({ view: next }))}
+        />
+      </ChipBar>
+
       <View style={styles.applied}>
         {applied.map(([name, label]) => (
           <MenuChip
@@ -65,8 +61,6 @@ export default function FilterChips({ filters, isCounted, children }) {
 }
 
 const styles = StyleSheet.create({
-  views: { flexDirection: 'row', alignItems: 'center', paddingRight: space.lg },
-  grow: { flex: 1 },
   applied: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -2,6 +2,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import ChannelHealth from '../../components/shared/ChannelHealth';
 import Header from '../../components/Header';
@@ -9,6 +10,7 @@ import IconButton from '../../components/IconButton';
 import MenuChip from '../../components/MenuChip';
 import SearchBox from '../../components/SearchBox';
 import { selectInboxFilters } from '../../redux/inboxFilters';
+import { space } from '../../theme/tokens';
 import ForYouButton from '../forYou/ForYouButton';
 import { useForYouKeptFresh } from '../forYou/useForYou';
 import ShortcutsSheet from '../shortcuts/ShortcutsSheet';
@@ -76,17 +78,24 @@ function InboxPane({ chosenId, onOpen }) {
             />
             <ForYouButton />
           </Header>
-          <SearchBox ref={searchBox} label={t('inbox.search')} value={typed} onChange={setTyped} />
+          <View style={styles.search}>
+            <View style={styles.box}>
+              <SearchBox
+                ref={searchBox}
+                label={t('inbox.search')}
+                value={typed}
+                onChange={setTyped}
+              />
+            </View>
+            <IconButton
+              icon={ListChecks}
+              label={t('selection.start')}
+              onPress={() => triage.select([])}
+            />
+          </View>
         </>
       )}
-      <FilterChips filters={filters} isCounted={!search}>
-        <IconButton
-          icon={ListChecks}
-          label={t('selection.start')}
-          disabled={triage.selected !== null}
-          onPress={() => triage.select([])}
-        />
-      </FilterChips>
+      <FilterChips filters={filters} isCounted={!search} />
       <ChannelHealth />
       <InboxNotices onOpen={onOpen} />
       <InboxList ref={list} {...{ filters, search, chosenId, triage, onOpen }} />
@@ -101,3 +110,8 @@ function InboxPane({ chosenId, onOpen }) {
 }
 
 export default memo(InboxPane);
+
+const styles = StyleSheet.create({
+  search: { flexDirection: 'row', paddingRight: space.lg },
+  box: { flex: 1, marginRight: -space.md },
+});

@@ -8,6 +8,7 @@ import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import LeaveGuard from '../../components/LeaveGuard';
+import { PaneHostContext } from '../../components/paneContext';
 import { createPaneNavigator } from './PaneNavigator';
 import { paneScreens } from './paneScreens';
 
@@ -78,26 +79,28 @@ export default function PaneStack({ pane, root = EMPTY, empty = null }) {
   return (
     <SafeAreaInsetsContext value={NO_INSETS}>
       <LeaveGuard when={hasUnsaved} />
-      <NavigationIndependentTree>
-        <BaseNavigationContainer
-          ref={stack}
-          initialState={initialState}
-          onStateChange={settle}
-          onUnhandledAction={passOn}
-        >
-          <Stack.Navigator onUnsaved={setHasUnsaved}>
-            <Stack.Screen name={EMPTY.name}>{() => empty}</Stack.Screen>
-            {paneScreens.map(({ name, load }) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                getComponent={() => load().default}
-                getId={idOf}
-              />
-            ))}
-          </Stack.Navigator>
-        </BaseNavigationContainer>
-      </NavigationIndependentTree>
+      <PaneHostContext value={pane.outer}>
+        <NavigationIndependentTree>
+          <BaseNavigationContainer
+            ref={stack}
+            initialState={initialState}
+            onStateChange={settle}
+            onUnhandledAction={passOn}
+          >
+            <Stack.Navigator onUnsaved={setHasUnsaved}>
+              <Stack.Screen name={EMPTY.name}>{() => empty}</Stack.Screen>
+              {paneScreens.map(({ name, load }) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  getComponent={() => load().default}
+                  getId={idOf}
+                />
+              ))}
+            </Stack.Navigator>
+          </BaseNavigationContainer>
+        </NavigationIndependentTree>
+      </PaneHostContext>
     </SafeAreaInsetsContext>
   );
 }

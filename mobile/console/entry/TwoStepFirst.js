@@ -4,23 +4,28 @@ import { useDispatch } from 'react-redux';
 import AppText from '../../src/components/AppText';
 import Button from '../../src/components/Button';
 import { postSecret } from '../../src/redux/endpoints/account';
+import { askForRecoveryCodes } from '../../src/redux/accountState';
 import AuthenticatorSetup from '../../src/screens/account/AuthenticatorSetup';
 import PasswordSheet from '../../src/screens/account/PasswordSheet';
 import RecoveryCodes from '../../src/screens/account/RecoveryCodes';
 import EntryPage from '../../src/screens/signIn/EntryPage';
 
-const KEY_URL = '/me/two-step/key';
+const askForKey = (data) => postSecret('/me/two-step/key', data);
+const askForNewCodes = (data) => askForRecoveryCodes('/me/two-step/recovery-codes', data);
 
 /** Turns two-step on for an administrator. With a `password` just chosen, it starts unasked. */
 export default function TwoStepFirst({ password, onDone, onBack }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [{ isAsking, secret, codes }, setProgress] = useState({});
+  const [{ isAsking, isOn, secret, codes }, setProgress] = useState({});
   const show = (made) => setProgress({ secret: made });
+  // Without an answer it is on, but its codes were lost on the way; new ones take the password.
+  const showCodes = (answer) =>
+    setProgress(answer ? { codes: answer.recoveryCodes } : { isOn: true, isAsking: true });
 
   useEffect(() => {
     if (!password) return;
-    dispatch(postSecret(KEY_URL, { password })).then(show, () => setProgress({ isAsking: true }));
+    dispatch(askForKey({ password })).then(show, () => setProgress({ isAsking: true }));
   }, [password, dispatch]);
 
   return (
@@ -30,12 +35,7 @@ export default function TwoStepFirst({ password, onDone, onBack }) {
       onBack={codes || password ? null : onBack}
     >
       {codes ? <RecoveryCodes codes={codes} onDone={onDone} /> : null}
-      {secret ? (
-        <AuthenticatorSetup
-          secret={secret}
-          onDone={({ recoveryCodes }) => setProgress({ codes: recoveryCodes })}
-        />
-      ) : null}
+      {secret ? <AuthenticatorSetup secret={secret} onDone={showCodes} /> : null}
       {secret || codes ? null : (
         <>
           <AppText color="soft" centered>
@@ -47,9 +47,9 @@ export default function TwoStepFirst({ password, onDone, onBack }) {
       {isAsking ? (
         <PasswordSheet
           title={t('twoStep.title')}
-          url={KEY_URL}
-          onDone={show}
-          onClose={() => setProgress({})}
+          post={isOn ? askForNewCodes : askForKey}
+          onDone={isOn ? showCodes : show}
+          onClose={isOn ? onDone : () => setProgress({})}
         />
       ) : null}
     </EntryPage>

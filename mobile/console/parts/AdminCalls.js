@@ -2,6 +2,7 @@ import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { api } from '../../src/redux/api';
+import { postSecret } from '../../src/redux/endpoints/account';
 import PasswordSheet from '../../src/screens/account/PasswordSheet';
 
 // A platform may take 20 seconds over each of the calls that check an account.
@@ -42,7 +43,7 @@ export function AdminCalls({ children }) {
       {asking ? (
         <PasswordSheet
           title={t('console.passwordAgain')}
-          url="/admin/password"
+          post={(data) => postSecret('/admin/password', data)}
           onDone={() => asking.answer(true)}
           onClose={() => asking.answer(false)}
         />

@@ -9,7 +9,7 @@ import { invalid } from '../../core/errors.js';
 const SEPARATORS = [',', ';', '\t', '|'];
 const MAX_UNZIPPED = 150 * 2 ** 20;
 /** A header is looked for in this many rows. */
-export const TOP_ROWS = 50;
+const TOP_ROWS = 50;
 
 const startsWith = (bytes, hex) => bytes.subarray(0, hex.length / 2).toString('hex') === hex;
 

@@ -32,8 +32,10 @@ test.each(fs.readdirSync(RELEASES))('the data of release %s opens whole', async 
 
   const server = await serveProcess(storage);
   onTestFinished(() => server.stop());
-  expect(await readEverything(server.url)).toMatchObject(
-    upgraded(release, JSON.parse(unzip('answers.json'))),
-  );
+  const answers = await readEverything(server.url);
+  expect(answers).toMatchObject(upgraded(release, JSON.parse(unzip('answers.json'))));
+  const orders = answers.orders.items.toReversed();
+  expect(orders.map(({ number }) => number)).toEqual(orders.map((_, at) => at + 1));
+  expect(answers.soldItems.items).toContainEqual({ name: 'Blue kettle', unitPrice: '34.00' });
   expect((await command(storage, ['channel', 'list', 'demo'])).stdout).toContain('WhatsApp');
 });

@@ -69,7 +69,7 @@ const methods = {
   },
 
   sendPhoto: sendingFile('photo', 'photo', 10),
-  sendVoice: sendingFile('voice', 'voice', 50, /^audio\/(ogg|mpeg|mp4)$/),
+  sendVoice: sendingFile('voice', 'voice', 50),
   sendDocument: sendingFile('document', 'file', 50),
 
   getBusinessConnection({ account, body }) {

@@ -43,11 +43,15 @@ export const copiedFile = (agent, chat) =>
     return file.state !== 'copying' && file;
   });
 
-export async function upload(shop, { bytes, mimeType, name = 'upload' }, agent = shop.mai) {
+export async function upload(shop, { bytes, mimeType, name = 'upload', as }, agent = shop.mai) {
   const body = new FormData();
   body.set('file', new Blob([bytes], { type: mimeType }), name);
   const headers = { authorization: `Bearer ${agent.accessToken}` };
-  const answer = await fetch(`${shop.url}/media`, { method: 'POST', headers, body });
+  const answer = await fetch(`${shop.url}/media${as ? `?as=${as}` : ''}`, {
+    method: 'POST',
+    headers,
+    body,
+  });
   return { status: answer.status, body: await answer.json() };
 }
 

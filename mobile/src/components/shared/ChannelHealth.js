@@ -34,7 +34,7 @@ const noticesOf = (account, isInChat) =>
   [
     (account.problem || (isInChat && account.removed)) && healthOf(account),
     !isInChat && account.warning && WARNING,
-    !isInChat && account.importing && IMPORTING,
+    !isInChat && account.importing?.chats > 0 && IMPORTING,
   ].flatMap((notice) => (notice ? { ...notice, account } : []));
 
 function Notice({ account: { kind, name, warning, importing }, title, detail, tone, isProgress }) {

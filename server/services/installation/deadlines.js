@@ -14,6 +14,7 @@ const kinds = ({ platformTimeoutMs }) => [
   { table: 'lookups', column: 'runAt', longestMs: 12 * HOUR },
   { table: 'alerts', column: 'runAt', longestMs: HOUR },
   { table: 'channelAccounts', column: 'checkAt', longestMs: HOUR },
+  { table: 'channelAccounts', column: 'historyDueAt', longestMs: HOUR },
   { table: 'connections', column: 'until', longestMs: MINUTE },
   { table: 'signInMisses', column: 'lastAt', longestMs: 0 },
 ];

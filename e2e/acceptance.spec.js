@@ -77,7 +77,9 @@ test('5. an order of 2 × 150.50 is 301.00, Outside, and +301 on the Board', asy
 
   await row(mai, 'Lotus tea').click();
   await expect(mai.getByRole('heading', { name: 'Order #1', exact: true })).toBeVisible();
-  for (const text of ['$301.00', 'Outside', 'Leave at gate', 'Created by Mai'])
+  // The total, and that of its one line.
+  await expect(shown(mai, '$301.00')).toHaveCount(2);
+  for (const text of ['Outside', 'Leave at gate', 'Created by Mai'])
     await expect(shown(mai, text)).toBeVisible();
   await button(mai, 'Back').click();
   await button(mai, 'Back').click();

@@ -190,3 +190,24 @@ test('open tasks come before any number of finished ones, and turn overdue on th
   await button(mai, 'Save').click();
   await expect(shown(mai, 'Nothing is overdue')).toBeVisible();
 });
+
+test('a WhatsApp cart fills the items, and is confirmed in the lead’s own words', async ({
+  shop,
+  phoneOf,
+}) => {
+  const cart = [{ name: 'Blue kettle', qty: 2, unitPrice: 12.125, currency: 'USD' }];
+  const chat = await shop.chat('whatsapp', { name: 'Hồng', phone: '+84912345678' }, { cart });
+  const lead = await phoneOf('somchai');
+  await openTab(lead, 'Settings');
+  await button(lead, 'Order confirmation').click();
+  await field(lead, 'Text').fill('{items}\nPay {total}\nTo: {address}');
+  await button(lead, 'Save').click();
+
+  await openTab(lead, 'Inbox');
+  await openChat(lead, 'Hồng');
+  await button(lead, 'More actions').click();
+  await button(lead, 'Make an order').click();
+  await expect(shown(lead, 'To: 0912 345 678 · No address')).toBeVisible();
+  await button(lead, 'Save and send confirmation').click();
+  await chat.untilReply('2 × Blue kettle: $24.25\nPay $24.25');
+});

@@ -37,8 +37,10 @@ export function startWebApp(app) {
 
   async function lookForRelease() {
     await startWorker().catch(() => {});
-    await (await workers?.getRegistration('/app/'))?.update();
-    await compareRelease();
+    const registration = await workers?.getRegistration('/app/');
+    await registration?.update();
+    // A request would keep the old worker busy, and the new one waits until it is idle.
+    if (!registration?.installing && !registration?.waiting) await compareRelease();
   }
 
   // Whatever fails here is tried again at the next connection.

@@ -160,3 +160,37 @@ test('a lead sets opening hours as they would say them', async ({ shop, phoneOf 
     answerWithinMinutes: 15,
   });
 });
+
+test('a new message beats a draft, Sunday has a next week, and a toast spares a form', async ({
+  shop,
+  phoneOf,
+}) => {
+  const [lina] = await chatsOf(shop, 'Lina');
+  const page = await phoneOf('mai');
+  await openChat(page, 'Lina');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Let me check');
+  await button(page, 'Back').click();
+  await lina.write('Cancel my order');
+  await expect(inboxRow(page, 'Lina')).toContainText('Cancel my orderDraft');
+
+  await openTab(page, 'Contacts');
+  await button(page, 'Add customer').click();
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Hong');
+  await page.getByRole('textbox', { name: 'Phone', exact: true }).fill('090 123 4567');
+  await page.getByRole('radio', { name: 'Walk-in' }).click();
+  await button(page, 'Save').click();
+  await button(page, 'Record order').click();
+  await page.getByLabel('Item name').fill('Tea');
+  await page.getByLabel(/^Unit price/).fill('5');
+  await button(page, 'Save').click();
+  const toast = await page.getByRole('alert').filter({ hasText: 'saved' }).boundingBox();
+  const content = await heading(page, 'Hong').boundingBox();
+  expect(toast.y + toast.height).toBeLessThan(Math.min(content.y, 72));
+
+  await page.goto(`${shop.url}/app/conversations/${lina.id}`);
+  await page.clock.setFixedTime('2026-03-01T12:00');
+  await button(page, 'Conversation options').click();
+  await button(page, 'Snooze').click();
+  await expect(page.getByRole('button', { name: /^Until tomorrow.*Mar 2,/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Until next week.*Mar 9,/ })).toBeVisible();
+});

@@ -7,7 +7,7 @@ const LAST_WAITING_RANK = 2 ** 52;
 
 export const isWaiting = () => eb('waitRank', '<', sql.lit(LAST_WAITING_RANK));
 
-export const unseenMentionsOf = (db, agentId) =>
+const unseenMentionsOf = (db, agentId) =>
   db
     .selectFrom('notices')
     .select('notices.conversationId')

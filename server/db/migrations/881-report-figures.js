@@ -24,6 +24,10 @@ export async function up({ table, addColumn, index, column }) {
     (chats) => chats.addPrimaryKeyConstraint('chatFiguresByChat', ['id']),
   );
 
+  // So that a year's sales are read without touching an order's row.
+  const sale = ['createdAt', 'createdBy', 'totalCents', 'conversationId'];
+  await index('ordersAsSales', 'orders', ['orgId', 'status', ...sale]);
+
   // Every new chat and reply of one UTC day, packed, so that a year is 365 rows.
   await table(
     'dayFigures',

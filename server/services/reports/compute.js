@@ -78,33 +78,37 @@ const addOrder = (tally, cents) => tally.addOrder(cents);
 const addChatWithOrder = (tally) => (tally.chatsWithOrder += 1);
 
 function addEntries({ whose, add }, days, { onWall, openMsBetween }) {
+  // An entry goes to its source's tally alone, which then joins the team, an agent and a channel.
   const known = new Map();
-  function ownersOf(source) {
+  function learn(source) {
     const { isReply, agentId, channel } = readSource(source);
-    return known.set(source, { isReply, owners: whose(agentId, channel) }).get(source);
+    const learnt = { isReply, owners: whose(agentId, channel), own: [new Tally()] };
+    return known.set(source, learnt).get(source);
   }
 
   for (const day of days) {
-    const sources = day.sources.map((source) => known.get(source) ?? ownersOf(source));
+    const sources = day.sources.map((source) => known.get(source) ?? learn(source));
     eachEntry(day, (place, at, since) => {
-      const { isReply, owners } = sources[place];
+      const { isReply, owners, own } = sources[place];
       if (!owners) return;
-      const seconds = since === NO_WAIT ? null : Math.round(openMsBetween(since, at) / 1000);
-      add(owners, onWall(at), isReply ? addReply : addChat, seconds);
+      const seconds = since === NO_WAIT ? NO_WAIT : Math.round(openMsBetween(since, at) / 1000);
+      add(own, onWall(at), isReply ? addReply : addChat, seconds);
     });
   }
+  for (const { owners, own } of known.values()) owners?.forEach((tally) => tally.absorb(own[0]));
 }
 
 function addSales({ whose, periodOf, add }, sales, { onWall }) {
   const converted = new Set();
-  for (const { createdAt, createdBy, totalCents, conversationId, ...chat } of sales) {
+  for (const sale of sales) {
+    const { createdAt, createdBy, totalCents, conversationId, channel, firstAgentId } = sale;
     const soldAt = onWall(createdAt);
-    const sellers = whose(createdBy, chat.channel);
+    const sellers = whose(createdBy, channel);
     if (sellers) add(sellers, soldAt, addOrder, BigInt(totalCents));
 
-    if (chat.startedAt === null || converted.has(conversationId)) continue;
-    const startedAt = onWall(chat.startedAt);
-    const owners = whose(chat.firstAgentId, chat.channel);
+    if (sale.startedAt === null || converted.has(conversationId)) continue;
+    const startedAt = onWall(sale.startedAt);
+    const owners = whose(firstAgentId, channel);
     if (!owners || periodOf(startedAt) !== periodOf(soldAt)) continue;
     converted.add(conversationId);
     add(owners, startedAt, addChatWithOrder);

@@ -5,6 +5,7 @@ import { DAY_MS } from '../../../rules/reports.js';
 
 export const NO_WAIT = -1;
 const ENTRY_LENGTH = 3;
+const NUMBER_BYTES = Float64Array.BYTES_PER_ELEMENT;
 
 const sourceOf = (kind, channel, agentId) => `${kind} ${channel} ${agentId ?? ''}`;
 
@@ -60,9 +61,10 @@ export function noteChanges(changes, before, after) {
 /** A stored day as its `sources` and three `numbers` an entry, the first being a source's place. */
 export function unpackDay(row) {
   if (!row) return { sources: [], numbers: [] };
-  // Copied, since a small Buffer may start at an address that a Float64Array cannot.
-  const bytes = new Uint8Array(Buffer.from(row.packed, 'base64'));
-  return { sources: JSON.parse(row.sources), numbers: new Float64Array(bytes.buffer) };
+  // Not Buffer.from, whose small buffers start at addresses that a Float64Array cannot.
+  const numbers = new Float64Array(Buffer.byteLength(row.packed, 'base64') / NUMBER_BYTES);
+  Buffer.from(numbers.buffer).write(row.packed, 'base64');
+  return { sources: JSON.parse(row.sources), numbers };
 }
 
 export const packDay = ({ sources, numbers }) => ({

@@ -1,4 +1,6 @@
+import quickselect from 'quickselect';
 import { fromCents } from '../../../rules/money.js';
+import { NO_WAIT } from './entries.js';
 
 const share = (part, whole) => (whole === 0 ? null : Math.round((part / whole) * 10_000) / 10_000);
 
@@ -12,16 +14,27 @@ export class Tally {
   #seconds = new Uint32Array(16);
   #answers = 0;
 
-  /** `seconds` is null for a reply that ended no wait. */
+  #makeRoom(count) {
+    if (this.#answers + count <= this.#seconds.length) return;
+    const larger = new Uint32Array((this.#answers + count) * 2);
+    larger.set(this.#seconds);
+    this.#seconds = larger;
+  }
+
   addReply(seconds) {
     this.replies += 1;
-    if (seconds === null) return;
-    if (this.#answers === this.#seconds.length) {
-      const larger = new Uint32Array(this.#answers * 2);
-      larger.set(this.#seconds);
-      this.#seconds = larger;
-    }
+    if (seconds === NO_WAIT) return;
+    this.#makeRoom(1);
     this.#seconds[this.#answers++] = seconds;
+  }
+
+  /** Adds another tally's chats and replies. */
+  absorb(other) {
+    this.newChats += other.newChats;
+    this.replies += other.replies;
+    this.#makeRoom(other.#answers);
+    this.#seconds.set(other.#seconds.subarray(0, other.#answers), this.#answers);
+    this.#answers += other.#answers;
   }
 
   addOrder(cents) {
@@ -31,15 +44,20 @@ export class Tally {
 
   figures(answerWithinMinutes) {
     const count = this.#answers;
-    const sorted = this.#seconds.subarray(0, count).sort();
-    const firstLate = sorted.findIndex((seconds) => seconds > answerWithinMinutes * 60);
+    const seconds = this.#seconds.subarray(0, count);
+    function ranked(rank) {
+      quickselect(seconds, rank);
+      return seconds[rank];
+    }
+    let inTime = 0;
+    for (let at = 0; at < count; at += 1) if (seconds[at] <= answerWithinMinutes * 60) inTime += 1;
     return {
       newChats: this.newChats,
       replies: this.replies,
       answers: count,
-      medianReplySeconds: count ? (sorted[(count - 1) >> 1] + sorted[count >> 1]) / 2 : null,
-      p90ReplySeconds: count ? sorted[Math.ceil((count * 9) / 10) - 1] : null,
-      answeredInTime: answerWithinMinutes && share(firstLate === -1 ? count : firstLate, count),
+      medianReplySeconds: count ? (ranked((count - 1) >> 1) + ranked(count >> 1)) / 2 : null,
+      p90ReplySeconds: count ? ranked(Math.ceil((count * 9) / 10) - 1) : null,
+      answeredInTime: answerWithinMinutes && share(inTime, count),
       orders: this.orders,
       sales: fromCents(String(this.cents)),
       conversion: share(this.chatsWithOrder, this.newChats),

@@ -88,14 +88,14 @@ test('photos, stickers, videos and recordings show and play', async () => {
   await lina.writeFile({ type: 'photo', mimeType: 'image/png' });
   await press('Open photo');
   await screen.findByLabelText('Photo at full size');
-  await press('Close');
+  fireEvent.press(screen.getByLabelText('Close'));
 
   const video = { status: 'readyToPlay', play: jest.fn(), addListener: () => ({ remove() {} }) };
   useVideoPlayer.mockReturnValue(video);
   await lina.writeFile({ type: 'video', mimeType: 'video/mp4' });
   await press(/Play video/);
   await waitFor(() => expect(video.play).toHaveBeenCalled());
-  await press('Close');
+  fireEvent.press(screen.getByLabelText('Close'));
 
   const voice = { play: jest.fn(), pause: jest.fn(), release: jest.fn(), addListener: jest.fn() };
   createAudioPlayer.mockReturnValue(voice);

@@ -43,6 +43,7 @@ export const tour = {
     askShortcut: [typing('composer.label', '/thankz'), button('composer.send')],
     savedReplies: [typing('composer.label', '/')],
     note: [radio('composer.kinds.note'), typing('composer.noteLabel', '@')],
+    newOrder: [button('conversation.newOrder')],
   },
   Contacts: {
     startChat: [walkIn, button('customer.startChat')],

@@ -89,6 +89,7 @@ test('the printed link leads to an answered Telegram message, and works once', a
 test('on a phone, an administrator removes a leaver, moves customers in and out, and erases one', async ({
   page,
   shop,
+  phoneOf,
 }) => {
   const chat = await shop.chat('telegram', { name: 'Niran Chaiyo' });
   await shop.mai.reply(chat.id, 'One moment');
@@ -120,11 +121,14 @@ test('on a phone, an administrator removes a leaver, moves customers in and out,
   await givePasswordAgain(page);
   expect(fs.readFileSync(await (await downloading).path(), 'utf8')).toContain('Lina Tran');
 
+  const dara = await openChat(await phoneOf('dara'), 'Niran Chaiyo');
   await page.getByRole('searchbox').fill('niran');
   await page.getByRole('button', { name: /Niran Chaiyo/ }).click();
   await page.getByRole('switch').click();
   await press(page, 'Erase for good');
   await expect(page.getByText('No results')).toBeVisible();
+  await expect(dara.getByText('This customer has been erased')).toBeVisible();
+  await expect(dara.getByText(/Niran|One moment/)).toHaveCount(0);
 
   await openTab(page, 'Audit log');
   await page.getByRole('radio', { name: 'Customers' }).click();

@@ -1,4 +1,4 @@
-// Keeps the demo's data as this release stores it, with what it reads back, for later ones to open.
+// Keeps the demo's data as this release stores, backs up and reads it, for later ones to open.
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -6,7 +6,12 @@ import { gzipSync } from 'node:zlib';
 import { readSettings } from '../server/core/settings.js';
 import { openContext } from '../server/services/installation/context.js';
 import { command, serveProcess } from '../server/test/support/command.js';
-import { LEAD, readEverything, RELEASES } from '../server/test/support/releaseData.js';
+import {
+  BACKUP_PASSPHRASE,
+  LEAD,
+  readEverything,
+  RELEASES,
+} from '../server/test/support/releaseData.js';
 import { emptyStorage } from '../server/test/support/storage.js';
 import { until } from '../server/test/support/waiting.js';
 
@@ -47,4 +52,8 @@ fs.writeFileSync(
   gzipSync(fs.readFileSync(join(data, 'team-inbox.sqlite'))),
 );
 fs.writeFileSync(join(target, 'answers.json.gz'), gzipSync(JSON.stringify(answers)));
+const { code, stderr } = await command(storage, ['backup', join(target, 'backup.age')], {
+  env: { DATA_DIR: data, BACKUP_PASSPHRASE },
+});
 await storage.remove();
+if (code !== 0) throw new Error(stderr);

@@ -1,15 +1,13 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { agentClient, httpClient } from '../support/clients.js';
 import { command, serveProcess } from '../support/command.js';
 import { openShop, openStorage } from '../support/index.js';
 import { fetchFile, pdf, upload } from '../support/messages.js';
 import { codeFor, turnOnTwoStep } from '../support/twoStep.js';
 
-// Each use of a passphrase takes seconds, by design.
-vi.setConfig({ testTimeout: 240_000 });
-
+// Each use of a passphrase takes seconds, by design, so no test has more than six.
 const env = { BACKUP_PASSPHRASE: 'ấm nước đang sôi' };
 
 async function backupOf({ storage }) {
@@ -143,36 +141,69 @@ test('a wrong key is refused in plain words', async () => {
   expect(stderr).toBe('error: SECRET_KEY is not the key that this data was stored with\n');
 });
 
-test('with its media lost the rest is saved, but not over a backup that has it', async () => {
+const backUp = ({ storage }, ...args) => command(storage, ['backup', ...args, '--json'], { env });
+
+const loseMedia = ({ storage }) =>
+  fs.rmSync(join(storage.env.DATA_DIR, 'media'), { recursive: true });
+
+test('with its media lost the rest is saved, also over a backup that lacks it too', async () => {
   const shop = await openShop();
   await upload(shop, pdf);
-  const file = await backupOf(shop);
-  const good = fs.readFileSync(file);
-  const backup = (...args) => command(shop.storage, ['backup', ...args, '--json'], { env });
-  fs.rmSync(join(shop.storage.env.DATA_DIR, 'media'), { recursive: true });
-  expect((await backup('rest.age')).json).toMatchObject({ files: 0, missingFiles: 1 });
+  loseMedia(shop);
+  expect((await backUp(shop, 'rest.age')).json).toMatchObject({ files: 0, missingFiles: 1 });
 
   await upload(shop, pdf);
-  expect((await backup(file)).stderr).toMatch(
-    /holds 1 media files that DATA_DIR has lost; .* --replace\n$/,
-  );
-  expect(fs.readFileSync(file).equals(good)).toBe(true);
-  // The earlier one lacks that file too, so nothing is lost by replacing it.
-  expect((await backup('rest.age')).json).toMatchObject({ files: 1, missingFiles: 1 });
-  expect((await backup(file, '--replace')).json).toMatchObject({ files: 1, missingFiles: 1 });
-  expect(fs.readdirSync(shop.storage.folder)).toEqual(['data', 'rest.age', 'shop.age']);
+  expect((await backUp(shop, 'rest.age')).json).toMatchObject({ files: 1, missingFiles: 1 });
+  expect(fs.readdirSync(shop.storage.folder)).toEqual(['data', 'rest.age']);
 });
 
-test("another installation's backup is not replaced, and --verify tells a sound one from a cut one", async () => {
+describe('a backup that holds media which has since been lost', () => {
+  async function backedUpBeforeTheLoss() {
+    const shop = await openShop();
+    await upload(shop, pdf);
+    const file = await backupOf(shop);
+    loseMedia(shop);
+    await upload(shop, pdf);
+    return { shop, file };
+  }
+
+  test('is kept', async () => {
+    const { shop, file } = await backedUpBeforeTheLoss();
+    const good = fs.readFileSync(file);
+
+    expect((await backUp(shop, file)).stderr).toMatch(
+      /holds 1 media files that DATA_DIR has lost; .* --replace\n$/,
+    );
+    expect(fs.readFileSync(file).equals(good)).toBe(true);
+    expect(fs.readdirSync(shop.storage.folder)).toEqual(['data', 'shop.age']);
+  });
+
+  test('gives way to --replace', async () => {
+    const { shop, file } = await backedUpBeforeTheLoss();
+
+    expect((await backUp(shop, file, '--replace')).json).toMatchObject({
+      files: 1,
+      missingFiles: 1,
+    });
+    expect(fs.readdirSync(shop.storage.folder)).toEqual(['data', 'shop.age']);
+  });
+});
+
+test("another installation's backup is not replaced", async () => {
   const [shop, other] = [await openShop(), await openShop()];
+
+  expect((await backUp(other, await backupOf(shop))).stderr).toMatch(
+    /holds the organization lotus/,
+  );
+});
+
+test('--verify tells a sound backup from a cut one', async () => {
+  const shop = await openShop();
   await shop.chat('telegram');
   const file = await backupOf(shop);
   const elsewhere = await openStorage();
   const verify = () => command(elsewhere, ['backup', '--verify', file, '--json'], { env });
 
-  expect((await command(other.storage, ['backup', file], { env })).stderr).toMatch(
-    /holds the organization lotus/,
-  );
   expect((await verify()).json).toMatchObject({
     organizations: ['lotus'],
     messages: 1,

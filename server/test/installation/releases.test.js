@@ -1,10 +1,11 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { gunzipSync } from 'node:zlib';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { command, serveProcess } from '../support/command.js';
 import { openStorage } from '../support/index.js';
-import { readEverything, RELEASES } from '../support/releaseData.js';
+import { BACKUP_PASSPHRASE, readEverything, RELEASES } from '../support/releaseData.js';
 
 /** Release 1.0.0 counted a wait from when the webhook came, and not from the platform's time. */
 function upgraded(release, answers) {
@@ -21,21 +22,41 @@ function upgraded(release, answers) {
   return answers;
 }
 
-test.each(fs.readdirSync(RELEASES))('the data of release %s opens whole', async (release) => {
-  const storage = await openStorage();
-  const inFolder = (name) => join(storage.env.DATA_DIR, name);
-  const unzip = (name) => gunzipSync(fs.readFileSync(inFolder(`${name}.gz`)));
-  fs.cpSync(new URL(release, RELEASES), storage.env.DATA_DIR, { recursive: true });
-  fs.writeFileSync(inFolder('team-inbox.sqlite'), unzip('team-inbox.sqlite'));
-  if (storage.env.DATABASE_URL)
-    expect((await command(storage, ['move-to-postgres'])).stderr).toBe('');
+const fileOf = (release, name) => fileURLToPath(new URL(`${release}/${name}`, RELEASES));
+const unzip = (release, name) => gunzipSync(fs.readFileSync(fileOf(release, `${name}.gz`)));
 
+async function expectWhole(storage, release) {
   const server = await serveProcess(storage);
   onTestFinished(() => server.stop());
   const answers = await readEverything(server.url);
-  expect(answers).toMatchObject(upgraded(release, JSON.parse(unzip('answers.json'))));
+  expect(answers).toMatchObject(upgraded(release, JSON.parse(unzip(release, 'answers.json'))));
   const orders = answers.orders.items.toReversed();
   expect(orders.map(({ number }) => number)).toEqual(orders.map((_, at) => at + 1));
   expect(answers.soldItems.items).toContainEqual({ name: 'Blue kettle', unitPrice: '34.00' });
   expect((await command(storage, ['channel', 'list', 'demo'])).stdout).toContain('WhatsApp');
+}
+
+describe.each(fs.readdirSync(RELEASES))('release %s', (release) => {
+  test('its data opens whole', async () => {
+    const storage = await openStorage();
+    const { DATA_DIR, DATABASE_URL } = storage.env;
+    fs.cpSync(new URL(release, RELEASES), DATA_DIR, { recursive: true });
+    fs.writeFileSync(join(DATA_DIR, 'team-inbox.sqlite'), unzip(release, 'team-inbox.sqlite'));
+    if (DATABASE_URL) expect((await command(storage, ['move-to-postgres'])).stderr).toBe('');
+
+    await expectWhole(storage, release);
+  });
+
+  test('its backup verifies, and restores whole', async () => {
+    const storage = await openStorage();
+    const run = (...args) =>
+      command(storage, [...args, fileOf(release, 'backup.age'), '--json'], {
+        env: { BACKUP_PASSPHRASE },
+      });
+
+    const { json: held } = await run('backup', '--verify');
+    expect(held).toMatchObject({ organizations: ['demo'], missingFiles: 0 });
+    expect((await run('restore')).json).toMatchObject({ rows: held.rows, files: held.files });
+    await expectWhole(storage, release);
+  });
 });

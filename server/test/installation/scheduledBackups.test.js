@@ -15,37 +15,39 @@ async function openBackedUpShop(more) {
   return { shop, folder, status: () => backupStatus(shop.server.context) };
 }
 
-test(
-  'the server backs itself up daily, keeps the stated number, and never its last whole one',
-  { timeout: 240_000 },
-  async () => {
-    const { shop, folder } = await openBackedUpShop({
-      BACKUP_PASSPHRASE: 'kettle',
-      BACKUPS_KEPT: '1',
-    });
-    async function nextBackup(hoursLater) {
-      shop.passTime(hoursLater * HOUR);
-      const from = shop.now();
-      await shop.restart();
-      return until(async () => {
-        const { lastGood, nextAt } = JSON.parse(
-          (await shop.server.context.store.installation().facts.get('backupStatus')) ?? '{}',
-        );
-        return nextAt >= from + 24 * HOUR && basename(lastGood.file);
-      }, 120_000);
-    }
+const KEEPING_ONE = { BACKUP_PASSPHRASE: 'kettle', BACKUPS_KEPT: '1' };
 
-    await nextBackup(0);
-    fs.writeFileSync(join(folder, 'by-hand.age'), '');
-    const second = await nextBackup(25);
-    expect(fs.readdirSync(folder)).toEqual(['by-hand.age', second]);
+/** Gives the name of the backup that the server makes when it starts that much later. */
+async function nextBackup(shop, hoursLater) {
+  shop.passTime(hoursLater * HOUR);
+  const from = shop.now();
+  await shop.restart();
+  return until(async () => {
+    const { lastGood, nextAt } = JSON.parse(
+      (await shop.server.context.store.installation().facts.get('backupStatus')) ?? '{}',
+    );
+    return nextAt >= from + 24 * HOUR && basename(lastGood.file);
+  }, 80_000);
+}
 
-    fs.rmSync(join(shop.storage.env.DATA_DIR, 'media'), { recursive: true });
-    const third = await nextBackup(25);
-    expect(third).toMatch(/-incomplete\.age$/);
-    expect(fs.readdirSync(folder)).toEqual(['by-hand.age', second, third]);
-  },
-);
+test('the server backs itself up daily, and keeps the stated number', async () => {
+  const { shop, folder } = await openBackedUpShop(KEEPING_ONE);
+  await nextBackup(shop, 0);
+  fs.writeFileSync(join(folder, 'by-hand.age'), '');
+
+  const second = await nextBackup(shop, 25);
+  expect(fs.readdirSync(folder)).toEqual(['by-hand.age', second]);
+});
+
+test('the last whole backup outlives the stated number', async () => {
+  const { shop, folder } = await openBackedUpShop(KEEPING_ONE);
+  const whole = await nextBackup(shop, 0);
+  fs.rmSync(join(shop.storage.env.DATA_DIR, 'media'), { recursive: true });
+
+  const second = await nextBackup(shop, 25);
+  expect(second).toMatch(/-incomplete\.age$/);
+  expect(fs.readdirSync(folder)).toEqual([whole, second]);
+});
 
 test('a backup that cannot be made is recorded with its cause, and the server serves on', async () => {
   const { shop, status } = await openBackedUpShop();

@@ -2,6 +2,7 @@ import { agentClient, httpClient } from './clients.js';
 import { PASSWORD } from './shop.js';
 
 export const RELEASES = new URL('../releases/', import.meta.url);
+export const BACKUP_PASSPHRASE = PASSWORD;
 export const LEAD = { orgCode: 'demo', email: 'somchai@demo.example', password: PASSWORD };
 
 const LISTS = [

@@ -16,12 +16,16 @@ export const conversationsSlice = createSlice({
       .addCase(fromServer('conversation.updated'), (state, { payload }) => keep(state, payload))
       .addCase(fromServer('conversation.deleted'), (state, { payload }) => {
         delete state.byId[payload.id];
+        state.joinedInto = { ...state.joinedInto, [payload.id]: payload.intoId };
       }),
   selectors: {
     selectConversationsById: (state) => state.byId,
+    /** The chat that one has become part of, after a change of number. */
+    selectJoinedInto: (state, id) => state.joinedInto?.[id],
     selectConversation: (state, id) => state.byId[id],
   },
 });
 
 export const { conversationsReceived } = conversationsSlice.actions;
-export const { selectConversationsById, selectConversation } = conversationsSlice.selectors;
+export const { selectConversationsById, selectConversation, selectJoinedInto } =
+  conversationsSlice.selectors;

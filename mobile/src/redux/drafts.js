@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { fromServer } from './serverFrames';
 
 export const draftsSlice = createSlice({
   name: 'drafts',
@@ -9,6 +10,15 @@ export const draftsSlice = createSlice({
       else delete state.byConversation[conversationId];
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(fromServer('conversation.deleted'), ({ byConversation }, { payload }) => {
+      // A reply's key is its chat's id, and a note's begins with that.
+      for (const key of Object.keys(byConversation).filter((one) => one.startsWith(payload.id))) {
+        const to = key.replace(payload.id, payload.intoId);
+        byConversation[to] = [byConversation[to], byConversation[key]].filter(Boolean).join('\n');
+        delete byConversation[key];
+      }
+    }),
   selectors: {
     selectDraft: (state, conversationId) => state.byConversation[conversationId] ?? '',
   },

@@ -10,6 +10,17 @@ function dropStored(state, messages) {
   for (const { clientId } of messages) delete state.byClientId[clientId];
 }
 
+/** A reply follows its chat into the one that it has joined, where its messages stand further on. */
+function followJoin(state, { id, intoId, seqShift }) {
+  for (const entry of Object.values(state.byClientId)) {
+    if (entry.conversationId !== id) continue;
+    entry.conversationId = intoId;
+    for (const name of ['seenSeq', 'confirmedSeq'])
+      if (Number.isInteger(entry.body[name])) entry.body[name] += seqShift;
+    if (entry.problem?.code === 'not_found') entry.problem = null;
+  }
+}
+
 /**
  * Messages that the server has not stored yet. An entry is `{clientId, conversationId, agentId, body,
  * attachments, createdAt, place, problem}`: `body` goes to the server as it is, `place` orders the
@@ -39,6 +50,9 @@ export const sendQueueSlice = createSlice({
       .addCase(fromServer('message.ack'), (state, { payload }) => dropStored(state, [payload]))
       .addCase(fromServer('message.new'), (state, { payload }) => dropStored(state, [payload]))
       .addCase(messagesReceived, (state, { payload }) => dropStored(state, payload))
+      .addCase(fromServer('conversation.deleted'), (state, { payload }) =>
+        followJoin(state, payload),
+      )
       .addCase(fromServer('error'), (state, { payload }) => {
         const entry = state.byClientId[payload.clientId];
         if (entry) entry.problem = payload;

@@ -2,6 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { dropsQuote } from '../../../rules/messages.js';
 import { sendReply } from './quoting';
 import { sendMessage } from './sendQueue';
+import { fromServer } from './serverFrames';
 
 const NONE = [];
 
@@ -15,6 +16,12 @@ export const stagedFilesSlice = createSlice({
       else delete state.byConversation[conversationId];
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(fromServer('conversation.deleted'), ({ byConversation }, { payload }) => {
+      const { [payload.id]: files, [payload.intoId]: others = [] } = byConversation;
+      if (files) byConversation[payload.intoId] = [...others, ...files];
+      delete byConversation[payload.id];
+    }),
   selectors: {
     selectStaged: (state, conversationId) => state.byConversation[conversationId] ?? NONE,
   },

@@ -43,11 +43,24 @@ export default function joinedChats(scope) {
       .execute();
   }
 
+  /** The next recount of `lasting` then takes out of the reports what both had put in. */
+  async function moveFigures(stray, lasting) {
+    const counted = await db
+      .selectFrom('chatFigures')
+      .select('entries')
+      .where('id', 'in', [stray.id, lasting.id])
+      .execute();
+    const entries = JSON.stringify(counted.flatMap((chat) => JSON.parse(chat.entries)));
+    const { id, channel } = lasting;
+    await scope.figures.saveChats([{ id, channel, startedAt: null, firstAgentId: null, entries }]);
+  }
+
   return {
     /** Puts all that `stray` holds after what `lasting` holds, and deletes it. */
     async join(stray, lasting) {
       await moveMessages(stray, lasting);
       await moveDeliveries(stray, lasting);
+      await moveFigures(stray, lasting);
       for (const table of ['identities', 'lookups'])
         await rowsOf(table, stray).set({ conversationId: lasting.id }).execute();
       await rowsOf('orders', stray)

@@ -7,7 +7,7 @@ import { mergeCustomer } from './updates.js';
 
 // The stray chat is the later one, so these are as it has them.
 const FROM_STRAY = [
-  ...['lastMessageAt', 'lastMessagePreview', 'lastMessageType'],
+  ...['lastMessageAt', 'lastMessagePreview', 'lastMessageType', 'lastSenderType', 'lastSentBy'],
   ...['status', 'snoozed', 'snoozedUntil'],
 ];
 
@@ -19,6 +19,7 @@ function joinedFields(stray, lasting) {
     assigneeId: lasting.assigneeId ?? stray.assigneeId,
     labelIds: labelIds.length > 0 ? JSON.stringify(labelIds) : null,
     readSeq: stray.readSeq > 0 ? lasting.lastSeq + stray.readSeq : lasting.readSeq,
+    awayRepliedAt: stray.awayRepliedAt ?? lasting.awayRepliedAt,
     customerWroteAt: latest.customerWroteAt,
     replyWindowEndsAt: latest.replyWindowEndsAt,
   };
@@ -40,7 +41,11 @@ export async function joinChats(tx, stray, lasting) {
   await tx.joinedChats.join(stray, lasting);
   // Erasure finds events by their chat, and this one is no longer anybody's.
   tx.events.blank([stray.id]);
-  tx.events.add('conversation.deleted', { id: stray.id, intoId: lasting.id });
+  tx.events.add('conversation.deleted', {
+    id: stray.id,
+    intoId: lasting.id,
+    seqShift: lasting.lastSeq,
+  });
 
   const grown = await tx.conversations.update(lasting, {
     lastSeq: lasting.lastSeq + stray.lastSeq,

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AboveKeyboard from '../../components/AboveKeyboard';
@@ -7,7 +8,7 @@ import Header from '../../components/Header';
 import InlineError from '../../components/shared/InlineError';
 import SkeletonRows from '../../components/SkeletonRows';
 import { useHasPainted } from '../../hooks/useHasPainted';
-import { selectConversation } from '../../redux/conversations';
+import { selectConversation, selectJoinedInto } from '../../redux/conversations';
 import { useConversationQuery } from '../../redux/endpoints/conversations';
 import { space } from '../../theme/tokens';
 import { useSeeNotices } from '../forYou/useSeeNotices';
@@ -37,6 +38,13 @@ export default function ConversationPane({ conversationId, back, sidePane, onLea
   const sheet = usePane(conversationId);
   const [lowered, setLowered] = useState(null);
   const isSheetUp = sheet.opened !== null && sheet.opened !== lowered;
+
+  const joinedInto = useSelector((state) => selectJoinedInto(state, conversationId));
+  const isFocused = useIsFocused();
+  const follow = useEffectEvent(onMoveOn);
+  useEffect(() => {
+    if (joinedInto && isFocused) follow(joinedInto);
+  }, [joinedInto, isFocused]);
 
   function leave() {
     stopReading();

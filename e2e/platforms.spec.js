@@ -53,6 +53,52 @@ test("a Page's history comes in, its warning shows, and a chat is taken from ano
   await expect(button(mai, 'Take control and send')).toBeHidden();
 });
 
+test('history comes in above a chat that is already open', async ({ shop, phoneOf }) => {
+  const { simulator, server, organization } = shop;
+  const page = simulator.openAccount('messenger', 'Outlet');
+  simulator.world.listsHistory = true;
+  const bao = simulator.customer(page.id, { name: 'Bao' });
+  shop.passTime(-3_600_000);
+  for (const text of ['Any oolong?', 'Or jasmine?']) bao.compose(text);
+  shop.passTime(3_600_000);
+  const list = gate();
+  simulator.world.faults.add(page.id, 'history', { before: list.wait });
+  const wanted = { kind: 'messenger', name: 'Outlet', settings: page.settings, check: true };
+  const { webhookPath } = await addAccount(server.context, organization.id, wanted);
+  await simulator.enterInDashboard(page.id, shop.url + webhookPath);
+  await list.reached;
+  await bao.write('Still there?');
+  const mai = await openChat(await phoneOf('mai'), 'Bao');
+
+  list.open();
+
+  await expect(shown(mai, /^(Any oolong|Or jasmine|Still there)\?$/)).toHaveText([
+    'Any oolong?',
+    'Or jasmine?',
+    'Still there?',
+  ]);
+});
+
+test('an agent and their draft follow a chat that is joined onto another', async ({
+  shop,
+  phoneOf,
+}) => {
+  const lina = await shop.chat('whatsapp', { name: 'Lina', phone: '+84901234567' }, 'Before');
+  const notice = lina.eventOf('changeNumber', '+84907654321', shop.now());
+  await lina.write('Kettle please');
+  const mai = await phoneOf('mai');
+  await inboxRow(mai, 'Lina').filter({ hasText: 'Kettle please' }).click();
+  const box = mai.getByRole('textbox', { name: 'Message' });
+  await box.fill('Which one?');
+
+  await lina.post(notice);
+
+  await expect(shown(mai, 'Before')).toBeVisible();
+  await expect(box).toHaveValue('Which one?');
+  await mai.getByRole('button', { name: 'Send', exact: true }).click();
+  await lina.untilReply('Which one?');
+});
+
 test('templates go with a picture or a coupon, and one with a document starts a chat', async ({
   shop,
   phoneOf,

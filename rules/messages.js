@@ -13,13 +13,13 @@ export const MAX_FILES = 10;
 /** WhatsApp's limit, and the lowest. */
 export const LARGEST_VOICE_NOTE = 16 * MB;
 
-const seqFrom = (lowest) => optionalParameter(z.coerce.number().int().min(lowest));
+const seq = optionalParameter(z.coerce.number().int());
 
 /** Each is a `seq`, for a device that knows which messages it lacks. */
 export const messagesQuery = pageQuery.extend({
-  before: seqFrom(1),
-  after: seqFrom(0),
-  around: seqFrom(1),
+  before: seq,
+  after: seq,
+  around: seq,
 });
 
 export const outgoingMessage = z.object({

@@ -24,6 +24,7 @@ export const conversationSchema = record(
     lastMessageType: z.string().nullable(),
     lastSenderType: z.enum(['customer', 'agent', 'outside', 'automatic']).nullable(),
     lastSentBy: id.nullable(),
+    firstSeq: z.int(),
     lastSeq: z.int(),
     readSeq: z.int(),
     unreadCount: z.int(),

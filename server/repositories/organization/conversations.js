@@ -12,6 +12,8 @@ export const withCustomer = (conversation, customer) => ({
   customerPhone: customer.phoneE164,
 });
 
+export const firstSeqOf = ({ earlierCount }) => 1 - earlierCount;
+
 /** The columns that follow from the rest. */
 function placeOf(conversation) {
   const waitingSince = waitingSinceOf(conversation);
@@ -113,6 +115,7 @@ export default function conversations(scope) {
       lastMessageType: conversation.lastMessageType,
       lastSenderType: conversation.lastSenderType,
       lastSentBy: conversation.lastSentBy,
+      firstSeq: firstSeqOf(conversation),
       lastSeq: conversation.lastSeq,
       readSeq: conversation.readSeq,
       unreadCount: conversation.unreadCount,

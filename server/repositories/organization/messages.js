@@ -105,13 +105,21 @@ export default function messages(scope) {
     /** The message that a conversation's row shows. */
     newest: (conversationId) => newest(conversationId).executeTakeFirst(),
 
+    oldest: (conversationId) =>
+      within(conversationId)
+        .where('kind', '=', 'message')
+        .orderBy('seq')
+        .limit(1)
+        .executeTakeFirst(),
+
     /** A page, oldest first within it. Its cursor leads to older pages, or with `after` to newer. */
-    async page(conversationId, { before, after, around, limit, cursor }) {
+    async page(conversationId, { before, after, around, limit, cursor, firstSeq = 1 }) {
       if (after !== undefined) {
         const newer = within(conversationId).where('seq', '>', after);
         return pageOf(newer, { by: { seq: Number }, order: 'asc', limit, cursor });
       }
-      const end = around ? Math.max(around + Math.ceil(limit / 2), limit + 1) : before;
+      const end =
+        around === undefined ? before : Math.max(around + Math.ceil(limit / 2), firstSeq + limit);
       const older = within(conversationId).where('seq', '<', end ?? Number.MAX_SAFE_INTEGER);
       const page = await pageOf(older, { by: { seq: Number }, limit, cursor });
       return { ...page, items: page.items.reverse() };

@@ -5,6 +5,7 @@ import {
   shelvesFor,
 } from '../../../rules/conversations.js';
 import { found } from '../../core/errors.js';
+import { firstSeqOf } from '../../repositories/organization/conversations.js';
 import { viewPage } from '../../repositories/paging.js';
 import { markNoticesSeen } from './forYou.js';
 import { recount } from './recount.js';
@@ -54,8 +55,8 @@ export async function getConversation({ store }, agent, id) {
 
 export async function listMessages({ store }, agent, conversationId, paging) {
   const { conversations, messages } = store.read(agent.orgId);
-  found(await conversations.get(conversationId));
-  return viewPage(await messages.page(conversationId, paging), messages.view);
+  const firstSeq = firstSeqOf(found(await conversations.get(conversationId)));
+  return viewPage(await messages.page(conversationId, { ...paging, firstSeq }), messages.view);
 }
 
 /** Clears the unread count up to `seq`. Reading is not answering, so the chat keeps waiting. */

@@ -1,8 +1,9 @@
+import { firstSeqOf } from '../../repositories/organization/conversations.js';
 import { findOwner } from './assignment.js';
 import { recordActivity } from './activity.js';
 import { recounted, withCustomerMessage } from './recount.js';
 import { NOT_SNOOZED_OR_SPAM } from './status.js';
-import { announceNewest, appendMessage, storeNewest } from './timeline.js';
+import { announceNewest, appendMessage, saveConversation, storeNewest } from './timeline.js';
 
 /** Opens a chat for a customer's message, and finds it an owner if it was new or set aside. */
 async function openForCustomer(tx, conversation) {
@@ -40,8 +41,26 @@ export async function appendAnswer(tx, conversation, { seenSeq, ...fields }, eff
 export const appendAutomatic = (tx, conversation, fields) =>
   appendMessage(tx, conversation, { direction: 'out', senderType: 'automatic', ...fields });
 
+const asImported = (fields) => ({
+  state: fields.direction === 'in' ? 'received' : 'sent',
+  ...fields,
+  imported: 1,
+});
+
 /** Stores a message from before its account was connected. It opens, answers and awaits nothing. */
-export function appendImported(tx, conversation, fields, effects) {
-  const state = fields.direction === 'in' ? 'received' : 'sent';
-  return appendMessage(tx, conversation, { state, ...fields, imported: 1 }, effects);
+export const appendImported = (tx, conversation, fields, effects) =>
+  appendMessage(tx, conversation, asImported(fields), effects);
+
+/**
+ * Stores history in front of a chat that has begun, counting down from `seq` 0 so that no message
+ * moves. `fieldsOf` is asked for each item in turn, so one can quote another. Devices learn of them
+ * from the row's `firstSeq`.
+ */
+export async function prependImported(tx, conversation, items, fieldsOf) {
+  const grown = { earlierCount: conversation.earlierCount + items.length };
+  for (const [at, item] of items.entries()) {
+    const place = { conversationId: conversation.id, seq: firstSeqOf(grown) + at };
+    await tx.messages.add({ ...asImported(await fieldsOf(item)), ...place });
+  }
+  return saveConversation(tx, conversation, grown);
 }

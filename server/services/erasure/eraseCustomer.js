@@ -34,6 +34,7 @@ const EMPTY_CHAT = {
   erased: 1,
   status: 'closed',
   address: '{}',
+  earlierCount: 0,
   lastSeq: 0,
   readSeq: 0,
   lastMessagePreview: null,

@@ -119,9 +119,11 @@ test.each(KINDS)(
   },
 );
 
-test('an import goes on after a busy platform and a restart, and puts nothing old after what is new', async () => {
+test('an import goes on after a busy platform and a restart, and puts history before what is new', async () => {
   const { shop, mai, outlet } = await openWithPast('messenger');
   const people = Array.from({ length: 11 }, (_, at) => outlet.customer(`Guest ${at}`));
+  people[0].compose('Older');
+  shop.passTime(HOUR);
   for (const person of people) person.compose('Old');
   shop.passTime(HOUR);
   const [first, second] = [gate(), gate()];
@@ -141,7 +143,19 @@ test('an import goes on after a busy platform and a restart, and puts nothing ol
 
   const rows = await mai.inbox();
   expect(rows).toHaveLength(11);
-  expect(await said(mai, rows[0])).toMatchObject([{ text: 'New' }]);
+  expect(rows[0]).toMatchObject({ firstSeq: -1, unreadCount: 1, lastMessagePreview: 'New' });
+  await outlet.check();
+  expect(await said(mai, rows[0])).toMatchObject([
+    { text: 'Older', seq: -1, imported: true },
+    { text: 'Old', seq: 0, imported: true },
+    { text: 'New', seq: 1, imported: false },
+  ]);
+  const page = async (query) => {
+    const { body } = await mai.get(`/conversations/${rows[0].id}/messages?limit=1&${query}`);
+    return body.items[0].text;
+  };
+  const pages = await Promise.all(['before=0', 'after=-1', 'around=-1', 'around=0'].map(page));
+  expect(pages).toEqual(['Older', 'Old', 'Older', 'Old']);
 });
 
 test('a token that may not read past messages is told so, and the account works on', async () => {

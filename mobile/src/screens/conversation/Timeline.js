@@ -29,7 +29,7 @@ function useEndOnSending(entry, toEnd) {
 export default function Timeline({ conversation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { id, customer } = conversation;
+  const { id, customer, firstSeq } = conversation;
   const { place, readTo, toEnd } = usePlace(conversation);
   const { messages, older, newer, ...timeline } = useTimeline(conversation, place);
   useEndOnSending(timeline.lastQueued, toEnd);
@@ -37,11 +37,11 @@ export default function Timeline({ conversation }) {
 
   const wantedSeq = place.isWanted ? place.seq : undefined;
   const rows = useMemo(
-    () => timelineRows(messages, { readTo, wantedSeq }),
-    [messages, readTo, wantedSeq],
+    () => timelineRows(messages, { readTo, wantedSeq, firstSeq }),
+    [messages, readTo, wantedSeq, firstSeq],
   );
-  const isPlace = (row) => (wantedSeq ? row.isWanted : row === UNREAD_LINE);
-  const rowKey = place.seq && rows.find(isPlace)?.key;
+  const isPlace = (row) => (place.isWanted ? row.isWanted : row === UNREAD_LINE);
+  const rowKey = place.seq === undefined ? undefined : rows.find(isPlace)?.key;
   const goal = useMemo(() => ({ rowKey, isCentered: place.isWanted }), [place, rowKey]);
 
   const renderRow = useCallback(

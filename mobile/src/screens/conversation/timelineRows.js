@@ -25,7 +25,7 @@ const messageRow = weakMapMemoize((previous, next, isWanted, ...messages) => ({
  * The rows of an unbroken stretch of messages. Day labels and the unread line are rows of their
  * own, so that a message's row keeps its height when older ones are put above it.
  */
-export function timelineRows(messages, { readTo, wantedSeq }) {
+export function timelineRows(messages, { readTo, wantedSeq, firstSeq = 1 }) {
   const firstUnread =
     messages[0]?.seq <= readTo + 1 &&
     messages.find(
@@ -38,10 +38,12 @@ export function timelineRows(messages, { readTo, wantedSeq }) {
     for (at += 1; messages[at] !== firstUnread && joinsAlbum(group, messages[at]); at += 1)
       group.push(messages[at]);
 
-    const startsDay = previous ? !isSameDay(previous.createdAt, first.createdAt) : !(first.seq > 1);
+    const startsDay = previous
+      ? !isSameDay(previous.createdAt, first.createdAt)
+      : !(first.seq > firstSeq);
     if (startsDay) rows.push(dayRow(first));
     if (first === firstUnread) rows.push(UNREAD_LINE);
-    const isWanted = Boolean(wantedSeq) && group.some(({ seq }) => seq === wantedSeq);
+    const isWanted = wantedSeq !== undefined && group.some(({ seq }) => seq === wantedSeq);
     rows.push(messageRow(previous, messages[at], isWanted, ...group));
   }
   return rows;

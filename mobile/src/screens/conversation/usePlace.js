@@ -35,7 +35,7 @@ export function usePlace({ id, unreadCount, readSeq, lastSeq }) {
   });
   const { place, readTo } = state;
   useLayoutEffect(() => {
-    if (place.seq) leaveEnd();
+    if (place.seq !== undefined) leaveEnd();
     else dispatch(endReached(id));
   }, [place, dispatch, id]);
   useLayoutEffect(() => () => void dispatch(endReached(id)), [dispatch, id]);

@@ -45,34 +45,36 @@ function stretchAround(stored, index) {
   return stored.slice(from, to).map(asShown);
 }
 
-/** The pages beyond one end of what is shown. `from` is that end, or nothing if it is the chat's. */
+/** The pages beyond one end of what is shown. `from` is that end, or null if it is the chat's. */
 function useMore(conversationId, side, from, isPaused) {
   const [loadPage, { isFetching, error, originalArgs }] = useLazyMessagePageQuery();
+  const exists = from !== null;
 
   /** Tells whether a page is on its way. */
   function load() {
-    if (!from || isPaused) return false;
+    if (!exists || isPaused) return false;
     if (!isFetching) loadPage({ conversationId, [side]: from });
     return true;
   }
 
-  const isOurs = Boolean(from) && originalArgs?.[side] === from;
-  return { exists: Boolean(from), isFetching, error: isOurs ? error : undefined, load };
+  const isOurs = exists && originalArgs?.[side] === from;
+  return { exists, isFetching, error: isOurs ? error : undefined, load };
 }
 
 /**
  * One unbroken stretch of a conversation: around the message at `place`, or else its newest, with
  * the queued ones last. What lies between two stretches is fetched only by scrolling into it.
  */
-export function useTimeline({ id: conversationId, lastSeq }, place) {
+export function useTimeline({ id: conversationId, firstSeq = 1, lastSeq }, place) {
   const stored = useSelector((state) => selectMessages(state, conversationId));
   const queued = useSelector(
     (state) => selectQueue(state).filter((entry) => entry.conversationId === conversationId),
     shallowEqual,
   );
   const isOffline = useSelector(selectIsOffline);
-  const index = place.seq ? stored.findIndex(({ seq }) => seq === place.seq) : -1;
-  const isMissing = Boolean(place.seq) && index < 0;
+  const hasPlace = place.seq !== undefined;
+  const index = hasPlace ? stored.findIndex(({ seq }) => seq === place.seq) : -1;
+  const isMissing = hasPlace && index < 0;
 
   // What the device holds is shown first, and checked with the server afterwards.
   const [mayWait] = useState(stored.length > 0 && !isMissing);
@@ -92,8 +94,8 @@ export function useTimeline({ id: conversationId, lastSeq }, place) {
   if (isWindow && !hasNewer) setJoined(place);
 
   const isPaused = skip || newest.isFetching;
-  const older = useMore(conversationId, 'before', first > 1 && first, isPaused);
-  const newer = useMore(conversationId, 'after', hasNewer && last, isPaused);
+  const older = useMore(conversationId, 'before', first > firstSeq ? first : null, isPaused);
+  const newer = useMore(conversationId, 'after', hasNewer ? last : null, isPaused);
   const failed = [newest, around].find(({ error }) => error);
   const failedMore = [older, newer].find(({ error }) => error);
 

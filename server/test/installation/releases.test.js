@@ -3,9 +3,10 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { httpClient } from '../support/clients.js';
 import { command, serveProcess } from '../support/command.js';
 import { openStorage } from '../support/index.js';
-import { BACKUP_PASSPHRASE, readEverything, RELEASES } from '../support/releaseData.js';
+import { BACKUP_PASSPHRASE, LEAD, readEverything, RELEASES } from '../support/releaseData.js';
 
 /** Release 1.0.0 counted a wait from when the webhook came, and not from the platform's time. */
 function upgraded(release, answers) {
@@ -34,6 +35,15 @@ async function expectWhole(storage, release) {
   expect(orders.map(({ number }) => number)).toEqual(orders.map((_, at) => at + 1));
   expect(answers.soldItems.items).toContainEqual({ name: 'Blue kettle', unitPrice: '34.00' });
   expect((await command(storage, ['channel', 'list', 'demo'])).stdout).toContain('WhatsApp');
+
+  const { accessToken } = (await httpClient(() => server.url).post('/auth/login', LEAD)).body;
+  const lead = httpClient(() => server.url, accessToken);
+  const { team } = (await lead.get('/reports?from=2026-01-01&to=2035-01-01')).body;
+  expect(team).toMatchObject({
+    newChats: answers.conversations.items.length,
+    orders: orders.filter(({ status }) => status === 'active').length,
+  });
+  expect(team.answers).toBeGreaterThanOrEqual(10);
 }
 
 describe.each(fs.readdirSync(RELEASES))('release %s', (release) => {

@@ -9,7 +9,17 @@ import { openRemoteShop } from './support/remoteShop';
 import { setAppState } from './support/tray';
 
 jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn(async () => null) }));
-jest.mock('../src/device/mediaFiles', () => ({ sizeOfFile: async () => 70 }));
+const mockPickerFolder = [];
+jest.mock('expo-file-system', () => ({
+  Paths: {},
+  File: class {
+    size = 70;
+  },
+  Directory: class {
+    exists = true;
+    list = () => mockPickerFolder;
+  },
+}));
 jest.mock('expo-image-manipulator', () => {
   const size = { width: 64, height: 48 };
   const manipulate = (uri) => ({
@@ -18,7 +28,10 @@ jest.mock('expo-image-manipulator', () => {
   return { SaveFormat: {}, ImageManipulator: { manipulate } };
 });
 
-test('a photo taken while Android ended the app comes back in the chat that asked for it', async () => {
+const uri = 'file:///cache/ImagePicker/tea.jpg';
+
+/** Leaves a chat for the camera, and is ended there. `reopen()` starts the app anew. */
+async function endedInChat() {
   const shop = await openRemoteShop();
   const { id } = await shop.chat('telegram');
   const device = newDevice(shop);
@@ -30,14 +43,36 @@ test('a photo taken while Android ended the app comes back in the chat that aske
   await before.save();
   [stop, screen.unmount, before.stop].forEach((end) => end());
 
-  setAppState('active');
-  const photo = { uri: 'file:///cache/tea.jpg', fileName: 'tea.jpg', mimeType: 'image/jpeg' };
-  getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [photo] });
-  const after = await openApp(shop, undefined, device);
-  global.afterThisTest(recoverPhotos(after));
+  async function reopen() {
+    const after = await openApp(shop, undefined, device);
+    global.afterThisTest(recoverPhotos(after));
+    return after.store;
+  }
+  return { id, reopen };
+}
 
-  await waitFor(() => expect(selectOnScreenConversationId(after.store.getState())).toBe(id));
-  await waitFor(() =>
-    expect(selectStaged(after.store.getState(), id)).toMatchObject([{ name: 'tea.jpg' }]),
+test('a photo that Expo kept while Android ended the app comes back in its chat', async () => {
+  const { id, reopen } = await endedInChat();
+  setAppState('active');
+  const photo = { uri, fileName: 'tea.jpg', mimeType: 'image/jpeg' };
+  getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [photo] });
+  const { getState } = await reopen();
+
+  await waitFor(() => expect(selectOnScreenConversationId(getState())).toBe(id));
+  await waitFor(() => expect(selectStaged(getState(), id)).toMatchObject([{ name: 'tea.jpg' }]));
+});
+
+test('so does one that only the camera wrote, though a catch-up started the app first', async () => {
+  const earlier = Date.now();
+  const { id, reopen } = await endedInChat();
+  const { getState } = await reopen();
+  mockPickerFolder.push(
+    { uri: 'file:///cache/ImagePicker/sent.jpg', size: 70, lastModified: earlier },
+    { uri: 'file:///cache/ImagePicker/not-taken.jpg', size: 0, lastModified: Date.now() + 1 },
+    { uri, size: 70, lastModified: Date.now() + 1 },
   );
+  act(() => setAppState('active'));
+
+  await waitFor(() => expect(selectOnScreenConversationId(getState())).toBe(id));
+  await waitFor(() => expect(selectStaged(getState(), id)).toMatchObject([{ uri }]));
 });

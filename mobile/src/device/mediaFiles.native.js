@@ -5,8 +5,9 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
 const DOWNLOADS = 'attachments';
+const PICKED = 'ImagePicker';
 // The pickers and the scaler leave copies of their own in the cache.
-const FOLDERS = [DOWNLOADS, 'ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+const FOLDERS = [DOWNLOADS, PICKED, 'ImageManipulator', 'DocumentPicker'];
 const GRANT_READ_URI_PERMISSION = 1;
 
 // The customer chose the name, so it must not be able to name another folder. Expo leaves some marks
@@ -44,6 +45,14 @@ export async function openFile(attachment, getAddress) {
 }
 
 export const sizeOfFile = async (uri) => new File(uri).size;
+
+/** Android's camera app writes into the picker's folder itself. An empty file is a photo not taken. */
+export function photosTakenSince(time) {
+  const folder = new Directory(Paths.cache, PICKED);
+  return (folder.exists ? folder.list() : [])
+    .filter(({ size, lastModified }) => size > 0 && lastModified > time)
+    .map(({ uri }) => ({ uri, mimeType: 'image/jpeg' }));
+}
 
 /** Removes the customers' pictures and files from this phone. */
 export async function clearCachedMedia() {

@@ -8,7 +8,7 @@ import { covering } from './covering';
 import { loadEntry, pushedScreens, tabScreens } from './screens';
 import Tabs from './Tabs';
 import { useSignInUpkeep } from './useSignInUpkeep';
-import { useWantedScreen } from './wantedScreen';
+import { followLinks, useWantedScreen } from './wantedScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,6 +29,8 @@ const linking = {
     },
   },
 };
+
+followLinks(linking.config);
 
 const idOf = ({ params }) => JSON.stringify(params);
 

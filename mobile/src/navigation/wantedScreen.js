@@ -29,6 +29,10 @@ function openAddress(url, config) {
   if (state && state.routes.at(-1).name !== 'SignIn') want(getActionFromState(state, config));
 }
 
+/** To be called as the bundle loads: iOS hands a link to an app that runs with no screen yet. */
+export const followLinks = (config) =>
+  Linking.addEventListener('url', ({ url }) => openAddress(url, config));
+
 /**
  * Opens what an address or a notification asked for. The wish is kept until the server has
  * confirmed the sign-in, so one that turns out to have expired does not swallow it.
@@ -39,8 +43,6 @@ export function useWantedScreen(navigation, config, isInside) {
 
   useEffect(() => {
     Linking.getInitialURL().then((url) => openAddress(url, config));
-    const links = Linking.addEventListener('url', ({ url }) => openAddress(url, config));
-    return () => links?.remove();
   }, [config]);
 
   useEffect(() => {

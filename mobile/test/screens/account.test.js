@@ -113,11 +113,17 @@ test('the Server field moves the phone to a server that lets the agent in, and o
   expect([chosen.url, selectDraft(store.getState(), 'c7')]).toEqual([second.url, '']);
 });
 
+const [, hearLink] = Linking.addEventListener.mock.calls.find(([name]) => name === 'url');
+
 test.each([
   ['a tapped notification', (conversationId) => openScreen('Conversation', { conversationId })],
   [
     'a link',
     (id) => Linking.getInitialURL.mockResolvedValue(`teaminbox://app/conversations/${id}`),
+  ],
+  [
+    'a link that comes before any screen',
+    (id) => hearLink({ url: `teaminbox://app/conversations/${id}` }),
   ],
 ])('%s opens its chat once, through an expired sign-in, over the Inbox', async (_name, arrive) => {
   const shop = await openRemoteShop();

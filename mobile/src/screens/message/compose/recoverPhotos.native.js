@@ -3,6 +3,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { getPendingResultAsync } from 'expo-image-picker';
 import { t } from 'i18next';
 import { AppState, Platform } from 'react-native';
+import { photosTakenSince } from '../../../device/mediaFiles.native';
 import { readPicked } from '../../../device/picking';
 import { errorMessage } from '../../../i18n';
 import { openScreen } from '../../../navigation/wantedScreen';
@@ -20,18 +21,27 @@ const LEFT_FROM = 'leftFrom';
 export function recoverPhotos({ store: { dispatch, getState }, ready }) {
   if (Platform.OS !== 'android') return () => {};
 
+  let hasLeft = false;
+
   function notePlace() {
+    hasLeft = true;
     const agentId = selectMe(getState())?.id;
     const conversationId = selectOnScreenConversationId(getState());
-    return AsyncStorage.setItem(LEFT_FROM, JSON.stringify({ agentId, conversationId }));
+    const place = { agentId, conversationId, leftAt: Date.now() };
+    return AsyncStorage.setItem(LEFT_FROM, JSON.stringify(place));
   }
 
   async function recover() {
-    const { assets } = (await getPendingResultAsync()) ?? {};
-    if (!assets) return;
-    const { agentId, conversationId } = JSON.parse(await AsyncStorage.getItem(LEFT_FROM)) ?? {};
+    const wasEnded = !hasLeft;
+    const place = JSON.parse(await AsyncStorage.getItem(LEFT_FROM));
+    if (!place) return;
+    await AsyncStorage.removeItem(LEFT_FROM);
+    const { agentId, conversationId, leftAt } = place;
+    // Expo keeps a result only if the activity was told of its end, and a killed process is not.
+    const assets =
+      (await getPendingResultAsync())?.assets ?? (wasEnded ? photosTakenSince(leftAt) : []);
     await ready;
-    if (!conversationId || agentId !== selectMe(getState())?.id) return;
+    if (assets.length === 0 || !conversationId || agentId !== selectMe(getState())?.id) return;
 
     openScreen('Conversation', { conversationId });
     const { files, problem } = await readPicked(assets, { arePhotos: true });
@@ -50,6 +60,7 @@ export function recoverPhotos({ store: { dispatch, getState }, ready }) {
       [state]?.()
       .catch((error) => console.warn('A picked photo could not be recovered', error));
   const appState = AppState.addEventListener('change', follow);
-  follow('active');
+  // A catch-up can start the app while the camera is still in front.
+  if (AppState.currentState === 'active') follow('active');
   return () => appState.remove();
 }

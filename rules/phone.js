@@ -19,8 +19,10 @@ const lacksOnlyPlus = (compact, country) =>
 
 // The library leaves the zero on a number that would be too short without it.
 const withoutTrunkZero = ({ number, countryCallingCode, nationalNumber }) =>
-  validatePhoneNumberLength(number.slice(0, -1)) === 'TOO_SHORT' && !isValidPhoneNumber(number)
-    ? `+${countryCallingCode}${nationalNumber.replace(/^0/, '')}`
+  nationalNumber.startsWith('0') &&
+  validatePhoneNumberLength(number.slice(0, -1)) === 'TOO_SHORT' &&
+  !isValidPhoneNumber(number)
+    ? `+${countryCallingCode}${nationalNumber.slice(1)}`
     : number;
 
 function read(compact, country) {

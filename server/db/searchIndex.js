@@ -8,19 +8,19 @@ export const LONGEST = 3;
 function piecesOf(word, length) {
   const letters = [...word];
   const count = Math.max(1, letters.length - length + 1);
-  // Plain loops: this runs for every customer who is added, and an import adds thousands.
-  const pieces = [];
-  for (let at = 0; at < count; at += 1) {
-    let piece = '';
-    for (let next = at; next < at + length; next += 1) piece += letters[next] ?? '';
-    pieces.push(piece);
-  }
-  return pieces;
+  return Array.from({ length: count }, (_, at) => letters.slice(at, at + length).join(''));
 }
 
-export function piecesOfText(text) {
-  const letters = text.replaceAll(' ', '');
-  return [1, 2, LONGEST].flatMap((length) => piecesOf(letters, length));
+/** A text's pieces, each once, with every letter as `spell` writes it. */
+export function piecesOfText(text, spell) {
+  const letters = Array.from(text.replaceAll(' ', ''), spell);
+  // Plain loops: this runs for every customer who is added, and an import adds thousands.
+  const pieces = new Set(letters.length > 0 ? [] : ['']);
+  for (let at = 0; at < letters.length; at += 1) {
+    const end = Math.min(at + LONGEST, letters.length);
+    for (let next = at, piece = ''; next < end; next += 1) pieces.add((piece += letters[next]));
+  }
+  return [...pieces];
 }
 
 const everyPiece = (terms) => terms.flatMap((term) => piecesOf(term, LONGEST));

@@ -27,21 +27,19 @@ function startOf(section) {
   return String.fromCodePoint(...codes.slice(0, codes.findLastIndex(Boolean) + 1));
 }
 
-// Names and numbers are made of few pieces, and a buffer for each is the slowest part of indexing.
-const MAX_KNOWN_PIECES = 20_000;
-const knownHex = new Map();
+const hexOf = (text) => Buffer.from(text).toString('hex');
 
-function hexOf(piece) {
-  if (knownHex.size === MAX_KNOWN_PIECES) knownHex.clear();
-  if (!knownHex.has(piece)) knownHex.set(piece, Buffer.from(piece).toString('hex'));
-  return knownHex.get(piece);
-}
+// A buffer for each letter would be the slowest part of indexing.
+const ASCII_HEX = Array.from({ length: 128 }, (_, code) => hexOf([code]));
+const hexOfLetter = (letter) => ASCII_HEX[letter.charCodeAt(0)] ?? hexOf(letter);
 
 // Hex keeps FTS5 from reading anything into a piece, and the prefix gives each organization its own.
-function asTokens(orgId, pieces) {
+function tokensOfHex(orgId, hexPieces) {
   const prefix = orgId.slice(-6);
-  return [...new Set(pieces)].map((piece) => prefix + hexOf(piece)).join(' ');
+  return prefix + hexPieces.join(` ${prefix}`);
 }
+
+const asTokens = (orgId, pieces) => tokensOfHex(orgId, [...new Set(pieces)].map(hexOf));
 
 const SECTION_START = `(search_section(new.searchText) << ${SERIAL_BITS})`;
 const placeOf = (row) => `(select place from searchKeys where id = ${row}.id)`;
@@ -87,7 +85,9 @@ const firstFrom = firstCompiledOnce((db, { tokens, section }) => {
 
 export function sqliteSearchIndex(database) {
   const pure = { deterministic: true };
-  database.function('search_pieces', pure, (orgId, text) => asTokens(orgId, piecesOfText(text)));
+  database.function('search_pieces', pure, (orgId, text) =>
+    tokensOfHex(orgId, piecesOfText(text, hexOfLetter)),
+  );
   database.function('search_section', pure, sectionOf);
 
   return searchIndexOver({

@@ -70,6 +70,8 @@ export default function customers(scope) {
       await addToCount(list.length);
       const country = await countryFor(...list);
       const rows = list.map((customer) => ({ ...asNew(customer, country), orgId }));
+      // SQLite's search index writes a segment for every row that is out of the alphabet's order.
+      rows.sort((a, b) => (a.searchText > b.searchText) - (a.searchText < b.searchText));
       await db.insertInto('customers').values(rows).execute();
     },
 

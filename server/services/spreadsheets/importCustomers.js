@@ -7,10 +7,12 @@ import { administratorTransaction, requireAdministrator } from '../shared/actors
 import { inThread } from './inThread.js';
 
 // One transaction, and one event. Webhooks wait for at most one batch.
-const BATCH = 200;
-// SQLite keeps no queue between processes: a server gets its turn only if it looks during a gap.
-const GAP_MS = 10;
+const BATCH = 500;
 const PREVIEW = 5;
+
+// SQLite keeps no queue between processes: a server gets its turn only if it looks during a gap.
+// It looks every 25 ms at most, then every 50 once it has waited 128, and every 100 from 228.
+const gapAfter = (heldMs) => Math.min(Math.max(25, heldMs / 2), 100) + 2;
 
 /** What a row can give a stored customer: only what they lack. */
 const fillsFor = (customer, { name, address, notes }) => ({
@@ -85,6 +87,7 @@ export async function importCustomers(context, actor, { bytes, ...options }) {
   const wouldAdd = new Map();
 
   async function take(batch) {
+    const startedAt = performance.now();
     const { toAdd, existing, refused, doubtful } = await (dryRun
       ? plan(store.read(actor.orgId), batch, wouldAdd)
       : administratorTransaction(context, actor, (tx) => storeBatch(tx, batch, usual)));
@@ -97,7 +100,8 @@ export async function importCustomers(context, actor, { bytes, ...options }) {
       PREVIEW - result.preview.length,
     ))
       result.preview.push({ name, phoneE164, address, notes });
-    await (actor.isCommandLine && !dryRun ? sleep(GAP_MS) : nextTurn());
+    const gapMs = gapAfter(performance.now() - startedAt);
+    await (actor.isCommandLine && !dryRun ? sleep(gapMs) : nextTurn());
   }
   const columns = await inThread('readCustomers', { bytes, country, batchSize: BATCH }, take);
 

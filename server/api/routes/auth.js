@@ -6,11 +6,12 @@ import { signIn } from '../../services/auth/signIn.js';
 import { tooManyAttempts } from '../../services/auth/throttle.js';
 import { IDLE_MS, refresh, signInIdOf, signOut, signOutBy } from '../../services/auth/sessions.js';
 import { open, servingStep } from '../guard.js';
+import { createCounter } from '../requestRate.js';
 import { newSignInSchema, renewedSignInSchema } from '../responses/auth.js';
 import { noContent, ok } from '../responses/fields.js';
 
 // A whole shop shares one address, so this only bounds how many accounts one stranger can try.
-const FAILURES_PER_ADDRESS = { max: 120, timeWindow: 60_000, allowList: null };
+const FAILURES_PER_ADDRESS = { max: 120, allowList: null };
 
 /** What a browser keeps where scripts cannot read it, by the field that it replaces. */
 const COOKIES = {
@@ -32,9 +33,9 @@ const loginBody = signInForm.extend({
 });
 
 export default function authRoutes(app, context) {
-  const countAttempt = app.createRateLimit({
+  const countAttempt = createCounter(app, {
     ...FAILURES_PER_ADDRESS,
-    keyGenerator: ({ ip }) => rateLimit.normalizeIP(ip),
+    keyOf: ({ ip }) => rateLimit.normalizeIP(ip),
   });
 
   const cookieOf = (request, field) =>

@@ -9,7 +9,7 @@ export default function deadlines({ db, now }) {
       (await tooFar(db.selectFrom(kind.table).select(kind.column), kind).limit(1).execute())
         .length > 0,
 
-    makeDue: (kind) =>
-      tooFar(db.updateTable(kind.table).set({ [kind.column]: now - 1 }), kind).execute(),
+    makeDue: ({ agoMs = 1, ...kind }) =>
+      tooFar(db.updateTable(kind.table).set({ [kind.column]: now - agoMs }), kind).execute(),
   };
 }

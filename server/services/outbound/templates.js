@@ -10,7 +10,7 @@ async function approvedTemplates(context, account) {
   const { listTemplates: list } = channels[account.kind];
   if (!list) return [];
   const kept = await store.read(account.orgId).templateLists.get(account.id);
-  if (kept && context.clock() - kept.fetchedAt < FRESH_MS) return kept.templates;
+  if (kept && Math.abs(context.clock() - kept.fetchedAt) < FRESH_MS) return kept.templates;
 
   const templates = await callAccount(context, account, list).catch((error) => {
     // The platform has the last word on a send, so an older list is better than none.

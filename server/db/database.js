@@ -34,6 +34,7 @@ export async function openDatabase(settings, log) {
     dump: (use) => dump(kysely, engine, use),
     load: (contents, finish) => write('migrations', (db) => load(db, engine, contents, finish)),
     scrub: () => kysely.connection().execute(async () => engine.scrub?.()),
+    emptyLog: () => kysely.connection().execute(async () => engine.emptyLog?.() ?? true),
     /** Refuses while a server has a database that only one may serve, or that `isTarget` of a load. */
     claim: engine.claim,
   };

@@ -93,6 +93,9 @@ export function createStore({ database, vault, clock }) {
     /** Clears what has been deleted out of the database's own files, where they are ours to rewrite. */
     scrub: database.scrub,
 
+    /** The quick part of `scrub`. Tells whether it was done; a long read can be in the way. */
+    emptyLog: database.emptyLog,
+
     /** Replaces everything with a dump's contents, then runs `finish` in the same transaction. */
     load: (contents, finish) => database.load(contents, (db) => finish(across(db))),
   };

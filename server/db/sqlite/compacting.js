@@ -30,6 +30,18 @@ export function scrub(database, { isServed }) {
   database.pragma('wal_checkpoint(truncate)');
 }
 
+/** Empties the log, with the deleted rows that it holds. False if another process is in the way. */
+export function emptyLog(database) {
+  const patience = database.pragma('busy_timeout', { simple: true });
+  // Waiting for a long read to end would hold up the whole server.
+  database.pragma('busy_timeout = 0');
+  try {
+    return database.pragma('wal_checkpoint(truncate)', { simple: true }) === 0;
+  } finally {
+    database.pragma(`busy_timeout = ${patience}`);
+  }
+}
+
 export function finishScrubbing(database, log) {
   if (database.pragma('user_version', { simple: true }) === 0) return;
   try {

@@ -5,7 +5,7 @@ import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { SetupError } from '../../core/errors.js';
 import { draftsOf } from '../../core/mediaFolder.js';
-import { finishScrubbing, scrub } from './compacting.js';
+import { emptyLog, finishScrubbing, scrub } from './compacting.js';
 import { copyOf } from './copying.js';
 import { fixQueryPlans } from './plans.js';
 import { sqliteSearchIndex } from './searchIndex.js';
@@ -99,6 +99,7 @@ export async function openSqlite(file, log) {
       finishScrubbing(database, log);
     },
     scrub: () => database.memory || scrub(database, { isServed: isServed(file) }),
+    emptyLog: () => emptyLog(database),
     close: () => lock?.close(),
   };
 }

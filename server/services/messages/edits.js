@@ -54,6 +54,7 @@ const amendments = {
     const erased = { text: '', content: null, attachments: null, reactions: null };
     const deletedAt = timeOf(tx, item);
     tx.events.forgetMessage(message, deletedAt);
+    tx.signal('words deleted', tx.orgId);
     await rewrite(tx, conversation, message, { ...erased, deletedAt });
   },
 

@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
+import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '../../core/settings.js';
@@ -59,6 +60,22 @@ test.each([
   if (fillerBytes > 0) await shop.restart();
   expect(await neighbour.mai.messages(niran.id)).toHaveLength(21);
   expect(filesHold(shop, "Lina's secret")).toBe(false);
+});
+
+test("a deleted message leaves search at once, and the database's files once no reader holds it", async () => {
+  const shop = await openShop();
+  const lina = await shop.chat('whatsapp', { name: 'Lina' }, 'My card is zebra 4111');
+  const found = async () => (await shop.mai.get('/messages?q=zebra')).body.items;
+  expect(await found()).toHaveLength(1);
+  const reader = new Database(fileOf(shop), { readonly: true });
+  onTestFinished(() => reader.close());
+  reader.exec('begin; select count(*) from messages');
+
+  await lina.remove(lina.latest());
+  expect(await found()).toEqual([]);
+  expect(await shop.server.context.store.emptyLog()).toBe(false);
+  reader.exec('rollback');
+  await expect.poll(() => filesHold(shop, 'zebra')).toBe(false);
 });
 
 test('the log does not grow while a backup reads its snapshot', async () => {

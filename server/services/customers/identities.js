@@ -45,13 +45,20 @@ export async function addConversation(tx, account, customer, { ids, address }) {
   return conversation;
 }
 
-/** Replies in the chat of a number's former owner must not go to its new one. Gives that chat as it was. */
+/** Replies in the chat of a number's former owner must not go to its new one, so only its user id stays. */
+export function giveUpNumber(tx, conversation) {
+  const { userId } = JSON.parse(conversation.address);
+  return saveConversation(tx, conversation, {
+    address: JSON.stringify({ userId, gaveUpNumber: true }),
+  });
+}
+
+/** Takes a sender's number from the chat of whoever wrote from it before. Gives that chat as it was. */
 async function takeFromFormerOwner(tx, { id: ownId, accountId }, sender) {
   const [, number] = sender.ids;
   const former = number && (await tx.conversations.byIdentity(accountId, number));
   if (!former || former.id === ownId || !isAnothers(former, sender)) return null;
-  const kept = Object.entries(JSON.parse(former.address)).filter(([, id]) => id !== number);
-  await saveConversation(tx, former, { address: JSON.stringify(Object.fromEntries(kept)) });
+  if (isCurrent(former, number)) await giveUpNumber(tx, former);
   return former;
 }
 

@@ -2,7 +2,8 @@ import { phoneRequestLength, channelLimits, fileProblem } from '../../../rules/c
 import { dropsQuote, textProblem, tooLong } from '../../../rules/messages.js';
 import { filledTemplate, headerProblem, ruleOfField } from '../../../rules/templates.js';
 import { channels } from '../../channels/index.js';
-import { invalid, ApiError } from '../../core/errors.js';
+import { conflict, invalid, ApiError } from '../../core/errors.js';
+import { leadsNowhere } from '../../repositories/replyAddress.js';
 import { quoteOf } from '../conversations/timeline.js';
 import { quotableId } from './sendToPlatform.js';
 
@@ -87,6 +88,7 @@ async function quoting({ messages }, conversation, quoteId, { text }) {
 
 /** The stored fields of what an agent wants to send, once it fits the conversation's channel. */
 export async function composeOutgoing(tx, conversation, input) {
+  if (leadsNowhere(conversation)) throw conflict('number_given_up');
   const body = await bodyOf(tx, conversation, input);
   return { ...body, ...(input.quoteId && (await quoting(tx, conversation, input.quoteId, body))) };
 }

@@ -1,21 +1,21 @@
 import { phoneForms } from '../../../rules/phoneForms.js';
 import { conflict, found, invalid } from '../../core/errors.js';
-import { replyPhoneOf } from '../../repositories/replyAddress.js';
-import { addConversation, findConversation } from '../customers/identities.js';
+import { hasGivenUpNumber, replyPhoneOf } from '../../repositories/replyAddress.js';
+import { addConversation, findConversation, giveUpNumber } from '../customers/identities.js';
 import { awaitsMerge } from '../customers/phoneLinks.js';
-import { pointConversationAt } from '../customers/updates.js';
 import { storeReply } from './reply.js';
 import { learnTemplate } from './templates.js';
 
-/** The chat whose replies go to the customer's number, or else theirs that has no number. */
+/** The chat whose replies go to the customer's number, or else theirs that never showed one. */
 async function chatWith(tx, account, customer) {
   const forms = customer.phoneE164 ? phoneForms(customer.phoneE164) : [];
   const isAtNumber = (chat) => forms.includes(replyPhoneOf(chat));
+  const hidesNumber = (chat) => !replyPhoneOf(chat) && !hasGivenUpNumber(chat);
   const chats = await tx.conversations.ofCustomer(customer.id);
   const onAccount = chats.filter(({ accountId }) => accountId === account.id);
   const own =
     onAccount.find(isAtNumber) ??
-    onAccount.find((chat) => !customer.phoneE164 || !replyPhoneOf(chat));
+    onAccount.find((chat) => !customer.phoneE164 || hidesNumber(chat));
   if (own) return own;
   if (!customer.phoneE164) throw invalid('customer_has_no_phone');
 
@@ -23,10 +23,12 @@ async function chatWith(tx, account, customer) {
   const ids = forms.map((phone) => phone.slice(1));
   const person = { ids, address: { waId: ids[0], otherForms: ids.slice(1) } };
   const known = await findConversation(tx, account, person);
-  if (!known || !isAtNumber(known)) return addConversation(tx, account, customer, person);
-  if (awaitsMerge(known)) throw conflict('number_has_new_holder', { conversationId: known.id });
-  // WhatsApp keeps one chat for a number, and that belongs with the customer who now has it.
-  return pointConversationAt(tx, known, customer);
+  if (known && isAtNumber(known)) {
+    if (awaitsMerge(known)) throw conflict('number_has_new_holder', { conversationId: known.id });
+    // The number moves on; what was said at it stays with the customer who said it.
+    await giveUpNumber(tx, known);
+  }
+  return addConversation(tx, account, customer, person);
 }
 
 /** Writes first to a customer on WhatsApp, which only a template may do. Gives the chat's row. */

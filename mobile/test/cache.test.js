@@ -97,6 +97,22 @@ test('5,000 chats of 50 Khmer messages stay within the cap, and a queued message
   expect(mai.select(selectMe).id).toBe('mai');
 });
 
+test("1.0.0's cache, whose records lack fields, is dropped, and its queue is kept", async () => {
+  const { server, mai, storage, goOffline } = await openPhone();
+  server.emit('conversation.updated', row(1));
+  await goOffline();
+  await mai.send({ id: 'c1' }, 'Two boxes');
+  await mai.app.save();
+  mai.kill();
+  const index = JSON.parse(await storage.getItem('cache/index'));
+  await storage.setItem('cache/index', JSON.stringify({ ...index, format: 1 }));
+
+  await mai.start();
+
+  expect(mai.select(selectConversationsById)).toEqual({});
+  expect(mai.queue()).toMatchObject([{ body: { text: 'Two boxes' } }]);
+});
+
 test('one change rewrites one part, and a write cut short at any point loses no event', async () => {
   const { server, mai, storage } = await openPhone({ cacheMs: 3_600_000 });
   for (const n of range(40)) server.emit('conversation.updated', row(n));

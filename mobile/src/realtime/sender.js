@@ -19,8 +19,9 @@ export function drainQueue({ dispatch, getState }, { device, http, link, listene
 
   /** A first try goes by socket. Without an answer there, HTTP repeats it under the same id. */
   async function post({ clientId, conversationId, body }, signal, isFirstTry) {
-    const answer =
-      isFirstTry && (await link.ask('message.send', { ...body, clientId, conversationId }));
+    // Without a `confirmedSeq` the server takes this for an app too old to know `taken_meanwhile`.
+    const frame = { confirmedSeq: null, ...body, clientId, conversationId };
+    const answer = isFirstTry && (await link.ask('message.send', frame));
     if (answer?.type === 'error') throw answer.data;
     const message = answer
       ? answer.data.message

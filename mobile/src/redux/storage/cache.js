@@ -7,7 +7,7 @@ import { fromParts, intoParts, partNames } from './cacheParts';
 const PREFIX = 'cache/';
 const INDEX = `${PREFIX}index`;
 /** Raise this when the shape of anything cached changes: an older cache is then dropped. */
-const FORMAT = 1;
+const FORMAT = 2;
 
 /**
  * The offline cache, as a storage engine for redux-persist. The index holds the cursor and is

@@ -10,6 +10,13 @@ import { asciiDigits } from './text.js';
 // Spaces, punctuation and the unseen marks that come with a pasted number. # and * are keys.
 const SEPARATORS = /(?![#*])[\s\p{P}\p{Cf}\u2212]/gu;
 
+// A number is read, checked and written in turn, and parsing is the slow part of each.
+let last = {};
+function parseInternational(text) {
+  if (last.text !== text) last = { text, number: parsePhoneNumberFromString(text) };
+  return last.number;
+}
+
 // Where local numbers can be long, as in Indonesia, the library would add the code a second time.
 // In Brazil, eleven digits that start with 55 are a mobile number of area 55.
 const lacksOnlyPlus = (compact, country) =>
@@ -26,7 +33,9 @@ const withoutTrunkZero = ({ number, countryCallingCode, nationalNumber }) =>
     : number;
 
 function read(compact, country) {
-  const local = parsePhoneNumberFromString(compact, country);
+  const local = compact.startsWith('+')
+    ? parseInternational(compact)
+    : parsePhoneNumberFromString(compact, country);
   if (lacksOnlyPlus(compact, country)) return `+${compact}`;
   if (!compact.startsWith('00')) return local ? withoutTrunkZero(local) : compact;
 
@@ -49,14 +58,14 @@ export function normalisePhone(typed, country) {
 
 /** The digits of a number as people write it at home: 0901234567 for +84901234567. */
 export const localDigits = (phoneE164) =>
-  parsePhoneNumberFromString(phoneE164)?.formatNational().replace(/\D/g, '') ?? '';
+  parseInternational(phoneE164)?.formatNational().replace(/\D/g, '') ?? '';
 
 /** Whether the library thinks that a digit is missing or extra. Such a number can still be saved. */
-export const isDoubtfulPhone = (phoneE164) => !isValidPhoneNumber(phoneE164);
+export const isDoubtfulPhone = (phoneE164) => !parseInternational(phoneE164)?.isValid();
 
 /** A number as people in `country` write it: 090 123 4567, or +855 12 345 678 for one from abroad. */
 export function showPhone(phoneE164, country) {
-  const number = parsePhoneNumberFromString(phoneE164);
+  const number = parseInternational(phoneE164);
   if (!number?.isValid()) return phoneE164;
   return number.country === country ? number.formatNational() : number.formatInternational();
 }

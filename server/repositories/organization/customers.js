@@ -40,7 +40,7 @@ export default function customers(scope) {
   const asNew = (customer, country) => ({
     ...customer,
     id: newId(),
-    searchText: searchTextOf(customer, country),
+    searchText: customer.searchText ?? searchTextOf(customer, country),
     createdAt: now,
     updatedAt: now,
     version: 1,

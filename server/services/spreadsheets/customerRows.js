@@ -4,6 +4,7 @@ import { channelKinds } from '../../../rules/channels.js';
 import { contactSources, customerNotes } from '../../../rules/customers.js';
 import { errorText } from '../../../rules/errors/index.js';
 import { address, personName } from '../../../rules/fields.js';
+import { searchableText } from '../../../rules/search.js';
 import { MAX_IMPORT_ROWS } from '../../../rules/spreadsheets.js';
 import { firstCodePoints } from '../../../rules/text.js';
 import { invalid } from '../../core/errors.js';
@@ -59,6 +60,8 @@ function readRow(cells, columns, country) {
     id: one('id'),
     phoneE164,
     ...(refused ? { refused } : data),
+    // Worked out here, where no transaction is open.
+    ...(!refused && { searchText: searchableText({ name: data.name, phoneE164 }, country) }),
     ...(SOURCES.has(one('source')) && { source: one('source') }),
     ...(isDoubtful && { doubt: refusal('row_phone_doubtful', shown(value)) }),
   };

@@ -34,7 +34,8 @@ export function OrdersTableRow({ order }) {
     ...[dispatchedAt && t('orders.marks.dispatched'), number && `#${number}`, time, creator, items],
   ];
   const who = (
-    <AppText variant="name" numberOfLines={1}>
+    // A Vietnamese name ends with the part that tells people apart.
+    <AppText variant="name" numberOfLines={2}>
       {customer.name}
     </AppText>
   );

@@ -1,13 +1,15 @@
 import { itemLine, totalOf } from '../../../../rules/orders.js';
 
 const STYLE = `
+  @page { margin: 6mm; }
   body { margin: 0; font: 12pt/1.4 sans-serif; }
   article { margin-bottom: 6mm; padding: 5mm; border: 1px dashed; break-inside: avoid; }
   h1, p { margin: 0 0 2mm; white-space: pre-line; overflow-wrap: anywhere; }
   h1 { display: flex; justify-content: space-between; font-size: 14pt; }
   table { width: 100%; margin-bottom: 2mm; border-top: 1px solid; }
   td + td { text-align: right; white-space: nowrap; }
-  tfoot { font-weight: bold; }`;
+  /* As a footer, the total would be printed again on each page of a long slip. */
+  tfoot { display: table-row-group; font-weight: bold; }`;
 
 const escaped = (text) =>
   String(text ?? '').replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);

@@ -43,8 +43,9 @@ export async function history(client, { cursor: [type, cursor] = ['STRANGER', 0]
   });
 
   const chats = [];
-  for (const { conversation_id: conversationId, update_time: at } of listOf(page.conversations)) {
-    if (at < since) continue;
+  for (const { conversation_id: conversationId, ...chat } of listOf(page.conversations)) {
+    // Copies of TikTok's reference differ on this name.
+    if ((chat.update_time ?? chat.up_time) < since) continue;
     await sleep(BETWEEN_CALLS_MS, undefined, { signal: client.signal });
     const listed = await listMessages(client, conversationId).catch(skipIfRefused);
     chats.push(readChat({ listed, conversationId }));

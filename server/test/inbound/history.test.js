@@ -1,8 +1,9 @@
 import { expect, test } from 'vitest';
 import { picture } from '../../../simulator/samples.js';
+import { channels } from '../../channels/index.js';
 import { checkAccounts } from '../../services/channelAccounts/healthChecks.js';
 import { eraseCustomer } from '../../services/erasure/eraseCustomer.js';
-import { openPublicShop } from '../support/accounts.js';
+import { openPublicShop, openRecorder } from '../support/accounts.js';
 import { connectedIds } from '../support/teamwork.js';
 import { until } from '../support/index.js';
 import { answered, copiedFile, gate, HOUR, hurrying, LASTING, said } from '../support/messages.js';
@@ -215,4 +216,14 @@ test("an erased customer's messages do not come back from the list", async () =>
 
   const texts = await Promise.all((await mai.inbox()).map((row) => said(mai, row)));
   expect(texts.flat().map(({ text }) => text)).toEqual(['Hello again']);
+});
+
+test.each(['update_time', 'up_time'])('a TikTok chat with an old %s is not read', async (field) => {
+  const data = { conversations: [{ conversation_id: 'c', [field]: 1000 }] };
+  const { url, requests } = await openRecorder(() => ({ code: 0, data }));
+  const settings = { apiBase: url, businessId: 'b', accessToken: 't' };
+
+  await channels.tiktok.history({ settings, timeoutMs: 20_000, ruleOut() {} }, { since: 2000 });
+
+  expect(requests).toHaveLength(1);
 });

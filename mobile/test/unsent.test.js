@@ -117,3 +117,26 @@ test('a recent chat is fetched ahead without being opened, and stays unread', as
   await eventually(() => expect(phone.texts(lina)).toEqual(['Hello', 'Any oolong?']));
   expect(await shop.run((s) => s.mai.inbox())).toMatchObject([{ unreadCount: 2 }]);
 });
+
+test('a queued reply and a draft note follow their chat when it is joined onto another', async () => {
+  const shop = await openRemoteShop();
+  const phone = await openHeadlessAppBehindNetwork(shop, 'mai');
+  const lina = await shop.chat('whatsapp', { name: 'Lina', phone: '+84901234567' });
+  await shop.run((real, id) => {
+    real.notice = real.chats[id].eventOf('changeNumber', '+84907654321', real.now());
+  }, lina.id);
+  await lina.write('Kettle please');
+  const [stray] = await shop.run((real) => real.mai.inbox());
+  await eventually(() => expect(phone.texts(stray)).toEqual(['Kettle please']));
+  phone.network.set('down');
+  await phone.until(selectIsOffline);
+  await phone.dispatch(sendMessage(stray.id, { text: 'Which one?', seenSeq: stray.lastSeq }));
+  phone.dispatch(draftChanged({ conversationId: `${stray.id}.note`, text: 'Wholesale' }));
+
+  await shop.run((real, id) => real.chats[id].post(real.notice), lina.id);
+  phone.network.set('good');
+
+  await eventually(async () => expect(await lina.replies()).toEqual(['Which one?']));
+  expect(phone.select(selectDraft, `${lina.id}.note`)).toBe('Wholesale');
+  expect(await shop.run((real) => real.mai.inbox())).toMatchObject([{ waitingSince: null }]);
+});

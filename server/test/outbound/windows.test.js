@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { usualTemplates } from '../../../simulator/platforms/whatsappTemplates.js';
+import { enableHumanAgent } from '../support/accounts.js';
 import { openShop, until } from '../support/index.js';
 import { answered, HOUR, LASTING, reloaded, said } from '../support/messages.js';
 
@@ -12,12 +13,6 @@ const hoursLeft = async ({ mai, now }, chat) =>
 
 const failureOf = (agent, message) =>
   until(async () => (await reloaded(agent, message)).failureReason);
-
-async function enableHumanAgent({ server, accounts: { messenger } }) {
-  await server.context.store.transaction(messenger.orgId, ({ channelAccounts }) =>
-    channelAccounts.update(messenger.id, { settings: { ...messenger.settings, humanAgent: true } }),
-  );
-}
 
 test("WhatsApp's window closes a day after the customer's last message, and then only a template goes", async () => {
   const shop = await openShop(LASTING);

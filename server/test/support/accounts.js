@@ -56,3 +56,9 @@ export const secretsOf = (settings) =>
   Object.entries(settings)
     .filter(([name]) => /token|secret/i.test(name))
     .map(([, value]) => value);
+
+export async function enableHumanAgent({ server, accounts: { messenger } }) {
+  await server.context.store.transaction(messenger.orgId, ({ channelAccounts }) =>
+    channelAccounts.update(messenger.id, { settings: { ...messenger.settings, humanAgent: true } }),
+  );
+}

@@ -51,6 +51,38 @@ test('on a phone the order form leaves the chat readable', async ({ shop, phoneO
   await expect(note).toHaveValue('Leave at gate');
 });
 
+test("on a phone the browser's Back steps out of the sheet before the chat", async ({
+  shop,
+  phoneOf,
+}) => {
+  await shop.chat('telegram', { name: 'Lina' });
+  const page = await phoneOf('mai');
+  await openChat(page, 'Lina');
+  const address = page.url();
+  async function goBackInChat() {
+    await page.goBack();
+    await expect(page).toHaveURL(address);
+  }
+  await chatWith(page, 'Lina').click();
+  await button(page, 'Edit customer').click();
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Lina T');
+
+  await goBackInChat();
+  await button(page, 'Discard').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(button(page, 'Edit customer')).toBeVisible();
+  await goBackInChat();
+  await expect(replyBox(page)).toBeVisible();
+  await page.goBack();
+  await expect(chatWith(page, 'Lina')).toBeHidden();
+
+  await openChat(page, 'Lina');
+  await button(page, 'New order').click();
+  await expect(details(page)).toBeVisible();
+  await button(page, 'Back').first().click();
+  await expect(chatWith(page, 'Lina')).toBeHidden();
+});
+
 test('the keyboard works the Inbox', async ({ shop, phoneOf }) => {
   const niran = await shop.chat('telegram', { name: 'Niran' });
   const lina = await shop.chat('telegram', { name: 'Lina' });
@@ -89,6 +121,30 @@ test('the keyboard works the Inbox', async ({ shop, phoneOf }) => {
   await expect.poll(lina.replies).toEqual(['take a jar']);
   await keyboard.press('e');
   await expect.poll(async () => (await shop.mai.conversation(niran.id)).status).toBe('closed');
+});
+
+test('Alt and an arrow work while typing, and with one-key shortcuts off', async ({
+  shop,
+  phoneOf,
+}) => {
+  const niran = await shop.chat('telegram', { name: 'Niran' });
+  await shop.chat('telegram', { name: 'Lina' });
+  const page = await phoneOf('mai', LAPTOP);
+  const { keyboard } = page;
+  await openChat(page, 'Lina');
+  await replyBox(page).fill('One moment');
+  await keyboard.press('Alt+ArrowDown');
+  await expect(chatWith(page, 'Niran')).toBeVisible();
+
+  await keyboard.press('Escape');
+  await keyboard.press('Shift+?');
+  await page.getByRole('dialog').getByRole('switch').click();
+  await keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await keyboard.press('e');
+  await keyboard.press('Alt+ArrowUp');
+  await expect(replyBox(page)).toHaveValue('One moment');
+  expect((await shop.mai.conversation(niran.id)).status).toBe('open');
 });
 
 test('Contacts and Orders are tables with the detail beside them', async ({ shop, phoneOf }) => {

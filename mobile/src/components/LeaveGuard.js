@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useUnloadQuestion } from '../hooks/useUnloadQuestion';
 import ConfirmDialog from './ConfirmDialog';
 
-/** Asks before the screen is left, `when` it holds something typed. `wording` replaces `Question`'s. */
-export default function LeaveGuard({ when, ...wording }) {
+/**
+ * Asks before the screen is left, `when` it holds something typed, but not about an action that
+ * `isHandled` elsewhere. `wording` replaces `Question`'s.
+ */
+export default function LeaveGuard({ when, isHandled, ...wording }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
-  usePreventRemove(when, ({ data }) => setHeldAction(data.action));
+  usePreventRemove(when, ({ data }) => isHandled?.(data.action) || setHeldAction(data.action));
   useUnloadQuestion(when);
 
   return heldAction ? (

@@ -38,6 +38,23 @@ function useAndroidBack(stack) {
   );
 }
 
+/** The app's own buttons name the screen that they leave, and the browser's Back does not. */
+const isBackWithin = (stack, { type, source }) =>
+  type === 'GO_BACK' && !source && stack.canGoBack();
+
+function useBrowserBack(stack, host) {
+  useEffect(
+    () =>
+      host.addListener('beforeRemove', (event) => {
+        if (!isBackWithin(stack, event.data.action)) return;
+        event.preventDefault();
+        // After every other listener has seen the pane as it was.
+        queueMicrotask(() => stack.goBack());
+      }),
+    [stack, host],
+  );
+}
+
 /**
  * The app's own screens in a part of the page, with a history of their own and no address. It shows
  * what `pane` has opened, over the screen `root` or else over `empty`. A form that holds something
@@ -48,6 +65,7 @@ export default function PaneStack({ pane, root = EMPTY, empty = null }) {
   const [initialState] = useState(() => ({ routes: routesFor(root, pane.opened) }));
   const [hasUnsaved, setHasUnsaved] = useState(false);
   useAndroidBack(stack);
+  useBrowserBack(stack, pane.outer);
 
   function show(opened) {
     if (!stack.isReady()) return;
@@ -78,7 +96,7 @@ export default function PaneStack({ pane, root = EMPTY, empty = null }) {
 
   return (
     <SafeAreaInsetsContext value={NO_INSETS}>
-      <LeaveGuard when={hasUnsaved} />
+      <LeaveGuard when={hasUnsaved} isHandled={(action) => isBackWithin(stack, action)} />
       <PaneHostContext value={pane.outer}>
         <NavigationIndependentTree>
           <BaseNavigationContainer

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { nameIn, tour } from './tour.js';
+import { nameIn } from './tour.js';
 import { expect } from './support.js';
 
 // Playwright compiles the app's files to CommonJS.
@@ -20,7 +20,7 @@ export const paths = Object.fromEntries(
     .map(([, name, path]) => [name, path]),
 );
 
-export const addressOf = (shop, ids, screen) =>
+const addressOf = (shop, ids, screen) =>
   `${shop.url}/app/${paths[screen].replace(/:(\w+)/g, (_, id) => ids[id])}`;
 
 /** Waits until nothing is loading or fading in. */
@@ -38,17 +38,20 @@ async function take(page, texts, step) {
   await settle(page);
 }
 
-/** Calls `look(name)` on a screen and at each of its stops. */
-export async function visit(page, { address, screen, texts }, look) {
-  await page.goto(address);
-  for (const [stop, steps] of [['screen', []], ...Object.entries(tour[screen])]) {
-    // What opens in a pane has no address of its own.
-    const paneBack = page.getByRole('complementary').getByLabel(texts.common.back, { exact: true });
-    if (page.url() !== address || (await paneBack.count()) > 0) await page.goto(address);
-    else await page.keyboard.press('Escape');
+/** Calls `look(place)` at each of the `stops`. */
+export async function visit(page, { shop, ids, stops, texts }, look) {
+  // What opens in a pane has no address of its own.
+  const paneBack = page.getByRole('complementary').getByLabel(texts.common.back, { exact: true });
+  let opened = null;
+  for (const { screen, steps, place } of stops) {
+    const isThere = opened?.screen === screen && opened.url === page.url();
+    if (isThere && (await paneBack.count()) === 0) await page.keyboard.press('Escape');
+    else await page.goto(addressOf(shop, ids, screen));
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await settle(page);
+    // A wide screen shows a chat under another address than the one asked for.
+    opened = { screen, url: page.url() };
     for (const step of steps) await take(page, texts, step);
-    await look(`${screen}, ${stop}`);
+    await look(place);
   }
 }

@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { nameIn, tour } from '../../../e2e/tour.js';
+import { legs } from '../../../e2e/tourLegs.js';
 import { languages } from '../../src/i18n';
 import { initialsOf } from '../../src/i18n/initials';
 import { pushedScreens, tabScreens } from '../../src/navigation/screens';
@@ -28,29 +29,31 @@ async function show({ name, path }, ids) {
   await screen.findAllByRole('heading');
 }
 
-async function walkThrough(route) {
+async function walkThrough(stops) {
   const shop = await openRemoteShop();
   const ids = await shop.run((remote) => remote.seedShop());
   await openApp(shop, 'somchai');
   await screen.findByRole('tab', { name: 'Inbox' });
 
-  const stops = Object.values(tour[route.name]);
-  for (const steps of stops.length > 0 ? stops : [[]]) {
-    await show(route, ids);
+  for (const { screen: name, steps } of stops) {
+    await show(
+      [...tabScreens, ...pushedScreens].find((route) => route.name === name),
+      ids,
+    );
     for (const step of steps) await take(step);
   }
 }
 
-test.each([...tabScreens, ...pushedScreens])(
-  '$name renders on a phone, with its sheets and dialogs',
-  async (route) => {
-    await walkThrough(route);
+test.each(legs.map(({ title, stops }) => [title, stops]))(
+  'the tour %s renders on a phone',
+  async (_title, stops) => {
+    await walkThrough(stops);
     expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
   },
 );
 
 test("a form's errors are spoken", async () => {
-  await walkThrough(pushedScreens.find(({ name }) => name === 'OrderEditor'));
+  await walkThrough([{ screen: 'OrderEditor', steps: tour.OrderEditor.errors }]);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     expect.stringMatching(/^Item name: \w/),
   );

@@ -1,4 +1,5 @@
 import { patchChat, put } from '../server/test/support/teamwork.js';
+import { ALLOWED, notificationsOf, tapNotification } from './notifications.js';
 import { expect, inboxRow, openTab, shown, test } from './support.js';
 import { button, openChat } from './teamwork.js';
 
@@ -79,6 +80,58 @@ test('several chats close at once but for a refused one, and a row swipes', asyn
   await swipe(page, inboxRow(page, 'Sokha'), 160);
   await page.getByRole('button', { name: /^For an hour/ }).click();
   await expect.poll(statusOf(shop.mai, sokha)).toBe('pending');
+});
+
+test("several chats are labelled, assigned and snoozed, but a colleague's is not taken", async ({
+  shop,
+  phoneOf,
+}) => {
+  const chats = await chatsOf(shop, 'Lina', 'Niran', 'Sokha');
+  await patchChat(shop.dara, chats[2], { assigneeId: shop.dara.id });
+  const { body: label } = await shop.somchai.post('/labels', { name: 'VIP', tone: 'green' });
+  const page = await phoneOf('mai');
+  const each = (field) => () =>
+    Promise.all(chats.map(async ({ id }) => (await shop.mai.conversation(id))[field]));
+  async function withAll(action, role, name) {
+    await button(page, 'Select conversations').click();
+    await button(page, 'Select all shown').click();
+    await button(page, action).click();
+    await page.getByRole('dialog').getByRole(role, { name }).click();
+  }
+  await expect(inboxRow(page, 'Lina')).toBeVisible();
+
+  await withAll('Label', 'checkbox', 'VIP');
+  await expect.poll(each('labelIds')).toEqual(chats.map(() => [label.id]));
+  await withAll('Assign', 'radio', /^Mai/);
+  await expect(page.getByRole('dialog', { name: '2 assigned, 1 left unchanged' })).toContainText(
+    'Sokha',
+  );
+  await page.screenshot({ path: '/tmp/t18-refused.png' });
+  await button(page, 'Done').click();
+  expect(await each('assigneeId')()).toEqual([shop.mai.id, shop.mai.id, shop.dara.id]);
+
+  await withAll('Snooze', 'button', /^For an hour/);
+  await expect.poll(each('status')).toEqual(['pending', 'pending', 'pending']);
+  await button(page, 'Undo').click();
+  await expect.poll(each('status')).toEqual(['open', 'open', 'open']);
+});
+
+test('a lead is notified once of late chats, and a tap opens the longest wait', async ({
+  shop,
+  phoneOf,
+}) => {
+  await chatsOf(shop, 'Lina', 'Niran');
+  await put(shop.somchai, '/inbox-settings', { answerWithinMinutes: 5 });
+  const page = await phoneOf('somchai', ALLOWED);
+  await expect(inboxRow(page, 'Lina')).toBeVisible();
+  shop.passTime(6 * 60_000);
+
+  await expect(filter(page, 'Late 2')).toBeVisible();
+  await expect
+    .poll(notificationsOf(page))
+    .toEqual([expect.stringMatching(/^Lina.*Waiting longer than the time to answer/)]);
+  await tapNotification(page);
+  await expect(heading(page, 'Lina')).toBeVisible();
 });
 
 test('a mention shows under For you on every device until it is opened', async ({

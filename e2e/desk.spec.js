@@ -36,6 +36,38 @@ test('a laptop edits the customer beside the chat, and asks before dropping what
   await expect(pane.getByRole('heading', { name: 'Niran' })).toBeVisible();
 });
 
+test('a typed form outlasts a resize, and in a sheet asks before another chat opens', async ({
+  shop,
+  phoneOf,
+}) => {
+  await shop.chat('telegram', { name: 'Niran' });
+  await shop.chat('telegram', { name: 'Lina' });
+  const page = await phoneOf('mai', LAPTOP);
+  const name = page.getByRole('textbox', { name: 'Name', exact: true });
+  const niran = page.getByRole('button', { name: /^Niran,/ });
+  async function type(text) {
+    await name.fill(text);
+    await page.evaluate(() => new Promise((drawn) => globalThis.requestIdleCallback(drawn)));
+  }
+  await openChat(page, 'Lina');
+  await button(page, 'Edit customer').click();
+  await type('Lina T');
+  await page.setViewportSize({ width: 1000, height: 800 });
+  await button(page, 'Save').click();
+  await expect(chatWith(page, 'Lina T')).toBeVisible();
+  await expect(details(page)).toBeHidden();
+
+  await chatWith(page, 'Lina T').click();
+  await button(page, 'Edit customer').click();
+  await type('Lina Tran');
+  await niran.click();
+  await button(page, 'Keep editing').click();
+  await expect(name).toHaveValue('Lina Tran');
+  await niran.click();
+  await button(page, 'Discard').click();
+  await expect(chatWith(page, 'Niran')).toBeVisible();
+});
+
 test('on a phone the order form leaves the chat readable', async ({ shop, phoneOf }) => {
   await shop.chat('telegram', { name: 'Lina' }, '12 Hang Bac, Hanoi');
   const page = await phoneOf('mai');

@@ -106,7 +106,6 @@ test("several chats are labelled, assigned and snoozed, but a colleague's is not
   await expect(page.getByRole('dialog', { name: '2 assigned, 1 left unchanged' })).toContainText(
     'Sokha',
   );
-  await page.screenshot({ path: '/tmp/t18-refused.png' });
   await button(page, 'Done').click();
   expect(await each('assigneeId')()).toEqual([shop.mai.id, shop.mai.id, shop.dara.id]);
 

@@ -4,24 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { useUnloadQuestion } from '../hooks/useUnloadQuestion';
 import ConfirmDialog from './ConfirmDialog';
 
-/**
- * Asks before the screen is left, `when` it holds something typed, but not about an action that
- * `isHandled` elsewhere. `wording` replaces `Question`'s.
- */
-export default function LeaveGuard({ when, isHandled, ...wording }) {
+export function DiscardQuestion(props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState(null);
-  usePreventRemove(when, ({ data }) => isHandled?.(data.action) || setHeldAction(data.action));
-  useUnloadQuestion(when);
-
-  return heldAction ? (
+  return (
     <ConfirmDialog
       danger
       title={t('editor.discardTitle')}
       text={t('editor.discardText')}
       confirmLabel={t('editor.discard')}
       cancelLabel={t('editor.keepEditing')}
+      {...props}
+    />
+  );
+}
+
+/**
+ * Asks before the screen is left, `when` it holds something typed, but not about an action that
+ * `isHandled` elsewhere. `wording` replaces `Question`'s.
+ */
+export default function LeaveGuard({ when, isHandled, ...wording }) {
+  const navigation = useNavigation();
+  const [heldAction, setHeldAction] = useState(null);
+  usePreventRemove(when, ({ data }) => isHandled?.(data.action) || setHeldAction(data.action));
+  useUnloadQuestion(when);
+
+  return heldAction ? (
+    <DiscardQuestion
       {...wording}
       onConfirm={() => {
         setHeldAction(null);

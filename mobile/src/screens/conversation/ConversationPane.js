@@ -27,7 +27,14 @@ const ERASED = { code: 'customer_erased' };
  * A whole chat, as a screen with `back` or beside the Inbox. Key it by its conversation. The customer
  * and their forms open in `sidePane`, or without one in a sheet under the messages.
  */
-export default function ConversationPane({ conversationId, back, sidePane, onLeave, onMoveOn }) {
+export default function ConversationPane({
+  conversationId,
+  back,
+  sidePane,
+  onLeave,
+  onMoveOn,
+  onUnsaved,
+}) {
   const conversation = useSelector((state) => selectConversation(state, conversationId));
   const skip = !useHasPainted() && Boolean(conversation);
   const { error, refetch } = useConversationQuery(conversationId, { skip });
@@ -77,6 +84,7 @@ export default function ConversationPane({ conversationId, back, sidePane, onLea
           {sheet.opened ? (
             <PaneSheet
               pane={sheet}
+              onUnsaved={onUnsaved}
               isLowered={!isSheetUp}
               onLower={(isDown) => setLowered(isDown ? sheet.opened : null)}
             />

@@ -1,11 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
+import { DiscardQuestion } from '../../components/LeaveGuard';
 import Screen from '../../components/Screen';
+import { useHeld } from '../../hooks/useHeld';
 import { useIsDesk, useIsWide } from '../../hooks/useIsWide';
 import { selectConversation } from '../../redux/conversations';
 import { colors } from '../../theme/tokens';
@@ -21,7 +23,10 @@ export default function InboxScreen({ route, navigation }) {
   const isFocused = useIsFocused();
   const chosenId = route.params?.conversationId;
   const customerId = useSelector((state) => selectConversation(state, chosenId)?.customerId);
-  const isDesk = useIsDesk();
+  // A typed form would go with its pane when the window is resized, and in a sheet with its chat.
+  const [hasUnsaved, setHasUnsaved] = useState(false);
+  const isDesk = useHeld(useIsDesk(), hasUnsaved);
+  const shownId = useHeld(chosenId, hasUnsaved && !isDesk);
   const pane = usePane(chosenId);
   const choose = useCallback(
     (conversationId) => navigation.navigate(isWide ? 'Inbox' : 'Conversation', { conversationId }),
@@ -42,14 +47,15 @@ export default function InboxScreen({ route, navigation }) {
           <InboxPane chosenId={chosenId} onOpen={choose} />
         </View>
         {isWide ? (
-          <View style={[styles.fill, !chosenId && styles.prompt]}>
-            {chosenId ? (
+          <View style={[styles.fill, !shownId && styles.prompt]}>
+            {shownId ? (
               <ConversationPane
-                key={chosenId}
-                conversationId={chosenId}
+                key={shownId}
+                conversationId={shownId}
                 sidePane={isDesk ? pane : null}
                 onLeave={() => choose()}
                 onMoveOn={choose}
+                onUnsaved={setHasUnsaved}
               />
             ) : (
               <EmptyState icon={MessagesSquare} title={t('inbox.choose')} />
@@ -61,9 +67,13 @@ export default function InboxScreen({ route, navigation }) {
             pane={pane}
             root={customerId && { name: 'Customer', params: { customerId } }}
             isHidden={!customerId}
+            onUnsaved={setHasUnsaved}
           />
         ) : null}
       </View>
+      {shownId === chosenId ? null : (
+        <DiscardQuestion onConfirm={() => setHasUnsaved(false)} onCancel={() => choose(shownId)} />
+      )}
     </Screen>
   );
 }

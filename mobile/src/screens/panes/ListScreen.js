@@ -1,7 +1,8 @@
-import { createContext, use } from 'react';
+import { createContext, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
+import { useHeld } from '../../hooks/useHeld';
 import { useIsDesk } from '../../hooks/useIsWide';
 import SidePane from './SidePane';
 import { OpensIn, usePane } from './usePane';
@@ -13,7 +14,8 @@ export const useOpenedParams = () => use(OpenedContext)?.params ?? {};
 
 /** A tab with a list. On a desk it takes the whole width, and its rows open beside it. */
 export default function ListScreen({ icon, prompt, children }) {
-  const isDesk = useIsDesk();
+  const [hasUnsaved, setHasUnsaved] = useState(false);
+  const isDesk = useHeld(useIsDesk(), hasUnsaved);
   const pane = usePane(isDesk);
   const empty = (
     <View style={styles.prompt}>
@@ -29,7 +31,7 @@ export default function ListScreen({ icon, prompt, children }) {
             <OpenedContext value={pane.opened}>{children}</OpenedContext>
           </OpensIn>
         </View>
-        {isDesk ? <SidePane pane={pane} empty={empty} /> : null}
+        {isDesk ? <SidePane pane={pane} empty={empty} onUnsaved={setHasUnsaved} /> : null}
       </View>
     </Screen>
   );

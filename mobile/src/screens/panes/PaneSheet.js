@@ -9,7 +9,7 @@ import { colors, radius, space } from '../../theme/tokens';
 import PaneStack from './PaneStack';
 
 /** A pane under the chat, which stays readable above it. Lowered, it keeps what was typed. */
-export default function PaneSheet({ pane, isLowered, onLower }) {
+export default function PaneSheet({ isLowered, onLower, ...stack }) {
   const { t } = useTranslation();
   return (
     <View
@@ -24,7 +24,7 @@ export default function PaneSheet({ pane, isLowered, onLower }) {
         </AppText>
       </Tappable>
       <View style={isLowered ? styles.hidden : styles.content}>
-        <PaneStack pane={pane} />
+        <PaneStack {...stack} />
       </View>
     </View>
   );

@@ -58,12 +58,16 @@ function useBrowserBack(stack, host) {
 /**
  * The app's own screens in a part of the page, with a history of their own and no address. It shows
  * what `pane` has opened, over the screen `root` or else over `empty`. A form that holds something
- * typed asks before either replaces it.
+ * typed asks before either replaces it, and `onUnsaved` hears whether there is one.
  */
-export default function PaneStack({ pane, root = EMPTY, empty = null }) {
+export default function PaneStack({ pane, root = EMPTY, empty = null, onUnsaved }) {
   const stack = useNavigationContainerRef();
   const [initialState] = useState(() => ({ routes: routesFor(root, pane.opened) }));
   const [hasUnsaved, setHasUnsaved] = useState(false);
+  useEffect(() => {
+    onUnsaved?.(hasUnsaved);
+    return () => onUnsaved?.(false);
+  }, [hasUnsaved, onUnsaved]);
   useAndroidBack(stack);
   useBrowserBack(stack, pane.outer);
 

@@ -72,15 +72,13 @@ test("an app's one address serves all its accounts, also once its own is removed
   second.settings.appSecret = first.settings.appSecret;
   const { id } = await shop.add('whatsapp', second.settings);
   const sokha = shop.simulator.customer(second.id, { name: 'Sokha' });
+  // The second stays subscribed, and its app calls the first one's address.
+  const app = { ...second, webhook: first.webhook };
 
-  await post(shop.simulator.world, first, sokha.compose('One'));
+  await post(shop.simulator.world, app, sokha.compose('One'));
   await removeAccount(shop.server.context, shop.accounts.whatsapp, { check: true });
-  await post(shop.simulator.world, first, sokha.compose('Two'));
-  await post(
-    shop.simulator.world,
-    first,
-    shop.customer('whatsapp').compose('To the removed number'),
-  );
+  await post(shop.simulator.world, app, sokha.compose('Two'));
+  await post(shop.simulator.world, app, shop.customer('whatsapp').compose('To the removed number'));
 
   expect(await shop.mai.inbox()).toMatchObject([{ accountId: id, unreadCount: 2 }]);
 });

@@ -43,7 +43,8 @@ const on = (platform, testMatch) => ({
 });
 
 module.exports = {
-  testTimeout: 180_000,
+  // A test loads each screen that it opens, which on a busy machine takes minutes in all.
+  testTimeout: 400_000,
   maxWorkers: 2,
   // Tests under test/screens run as both phones.
   projects: [

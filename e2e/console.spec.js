@@ -154,3 +154,20 @@ test("a lead without the right is turned away, and the agents' app holds none of
   expect(scripts).not.toEqual([]);
   for (const url of scripts) expect(await (await fetch(url)).text()).not.toContain('/admin/');
 });
+
+test("WhatsApp's alert template and its daily cap are chosen", async ({ page, shop }) => {
+  await openConsole(page, shop, await addAdministrator(shop));
+  await openTab(page, 'Channels');
+  await press(page, 'Alert template');
+  const template = page.getByRole('radio', { name: /^follow_up/ });
+  const cap = page.getByLabel('At most this many a day');
+  await template.click();
+  await cap.fill('1.000');
+  await press(page, 'Save');
+  await expect(cap).toHaveCount(0);
+
+  await page.reload();
+  await press(page, 'Alert template');
+  await expect(template).toBeChecked();
+  await expect(cap).toHaveValue('1000');
+});

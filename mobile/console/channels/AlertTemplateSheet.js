@@ -16,7 +16,12 @@ import { useAdminCall } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
 import Loaded from '../parts/Loaded';
 
-const typedCap = z.string().trim().min(1, 'alert_cap_invalid').transform(Number);
+// In Vietnamese a thousand is "1.000".
+const typedCap = z
+  .string()
+  .trim()
+  .regex(/^\d+([., ]\d{3})?$/, 'alert_cap_invalid')
+  .transform((typed) => Number(typed.replace(/\D/, '')));
 const schema = alertTemplateChoice.extend({
   dailyCap: typedCap.pipe(alertTemplateChoice.shape.dailyCap),
 });

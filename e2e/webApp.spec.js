@@ -17,17 +17,37 @@ test.use({ serviceWorkers: 'allow' });
 const box = (page) => page.getByRole('textbox', { name: 'Message' });
 const releaseOf = (page) => page.locator('meta[name="release"]');
 const keptReleases = (page) => () => page.evaluate(() => caches.keys());
+// Installing copies the whole app.
+const INSTALLING = { timeout: 120_000 };
 const untilKept = (page) =>
   expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state), INSTALLING)
     .toBe('activated');
 
-/** Waits without asking the old worker for anything, since the new one waits for it to be idle. */
+/**
+ * A new worker waits until the old one is idle. Any request restarts that wait, and a worker with a
+ * debugger on it may never idle, so the old one is stopped here as the browser would in time.
+ */
 async function upgrade(server, page) {
+  const browser = await page.context().newCDPSession(page);
+  const old = new Promise((resolve) =>
+    browser.on('ServiceWorker.workerVersionUpdated', ({ versions }) => {
+      const active = versions.find(({ status }) => status === 'activated');
+      if (active) resolve({ versionId: active.versionId });
+    }),
+  );
+  await browser.send('ServiceWorker.enable');
+  await old;
   const before = await page.evaluateHandle(() => navigator.serviceWorker.controller);
   server.upgrade();
-  const isReplaced = (worker) => navigator.serviceWorker.controller !== worker;
-  await page.waitForFunction(isReplaced, before, { polling: 100, timeout: 90_000 });
+
+  async function isReplaced() {
+    if (await page.evaluate(async () => !!(await navigator.serviceWorker.ready).waiting))
+      await browser.send('ServiceWorker.stopWorker', await old);
+    return page.evaluate((worker) => navigator.serviceWorker.controller !== worker, before);
+  }
+  await expect.poll(isReplaced, INSTALLING).toBe(true);
+  await browser.detach();
   await untilKept(page);
 }
 
@@ -92,6 +112,7 @@ test('an open page outlives two releases with its own files, and updates with no
   shop,
   page,
 }) => {
+  test.slow();
   const lina = await shop.chat('telegram', { name: 'Lina' });
   const server = await withReleases(shop);
   try {
@@ -128,12 +149,13 @@ test('an open page outlives two releases with its own files, and updates with no
   }
 });
 
-test('a tab chimes until that is turned off, and counts unread chats in its title', async ({
+test('a tab chimes until that is turned off, and counts unread chats in its title and icon', async ({
   shop,
   phoneOf,
 }) => {
   const mai = await phoneOf('mai');
   await mai.evaluate(() => {
+    navigator.setAppBadge = async (count) => (window.badge = count);
     window.notes = 0;
     const { start } = OscillatorNode.prototype;
     OscillatorNode.prototype.start = function (at) {
@@ -151,6 +173,7 @@ test('a tab chimes until that is turned off, and counts unread chats in its titl
   await shop.chat('whatsapp', { name: 'Niran' });
   await expect(mai).toHaveTitle('(2) Team Inbox');
   expect(await notes()).toBe(2);
+  expect(await mai.evaluate(() => window.badge)).toBe(2);
   await openTab(mai, 'Inbox');
   await inboxRow(mai, 'Lina').click();
   await expect(mai).toHaveTitle('(1) Team Inbox');
@@ -187,4 +210,41 @@ test("the composer and sheets stay above a keyboard that covers the page, as Saf
 
   await leaveVisible(844, 0);
   await expect.poll(bottomOf(choice)).toBeGreaterThan(560);
+});
+
+test('controls clear the notch and the home bar, once', async ({ shop, phoneOf }) => {
+  await shop.chat('telegram', { name: 'Lina' });
+  const page = await phoneOf('somchai');
+  const browser = await page.context().newCDPSession(page);
+  const setInsets = (insets) => browser.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  const edgeOf = (control, edge) => () =>
+    control.evaluate((element, name) => element.getBoundingClientRect()[name], edge);
+  const expectAboveHomeBar = (control) =>
+    expect.poll(edgeOf(control, 'bottom')).toBeLessThanOrEqual(844 - 34);
+  const button = (name) => page.getByRole('button', { name });
+
+  await setInsets({ top: 59, bottom: 34 });
+  await expectAboveHomeBar(page.getByRole('tab', { name: 'Inbox' }));
+  await openChat(page, 'Lina');
+  await expect.poll(edgeOf(button('Back'), 'top')).toBeGreaterThanOrEqual(59);
+  await expectAboveHomeBar(box(page));
+  await page.getByRole('link', { name: /^Customer page/ }).click();
+  await button('Add task').click();
+  await button(/^Assignee/).click();
+  await expectAboveHomeBar(page.getByRole('dialog').getByRole('radio').last());
+
+  await page.goto(`${shop.url}/app/reports`);
+  await expect(button(/^Telegram/).last()).toBeAttached();
+  const lastRow = page.getByRole('button').last();
+  await expect(async () => {
+    await lastRow.evaluate((row) => row.scrollIntoView());
+    expect(await edgeOf(lastRow, 'bottom')()).toBeLessThanOrEqual(844 - 34);
+  }).toPass({ timeout: 20_000 });
+
+  await page.goto(shop.url);
+  await page.setViewportSize({ width: 932, height: 430 });
+  await setInsets({ left: 59, right: 59, bottom: 21 });
+  await expect.poll(edgeOf(page.getByRole('tab', { name: 'Inbox' }), 'left')).toBe(59);
+  const railEnd = await edgeOf(page.getByRole('tablist'), 'right')();
+  await expect.poll(edgeOf(inboxRow(page, 'Lina'), 'left')).toBe(railEnd);
 });

@@ -6,6 +6,7 @@ import AboveKeyboard from './AboveKeyboard';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import Overlay from './Overlay';
+import { WindowInsets } from './WindowInsets';
 
 /** A bottom sheet, shown for as long as it is rendered. Back, Escape and the scrim close it too. */
 export default function Sheet({ title, onClose, footer, children }) {
@@ -13,30 +14,37 @@ export default function Sheet({ title, onClose, footer, children }) {
   return (
     <Overlay transparent aria-label={title} onRequestClose={onClose}>
       <View style={styles.scrim}>
-        <AboveKeyboard>
-          {/* The sheet comes first, so that focus starts in it and not on the scrim. */}
-          <View style={styles.fromBottom}>
-            <View style={styles.sheet}>
-              <View style={styles.underHomeBar} />
-              <View style={styles.handle} />
-              <View style={styles.head}>
-                <AppText role="heading" variant="heading" style={styles.title}>
-                  {title}
-                </AppText>
-                <IconButton
-                  icon={X}
-                  size={20}
-                  color="muted"
-                  label={t('common.close')}
-                  onPress={onClose}
-                />
+        <WindowInsets>
+          <AboveKeyboard>
+            {/* The sheet comes first, so that focus starts in it and not on the scrim. */}
+            <View style={styles.fromBottom}>
+              <View style={styles.sheet}>
+                <View style={styles.underHomeBar} />
+                <View style={styles.handle} />
+                <View style={styles.head}>
+                  <AppText role="heading" variant="heading" style={styles.title}>
+                    {title}
+                  </AppText>
+                  <IconButton
+                    icon={X}
+                    size={20}
+                    color="muted"
+                    label={t('common.close')}
+                    onPress={onClose}
+                  />
+                </View>
+                <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
+                {footer ? <View style={styles.footer}>{footer}</View> : null}
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
+              <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={onClose}
+                style={styles.outside}
+              />
             </View>
-            <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.outside} />
-          </View>
-        </AboveKeyboard>
+          </AboveKeyboard>
+        </WindowInsets>
       </View>
     </Overlay>
   );

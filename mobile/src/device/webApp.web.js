@@ -1,3 +1,4 @@
+import { oneAtATime } from '../push/oneAtATime';
 import { selectIsLive } from '../redux/connection';
 import { selectMe } from '../redux/session';
 import { watched } from './watched';
@@ -35,7 +36,7 @@ export function startWebApp(app) {
     if (next) update.set(next === release ? null : reload);
   }
 
-  async function lookForRelease() {
+  async function askForRelease() {
     await startWorker().catch(() => {});
     const registration = await workers?.getRegistration('/app/');
     await registration?.update();
@@ -45,6 +46,8 @@ export function startWebApp(app) {
 
   // Whatever fails here is tried again at the next connection.
   const quietly = (work) => () => work().catch(() => {});
+  // A browser gives a second question the answer to one still open, which may predate the release.
+  const lookForRelease = oneAtATime(quietly(askForRelease));
   const whenTrue = (select, effect) =>
     app.startListening({
       predicate: (_action, state, before) => select(state) && !select(before),
@@ -59,7 +62,7 @@ export function startWebApp(app) {
     // A server that is upgraded restarts, so each new connection is the moment to look.
     whenTrue(selectIsLive, lookForRelease);
     // Not sooner, so that the first screen has the network to itself.
-    app.ready.then(quietly(lookForRelease));
+    app.ready.then(lookForRelease);
   }
   // Otherwise a browser that is short of space may drop unsent messages.
   whenTrue(selectMe, async () => navigator.storage?.persist?.());

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { KeyboardProvider } from '../components/AboveKeyboard';
 import Toast from '../components/shared/Toast';
+import { WindowInsetsProvider } from '../components/WindowInsets';
 import { paperTheme } from '../theme/libraries';
 import GestureRoot from './GestureRoot';
 import { openScreen } from './wantedScreen';
@@ -19,7 +20,7 @@ export default function Providers({ store, children }) {
           <KeyboardProvider>
             <PaperProvider theme={paperTheme}>
               <StatusBar style="light" />
-              {children}
+              <WindowInsetsProvider>{children}</WindowInsetsProvider>
               <Toast onReturnToChat={openChat} />
             </PaperProvider>
           </KeyboardProvider>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { usualPeriods } from '../../../../rules/reports.js';
+import AboveKeyboard from '../../components/AboveKeyboard';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import InlineError from '../../components/shared/InlineError';
@@ -35,17 +36,19 @@ export default function ReportsScreen() {
       <Header back title={t('reports.title')}>
         <ExportButton wanted={wanted} />
       </Header>
-      <ScrollView contentContainerStyle={styles.content}>
-        <PresentLoad />
-        <PeriodChoice usual={periods} first="week" onChange={setPeriod} />
-        <InlineError isAlone error={error} onRetry={refetch} />
-        {report ? (
-          <View aria-busy={!currentData} style={[styles.report, !currentData && styles.stale]}>
-            <Report report={report} only={only} onNarrow={setOnly} />
-          </View>
-        ) : null}
-        {report || error ? null : <SkeletonRows count={4} />}
-      </ScrollView>
+      <AboveKeyboard>
+        <ScrollView contentContainerStyle={styles.content}>
+          <PresentLoad />
+          <PeriodChoice usual={periods} first="week" onChange={setPeriod} />
+          <InlineError isAlone error={error} onRetry={refetch} />
+          {report ? (
+            <View aria-busy={!currentData} style={[styles.report, !currentData && styles.stale]}>
+              <Report report={report} only={only} onNarrow={setOnly} />
+            </View>
+          ) : null}
+          {report || error ? null : <SkeletonRows count={4} />}
+        </ScrollView>
+      </AboveKeyboard>
     </Screen>
   );
 }

@@ -2,10 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { startPush } from '../../src/push';
 import { openApp } from '../support/phone';
+import { press } from '../support/press';
 import { openRemoteShop } from '../support/remoteShop';
 import { watchTray } from '../support/tray';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('the missing step is Stay connected on Android and a link on an iPhone', async () => {
   const tray = watchTray();

@@ -11,6 +11,7 @@ import { Linking, Platform } from 'react-native';
 import { samples } from '../../../simulator/samples.js';
 import { clearCachedMedia } from '../../src/device/mediaFiles';
 import { openApp } from '../support/phone';
+import { press } from '../support/press';
 import { openRemoteShop } from '../support/remoteShop';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -25,9 +26,6 @@ jest.mock('expo-image-manipulator', () => ({
 
 const ONE_PIXEL =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 async function openChatOn(channel) {
   const shop = await openRemoteShop();

@@ -1,7 +1,7 @@
 import notifee, { AlarmType, AuthorizationStatus } from '@notifee/react-native';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as TaskManager from 'expo-task-manager';
-import { Linking, Platform } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { asQuote } from '../../../rules/messages.js';
 import Providers from '../../src/navigation/Providers';
 import { startPush } from '../../src/push';
@@ -10,6 +10,7 @@ import { quoteChosen, selectQuote } from '../../src/redux/quoting';
 import { signIn, signOut } from '../../src/redux/signIn';
 import FirstSignIn from '../../src/screens/notifications/FirstSignIn';
 import { newDevice, openApp, startApp } from '../support/phone';
+import { press } from '../support/press';
 import { openRemoteShop } from '../support/remoteShop';
 import { setAppState, watchTray } from '../support/tray';
 
@@ -63,6 +64,32 @@ test('10. in the background, a WhatsApp message in my chat is pushed, and a tap 
   await screen.findByText('And in blue?');
   await waitFor(() => expect(tray.badge).toBe(0));
   expect(tray.posted).toHaveLength(1);
+});
+
+test("no sheet outlives its chat when another's notification is tapped", async () => {
+  const { tray, shop, expectTexts } = await shopWithLina();
+  const niran = await shop.chat('telegram', { name: 'Niran' });
+  await withPush(await openApp(shop, 'mai'));
+  const modals = () => screen.UNSAFE_queryAllByType(Modal);
+
+  await press(/^Lina Tran, /);
+  for (const opener of ['Attach', 'Status: Open', 'Conversation options']) {
+    await press(opener);
+    expect(modals()).toHaveLength(1);
+    act(() => setAppState('background'));
+    await niran.write(`After ${opener}`);
+    await waitFor(() => expect(tray.texts()).toEqual([expect.stringContaining(opener)]));
+
+    await act(() => tray.tap(tray.shown()[0]));
+    act(() => setAppState('active'));
+
+    await screen.findByText(`After ${opener}`);
+    expect(modals()).toHaveLength(0);
+    await expectTexts();
+    await press('Back');
+    await screen.findByText('Hello Lina');
+    expect(modals()).toHaveLength(0);
+  }
 });
 
 test('a chat has one notification, cleared when it is answered elsewhere, even after a restart', async () => {

@@ -2,10 +2,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { openApp } from '../support/phone';
+import { press } from '../support/press';
 import { openRemoteShop } from '../support/remoteShop';
-
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 

@@ -4,6 +4,7 @@ import { conversationsReceived, selectConversation } from '../../src/redux/conve
 import { frameAction } from '../../src/redux/serverFrames';
 import { openBadNetwork } from '../support/badNetwork';
 import { newDevice, openApp } from '../support/phone';
+import { press } from '../support/press';
 import { openRemoteShop } from '../support/remoteShop';
 
 // Every piece of text that is drawn, to tell which parts of a screen were drawn again.
@@ -16,8 +17,6 @@ jest.mock('../../src/components/AppText', () => {
   };
 });
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 function drawnBy(action) {

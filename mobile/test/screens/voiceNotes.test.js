@@ -3,9 +3,8 @@ import { requestRecordingPermissionsAsync, useAudioRecorder } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { openApp } from '../support/phone';
+import { press } from '../support/press';
 import { openRemoteShop } from '../support/remoteShop';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function openChat() {
   const shop = await openRemoteShop();

@@ -27,9 +27,9 @@ const view = (order) => ({
 });
 
 /** An order is found by its number, or by the name or phone of its recipient or its customer. */
-function search(db, q) {
+function search(db, q, country) {
   const { number, isOnlyNumber } = orderNumberIn(q);
-  const terms = searchTerms(q);
+  const terms = searchTerms(q, country);
   return (eb) =>
     eb.or([
       ...(number ? [eb('orders.number', '=', number)] : []),
@@ -42,9 +42,9 @@ function search(db, q) {
 export default function orders(scope) {
   const { db, orgId } = scope;
 
-  const narrow = (query, { q, since, before, dispatched, upTo, ...equal }) => [
+  const narrow = (query, { q, country, since, before, dispatched, upTo, ...equal }) => [
     query
-      .$if(Boolean(q?.trim()), (rows) => rows.where(search(db, q)))
+      .$if(Boolean(q?.trim()), (rows) => rows.where(search(db, q, country)))
       .$if(since !== undefined, (rows) => rows.where('orders.createdAt', '>=', since))
       .$if(before !== undefined, (rows) => rows.where('orders.createdAt', '<', before))
       .$if(upTo !== undefined, (rows) => rows.where(sql`orders."number" + 0`, '<=', upTo))
@@ -69,11 +69,11 @@ export default function orders(scope) {
     },
 
     /** The columns that hold a recipient. */
-    recipientColumns: ({ name, phoneE164, address }) => ({
+    recipientColumns: ({ name, phoneE164, address }, country) => ({
       recipientName: name,
       recipientPhone: phoneE164,
       recipientAddress: address,
-      searchText: searchableText({ name, phoneE164 }),
+      searchText: searchableText({ name, phoneE164 }, country),
     }),
 
     /** The `count` and `total` of the orders that `filters` let through, by status. */

@@ -11,9 +11,10 @@ function startOfDay(day, timezone, daysLater = 0) {
 /** A list's filters as the repository takes them, with days cut in the organization's zone. */
 export async function orderFilters({ organization, customers }, { from, to, ...filters }) {
   if (from && to && from > to) throw invalid('dates_reversed', { field: 'to' });
-  const timezone = (from || to) && (await organization.get()).timezone;
+  const { timezone, country } = from || to || filters.q ? await organization.get() : {};
   return {
     ...filters,
+    country,
     customerId: filters.customerId && found(await customers.get(filters.customerId)).id,
     since: from && startOfDay(from, timezone),
     before: to && startOfDay(to, timezone, 1),

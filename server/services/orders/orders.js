@@ -12,7 +12,8 @@ async function recipientColumns(tx, known, given) {
   const { name, phone, address = known.address } = given ?? {};
   const typedPhone = phone?.trim() ? await phoneFrom(tx, phone, 'recipient.phone') : null;
   const phoneE164 = phone === undefined ? known.phoneE164 : typedPhone;
-  return tx.orders.recipientColumns({ name: name ?? known.name, phoneE164, address });
+  const { country } = await tx.organization.get();
+  return tx.orders.recipientColumns({ name: name ?? known.name, phoneE164, address }, country);
 }
 
 /** Puts a card that only the team sees into the order's chat. */

@@ -139,6 +139,19 @@ test('orders are found by number, name, phone, day and mark, with their count an
   });
 });
 
+test('a recipient abroad is found by the whole number, and not by a local form', async () => {
+  const { mai, lina } = await shopWithLina();
+  await postOrder(mai, lina.id, { recipient: { name: 'Sokha', phone: '+855 12 888 678' } });
+  await postOrder(mai, lina.id, { qty: 1, recipient: { name: 'Bà Tư', phone: '0988 111 222' } });
+
+  for (const [q, numbers] of [
+    ['0128', []],
+    ['+855 12 888', [1]],
+    ['(+84) 0988 111', [2]],
+  ])
+    expect(await numbersAt(mai, `q=${encodeURIComponent(q)}`), q).toEqual(numbers);
+});
+
 test('a lead exports what is shown, and Excel keeps accents, phones and formulas as text', async () => {
   const { shop, mai, somchai, lina } = await shopWithLina();
   await postOrder(mai, lina.id, { recipient: { name: '=1+1' }, deliveryNote: 'Gọi trước, "nhẹ"' });

@@ -27,13 +27,15 @@ function fits(order, { status, source, dispatched, from, to }, timezone) {
   );
 }
 
-const isFound = (order, q) =>
+const isFound = (order, q, country) =>
   String(order.number) === q.replace('#', '') ||
-  [order.customer, order.recipient].some((one) => one && matchesSearch(one, searchTerms(q)));
+  [order.customer, order.recipient].some(
+    (one) => one && matchesSearch(one, searchTerms(q, country), country),
+  );
 
 /** The Orders tab's search and `chosen` chips, the `filters` that they make, and the `list`. */
 export function useOrderList() {
-  const timezone = useSelector(selectOrganization)?.timezone;
+  const { timezone, country } = useSelector(selectOrganization) ?? {};
   const [search, setSearch] = useState('');
   const [chosen, setChosen] = useState({});
   const q = useDebouncedValue(search.trim()) || undefined;
@@ -53,7 +55,7 @@ export function useOrderList() {
     useOrdersInfiniteQuery({}),
     (order) =>
       Boolean(narrowed.currentData) ||
-      (fits(order, filters, timezone) && (!q || isFound(order, q))),
+      (fits(order, filters, timezone) && (!q || isFound(order, q, country))),
   );
 
   return {

@@ -1,5 +1,6 @@
 import { expect, inboxRow, sendReply, shown, test } from './support.js';
 import { button, choose, openChat, replyBox } from './teamwork.js';
+import { readAll } from './timeline.js';
 
 const WIDE = { viewport: { width: 1280, height: 800 } };
 const title = (page, name) => page.getByRole('heading', { name, exact: true, level: 1 });
@@ -88,6 +89,7 @@ test('the box, Send and the last message stay in sight above a keyboard', async 
 }) => {
   const lina = await shop.chat('telegram', { name: 'Lina' });
   for (let n = 1; n <= 20; n += 1) await lina.write(`Line ${n}`);
+  await readAll(shop, lina);
   const mai = await phoneOf('mai', { viewport: { width: 360, height: 740 } });
   await openChat(mai, 'Lina');
   const box = replyBox(mai);
@@ -115,6 +117,7 @@ test('older messages load without a jump, and sending returns to the newest', as
 }) => {
   const lina = await shop.chat('whatsapp', { name: 'Lina' }, 'Line 1');
   for (let n = 2; n <= 90; n += 1) await lina.write(`Line ${n}`);
+  await readAll(shop, lina);
   const mai = await phoneOf('mai');
   let letThrough;
   const gate = new Promise((resolve) => (letThrough = resolve));

@@ -147,7 +147,7 @@ test('a photo and a file still open after their addresses have expired', async (
     'naturalWidth',
     1200,
   );
-  await mai.getByRole('button', { name: 'Close' }).click();
+  await mai.getByRole('button', { name: 'Close', exact: true }).click();
 
   const [download] = await Promise.all([mai.waitForEvent('download'), file.click()]);
   const saved = await (await download.createReadStream()).toArray();

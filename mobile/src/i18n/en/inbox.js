@@ -1,5 +1,5 @@
 export const inbox = {
-  search: 'Search by name or phone',
+  search: 'Search people or messages',
   empty: 'No conversations yet',
   emptyHint: 'Messages from your customers appear here as they arrive.',
   allDone: 'All caught up',

@@ -1,5 +1,5 @@
 export const inbox = {
-  search: 'Tìm tên hoặc số điện thoại',
+  search: 'Tìm tên, số hoặc tin nhắn',
   empty: 'Chưa có cuộc trò chuyện nào',
   emptyHint: 'Tin nhắn của khách sẽ hiện ở đây ngay khi đến.',
   allDone: 'Đã xử lý hết',

@@ -3,7 +3,7 @@ import { mayMerge } from '../../../rules/permissions.js';
 import { conflict, forbidden, found, invalid, notFound } from '../../core/errors.js';
 import { saveCustomer, mergeCustomer } from './updates.js';
 import { phoneFrom } from '../shared/phones.js';
-import { announce, createOnce } from '../shared/records.js';
+import { announce, createOnce, unerasedCustomer } from '../shared/records.js';
 
 export async function countCustomers({ store }, agent) {
   return { count: (await store.read(agent.orgId).organization.get()).customerCount };
@@ -31,8 +31,7 @@ export function addCustomer(context, agent, { phone, clientId, ...given }) {
 export function editCustomer({ store }, agent, id, { phone, ...changes }) {
   return store.transaction(agent.orgId, async (tx) => {
     const { customers } = tx;
-    const customer = found(await customers.get(id));
-    if (customer.erasedAt) throw conflict('customer_erased');
+    const customer = await unerasedCustomer(tx, id);
     if (changes.name && changes.name !== customer.name) changes.namedBy = 'agent';
     if (phone !== undefined) {
       changes.phoneE164 = await phoneFrom(tx, phone);

@@ -1,7 +1,7 @@
 import { reminderTime } from '../../../rules/followUps.js';
 import { toCents } from '../../../rules/money.js';
 import { found, invalid } from '../../core/errors.js';
-import { announce, createOnce } from '../shared/records.js';
+import { announce, createOnce, unerasedCustomer } from '../shared/records.js';
 
 /** Work may stay with an agent who has been disabled, but cannot be given to one. */
 async function checkHandOver({ agents }, field, input, current) {
@@ -39,7 +39,7 @@ const adding =
   (context, agent, { customerId, clientId, ...input }) => {
     const kind = `${name}s`;
     return createOnce(context, agent, { kind, clientId }, async (tx) => {
-      const customer = found(await tx.customers.get(customerId));
+      const customer = await unerasedCustomer(tx, customerId);
       const defaults = defaultsFor(agent);
       const columns = { ...defaults, ...(await columnsOf(tx, defaults, input)) };
       const added = await tx[kind].add(customer, columns);

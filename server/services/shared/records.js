@@ -1,4 +1,4 @@
-import { found } from '../../core/errors.js';
+import { conflict, found } from '../../core/errors.js';
 import { viewPage } from '../../repositories/paging.js';
 
 // `kind` is the name of a repository: customers, deals, tasks, orders or points.
@@ -6,6 +6,13 @@ import { viewPage } from '../../repositories/paging.js';
 export async function getRecord({ store }, agent, kind, id) {
   const records = store.read(agent.orgId)[kind];
   return records.view(found(await records.get(id)));
+}
+
+/** The customer to store something about. A form that was open during an erasure must not undo it. */
+export async function unerasedCustomer({ customers }, id) {
+  const customer = found(await customers.get(id));
+  if (customer.erasedAt) throw conflict('customer_erased');
+  return customer;
 }
 
 export async function listRecords({ store }, agent, kind, query) {

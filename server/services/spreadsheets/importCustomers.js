@@ -36,11 +36,15 @@ async function plan({ customers }, rows, pending) {
   for (const { row, id, refused, doubt, ...fields } of rows) {
     const forms = fields.phoneE164 ? phoneForms(fields.phoneE164) : [];
     // Whoever has no number is known by the id that an export gave.
-    const known = (forms.length > 0 ? forms : [id]).map((key) => byKey.get(key)).find(Boolean);
+    // So is someone erased since that export, whom it must not bring back.
+    const keys = forms.length > 0 && !byKey.get(id)?.erasedAt ? forms : [id];
+    const known = keys.map((key) => byKey.get(key)).find(Boolean);
     const earlier = forms.map((form) => pending.get(form)).find(Boolean);
     const isOnlyUnnamed = ['name_required', 'row_phone_missing'].includes(refused?.code);
     if (refused && !(isOnlyUnnamed && (known || earlier))) {
       outcome.refused.push({ row, ...refused });
+    } else if (known?.erasedAt) {
+      outcome.existing += 1;
     } else if (known) {
       outcome.existing += 1;
       const fills = { ...fillsFor(known, fields), ...outcome.toFill.get(known) };

@@ -35,6 +35,7 @@ export async function openDatabase(settings, log) {
     load: (contents, finish) => write('migrations', (db) => load(db, engine, contents, finish)),
     scrub: () => kysely.connection().execute(async () => engine.scrub?.()),
     emptyLog: () => kysely.connection().execute(async () => engine.emptyLog?.() ?? true),
+    finishScrubbing: () => kysely.connection().execute(async () => engine.finishScrubbing?.()),
     /** Refuses while a server has a database that only one may serve, or that `isTarget` of a load. */
     claim: engine.claim,
   };

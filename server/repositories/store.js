@@ -92,6 +92,7 @@ export function createStore({ database, vault, clock }) {
 
     /** Clears what has been deleted out of the database's own files, where they are ours to rewrite. */
     scrub: database.scrub,
+    finishScrubbing: database.finishScrubbing,
 
     /** The quick part of `scrub`. Tells whether it was done; a long read can be in the way. */
     emptyLog: database.emptyLog,

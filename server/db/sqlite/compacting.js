@@ -1,5 +1,8 @@
-// Rewriting a file of this size holds up a running server for about a quarter of a second.
-const QUICK_BYTES = 32 * 1024 * 1024;
+import fs from 'node:fs';
+
+// Rewriting a file of this size holds up a running server for about half a second.
+export const QUICK_BYTES = 64 * 1024 * 1024;
+const UNFINISHED = 1;
 
 /** Rewrites the file, which leaves nothing in it but what is still stored. */
 function compact(database) {
@@ -20,14 +23,20 @@ function compact(database) {
 
 /**
  * Deleted rows are overwritten at once, but the log still holds them, and a page can hold an old copy
- * of a row that has moved. A large file that `isServed` is rewritten at the server's next start.
+ * of a row that has moved. Whatever cannot be cleared now, such as a large file that `isServed`, is
+ * left to `finishScrubbing`.
  */
-export function scrub(database, { isServed }) {
+export function scrub(database, { isServed }, log) {
   const number = (name) => database.pragma(name, { simple: true });
-  if (isServed && number('page_count') * number('page_size') > QUICK_BYTES)
-    database.pragma('user_version = 1');
+  const bytes = number('page_count') * number('page_size');
+  const { bavail, bsize } = fs.statfsSync(database.name);
+  const hasRoom = bavail * bsize > 2 * bytes;
+  if (!hasRoom) log.warn('the disk is too full to rewrite the database file after an erasure');
+  const isPutOff = !hasRoom || (isServed && bytes > QUICK_BYTES);
+  if (isPutOff) database.pragma(`user_version = ${UNFINISHED}`);
   else compact(database);
-  database.pragma('wal_checkpoint(truncate)');
+  const [{ busy }] = database.pragma('wal_checkpoint(truncate)');
+  if (busy) database.pragma(`user_version = ${UNFINISHED}`);
 }
 
 /** Empties the log, with the deleted rows that it holds. False if another process is in the way. */
@@ -43,9 +52,9 @@ export function emptyLog(database) {
 }
 
 export function finishScrubbing(database, log) {
-  if (database.pragma('user_version', { simple: true }) === 0) return;
+  if (database.pragma('user_version', { simple: true }) !== UNFINISHED) return;
   try {
-    scrub(database, { isServed: false });
+    scrub(database, { isServed: false }, log);
   } catch (err) {
     log.error({ err }, 'the database file could not be rewritten');
   }

@@ -98,7 +98,8 @@ export async function openSqlite(file, log) {
       if (!database.memory) lock = lockBeside(file);
       finishScrubbing(database, log);
     },
-    scrub: () => database.memory || scrub(database, { isServed: isServed(file) }),
+    scrub: () => database.memory || scrub(database, { isServed: isServed(file) }, log),
+    finishScrubbing: () => finishScrubbing(database, log),
     emptyLog: () => emptyLog(database),
     close: () => lock?.close(),
   };

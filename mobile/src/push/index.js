@@ -4,6 +4,7 @@ import { openScreen } from '../navigation/wantedScreen';
 import { api } from '../redux/api';
 import { selectConversationsById } from '../redux/conversations';
 import { acknowledge } from '../redux/endpoints/notifications';
+import { mentionsAny, recordsErased } from '../redux/erased';
 import { selectOnScreenConversationId } from '../redux/presence';
 import { deviceIdOf, selectPushDevice } from '../redux/pushDevice';
 import { fromServer } from '../redux/serverFrames';
@@ -114,9 +115,15 @@ export function startPush(app) {
       chats.noteDeleted(message);
       update();
     }),
-    onFrame('customer.erased', ({ conversationIds }) => {
-      conversationIds.forEach(chats.forgetErased);
-      update();
+    app.startListening({
+      actionCreator: recordsErased,
+      async effect({ payload: ids }) {
+        ids.forEach(chats.forgetErased);
+        await update();
+        // Reminders and failed replies too.
+        for (const { id, data } of await gateway.shown())
+          if (mentionsAny(JSON.stringify(data), ids)) await gateway.clear(id);
+      },
     }),
     onFrame('task.updated', reminders.noteTask),
     onFrame('task.deleted', reminders.noteTask),

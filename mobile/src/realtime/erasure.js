@@ -7,23 +7,23 @@ import { cacheWiped } from '../redux/session';
 export function followErasures({ dispatch }, { device, http, stored, listeners }) {
   const { startListening } = listeners;
 
+  function forget(ids) {
+    dispatch(recordsErased(ids));
+    return Promise.all([stored.removeAbout(ids), device.clearCachedMedia()]);
+  }
+
   startListening({
     type: fromServer('customer.erased'),
     async effect({ payload: { id, conversationIds } }) {
       const ids = [id, ...conversationIds];
-      dispatch(recordsErased(ids));
-      await Promise.allSettled([
-        stored.removeAbout(async () => ids),
-        device.clearCachedMedia(),
-        ...dispatch(api.util.getRunningQueriesThunk()),
-      ]);
+      await Promise.allSettled([forget(ids), ...dispatch(api.util.getRunningQueriesThunk())]);
       // Again, since an answer from before the erasure may have been on its way.
       dispatch(api.util.invalidateTags(allTags));
       dispatch(recordsErased(ids));
     },
   });
 
-  // A device that starts afresh has skipped events, and its drafts outlive its cache.
+  // A device that starts afresh has skipped events, and its drafts and notifications outlive its cache.
   let hasSkippedEvents = false;
   startListening({ actionCreator: cacheWiped, effect: () => void (hasSkippedEvents = true) });
   startListening({
@@ -31,10 +31,12 @@ export function followErasures({ dispatch }, { device, http, stored, listeners }
     async effect() {
       if (!hasSkippedEvents) return;
       hasSkippedEvents = false;
-      await Promise.all([
-        stored.removeAbout(async () => (await http.request({ url: '/erasures' })).ids),
-        device.clearCachedMedia(),
-      ]).catch(() => (hasSkippedEvents = true));
+      try {
+        const { ids } = await http.request({ url: '/erasures' });
+        if (ids.length > 0) await forget(ids);
+      } catch {
+        hasSkippedEvents = true;
+      }
     },
   });
 }

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { dropsQuote } from '../../../rules/messages.js';
+import { recordsErased } from './erased';
 import { sendReply } from './quoting';
 import { sendMessage } from './sendQueue';
 import { fromServer } from './serverFrames';
@@ -17,11 +18,15 @@ export const stagedFilesSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(fromServer('conversation.deleted'), ({ byConversation }, { payload }) => {
-      const { [payload.id]: files, [payload.intoId]: others = [] } = byConversation;
-      if (files) byConversation[payload.intoId] = [...others, ...files];
-      delete byConversation[payload.id];
-    }),
+    builder
+      .addCase(recordsErased, ({ byConversation }, { payload: ids }) => {
+        for (const id of ids) delete byConversation[id];
+      })
+      .addCase(fromServer('conversation.deleted'), ({ byConversation }, { payload }) => {
+        const { [payload.id]: files, [payload.intoId]: others = [] } = byConversation;
+        if (files) byConversation[payload.intoId] = [...others, ...files];
+        delete byConversation[payload.id];
+      }),
   selectors: {
     selectStaged: (state, conversationId) => state.byConversation[conversationId] ?? NONE,
   },

@@ -7,6 +7,7 @@ import Providers from '../../src/navigation/Providers';
 import { startPush } from '../../src/push';
 import { selectIsLive } from '../../src/redux/connection';
 import { quoteChosen, selectQuote } from '../../src/redux/quoting';
+import { cacheWiped } from '../../src/redux/session';
 import { signIn, signOut } from '../../src/redux/signIn';
 import FirstSignIn from '../../src/screens/notifications/FirstSignIn';
 import { newDevice, openApp, startApp } from '../support/phone';
@@ -406,4 +407,23 @@ test('the first sign-in asks for permission, and only Android offers to stay con
   expect(screen.queryByText('Stay connected?')).toBeNull();
   await act(() => store.dispatch(signOut()));
   await waitFor(() => expect(tray.isServiceRunning).toBe(false));
+});
+
+test('an erasure takes their notification down, also where its event was missed', async () => {
+  const { shop, as, lina, device, pocketOf, expectTexts } = await shopWithLina();
+  const first = await pocketOf('mai');
+  setAppState('background');
+  await lina.write('Còn size M không?');
+  await expectTexts('Lina Tran: Còn size M không?');
+  first.kill();
+
+  const { customerId } = await as('mai', 'get', `/conversations/${lina.id}`);
+  await shop.run(
+    (it, id) => it.administer(`customer erase lotus ${id} --confirm ${id}`),
+    customerId,
+  );
+  const second = await startApp(device);
+  second.store.dispatch(cacheWiped());
+  await withPush(second);
+  await expectTexts();
 });

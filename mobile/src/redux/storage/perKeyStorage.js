@@ -112,21 +112,17 @@ export function storeRecords(kinds, { dispatch }, { device, listeners }) {
         }
       }).catch(() => {}),
 
-    /** Deletes every agent's records that hold one of the ids. `idsOf` is asked only if there are any. */
-    async removeAbout(idsOf) {
-      const prefixes = [ASIDE, ...kinds.map(({ slice }) => keyOf(slice.name, ''))];
-      const allKeys = async () => (await Promise.all(prefixes.map(keysUnder))).flat();
-      const ids = (await inTurn(allKeys)).length > 0 ? await idsOf() : [];
-      if (ids.length === 0) return;
-      await inTurn(async () => {
-        for (const key of await allKeys()) {
+    /** Deletes every agent's records that hold one of the ids. */
+    removeAbout: (ids) =>
+      inTurn(async () => {
+        const prefixes = [ASIDE, ...kinds.map(({ slice }) => keyOf(slice.name, ''))];
+        for (const key of (await Promise.all(prefixes.map(keysUnder))).flat()) {
           if (!mentionsAny(key + (await storage.getItem(key)), ids)) continue;
           await storage.removeItem(key);
           await device.unsentFiles.remove(key.split('/').at(-1));
           await read(key);
         }
-      });
-    },
+      }),
 
     flush: () => turn,
     stop: device.onOtherTabWrite((key) => inTurn(() => read(key))),

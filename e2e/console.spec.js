@@ -55,6 +55,7 @@ test('the printed link leads to an answered Telegram message, and works once', a
   await press(page, 'Continue');
 
   const key = await page.getByText(/^([A-Z2-7]{4} ){3,}/).textContent();
+  expect(page.url()).not.toContain('#setup');
   await fill(page, { '6-digit code': codeFor({ now: Date.now }, key) });
   await press(page, 'Turn on');
   await press(page, 'I have saved them');

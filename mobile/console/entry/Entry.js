@@ -19,6 +19,8 @@ export default function Entry() {
   useSignInUpkeep();
 
   function leaveSetup(password) {
+    // A phone reloads the page after a visit to the authenticator app, and the link is spent by then.
+    window.history.replaceState(null, '', window.location.pathname);
     setSetupPassword(password);
     setToken(null);
   }

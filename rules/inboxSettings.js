@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { weekdays } from './days.js';
 import { id } from './fields.js';
 
-export const weekdays = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'];
+export { weekdays };
 
 export const MAX_SPANS_A_DAY = 4;
 const MAX_HOLIDAYS = 366;

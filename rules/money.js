@@ -8,7 +8,7 @@ export const fitsLimit = (amount) => Big(amount).lte(LARGEST);
 
 export const toCents = (amount) => Big(amount).times(100).toNumber();
 
-export const fromCents = (cents) => Big(cents).div(100).toFixed(2);
+export { fromCents } from './cents.js';
 
 const decimalsIn = (amount) => Big(amount).toFixed().split('.')[1]?.length ?? 0;
 

@@ -1,5 +1,5 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
-import { weekdays } from './inboxSettings.js';
+import { weekdays } from './days.js';
 
 const DAY = 86_400_000;
 const MINUTES_A_DAY = 1440;
@@ -19,11 +19,21 @@ export function openingTimes({ openingHours, holidays = [] }, timezone) {
   const known = new Map();
   const dayOf = (time) => Math.floor((time + tzOffset(timezone, new Date(time)) * 60_000) / DAY);
 
+  const offsets = new Map();
+  const offsetOn = (day) =>
+    offsets.get(day) ?? offsets.set(day, tzOffset(timezone, new Date(day * DAY))).get(day);
+
   function workOut(day) {
     const date = new Date(day * DAY);
     if (holidays.includes(date.toISOString().slice(0, 10))) return [];
     const hours = openingHours ? openingHours[weekdays.at(date.getUTCDay() - 1)] : WHOLE_DAY;
-    const at = (minutes) => +new TZDate(1970, 0, 1 + day, 0, minutes, timezone);
+    // TZDate is slow, and needed only around a change of the clocks.
+    const offset = offsetOn(day);
+    const isSteady = [-1, 1, 2, 3].every((near) => offsetOn(day + near) === offset);
+    const at = (minutes) =>
+      isSteady
+        ? day * DAY + (minutes - offset) * 60_000
+        : +new TZDate(1970, 0, 1 + day, 0, minutes, timezone);
     return (hours ?? [])
       .map((span) => span.map(minutesOf))
       .map(([from, to]) => [at(from), at(to > from ? to : to + MINUTES_A_DAY)])

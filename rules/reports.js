@@ -1,14 +1,10 @@
 import { tzOffset } from '@date-fns/tz';
 import * as z from 'zod';
 import { channelKinds } from './channels.js';
+import { DAY_MS, dayText } from './days.js';
 import { id, optionalParameter } from './fields.js';
 
-export const DAY_MS = 86_400_000;
 export const MAX_REPORT_DAYS = 3660;
-
-/** Days are counted from 1970-01-01, and written as 2027-01-31. */
-export const dayNumber = (date) => Date.parse(date) / DAY_MS;
-export const dayText = (day) => new Date(day * DAY_MS).toISOString().slice(0, 10);
 
 export const dayAt = (time, timezone) =>
   Math.floor((time + tzOffset(timezone, new Date(time)) * 60_000) / DAY_MS);

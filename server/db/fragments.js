@@ -1,8 +1,9 @@
 // Parts of a query that each database needs worded in its own way.
-import { sql, SqliteAdapter } from 'kysely';
+import { sql } from 'kysely';
 import { SHORTEST_RUN_TOGETHER } from '../../rules/search.js';
+import { isSqlite } from './isSqlite.js';
 
-export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;
+export { isSqlite };
 
 const within = (db, whole, part) =>
   sql`${sql.raw(isSqlite(db) ? 'instr' : 'strpos')}(${whole}, ${part}) > 0`;

@@ -1,6 +1,13 @@
 import { sql } from 'kysely';
+import { isSqlite } from '../../db/isSqlite.js';
 
 export const UNCOUNTED = sql`"countedVersion" != conversations.version`;
+
+// SQLite prefers a unique index to one that holds all that is asked for.
+const soldChats = (db) =>
+  isSqlite(db)
+    ? sql`(select * from "chatFigures" indexed by "chatFiguresOfSales")`.as('chatFigures')
+    : 'chatFigures';
 
 const replacing = (key, names) => (conflict) =>
   conflict
@@ -72,7 +79,7 @@ export default function figures({ db, orgId }) {
     salesBetween: (start, end) =>
       db
         .selectFrom('orders')
-        .leftJoin('chatFigures', 'chatFigures.id', 'orders.conversationId')
+        .leftJoin(soldChats(db), 'chatFigures.id', 'orders.conversationId')
         .select(['createdAt', 'createdBy', 'totalCents', 'conversationId'])
         .select(['channel', 'startedAt', 'firstAgentId'])
         .where('orders.orgId', '=', orgId)

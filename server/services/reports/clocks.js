@@ -1,6 +1,6 @@
 // A year has hundreds of thousands of entries, and asking a time zone about each would take seconds.
 import { tzOffset } from '@date-fns/tz';
-import { DAY_MS } from '../../../rules/reports.js';
+import { DAY_MS } from '../../../rules/days.js';
 
 /** Gives a function from a time to what the zone's clocks then showed, as if that were UTC. */
 export function wallClock(timezone) {

@@ -1,10 +1,10 @@
 // Runs on a thread of its own, so it imports as little as it can.
 import { channelKinds } from '../../../rules/channels.js';
+import { DAY_MS, dayText } from '../../../rules/days.js';
 import { openingTimes } from '../../../rules/openingHours.js';
-import { DAY_MS, dayText } from '../../../rules/reports.js';
 import figuresOf from '../../repositories/organization/figures.js';
 import { openClock, wallClock } from './clocks.js';
-import { changedDay, eachEntry, NO_WAIT, readSource, unpackDay } from './entries.js';
+import { changedDay, ENTRY_LENGTH, NO_WAIT, readSource, unpackDay } from './entries.js';
 import { countChanged } from './recount.js';
 import { Tally } from './tally.js';
 
@@ -13,6 +13,7 @@ const HOURS_A_WEEK = 168;
 // 1970 began on a Thursday, and our week begins on Monday.
 const FIRST_HOUR = 72;
 const CHATS_AT_ONCE = 500;
+const DAYS_AT_ONCE = 16;
 
 /** The stored days and sales, brought up to date with the chats that are not counted yet. */
 async function load(figures, firstDay, lastDay) {
@@ -24,11 +25,15 @@ async function load(figures, firstDay, lastDay) {
     afterId = chats[CHATS_AT_ONCE - 1]?.id;
   }
 
-  const stored = new Map((await figures.daysBetween(firstDay, lastDay)).map((r) => [r.day, r]));
-  function* days() {
-    for (let day = firstDay; day <= lastDay; day += 1) {
-      const unpacked = unpackDay(stored.get(day));
-      yield changes.has(day) ? changedDay(unpacked, changes.get(day)) : unpacked;
+  // A few at a time, since a year's rows all at once keep the garbage collector busy.
+  async function* days() {
+    for (let from = firstDay; from <= lastDay; from += DAYS_AT_ONCE) {
+      const to = Math.min(from + DAYS_AT_ONCE - 1, lastDay);
+      const stored = new Map((await figures.daysBetween(from, to)).map((row) => [row.day, row]));
+      for (let day = from; day <= to; day += 1) {
+        const unpacked = unpackDay(stored.get(day));
+        yield changes.has(day) ? changedDay(unpacked, changes.get(day)) : unpacked;
+      }
     }
   }
   const sales = await figures.salesBetween(firstDay * DAY_MS, (lastDay + 1) * DAY_MS);
@@ -50,11 +55,18 @@ function linesOf({ first, last, agentIds, only }) {
     hours: tallies(HOURS_A_WEEK),
   };
 
+  const known = new Map();
+
   /** The lines for an agent and a channel, or null if the report leaves them out. */
   function whose(agentId, channel) {
     if (only.agentId && only.agentId !== agentId) return null;
     if (only.channel && only.channel !== channel) return null;
-    return [lines.team, lines.agents.get(agentId), lines.channels.get(channel)].filter(Boolean);
+    const ofAgent = known.get(agentId) ?? known.set(agentId, {}).get(agentId);
+    return (ofAgent[channel] ??= [
+      lines.team,
+      lines.agents.get(agentId),
+      lines.channels.get(channel),
+    ].filter(Boolean));
   }
 
   /** 0 for the report's period, -1 for the one before it. */
@@ -69,33 +81,49 @@ function linesOf({ first, last, agentIds, only }) {
     addTo(lines.hours[(Math.floor(wallTime / HOUR_MS) + FIRST_HOUR) % HOURS_A_WEEK], value);
   }
 
-  return { lines, whose, periodOf, add };
+  return { lines, first, whose, periodOf, add };
 }
 
-const addChat = (tally) => (tally.newChats += 1);
-const addReply = (tally, seconds) => tally.addReply(seconds);
 const addOrder = (tally, cents) => tally.addOrder(cents);
 const addChatWithOrder = (tally) => (tally.chatsWithOrder += 1);
 
-function addEntries({ whose, add }, days, { onWall, openMsBetween }) {
+/** Its loop runs half a million times for a busy year, so it makes no object and calls little. */
+function addDay({ lines, first }, numbers, sources, { onWall, openMsBetween }) {
+  const { previous, days, hours } = lines;
+  for (let entry = 0; entry < numbers.length; entry += ENTRY_LENGTH) {
+    const { isReply, owners, own } = sources[numbers[entry] | 0];
+    if (owners === null) continue;
+    const at = numbers[entry + 1];
+    const since = numbers[entry + 2];
+    const hour = Math.floor(onWall(at) / HOUR_MS);
+    const day = Math.floor(hour / 24) - first;
+    if (day < -days.length || day >= days.length) continue;
+
+    const seconds = since === NO_WAIT ? NO_WAIT : Math.round(openMsBetween(since, at) / 1000);
+    if (day < 0) {
+      previous.addEntry(isReply, seconds);
+      continue;
+    }
+    own.addEntry(isReply, seconds);
+    days[day].addEntry(isReply, seconds);
+    hours[(hour + FIRST_HOUR) % HOURS_A_WEEK].addEntry(isReply, seconds);
+  }
+}
+
+async function addEntries(report, days, clocks) {
   // An entry goes to its source's tally alone, which then joins the team, an agent and a channel.
   const known = new Map();
   function learn(source) {
     const { isReply, agentId, channel } = readSource(source);
-    const learnt = { isReply, owners: whose(agentId, channel), own: [new Tally()] };
+    const learnt = { isReply, owners: report.whose(agentId, channel), own: new Tally() };
     return known.set(source, learnt).get(source);
   }
 
-  for (const day of days) {
-    const sources = day.sources.map((source) => known.get(source) ?? learn(source));
-    eachEntry(day, (place, at, since) => {
-      const { isReply, owners, own } = sources[place];
-      if (!owners) return;
-      const seconds = since === NO_WAIT ? NO_WAIT : Math.round(openMsBetween(since, at) / 1000);
-      add(own, onWall(at), isReply ? addReply : addChat, seconds);
-    });
+  for await (const { numbers, sources } of days) {
+    const learnt = sources.map((source) => known.get(source) ?? learn(source));
+    addDay(report, numbers, learnt, clocks);
   }
-  for (const { owners, own } of known.values()) owners?.forEach((tally) => tally.absorb(own[0]));
+  for (const { owners, own } of known.values()) owners?.forEach((tally) => tally.absorb(own));
 }
 
 function addSales({ whose, periodOf, add }, sales, { onWall }) {
@@ -127,7 +155,7 @@ export default async function computeReport(scope, { timezone, settings, ...want
     openMsBetween: openClock(times, (before - 1) * DAY_MS, (last + 2) * DAY_MS),
   };
   const report = linesOf(wanted);
-  addEntries(report, days, clocks);
+  await addEntries(report, days, clocks);
   addSales(report, sales, clocks);
 
   const { lines } = report;

@@ -1,10 +1,10 @@
 // A chat gives reports one entry for its start and one for each reply, as `[source, at, since]`.
 // `since` is when the wait that a reply ended began. Opening hours and the time zone are applied
 // only when a report is read, so changing them needs no recount.
-import { DAY_MS } from '../../../rules/reports.js';
+import { DAY_MS } from '../../../rules/days.js';
 
 export const NO_WAIT = -1;
-const ENTRY_LENGTH = 3;
+export const ENTRY_LENGTH = 3;
 const NUMBER_BYTES = Float64Array.BYTES_PER_ELEMENT;
 
 const sourceOf = (kind, channel, agentId) => `${kind} ${channel} ${agentId ?? ''}`;
@@ -60,7 +60,7 @@ export function noteChanges(changes, before, after) {
 
 /** A stored day as its `sources` and three `numbers` an entry, the first being a source's place. */
 export function unpackDay(row) {
-  if (!row) return { sources: [], numbers: [] };
+  if (!row) return { sources: [], numbers: new Float64Array() };
   // Not Buffer.from, whose small buffers start at addresses that a Float64Array cannot.
   const numbers = new Float64Array(Buffer.byteLength(row.packed, 'base64') / NUMBER_BYTES);
   Buffer.from(numbers.buffer).write(row.packed, 'base64');
@@ -69,10 +69,10 @@ export function unpackDay(row) {
 
 export const packDay = ({ sources, numbers }) => ({
   sources: JSON.stringify(sources),
-  packed: Buffer.from(Float64Array.from(numbers).buffer).toString('base64'),
+  packed: Buffer.from(numbers.buffer).toString('base64'),
 });
 
-export function eachEntry({ numbers }, visit) {
+function eachEntry({ numbers }, visit) {
   for (let at = 0; at < numbers.length; at += ENTRY_LENGTH)
     visit(numbers[at], numbers[at + 1], numbers[at + 2]);
 }
@@ -94,5 +94,5 @@ export function changedDay(day, changes) {
     if (found === -1) numbers.push(place, at, since);
     else toRemove.get(at).splice(found, 1);
   });
-  return { sources, numbers };
+  return { sources, numbers: Float64Array.from(numbers) };
 }

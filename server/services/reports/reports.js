@@ -1,6 +1,7 @@
 import { statusFilters } from '../../../rules/conversations.js';
 import { mayReadReports } from '../../../rules/permissions.js';
-import { dayAt, dayNumber, dayText, MAX_REPORT_DAYS } from '../../../rules/reports.js';
+import { dayNumber, dayText } from '../../../rules/days.js';
+import { dayAt, MAX_REPORT_DAYS } from '../../../rules/reports.js';
 import { forbidden, found, invalid } from '../../core/errors.js';
 import { readApart } from '../installation/longReads.js';
 

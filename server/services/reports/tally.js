@@ -1,5 +1,5 @@
 import quickselect from 'quickselect';
-import { fromCents } from '../../../rules/money.js';
+import { fromCents } from '../../../rules/cents.js';
 import { NO_WAIT } from './entries.js';
 
 const share = (part, whole) => (whole === 0 ? null : Math.round((part / whole) * 10_000) / 10_000);
@@ -21,10 +21,12 @@ export class Tally {
     this.#seconds = larger;
   }
 
-  addReply(seconds) {
-    this.replies += 1;
+  /** A new chat or a reply. */
+  addEntry(isReply, seconds) {
+    if (isReply) this.replies += 1;
+    else this.newChats += 1;
     if (seconds === NO_WAIT) return;
-    this.#makeRoom(1);
+    if (this.#answers === this.#seconds.length) this.#makeRoom(1);
     this.#seconds[this.#answers++] = seconds;
   }
 
@@ -45,8 +47,11 @@ export class Tally {
   figures(answerWithinMinutes) {
     const count = this.#answers;
     const seconds = this.#seconds.subarray(0, count);
+    // Asked in rising order, so that each search leaves the next less to look through.
+    let from = 0;
     function ranked(rank) {
-      quickselect(seconds, rank);
+      quickselect(seconds, rank, from);
+      from = rank;
       return seconds[rank];
     }
     let inTime = 0;

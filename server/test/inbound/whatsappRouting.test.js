@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { DAY_MS, dayText } from '../../../rules/reports.js';
+import { DAY_MS, dayText } from '../../../rules/days.js';
 import { scopedToUser } from '../../../simulator/platforms/whatsappEvents.js';
 import { channels } from '../../channels/index.js';
 import { storeSomeFigures } from '../../services/reports/recount.js';

@@ -1,0 +1,3 @@
+import { SqliteAdapter } from 'kysely';
+
+export const isSqlite = (db) => db.getExecutor().adapter instanceof SqliteAdapter;

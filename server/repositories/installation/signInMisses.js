@@ -10,6 +10,16 @@ export default function signInMisses({ db, now }) {
         .where('source', '=', source)
         .executeTakeFirst(),
 
+    /** Whether any of the account's counters has reached `count`, and last grew after `since`. */
+    anyReached: async (account, count, since) =>
+      (await db
+        .selectFrom('signInMisses')
+        .select('source')
+        .where('account', '=', account)
+        .where('count', '>=', count)
+        .where('lastAt', '>', since)
+        .executeTakeFirst()) !== undefined,
+
     set: ({ account, source }, count) =>
       db
         .insertInto('signInMisses')

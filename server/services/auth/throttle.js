@@ -55,10 +55,10 @@ export async function throttled({ store }, { counter, agent, origin }, judge) {
   if (failure || halt) throw failure ?? halt;
 }
 
-/** Whether the account is closed, for now, to devices that it has not been used on. */
-export async function isLocked(context, orgCode, email) {
-  const counter = counterOf(context, orgCode, email);
-  return (await stateOf(context.store.installation(), counter)).waitMs > 0;
+/** Whether the account is closed, for now, to strangers or to one of the agent's own devices. */
+export function isLocked(context, orgCode, email) {
+  const { signInMisses, now } = context.store.installation();
+  return signInMisses.anyReached(accountOf(context, orgCode, email), FREE_FAILURES, now - WAIT_MS);
 }
 
 export const clearFailedAttempts = (context, orgCode, email) =>

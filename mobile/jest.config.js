@@ -43,8 +43,7 @@ const on = (platform, testMatch) => ({
 });
 
 module.exports = {
-  // A test loads each screen that it opens, which on a busy machine takes minutes in all.
-  testTimeout: 400_000,
+  testTimeout: 180_000,
   maxWorkers: 2,
   // Tests under test/screens run as both phones.
   projects: [

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { fonts } from '../theme/fonts';
+import { fonts, oneLineInput } from '../theme/fonts';
 import { colors, radius, space } from '../theme/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 16,
+    ...oneLineInput,
   },
 });

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { fonts } from '../theme/fonts';
+import { fonts, oneLineInput } from '../theme/fonts';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import Field from './Field';
 import Icon from './Icon';
@@ -36,7 +36,7 @@ export default function TextField({ control, name, label, hint, icon, secret, st
           secureTextEntry={secret && !isRevealed}
           placeholderTextColor={colors.muted}
           {...input}
-          style={[styles.input, input.multiline && styles.lines]}
+          style={[styles.input, input.multiline ? styles.lines : oneLineInput]}
         />
         {secret ? (
           <IconButton

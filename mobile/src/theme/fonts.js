@@ -2,6 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Platform } from 'react-native';
 
 export const fontFiles = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
@@ -31,3 +32,6 @@ export const type = {
   caption: style(12, 'regular'),
   tiny: style(11, 'medium'),
 };
+
+/** A browser cuts a one-line field to its line, which at the font's own height shows Ấ as Â. */
+export const oneLineInput = Platform.select({ web: { lineHeight: 28 }, default: {} });

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { compiledOnce, writeCompiledOnce } from '../compiledOnce.js';
+import { compiledOnce } from '../compiledOnce.js';
 
 const KEY = 'text collate "C" not null';
 const trigger = (name, when, body) => [
@@ -39,18 +39,17 @@ const LATEST = [500, 5000];
 
 const asText = (tokens) => `{${tokens.join(',')}}`;
 
-const insert = writeCompiledOnce((db, { id, orgId, from, to, tokens }) =>
-  db
-    .insertInto('messageIndex')
-    .values({
-      id,
-      orgId,
-      tokens,
-      place: sql`(select 1 + greatest(${from}, max(place)) from "messageIndex"
-        where "orgId" = ${orgId} and place < ${to})`,
-    })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ tokens: sql`excluded.tokens` })),
-);
+// The join ends before the first row goes in. A subquery for each row would step over all those.
+const insert = (db, orgId, entries) =>
+  sql`insert into "messageIndex" (id, "orgId", place, tokens)
+    select id, ${orgId}, greatest("from", taken) + row_number() over (partition by "from" order by n),
+      tokens::integer[]
+    from rows from (
+      json_to_recordset(${entries}) as (id text, "from" bigint, "to" bigint, tokens text)
+    ) with ordinality as entry (id, "from", "to", tokens, n)
+    left join lateral (select place as taken from "messageIndex"
+      where "orgId" = ${orgId} and place < "to" order by place desc limit 1) as latest on true
+    on conflict (id) do update set tokens = excluded.tokens`.execute(db);
 
 const amongLatest = compiledOnce((db, { orgId, tokens, before }, { count, limit }) =>
   db
@@ -82,8 +81,8 @@ export const postgresMessageIndex = {
   schema,
 
   async add(db, orgId, entries) {
-    for (const entry of entries)
-      await insert(db, { ...entry, orgId, tokens: asText(entry.tokens) });
+    const rows = entries.map((entry) => ({ ...entry, tokens: asText(entry.tokens) }));
+    await insert(db, orgId, JSON.stringify(rows));
   },
 
   async find(db, { orgId, tokens, before, limit }) {

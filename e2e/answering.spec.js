@@ -125,6 +125,28 @@ test('a voice note is recorded, heard and sent as mono Ogg; a refused microphone
   await expect(button(mai, /Voice message$/)).toContainText(/0:00 \/ 0:0\d/);
 });
 
+test('a recording is kept for its own chat when another is opened, unless it was discarded', async ({
+  shop,
+  phoneOf,
+}) => {
+  for (const name of ['Lina', 'Niran']) await shop.chat('telegram', { name });
+  const laptop = { viewport: { width: 1280, height: 800 }, permissions: ['microphone'] };
+  const mai = await openChat(await phoneOf('mai', laptop), 'Lina');
+  const notes = button(mai, 'Play: Voice message');
+  async function record() {
+    await button(mai, 'Record a voice note').click();
+    await expect(mai.getByRole('timer')).not.toHaveText('0:00');
+  }
+
+  await record();
+  await button(mai, 'Discard voice note').click();
+  await record();
+  await openChat(mai, 'Niran');
+  await expect(notes).toHaveCount(0);
+  await openChat(mai, 'Lina');
+  await expect(notes).toHaveCount(1);
+});
+
 test('Return on a touch screen makes a new line, and a hand-off note offers colleagues', async ({
   shop,
   phoneOf,

@@ -1,6 +1,6 @@
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
@@ -56,14 +56,18 @@ export default function Recorder({ onEnd }) {
     if (isOver) stopNow();
   }, [isOver]);
 
+  // Also when another chat takes this one's place. A layout effect ends before the microphone is let go.
+  const stopIfRecording = useEffectEvent(() => isRecording && stop());
+  useLayoutEffect(() => () => void stopIfRecording(), []);
+
+  function discard() {
+    isStopping.current = true;
+    onEnd({ files: [] });
+  }
+
   return (
     <View style={styles.bar}>
-      <IconButton
-        icon={Trash}
-        size={20}
-        label={t('voice.discard')}
-        onPress={() => onEnd({ files: [] })}
-      />
+      <IconButton icon={Trash} size={20} label={t('voice.discard')} onPress={discard} />
       {isRecording ? <View style={styles.dot} /> : null}
       <AppText role="status" color="soft" numberOfLines={1} style={styles.words}>
         {t(isRecording ? 'voice.recording' : 'voice.starting')}

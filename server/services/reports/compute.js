@@ -36,9 +36,15 @@ async function load(figures, firstDay, lastDay) {
       }
     }
   }
-  const sales = await figures.salesBetween(firstDay * DAY_MS, (lastDay + 1) * DAY_MS);
-  for (const sale of sales) Object.assign(sale, recounted.get(sale.conversationId));
-  return { days: days(), sales };
+  async function* sales() {
+    for (let from = firstDay; from <= lastDay; from += DAYS_AT_ONCE) {
+      const end = Math.min(from + DAYS_AT_ONCE, lastDay + 1);
+      const some = await figures.salesBetween(from * DAY_MS, end * DAY_MS);
+      for (const sale of some) Object.assign(sale, recounted.get(sale.conversationId));
+      yield some;
+    }
+  }
+  return { days: days(), sales: sales() };
 }
 
 /** The lines of a report, and which of them something belongs to. */
@@ -126,8 +132,7 @@ async function addEntries(report, days, clocks) {
   for (const { owners, own } of known.values()) owners?.forEach((tally) => tally.absorb(own));
 }
 
-function addSales({ whose, periodOf, add }, sales, { onWall }) {
-  const converted = new Set();
+function addSales({ whose, periodOf, add }, sales, converted, { onWall }) {
   for (const sale of sales) {
     const { createdAt, createdBy, totalCents, conversationId, channel, firstAgentId } = sale;
     const soldAt = onWall(createdAt);
@@ -156,7 +161,8 @@ export default async function computeReport(scope, { timezone, settings, ...want
   };
   const report = linesOf(wanted);
   await addEntries(report, days, clocks);
-  addSales(report, sales, clocks);
+  const converted = new Set();
+  for await (const some of sales) addSales(report, some, converted, clocks);
 
   const { lines } = report;
   const figures = (tally) => tally.figures(settings.answerWithinMinutes);

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { idParameter } from '../../../rules/fields.js';
 import { labelFields } from '../../../rules/labels.js';
-import { deleteLabel, setLabel } from '../../services/labels/labels.js';
-import { labelList } from '../../services/labels/labels.js';
+import { deleteLabel, setLabel, labelList } from '../../services/labels/labels.js';
 import { keptListRoutes } from '../keptListRoutes.js';
 import { conversationSchema } from '../responses/conversations.js';
 import { ok } from '../responses/fields.js';

@@ -55,7 +55,7 @@ test("a refused reply shows the platform's reason, and Retry sends it", async ({
   await sendReply(mai, 'Hello?');
   await expect(mai.getByText('bot was blocked by the user')).toBeVisible();
   await mai.getByRole('button', { name: 'Back' }).click();
-  await expect(inboxRow(mai, 'Niran')).toHaveAccessibleName(/Not sent, Hello\?/);
+  await expect(inboxRow(mai, 'Niran')).toHaveAccessibleName(/Not sent, You: Hello\?/);
   await inboxRow(mai, 'Niran').click();
   niran.block(false);
   await mai.getByRole('button', { name: 'Retry' }).click();

@@ -40,6 +40,7 @@ const BLANK = {
   revision: null,
   deletedAt: null,
   discardedAt: null,
+  outageAt: null,
   version: 1,
 };
 

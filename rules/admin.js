@@ -16,7 +16,7 @@ function knownZone(name, context) {
     // The resolved name fixes case, but may also be an older alias such as Asia/Saigon.
     return timeZone.toLowerCase() === name.toLowerCase() ? timeZone : name;
   } catch {
-    context.addIssue('timezone_unknown');
+    context.addIssue({ code: 'custom', message: 'timezone_unknown', params: { value: name } });
     return z.NEVER;
   }
 }

@@ -12,7 +12,7 @@ export const adminErrors = {
   nothing_to_change: 'Name something to change',
   code_has_spaces: 'A code has no spaces',
   country_unknown: 'Give a two-letter country code such as VN',
-  timezone_unknown: 'Give a time zone such as Asia/Ho_Chi_Minh',
+  timezone_unknown: '"{{value}}" is not a time zone; give one such as Asia/Ho_Chi_Minh',
   currency_unknown: 'Give a three-letter currency code such as USD',
   setup_link_invalid: 'This link was used or has expired. Start the server again for a new one.',
   api_base_refused: 'apiBase can be set only from the command line',

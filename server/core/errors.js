@@ -33,9 +33,9 @@ export function parse(schema, input) {
   const { data, error } = schema.safeParse(input);
   if (!error) return data;
 
-  const [{ message, path }] = error.issues;
+  const [{ message, path, params }] = error.issues;
   const field = path.join('.') || null;
-  if (Object.hasOwn(errorTexts, message)) throw invalid(message, { field });
+  if (Object.hasOwn(errorTexts, message)) throw invalid(message, { ...params, field });
   const problem = message.replace(/^Invalid input: /, '');
   throw invalid('invalid_input', { field, problem: field ? `${field}: ${problem}` : problem });
 }

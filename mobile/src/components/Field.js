@@ -6,9 +6,9 @@ import { space } from '../theme/tokens';
 import AppText from './AppText';
 
 /** The label above a form control and the message below it. A rule's message is an error code. */
-export default function Field({ label, hint, error, style, children }) {
+export default function Field({ label, hint, value, error, style, children }) {
   const { t } = useTranslation();
-  const problem = error && errorMessage(t, { code: error.message, message: error.message });
+  const problem = error && errorMessage(t, { code: error.message, message: error.message, value });
   useAnnounced(problem && `${label}: ${problem}`);
 
   return (

@@ -19,7 +19,7 @@ export default function TextField({ control, name, label, hint, icon, secret, st
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <Field label={label} hint={hint} error={fieldState.error} style={style}>
+    <Field label={label} hint={hint} value={value} error={fieldState.error} style={style}>
       <View style={[styles.frame, isFocused && styles.focused, fieldState.error && styles.wrong]}>
         {icon ? <Icon of={icon} size={20} color="accent" /> : null}
         <TextInput

@@ -12,7 +12,7 @@ export default {
   nothing_to_change: 'Chưa có gì để thay đổi',
   code_has_spaces: 'Mã không được có dấu cách',
   country_unknown: 'Nhập mã quốc gia hai chữ cái, ví dụ VN',
-  timezone_unknown: 'Nhập múi giờ, ví dụ Asia/Ho_Chi_Minh',
+  timezone_unknown: '"{{value}}" không phải là múi giờ; hãy nhập, ví dụ, Asia/Ho_Chi_Minh',
   currency_unknown: 'Nhập mã tiền tệ ba chữ cái, ví dụ VND',
   setup_link_invalid: 'Liên kết đã dùng hoặc hết hạn. Khởi động lại máy chủ để lấy liên kết mới.',
   api_base_refused: 'Chỉ đặt được apiBase từ dòng lệnh',

@@ -177,7 +177,7 @@ test('searches, short-lived addresses and deleted records are not kept', async (
   server.answers['/messages/m1'] = { attachments: [] };
   server.answers['/orders/o1'] = { id: 'o1' };
   const order = ask('order', 'o1');
-  await Promise.all([order, ask('customers', { q: 'li' }), ask('freshAttachments', 'm1')]);
+  await Promise.all([order, ask('customers', { q: 'li' }), ask('freshMessage', 'm1')]);
   const saved = () => mai.select((state) => state.savedQueries.answers.map(({ key }) => key));
   expect(saved()).toEqual(['order("o1")']);
 

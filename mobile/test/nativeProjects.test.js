@@ -51,6 +51,7 @@ test('the native projects declare the lasting service, and only the permissions 
     'MODIFY_AUDIO_SETTINGS',
     'POST_NOTIFICATIONS',
     'READ_EXTERNAL_STORAGE',
+    'RECORD_AUDIO',
     'VIBRATE',
     'WRITE_EXTERNAL_STORAGE',
   ]);
@@ -65,7 +66,11 @@ test('the native projects declare the lasting service, and only the permissions 
   );
 
   const plist = read('ios/TeamInbox/Info.plist');
-  expect(allOf(plist, /<key>NS(\w+)UsageDescription/g)).toEqual(['Camera', 'PhotoLibrary']);
+  expect(allOf(plist, /<key>NS(\w+)UsageDescription/g)).toEqual([
+    'Camera',
+    'Microphone',
+    'PhotoLibrary',
+  ]);
   expect(plist).toContain('<string>com.expo.modules.backgroundtask.processing</string>');
   expect(plist).toContain('<string>processing</string>');
   expect(plist).not.toMatch(/<string>(audio|remote-notification)<\/string>/);

@@ -1,14 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { getPendingResultAsync } from 'expo-image-picker';
+import { reloadAppAsync } from 'expo';
+import { getPendingResultAsync, launchCameraAsync } from 'expo-image-picker';
+import { takePhoto } from '../src/device/picking';
 import { openScreen } from '../src/navigation/wantedScreen';
 import { selectOnScreenConversationId } from '../src/redux/presence';
-import { selectStaged } from '../src/redux/stagedFiles';
+import { filesStaged, selectStaged } from '../src/redux/stagedFiles';
 import { recoverPhotos } from '../src/screens/message/compose/recoverPhotos';
 import { newDevice, openApp } from './support/phone';
 import { openRemoteShop } from './support/remoteShop';
 import { setAppState } from './support/tray';
 
-jest.mock('expo-image-picker', () => ({ getPendingResultAsync: jest.fn(async () => null) }));
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(async () => null),
+  requestCameraPermissionsAsync: async () => ({ granted: true }),
+  launchCameraAsync: jest.fn(),
+}));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
 const mockPickerFolder = [];
 jest.mock('expo-file-system', () => ({
   Paths: {},
@@ -30,8 +37,10 @@ jest.mock('expo-image-manipulator', () => {
 
 const uri = 'file:///cache/ImagePicker/tea.jpg';
 
-/** Leaves a chat for the camera, and is ended there. `reopen()` starts the app anew. */
-async function endedInChat() {
+beforeEach(() => mockPickerFolder.splice(0));
+
+/** The app with a chat open. `end()` is Android ending it, and `reopen()` starts it anew. */
+async function inChat() {
   const shop = await openRemoteShop();
   const { id } = await shop.chat('telegram');
   const device = newDevice(shop);
@@ -39,16 +48,22 @@ async function endedInChat() {
   const stop = recoverPhotos(before);
   act(() => openScreen('Conversation', { conversationId: id }));
   await waitFor(() => expect(selectOnScreenConversationId(before.store.getState())).toBe(id));
-  act(() => setAppState('background'));
-  await before.save();
-  [stop, screen.unmount, before.stop].forEach((end) => end());
+  const end = () => [stop, screen.unmount, before.stop].forEach((part) => part());
 
   async function reopen() {
     const after = await openApp(shop, undefined, device);
     global.afterThisTest(recoverPhotos(after));
     return after.store;
   }
-  return { id, reopen };
+  return { id, before, end, reopen };
+}
+
+async function endedInChat() {
+  const chat = await inChat();
+  act(() => setAppState('background'));
+  await chat.before.save();
+  chat.end();
+  return chat;
 }
 
 test('a photo that Expo kept while Android ended the app comes back in its chat', async () => {
@@ -75,4 +90,40 @@ test('so does one that only the camera wrote, though a catch-up started the app 
 
   await waitFor(() => expect(selectOnScreenConversationId(getState())).toBe(id));
   await waitFor(() => expect(selectStaged(getState(), id)).toMatchObject([{ uri }]));
+});
+
+test('when only the activity is destroyed, a reload frees the picker and keeps the tray', async () => {
+  const { id, before, end, reopen } = await inChat();
+  const first = {
+    key: 'first',
+    uri: 'file:///cache/ImageManipulator/first.jpg',
+    name: 'first.jpg',
+  };
+  act(() => void before.store.dispatch(filesStaged({ conversationId: id, files: [first] })));
+  let endCall;
+  launchCameraAsync.mockReturnValueOnce(new Promise((resolve) => (endCall = resolve)));
+  const taking = takePhoto();
+  await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+  act(() => setAppState('background'));
+  screen.unmount();
+  const photo = { uri, name: 'tea.jpg', size: 70, lastModified: Date.now() + 1 };
+  photo.rename = (name) => Object.assign(photo, { name, uri: uri.replace('tea.jpg', name) });
+  mockPickerFolder.push(photo);
+  setAppState('active');
+
+  await waitFor(() => expect(reloadAppAsync).toHaveBeenCalledTimes(1));
+  // What Expo and React Native do in a reload.
+  setAppState('background');
+  if (photo.uri === uri) mockPickerFolder.pop();
+  endCall({ canceled: true });
+  await taking;
+  end();
+  setAppState('active');
+  const { getState } = await reopen();
+
+  await waitFor(() => expect(selectOnScreenConversationId(getState())).toBe(id));
+  await waitFor(() =>
+    expect(selectStaged(getState(), id)).toMatchObject([first, { uri: photo.uri }]),
+  );
+  expect(reloadAppAsync).toHaveBeenCalledTimes(1);
 });

@@ -46,12 +46,20 @@ export async function openFile(attachment, getAddress) {
 
 export const sizeOfFile = async (uri) => new File(uri).size;
 
-/** Android's camera app writes into the picker's folder itself. An empty file is a photo not taken. */
-export function photosTakenSince(time) {
+// Android's camera app writes into the picker's folder itself. An empty file is a photo not taken.
+function takenSince(time) {
   const folder = new Directory(Paths.cache, PICKED);
-  return (folder.exists ? folder.list() : [])
-    .filter(({ size, lastModified }) => size > 0 && lastModified > time)
-    .map(({ uri }) => ({ uri, mimeType: 'image/jpeg' }));
+  return (folder.exists ? folder.list() : []).filter(
+    ({ size, lastModified }) => size > 0 && lastModified > time,
+  );
+}
+
+export const photosTakenSince = (time) =>
+  takenSince(time).map(({ uri }) => ({ uri, mimeType: 'image/jpeg' }));
+
+/** A reload ends the picker's call, which deletes the file that it gave the camera. */
+export function keepPhotosTakenSince(time) {
+  for (const photo of takenSince(time)) photo.rename(`kept-${photo.name}`);
 }
 
 /** Removes the customers' pictures and files from this phone. */

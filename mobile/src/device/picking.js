@@ -4,6 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { mayBeTransparent } from '../../../rules/channels.js';
 import { MAX_FILES } from '../../../rules/messages.js';
 import { sizeOfFile } from './mediaFiles';
+import { inPicker } from './pickerCalls';
 
 // The shorter side is what is limited, so that a long screenshot stays readable.
 const MAX_SHORTER_SIDE = 1728;
@@ -49,12 +50,12 @@ function photoFrom({ canceled, assets }) {
 export async function takePhoto() {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw { code: 'camera_denied' };
-  return photoFrom(await ImagePicker.launchCameraAsync(ONLY_PHOTOS));
+  return photoFrom(await inPicker(ImagePicker.launchCameraAsync, ONLY_PHOTOS));
 }
 
 /** The system's picker gives the one photo, so the app needs no permission for the library. */
 export const choosePhoto = async () =>
-  photoFrom(await ImagePicker.launchImageLibraryAsync(ONLY_PHOTOS));
+  photoFrom(await inPicker(ImagePicker.launchImageLibraryAsync, ONLY_PHOTOS));
 
 async function asFile({ uri, name, fileName, mimeType, size }, isPhoto) {
   if (isPhoto || PHOTO.test(mimeType)) return asPhoto({ uri, name: name ?? fileName, mimeType });
@@ -88,7 +89,7 @@ export async function readPicked(picked, { arePhotos } = {}) {
 }
 
 export async function choosePhotos() {
-  const { assets } = await ImagePicker.launchImageLibraryAsync({
+  const { assets } = await inPicker(ImagePicker.launchImageLibraryAsync, {
     ...ONLY_PHOTOS,
     allowsMultipleSelection: true,
     orderedSelection: true,

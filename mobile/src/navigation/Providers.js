@@ -6,6 +6,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { KeyboardProvider } from '../components/AboveKeyboard';
 import Toast from '../components/shared/Toast';
 import { WindowInsetsProvider } from '../components/WindowInsets';
+import { useActivityEnd } from '../device/pickerCalls';
 import { paperTheme } from '../theme/libraries';
 import GestureRoot from './GestureRoot';
 import { openScreen } from './wantedScreen';
@@ -13,6 +14,7 @@ import { openScreen } from './wantedScreen';
 const openChat = (conversationId) => openScreen('Conversation', { conversationId });
 
 export default function Providers({ store, children }) {
+  useActivityEnd();
   return (
     <StoreProvider store={store}>
       <GestureRoot>

@@ -12,7 +12,7 @@ const PREVIEW = 5;
 
 // SQLite keeps no queue between processes: a server gets its turn only if it looks during a gap.
 // It looks every 25 ms at most, then every 50 once it has waited 128, and every 100 from 228.
-const gapAfter = (heldMs) => Math.min(Math.max(25, heldMs / 2), 100) + 2;
+const gapAfter = (heldMs) => (heldMs < 128 ? 25 : heldMs < 228 ? 50 : 100) + 2;
 
 /** What a row can give a stored customer: only what they lack. */
 const fillsFor = (customer, { name, address, notes }) => ({

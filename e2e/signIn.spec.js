@@ -81,6 +81,8 @@ test('two-step is set up in Settings, and a recovery code signs in', async ({
   await page.goto(shop.url);
   await fillSignIn(page, shop.credentials('mai'));
   await button(page, 'Use a recovery code').click();
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('alert')).toHaveText('Enter one of your recovery codes');
   await page.getByRole('textbox', { name: 'Recovery code' }).fill(recoveryCode);
   await button(page, 'Continue').click();
   await expect(inboxTab(page)).toBeVisible();

@@ -30,18 +30,19 @@ export const bareCode = (text) =>
     .toLowerCase()
     .replace(/[\s\p{Pd}\p{Cf}]/gu, '');
 
+const typedCode = (missing) =>
+  z.string(missing).max(64, 'two_step_invalid').transform(bareCode).refine(Boolean, missing);
+
 /** Six digits from an authenticator app, or a recovery code. */
-export const twoStepCode = z
-  .string('two_step_required')
-  .max(64, 'two_step_invalid')
-  .transform(bareCode)
-  .refine(Boolean, 'two_step_required');
+export const twoStepCode = typedCode('two_step_required');
 
 export const signInForm = z.object({ orgCode, email, password });
 
 export const passwordForm = z.object({ password });
 
 export const twoStepForm = z.object({ code: twoStepCode });
+
+export const recoveryForm = z.object({ code: typedCode('recovery_code_required') });
 
 export const passwordChange = z.object({ password, newPassword });
 

@@ -14,6 +14,7 @@ export const signInErrors = {
     'This temporary password has expired. Ask your administrator for a new one.',
   too_many_attempts: 'Too many attempts. Try again in {{minutes}} min.',
   sign_in_busy: 'Too many people are signing in. Try again in a moment.',
+  recovery_code_required: 'Enter one of your recovery codes',
   two_step_required: 'Enter the code from your authenticator app',
   two_step_invalid: 'That code is wrong or was already used',
   two_step_setup_required: 'Set up two-step sign-in first',

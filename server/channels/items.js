@@ -121,6 +121,7 @@ const item = z.discriminatedUnion('kind', [
     reference: orNone(key),
     upTo: time,
     reason: orNone(text.min(1)),
+    failureCode: z.string().optional(),
   }),
   ofKind('newIds', { successor: customer }),
   ofAccount('policy', { action: z.enum(['warning', 'block', 'unblock']), reason: label }),

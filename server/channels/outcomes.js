@@ -1,12 +1,16 @@
 // How a call to a platform can fail. Any other error means that nobody knows what it did.
 import { errorText } from '../../rules/errors/index.js';
 
-/** The platform said no, and would again. The message is its reason; `code` and `subcode` are its own. */
+/**
+ * The platform said no, and would again. The message is its reason; `code` and `subcode` are its own.
+ * A common refusal has a `failureCode`, by which the app explains it in the agent's language.
+ */
 export class PlatformRejection extends Error {
-  constructor(message, { code, subcode } = {}) {
+  constructor(message, { code, subcode, failureCode = 'refused' } = {}) {
     super(message);
     this.code = code;
     this.subcode = subcode;
+    this.failureCode = failureCode;
   }
 }
 
@@ -17,7 +21,7 @@ export class PlatformRejection extends Error {
  */
 export class AccountRejection extends PlatformRejection {
   constructor(problem, message, codes) {
-    super(message, codes);
+    super(message, { ...codes, failureCode: 'refused_account' });
     this.problem = problem;
   }
 }
@@ -25,8 +29,7 @@ export class AccountRejection extends PlatformRejection {
 /** A refusal that the app words itself, and may offer a way out of. */
 export class ChatRejection extends PlatformRejection {
   constructor(failureCode, codes) {
-    super(errorText(failureCode), codes);
-    this.failureCode = failureCode;
+    super(errorText(failureCode), { ...codes, failureCode });
   }
 }
 

@@ -62,13 +62,13 @@ describe.each(channelKinds)('on %s', (kind) => {
 });
 
 test.each([
-  ['telegram', 'Forbidden: bot was blocked by the user'],
-  ['messenger', "(#551) This person isn't available right now."],
-  ['tiktok', 'The message was blocked by the direct message rules.'],
-  ['whatsapp', 'Message undeliverable.'],
+  ['telegram', 'Forbidden: bot was blocked by the user', 'refused_recipient'],
+  ['messenger', "(#551) This person isn't available right now.", 'refused_recipient'],
+  ['tiktok', 'The message was blocked by the direct message rules.', 'refused_rules'],
+  ['whatsapp', 'Message undeliverable.', 'refused_recipient'],
 ])(
   "a refusal on %s fails the message with the platform's reason, and Retry sends it",
-  async (kind, reason) => {
+  async (kind, reason, failureCode) => {
     const { mai, chat } = await openShop();
     const lina = await chat(kind);
     lina.block();
@@ -76,7 +76,7 @@ test.each([
     const { body: message } = await mai.reply(lina.id, 'Hello?');
     await expect
       .poll(() => mai.settled(message))
-      .toMatchObject({ state: 'failed', failureReason: reason });
+      .toMatchObject({ state: 'failed', failureReason: reason, failureCode });
 
     lina.block(false);
     await mai.post(`/messages/${message.id}/retry`);

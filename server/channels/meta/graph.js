@@ -21,6 +21,21 @@ const ABOUT_ONE_CHAT = new Set([2018278, 2534022, 2018065, 2018108, 1545041, OTH
 export const isBarred = ({ code, subcode }) =>
   (BARRED.has(code) || (code >= 200 && code <= 299)) && !ABOUT_ONE_CHAT.has(subcode);
 
+// Messenger's subcodes and codes, and WhatsApp's codes.
+const COMMON_REFUSALS = {
+  refused_window: [2018278, 2534022, 2018065, 131047],
+  refused_recipient: [551, 1545041, 2018108, 2018001, 131026],
+  refused_marketing: [131049, 131050, 130472],
+  refused_file: [131053],
+  refused_template: [132000, 132001, 132005, 132007, 132012, 132015, 132016],
+};
+
+export function failureCodeOf({ code, subcode }) {
+  const isAmong = ([, codes]) => codes.includes(subcode) || codes.includes(code);
+  const [common] = Object.entries(COMMON_REFUSALS).find(isAmong) ?? [];
+  return common ?? (isBarred({ code, subcode }) ? 'refused_account' : 'refused');
+}
+
 function graphFault(error, isSend) {
   // Meta's errors all have a code, so this is the word of something in between, such as a proxy.
   if (error.code === undefined) return new Error('no usable answer (an error without a code)');
@@ -34,7 +49,7 @@ function graphFault(error, isSend) {
     return new RetryableError(reason);
   // A sound account may lack the permission for a lookup, such as a customer's name.
   if (isSend && isBarred(codes)) return new AccountRejection('restricted', reason, codes);
-  return new PlatformRejection(reason, codes);
+  return new PlatformRejection(reason, { ...codes, failureCode: failureCodeOf(codes) });
 }
 
 export async function callGraph({ settings, timeoutMs, signal, ruleOut }, token, path, options) {

@@ -14,11 +14,15 @@ const BUSINESS_REFUSALS = [
   [/BUSINESS_CONNECTION_INVALID|business connection not found/, 'business_disconnected'],
 ];
 
+const OUT_OF_REACH = /blocked by the user|user is deactivated|can't initiate|chat not found/;
+
 function botFault({ error_code: code, description, parameters }) {
   const [, failureCode] = BUSINESS_REFUSALS.find(([words]) => words.test(description)) ?? [];
   if (failureCode) return new ChatRejection(failureCode, { code });
   if (code === 429) return new RetryableError(description, (parameters.retry_after ?? 1) * 1000);
   if (PROBLEMS[code]) return new AccountRejection(PROBLEMS[code], description, { code });
+  if (OUT_OF_REACH.test(description))
+    return new PlatformRejection(description, { code, failureCode: 'refused_recipient' });
   return code < 500 ? new PlatformRejection(description, { code }) : new Error(description);
 }
 

@@ -3,6 +3,7 @@ import { AccountRejection, RetryableError, PlatformRejection } from '../outcomes
 
 const THROTTLED = new Set([40100, 40016]);
 const STALE_TOKEN = new Set([40102, 40104, 40105]);
+const AGAINST_RULES = 40064;
 
 /** A call that carries no access token. TikTok's errors arrive inside HTTP 200: only code 0 is success. */
 export async function callAsApp({ settings, timeoutMs, signal }, path, options) {
@@ -15,6 +16,8 @@ export async function callAsApp({ settings, timeoutMs, signal }, path, options) 
   if (code === 0) return data;
   if (THROTTLED.has(code)) throw new RetryableError(message);
   if (STALE_TOKEN.has(code)) throw new AccountRejection('credentials', message, { code });
+  if (code === AGAINST_RULES)
+    throw new PlatformRejection(message, { code, failureCode: 'refused_rules' });
   throw code < 50_000 ? new PlatformRejection(message, { code }) : new Error(message);
 }
 

@@ -1,4 +1,4 @@
-import { PlatformRejection } from '../outcomes.js';
+import { ChatRejection } from '../outcomes.js';
 import { formWith, nothingWasSent } from '../uploads.js';
 import { call } from './api.js';
 
@@ -15,8 +15,7 @@ async function contentOf(client, { text, file, quotes }) {
 
 export async function send(client, outgoing) {
   const { conversationId } = outgoing.address;
-  if (!conversationId)
-    throw new PlatformRejection('TikTok takes an answer to this only in its own app');
+  if (!conversationId) throw new ChatRejection('tiktok_app_only');
   const { message } = await call(client, 'business/message/send', {
     body: {
       business_id: client.settings.businessId,

@@ -1,6 +1,6 @@
 import { listOf } from '../fields.js';
 import { eachOf, reader } from '../items.js';
-import { isBarred } from '../meta/graph.js';
+import { failureCodeOf, isBarred } from '../meta/graph.js';
 import { readBody } from './readBody.js';
 import { readSentBody } from './readSentBody.js';
 
@@ -108,6 +108,7 @@ function readStatus(status, contacts) {
     externalId: status.id,
     reference: status.biz_opaque_callback_data,
     reason: error?.error_data?.details || error?.title,
+    failureCode: error && failureCodeOf(error),
     blamesAccount: isBarred({ code: error?.code }),
   };
 }

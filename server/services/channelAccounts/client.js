@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { errorText } from '../../../rules/errors/index.js';
 import { isSecretSetting } from '../../channels/fields.js';
 import { channels } from '../../channels/index.js';
-import { RetryableError, PlatformRejection } from '../../channels/outcomes.js';
+import { RetryableError, ChatRejection } from '../../channels/outcomes.js';
 
 const LEASE_MARGIN_MS = 5000;
 const LOOK_AGAIN_MS = 50;
@@ -11,7 +10,7 @@ const LOOK_AGAIN_MS = 50;
 const SHORTEST_SECRET = 6;
 
 export const removedAccount = () =>
-  new PlatformRejection(errorText('account_removed'), { code: 'account_removed' });
+  new ChatRejection('account_removed', { code: 'account_removed' });
 
 /** Tokens are renewed at half their life, which leaves hours for trying again. */
 export const renewalTime = ({ clock }, lastsMs) => clock() + Math.round(lastsMs / 2);

@@ -66,7 +66,7 @@ async function recordUnknownOutcome(tx, ended, sentAt) {
 
 /** What the account is to blame for, such as an expired token, a lead can retry all at once. */
 const refusedBy = ({ now }, error) => ({
-  ...failed(error.failureCode ?? 'refused', error.message),
+  ...failed(error.failureCode, error.message),
   ...(error instanceof AccountRejection && { outageAt: now }),
 });
 
@@ -77,7 +77,7 @@ async function recordLate(tx, { conversation, part, message: called }, { taken, 
   if (!message || !isOutcomeUnknown(message) || message.attempt !== called.attempt) return;
   if (taken) await markSentLate(tx, conversation, message, part, taken.externalId);
   else if (error instanceof PlatformRejection)
-    await failMessage(tx, message, failed(error.failureCode ?? 'refused', error.message));
+    await failMessage(tx, message, failed(error.failureCode, error.message));
 }
 
 async function record(tx, call, outcome) {

@@ -63,7 +63,7 @@ async function markPart(tx, conversation, message, part, item) {
   await tx.deliveries.cancel(message.id);
   const outageAt = item.blamesAccount && !message.discardedAt ? tx.now : null;
   await failMessage(tx, message, {
-    ...failed('refused', reason),
+    ...failed(item.failureCode ?? 'refused', reason),
     outageAt,
     [ID_OF_PART[part]]: null,
   });

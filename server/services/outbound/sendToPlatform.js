@@ -1,8 +1,7 @@
 import { openAsBlob } from 'node:fs';
 import { channelLimits, MB } from '../../../rules/channels.js';
-import { errorText } from '../../../rules/errors/index.js';
 import { channels } from '../../channels/index.js';
-import { PlatformRejection } from '../../channels/outcomes.js';
+import { ChatRejection } from '../../channels/outcomes.js';
 import { pathOf } from '../../core/mediaFolder.js';
 import { fitPhoto } from '../../core/pictures.js';
 import { fromJson } from '../../repositories/rows.js';
@@ -45,7 +44,7 @@ export async function callPlatform(context, { account, conversation, message, pa
   const { text, file } = parts[part];
   const unreadable = (err) => {
     context.log.error({ err, messageId: message.id }, 'a file to send could not be read');
-    throw new PlatformRejection(errorText('file_missing'));
+    throw new ChatRejection('file_missing');
   };
   const content = fromJson(message.content);
   const outgoing = {

@@ -133,5 +133,5 @@ test("TikTok's notice of a sender in Europe points the team to TikTok", async ()
 
   const [row] = await mai.inbox();
   expect(row.lastMessagePreview).toContain('in the TikTok app');
-  expect(await answered(mai, row, 'Hello')).toMatchObject({ failureCode: 'refused' });
+  expect(await answered(mai, row, 'Hello')).toMatchObject({ failureCode: 'tiktok_app_only' });
 });

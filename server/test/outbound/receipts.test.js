@@ -33,7 +33,7 @@ test('a failed receipt without our reference still finds the call that it beat',
   const after = (sent) => tell(lina, { ...sent, reference: undefined }, 'failed');
   lina.next('send', { after, isQuiet: true });
 
-  expect(await answered(mai, lina, 'Hello?')).toMatchObject({ failureCode: 'refused' });
+  expect(await answered(mai, lina, 'Hello?')).toMatchObject({ failureCode: 'refused_recipient' });
 });
 
 test('a receipt under a number that we do not know is matched by our reference', async () => {

@@ -24,6 +24,7 @@ test("WhatsApp's window closes a day after the customer's last message, and then
   shop.passTime(HOUR);
   const { body: late } = await mai.reply(lina.id, 'Still there?');
   expect(await failureOf(mai, late)).toContain('more than 24 hours have passed');
+  expect(await mai.settled(late)).toMatchObject({ failureCode: 'refused_window' });
 
   expect(await answered(mai, lina, '', { template: ORDER_READY })).toMatchObject({
     state: 'sent',

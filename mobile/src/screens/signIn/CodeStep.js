@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
-import { twoStepForm } from '../../../../rules/signIn.js';
+import { recoveryForm, twoStepForm } from '../../../../rules/signIn.js';
 import Button from '../../components/Button';
 import CredentialsForm from '../../components/CredentialsForm';
 import InlineError from '../../components/shared/InlineError';
@@ -17,7 +17,10 @@ export default function CodeStep({ credentials, onBack }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [isRecovery, setIsRecovery] = useState(false);
-  const form = useForm({ resolver: zodResolver(twoStepForm), defaultValues: { code: '' } });
+  const form = useForm({
+    resolver: zodResolver(isRecovery ? recoveryForm : twoStepForm),
+    defaultValues: { code: '' },
+  });
   const { submit, error, isBusy } = useFormSubmit(form, ({ code }) =>
     dispatch(signIn({ ...credentials, code })),
   );

@@ -13,6 +13,7 @@ export default {
   temporary_password_expired: 'Mật khẩu tạm này đã hết hạn. Hãy xin quản trị viên mật khẩu mới.',
   too_many_attempts: 'Bạn đã thử quá nhiều lần. Hãy thử lại sau {{minutes}} phút.',
   sign_in_busy: 'Đang có quá nhiều người đăng nhập. Hãy thử lại sau giây lát.',
+  recovery_code_required: 'Hãy nhập một mã khôi phục của bạn',
   two_step_required: 'Hãy nhập mã từ ứng dụng xác thực',
   two_step_invalid: 'Mã này sai hoặc đã được dùng',
   two_step_setup_required: 'Hãy thiết lập đăng nhập hai bước trước',

@@ -2,8 +2,6 @@ import * as z from 'zod';
 import { weekdays } from './days.js';
 import { id } from './fields.js';
 
-export { weekdays };
-
 export const MAX_SPANS_A_DAY = 4;
 const MAX_HOLIDAYS = 366;
 // Every channel takes this much in one message.

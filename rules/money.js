@@ -8,8 +8,6 @@ export const fitsLimit = (amount) => Big(amount).lte(LARGEST);
 
 export const toCents = (amount) => Big(amount).times(100).toNumber();
 
-export { fromCents } from './cents.js';
-
 const decimalsIn = (amount) => Big(amount).toFixed().split('.')[1]?.length ?? 0;
 
 /** A number or decimal string of up to `decimals` places, as a string with at least two. */

@@ -1,7 +1,7 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
-import { weekdays } from './days.js';
+import { DAY_MS, dayText, weekdays } from './days.js';
+import { dayAt } from './timeZones.js';
 
-const DAY = 86_400_000;
 const MINUTES_A_DAY = 1440;
 // Further back than this, a shop counts as never having been open.
 const LOOK_BACK_DAYS = 400;
@@ -17,22 +17,22 @@ const minutesOf = (time) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3)
 export function openingTimes({ openingHours, holidays = [] }, timezone) {
   const isAlwaysOpen = !openingHours && holidays.length === 0;
   const known = new Map();
-  const dayOf = (time) => Math.floor((time + tzOffset(timezone, new Date(time)) * 60_000) / DAY);
+  const dayOf = (time) => dayAt(time, timezone);
 
   const offsets = new Map();
   const offsetOn = (day) =>
-    offsets.get(day) ?? offsets.set(day, tzOffset(timezone, new Date(day * DAY))).get(day);
+    offsets.get(day) ?? offsets.set(day, tzOffset(timezone, new Date(day * DAY_MS))).get(day);
 
   function workOut(day) {
-    const date = new Date(day * DAY);
-    if (holidays.includes(date.toISOString().slice(0, 10))) return [];
+    const date = new Date(day * DAY_MS);
+    if (holidays.includes(dayText(day))) return [];
     const hours = openingHours ? openingHours[weekdays.at(date.getUTCDay() - 1)] : WHOLE_DAY;
     // TZDate is slow, and needed only around a change of the clocks.
     const offset = offsetOn(day);
     const isSteady = [-1, 1, 2, 3].every((near) => offsetOn(day + near) === offset);
     const at = (minutes) =>
       isSteady
-        ? day * DAY + (minutes - offset) * 60_000
+        ? day * DAY_MS + (minutes - offset) * 60_000
         : +new TZDate(1970, 0, 1 + day, 0, minutes, timezone);
     return (hours ?? [])
       .map((span) => span.map(minutesOf))
@@ -60,7 +60,7 @@ export function openingTimes({ openingHours, holidays = [] }, timezone) {
   /** The open spans before a time, latest first. */
   function* spansBefore(time) {
     for (let days = 0; days < LOOK_BACK_DAYS; days += 2) {
-      yield* spansBetween(time - (days + 2) * DAY, time - days * DAY).reverse();
+      yield* spansBetween(time - (days + 2) * DAY_MS, time - days * DAY_MS).reverse();
     }
   }
 

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { inboxSettingsChanges, weekdays } from './inboxSettings.js';
+import { weekdays } from './days.js';
+import { inboxSettingsChanges } from './inboxSettings.js';
 import { asciiDigits } from './text.js';
 
 const TYPED_TIME = /^(\d{1,2})(?:[:.,hg]?(\d\d)|[hg])?(?:([ap])m?)?$/;

@@ -1,8 +1,8 @@
 // What a customer's message gives an order, for the agent to check.
 import { normalisePhone, phonesIn } from './phone.js';
 
-const wordsOf = (...words) => `(?:${words.join('|')})`;
-const PHONE_WORDS = wordsOf(
+const anyOf = (...words) => `(?:${words.join('|')})`;
+const PHONE_WORDS = anyOf(
   'số điện thoại',
   'so dien thoai',
   'điện thoại',
@@ -15,7 +15,7 @@ const PHONE_WORDS = wordsOf(
   'mobile',
   'tel',
 );
-const ADDRESS_WORDS = wordsOf(
+const ADDRESS_WORDS = anyOf(
   'địa chỉ(?: nhận hàng| giao hàng)?',
   'dia chi',
   'đ/c',
@@ -23,7 +23,7 @@ const ADDRESS_WORDS = wordsOf(
   'dc',
   'address',
 );
-const NAME_WORDS = wordsOf('họ (?:và )?tên', 'người nhận', 'tên', 'name');
+const NAME_WORDS = anyOf('họ (?:và )?tên', 'người nhận', 'tên', 'name');
 
 const PHONE_LABEL = new RegExp(`(?:^|[\\s,;.(])${PHONE_WORDS}(?: là| is)?\\s*[:.-]?\\s*$`, 'iu');
 const ADDRESS_LABEL = new RegExp(

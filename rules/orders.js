@@ -140,18 +140,6 @@ export const daysForm = z
 
 export const ordersQuery = orderFilters.extend(pageQuery.shape);
 
-const dayFormats = new Map();
-
-/** The day (2027-01-31) that a time falls on in a zone. */
-export function dayIn(time, timeZone) {
-  const digits = { year: 'numeric', month: '2-digit', day: '2-digit' };
-  if (!dayFormats.has(timeZone))
-    dayFormats.set(timeZone, new Intl.DateTimeFormat('en-US', { timeZone, ...digits }));
-  const written = dayFormats.get(timeZone).format(new Date(time));
-  const [month, date, year] = written.match(/\d+/g);
-  return `${year}-${month}-${date}`;
-}
-
 export const soldItemsQuery = z.object({ q: searchQuery, limit: pageLimit(6) });
 
 /** The order number in a search. With a # or under 4 digits it is not also part of a phone. */

@@ -1,13 +1,10 @@
-import { tzOffset } from '@date-fns/tz';
 import * as z from 'zod';
 import { channelKinds } from './channels.js';
-import { DAY_MS, dayText } from './days.js';
+import { dayText } from './days.js';
 import { id, optionalParameter } from './fields.js';
+import { dayAt } from './timeZones.js';
 
 export const MAX_REPORT_DAYS = 3660;
-
-export const dayAt = (time, timezone) =>
-  Math.floor((time + tzOffset(timezone, new Date(time)) * 60_000) / DAY_MS);
 
 /** The periods that are one tap away, as dates in the organization's zone. */
 export function usualPeriods(now, timezone) {

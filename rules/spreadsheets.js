@@ -14,6 +14,11 @@ export const exportOptions = z.object({
   format: z.enum(Object.keys(sheetTypes), 'sheet_format_unknown').default('xlsx'),
 });
 
+/** For a file whose headings are in the reader's language. */
+export const translatedExportOptions = exportOptions.extend({
+  language: z.enum(['en', 'vi']).default('en'),
+});
+
 export const importOptions = z.object({
   dryRun: z.boolean().default(false),
   // For rows that name none.

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { asTyped, fromCents, readAmount, showMoney } from '../money.js';
+import { fromCents } from '../cents.js';
+import { asTyped, readAmount, showMoney } from '../money.js';
 import { orderForm, pointsFor, totalOf, typedTotal } from '../orders.js';
 
 test.each([

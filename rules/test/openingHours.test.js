@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { weekdays } from '../inboxSettings.js';
+import { weekdays } from '../days.js';
 import { openingTimes } from '../openingHours.js';
 import { readTime } from '../openingHoursForm.js';
 

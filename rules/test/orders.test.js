@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { confirmationFor } from '../confirmation.js';
+import { dayIn } from '../days.js';
 import { orderFromMessage, phonesOfMessage } from '../orderMessages.js';
-import { dayIn } from '../orders.js';
 import { isDoubtfulPhone, normalisePhone } from '../phone.js';
 
 const SHOP = { country: 'VN', currency: 'VND' };

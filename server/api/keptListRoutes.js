@@ -1,4 +1,5 @@
 import { idParameter as params } from '../../rules/fields.js';
+import { withNoContent } from './noContent.js';
 import { created, noContent, ok } from './responses/fields.js';
 import { shortList } from './shortLists.js';
 
@@ -17,9 +18,6 @@ export function keptListRoutes(app, context, path, { record, body, list, save, r
   app.delete(
     `${path}/:id`,
     { schema: { params, response: noContent } },
-    async (request, answer) => {
-      await remove(context, request.agent, request.params.id);
-      return answer.code(204).send();
-    },
+    withNoContent((request) => remove(context, request.agent, request.params.id)),
   );
 }

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { SetupError } from '../core/errors.js';
-import { readFigures } from '../services/installation/figures.js';
+import { readMetrics } from '../services/installation/metrics.js';
 
 const SECONDS = [0.001, 0.0025, 0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 10];
 
@@ -73,7 +73,7 @@ function createMetrics(app, context) {
   }));
 
   return async function scrape(response) {
-    const figures = await readFigures(context).catch(() => null);
+    const figures = await readMetrics(context).catch(() => null);
     isUp.set(figures ? 1 : 0);
     sockets.set(app.websocketServer.clients.size);
     for (const { gauge, samplesOf } of figures ? gauges : []) {

@@ -11,7 +11,8 @@ import * as whatsapp from './whatsapp/index.js';
  * - `connect(client, {webhookUrl, insist})`: checks the settings, subscribes, and gives notes for the
  *   administrator. It takes a webhook from another program only on `insist`. See services/channelAccounts/client.js
  * - `setsWebhook(settings)` where the address is set by a call, or `dashboardFields` where by hand
- * - `disconnect`, `poll`, `consentUrl`, `redeem` and `renew`, where the platform has them
+ * - `disconnect`; `poll`, `isPolled` and `makeWayForPolls`; `consentUrl`, `redeem` and `renew`;
+ *   `describeConnection` and `inAccountOf`: each group where the platform has it
  * - `handshake(settings, query)`, where the platform has one
  * - `isSigned(settings, {headers, body})`: checks a webhook's raw bytes
  * - `read(payload)`: the neutral items of items.js

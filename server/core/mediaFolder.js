@@ -23,11 +23,12 @@ export const placeOf = (id, { isThumbnail } = {}) =>
 
 export const pathOf = (settings, id, options) => join(mediaRoot(settings), placeOf(id, options));
 
-async function* capped(chunks) {
+/** Passes a stream's chunks on, and throws once they come to more than `limit` bytes. */
+export async function* capped(chunks, limit) {
   let size = 0;
   for await (const chunk of chunks) {
     size += chunk.length;
-    if (size > LARGEST_FILE) throw new TooLarge();
+    if (size > limit) throw new TooLarge();
     yield chunk;
   }
 }
@@ -53,10 +54,14 @@ export async function saveFile(settings, id, stream, claimedType, { hasPreview =
   const draft = join(draftsOf(settings), randomToken(12));
   const path = pathOf(settings, id);
   try {
-    await pipeline(stream, capped, async (chunks) => {
-      await fs.mkdir(dirname(draft), { recursive: true });
-      await pipeline(chunks, createWriteStream(draft, { flush: true }));
-    });
+    await pipeline(
+      stream,
+      (chunks) => capped(chunks, LARGEST_FILE),
+      async (chunks) => {
+        await fs.mkdir(dirname(draft), { recursive: true });
+        await pipeline(chunks, createWriteStream(draft, { flush: true }));
+      },
+    );
     const { thumbnail, ...facts } = await examine(draft, claimedType, hasPreview);
     await fs.mkdir(dirname(path), { recursive: true });
     if (thumbnail)

@@ -1,17 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 import { LARGEST_VOICE_NOTE } from '../../rules/messages.js';
-import { TooLarge } from './mediaFolder.js';
+import { capped } from './mediaFolder.js';
 
 export class NotAVoiceNote extends Error {}
-
-async function* capped(chunks) {
-  let size = 0;
-  for await (const chunk of chunks) {
-    size += chunk.length;
-    if (size > LARGEST_VOICE_NOTE) throw new TooLarge();
-    yield chunk;
-  }
-}
 
 async function repack(bytes) {
   const bunny = await import('mediabunny');
@@ -49,7 +40,7 @@ async function repack(bytes) {
  * where Chrome gives WebM, and AAC in a whole M4A, where Safari gives fragments. No sound is decoded.
  */
 export async function asVoiceNote(stream) {
-  const bytes = await buffer(capped(stream));
+  const bytes = await buffer(capped(stream, LARGEST_VOICE_NOTE));
   return repack(bytes).catch((cause) => {
     throw new NotAVoiceNote('the recording cannot be read', { cause });
   });

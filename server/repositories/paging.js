@@ -10,7 +10,7 @@ function decode(cursor, keys) {
       type === Number ? Number.isSafeInteger(values[at]) : typeof values[at] === 'string';
     if (values.length === keys.length && keys.every(fits)) return values;
   } catch {
-    // PlatformRejection below, like any other cursor that we did not hand out.
+    // Refused below, like any other cursor that we did not hand out.
   }
   throw invalid('invalid_cursor');
 }

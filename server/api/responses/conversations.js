@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { channelKinds } from '../../../rules/channels.js';
-import { needsFilters } from '../../../rules/conversations.js';
+import { needsFilters, statuses } from '../../../rules/conversations.js';
 import { id, record, time, version } from './fields.js';
+import { senderType } from './messages.js';
 
 export const conversationSchema = record(
   {
@@ -12,7 +13,7 @@ export const conversationSchema = record(
     accountId: id,
     channel: z.enum(channelKinds),
     replyPhone: z.string().nullable(),
-    status: z.enum(['open', 'pending', 'closed']),
+    status: z.enum(statuses),
     spam: z.boolean(),
     erased: z.boolean(),
     snoozed: z.boolean(),
@@ -22,7 +23,7 @@ export const conversationSchema = record(
     lastMessageAt: time,
     lastMessagePreview: z.string().nullable(),
     lastMessageType: z.string().nullable(),
-    lastSenderType: z.enum(['customer', 'agent', 'outside', 'automatic']).nullable(),
+    lastSenderType: senderType.nullable(),
     lastSentBy: id.nullable(),
     firstSeq: z.int(),
     lastSeq: z.int(),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { stages } from '../../../rules/followUps.js';
 import { customerRecordFields } from './customers.js';
 import { id, money, record, time } from './fields.js';
 
@@ -7,7 +8,7 @@ export const dealSchema = record(
     ...customerRecordFields,
     title: z.string(),
     amount: money,
-    stage: z.enum(['new', 'negotiating', 'won', 'lost']),
+    stage: z.enum(stages),
     expectedClose: z.iso.date().nullable(),
     ownerId: id,
   },

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { weekdays } from '../../../rules/inboxSettings.js';
+import { weekdays } from '../../../rules/days.js';
 import { id, record } from './fields.js';
 
 const spans = z.array(z.tuple([z.string(), z.string()]));

@@ -3,6 +3,7 @@ import { attachmentSchema } from './media.js';
 import { id, record, time, version } from './fields.js';
 
 const direction = z.enum(['in', 'out']);
+export const senderType = z.enum(['customer', 'agent', 'outside', 'automatic']);
 
 export const messageSchema = record(
   {
@@ -27,7 +28,7 @@ export const messageSchema = record(
     editedAt: time.nullable(),
     deletedAt: time.nullable(),
     discardedAt: time.nullable(),
-    senderType: z.enum(['customer', 'agent', 'outside', 'automatic']),
+    senderType,
     imported: z.boolean(),
     sentBy: id.nullable(),
     clientId: z.string().nullable(),
@@ -41,6 +42,11 @@ export const messageSchema = record(
     version,
   },
   'Message',
+);
+
+export const foundMessageSchema = record(
+  { ...messageSchema.shape, channel: z.string(), customer: record({ id, name: z.string() }) },
+  'FoundMessage',
 );
 
 export const outageSchema = record({ accountId: id, count: z.int(), unknownCount: z.int() });

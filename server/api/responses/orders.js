@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { orderSources, orderStatuses } from '../../../rules/orders.js';
 import { customerRecordFields } from './customers.js';
 import { id, money, record, time } from './fields.js';
 
@@ -13,13 +14,13 @@ export const orderSchema = record(
     ...customerRecordFields,
     number: z.int(),
     conversationId: id.nullable(),
-    source: z.enum(['chat', 'outside']),
+    source: z.enum(orderSources),
     items: z.array(record({ name: z.string(), qty: z.int(), unitPrice: money })),
     total: money,
     points: z.int(),
     recipient,
     deliveryNote: z.string().nullable(),
-    status: z.enum(['active', 'cancelled']),
+    status: z.enum(orderStatuses),
     dispatchedAt: time.nullable(),
     createdBy: id,
     cancelledAt: time.nullable(),

@@ -5,6 +5,7 @@ import { removePhoto, setPhoto } from '../../services/agents/photos.js';
 import * as account from '../../services/agents/profile.js';
 import * as twoStep from '../../services/auth/twoStep.js';
 import { servingStep } from '../guard.js';
+import { withNoContent } from '../noContent.js';
 import { shortList } from '../shortLists.js';
 import { agentSchema, meSchema } from '../responses/agents.js';
 import {
@@ -19,11 +20,6 @@ import {
 import { noContent, ok } from '../responses/fields.js';
 
 const PHOTO_REQUEST_BYTES = 4 * 1024 * 1024;
-
-const withNoContent = (act) => async (request, reply) => {
-  await act(request);
-  return reply.code(204).send();
-};
 
 export default function accountRoutes(app, context) {
   app.get('/me', { schema: { response: ok(meSchema) } }, ({ agent }) =>

@@ -5,6 +5,7 @@ import { readAuditLog } from '../../services/admin/auditLog.js';
 import { reviewBackup } from '../../services/admin/backup.js';
 import { updateOrganization } from '../../services/admin/organizations.js';
 import { confirmPassword } from '../../services/auth/signIn.js';
+import { withNoContent } from '../noContent.js';
 import { auditEntrySchema, backupSchema } from '../responses/admin.js';
 import { organizationSchema } from '../responses/agents.js';
 import { noContent, ok, pageOf } from '../responses/fields.js';
@@ -13,10 +14,7 @@ export default function adminOrganizationRoutes(app, context) {
   app.post(
     '/admin/password',
     { schema: { body: passwordForm, response: noContent } },
-    async ({ agent, body }, reply) => {
-      await confirmPassword(context, agent, body.password);
-      return reply.code(204).send();
-    },
+    withNoContent(({ agent, body }) => confirmPassword(context, agent, body.password)),
   );
 
   app.patch(

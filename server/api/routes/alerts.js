@@ -12,6 +12,7 @@ import {
   noteDevice,
   sendTestAlert,
 } from '../../services/notifications/reach.js';
+import { withNoContent } from '../noContent.js';
 import * as answers from '../responses/notifications.js';
 import { created, noContent, ok } from '../responses/fields.js';
 import { shortList } from '../shortLists.js';
@@ -24,12 +25,7 @@ const deviceNews = z.object({
 });
 
 export default function alertRoutes(app, context) {
-  const withoutAnswer =
-    (work) =>
-    async ({ agent, body }, reply) => {
-      await work(context, agent, body);
-      return reply.code(204).send();
-    };
+  const withoutAnswer = (work) => withNoContent(({ agent, body }) => work(context, agent, body));
 
   app.get('/me/alerts', { schema: { response: ok(answers.alertsSchema) } }, ({ agent }) =>
     describeAlerts(context, agent),

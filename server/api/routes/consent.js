@@ -22,7 +22,7 @@ export default function consentRoutes(app, context) {
         reply
           .code(status)
           .type('text/plain; charset=utf-8')
-          .headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' })
+          .header('cache-control', 'no-store')
           .send(text);
       try {
         const { name } = await finishConsent(context, 'tiktok', query);

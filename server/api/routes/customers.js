@@ -13,6 +13,7 @@ import {
   editCustomer,
   mergeCustomers,
 } from '../../services/customers/customers.js';
+import { withNoContent } from '../noContent.js';
 import { recordRoutes } from '../recordRoutes.js';
 import { shortList } from '../shortLists.js';
 import { conversationSchema } from '../responses/conversations.js';
@@ -51,9 +52,6 @@ export default function customerRoutes(app, context) {
   app.delete(
     '/customers/:id',
     { schema: { params, response: noContent } },
-    async (request, answer) => {
-      await deleteCustomer(context, request.agent, request.params.id);
-      return answer.code(204).send();
-    },
+    withNoContent((request) => deleteCustomer(context, request.agent, request.params.id)),
   );
 }

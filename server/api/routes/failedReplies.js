@@ -5,6 +5,8 @@ import {
   retryAfterOutage,
   retryMessage,
 } from '../../services/outbound/failedReplies.js';
+import { takeControlAndRetry } from '../../services/outbound/takeControl.js';
+import { withNoContent } from '../noContent.js';
 import { noContent, ok, pageOf } from '../responses/fields.js';
 import { messageSchema, outageSchema, retriedSchema } from '../responses/messages.js';
 
@@ -13,13 +15,16 @@ export default function failedReplyRoutes(app, context) {
     retryMessage(context, request.agent, request.params.id),
   );
 
+  app.post(
+    '/messages/:id/take-control',
+    { schema: { params, response: ok(messageSchema) } },
+    (request) => takeControlAndRetry(context, request.agent, request.params.id),
+  );
+
   app.delete(
     '/messages/:id',
     { schema: { params, response: noContent } },
-    async (request, answer) => {
-      await discardMessage(context, request.agent, request.params.id);
-      return answer.code(204).send();
-    },
+    withNoContent((request) => discardMessage(context, request.agent, request.params.id)),
   );
 
   app.get('/outages', { schema: { response: ok(pageOf(outageSchema)) } }, ({ agent }) =>

@@ -1,4 +1,5 @@
 import { listForYou, markAllSeen } from '../../services/conversations/forYou.js';
+import { withNoContent } from '../noContent.js';
 import { noContent, ok } from '../responses/fields.js';
 import { forYouSchema } from '../responses/forYou.js';
 
@@ -7,8 +8,9 @@ export default function forYouRoutes(app, context) {
     listForYou(context, agent),
   );
 
-  app.post('/for-you/seen', { schema: { response: noContent } }, async ({ agent }, reply) => {
-    await markAllSeen(context, agent);
-    return reply.code(204).send();
-  });
+  app.post(
+    '/for-you/seen',
+    { schema: { response: noContent } },
+    withNoContent(({ agent }) => markAllSeen(context, agent)),
+  );
 }

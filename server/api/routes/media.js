@@ -8,7 +8,6 @@ import { invalid } from '../../core/errors.js';
 import { mediaRoot, placeOf } from '../../core/mediaFolder.js';
 import {
   fileTooLarge,
-  getMessage,
   getUpload,
   linkedFile,
   uploadMedia,
@@ -17,7 +16,6 @@ import {
 import { open } from '../guard.js';
 import { created, notJson, ok } from '../responses/fields.js';
 import { attachmentSchema } from '../responses/media.js';
-import { messageSchema } from '../responses/messages.js';
 
 // Types that a browser shows without running anything. All else is a download of plain bytes.
 const INERT = /^(image\/(jpeg|png|gif|webp)|(audio|video)\/[\w.-]+)$/;
@@ -35,7 +33,7 @@ function headersFor({ mimeType, name }) {
       type: isInert ? 'inline' : 'attachment',
     }),
     'content-security-policy': "sandbox; default-src 'none'; media-src 'self'",
-    'x-content-type-options': 'nosniff',
+
     'cache-control': 'private, max-age=600',
   };
 }
@@ -101,8 +99,4 @@ export default async function mediaRoutes(app, context) {
       .headers(headersFor({ mimeType: 'image/webp' }))
       .sendFile(placeOf(id, { isThumbnail: true }));
   });
-
-  app.get('/messages/:id', { schema: { params, response: ok(messageSchema) } }, (request) =>
-    getMessage(context, request.agent, request.params.id),
-  );
 }

@@ -1,14 +1,8 @@
-import * as z from 'zod';
 import { idParameter as params, pageQuery } from '../../../rules/fields.js';
 import { messageSearchQuery } from '../../../rules/messageSearch.js';
 import { listFiles, searchMessages } from '../../services/messages/search.js';
-import { id, ok, pageOf, record } from '../responses/fields.js';
-import { messageSchema } from '../responses/messages.js';
-
-const foundMessageSchema = record(
-  { ...messageSchema.shape, channel: z.string(), customer: record({ id, name: z.string() }) },
-  'FoundMessage',
-);
+import { ok, pageOf } from '../responses/fields.js';
+import { foundMessageSchema, messageSchema } from '../responses/messages.js';
 
 export default function messageSearchRoutes(app, context) {
   app.get(

@@ -1,6 +1,6 @@
 import { idParameter as params } from '../../../rules/fields.js';
 import { messagesQuery, outgoingMessage } from '../../../rules/messages.js';
-import { listMessages } from '../../services/conversations/inbox.js';
+import { getMessage, listMessages } from '../../services/conversations/inbox.js';
 import { reply } from '../../services/outbound/reply.js';
 import { createdOnce, ok, pageOf } from '../responses/fields.js';
 import { messageSchema } from '../responses/messages.js';
@@ -10,6 +10,10 @@ export default function messageRoutes(app, context) {
     '/conversations/:id/messages',
     { schema: { params, querystring: messagesQuery, response: ok(pageOf(messageSchema)) } },
     (request) => listMessages(context, request.agent, request.params.id, request.query),
+  );
+
+  app.get('/messages/:id', { schema: { params, response: ok(messageSchema) } }, (request) =>
+    getMessage(context, request.agent, request.params.id),
   );
 
   app.post(

@@ -3,6 +3,7 @@ import { id } from '../../../rules/fields.js';
 import { notificationChanges } from '../../../rules/notifications.js';
 import { acknowledge } from '../../services/notifications/alertQueue.js';
 import { saveNotifications, listReminders } from '../../services/notifications/settings.js';
+import { withNoContent } from '../noContent.js';
 import { shortList } from '../shortLists.js';
 import { agentSchema } from '../responses/agents.js';
 import { noContent, ok } from '../responses/fields.js';
@@ -23,10 +24,7 @@ export default function notificationRoutes(app, context) {
   app.post(
     '/me/notifications/seen',
     { schema: { body: seen, response: noContent } },
-    async ({ agent, body }, reply) => {
-      await acknowledge(context, agent, body);
-      return reply.code(204).send();
-    },
+    withNoContent(({ agent, body }) => acknowledge(context, agent, body)),
   );
 
   app.get('/me/reminders', shortList(taskSchema), ({ agent }) => listReminders(context, agent));

@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { orderSettings } from '../../../rules/confirmation.js';
 import { idParameter as params, pageQuery } from '../../../rules/fields.js';
 import {
@@ -10,7 +9,7 @@ import {
   ordersQuery,
   soldItemsQuery,
 } from '../../../rules/orders.js';
-import { exportOptions } from '../../../rules/spreadsheets.js';
+import { translatedExportOptions } from '../../../rules/spreadsheets.js';
 import { getBoard } from '../../services/orders/board.js';
 import {
   lastRecipient,
@@ -41,10 +40,7 @@ import {
 } from '../responses/orders.js';
 import { sendFile } from '../sendFile.js';
 
-const exportQuery = orderFilters.extend({
-  ...exportOptions.shape,
-  language: z.enum(['en', 'vi']).default('en'),
-});
+const exportQuery = orderFilters.extend(translatedExportOptions.shape);
 
 export default function orderRoutes(app, context) {
   recordRoutes(app, context, 'orders', {

@@ -1,16 +1,12 @@
-import * as z from 'zod';
 import { reportQuery } from '../../../rules/reports.js';
-import { exportOptions } from '../../../rules/spreadsheets.js';
+import { translatedExportOptions } from '../../../rules/spreadsheets.js';
 import { getPresentLoad, getReport } from '../../services/reports/reports.js';
 import { exportReport } from '../../services/spreadsheets/exportReport.js';
 import { notJson, ok } from '../responses/fields.js';
 import { presentLoadSchema, reportSchema } from '../responses/reports.js';
 import { sendFile } from '../sendFile.js';
 
-const exportQuery = reportQuery.extend({
-  ...exportOptions.shape,
-  language: z.enum(['en', 'vi']).default('en'),
-});
+const exportQuery = reportQuery.extend(translatedExportOptions.shape);
 
 export default function reportRoutes(app, context) {
   app.get(

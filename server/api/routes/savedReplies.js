@@ -6,6 +6,7 @@ import {
   savedReplyList,
 } from '../../services/savedReplies/savedReplies.js';
 import { keptListRoutes } from '../keptListRoutes.js';
+import { withNoContent } from '../noContent.js';
 import { noContent } from '../responses/fields.js';
 import { savedReplySchema } from '../responses/savedReplies.js';
 
@@ -20,9 +21,6 @@ export default function savedReplyRoutes(app, context) {
   app.post(
     '/saved-replies/:id/uses',
     { schema: { params, response: noContent } },
-    async (request, answer) => {
-      await countSavedReplyUse(context, request.agent, request.params.id);
-      return answer.code(204).send();
-    },
+    withNoContent((request) => countSavedReplyUse(context, request.agent, request.params.id)),
   );
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { firstAdministrator, newOrganization } from '../../../rules/admin.js';
 import { checkSetupLink, setUp } from '../../services/admin/firstRun.js';
 import { open } from '../guard.js';
+import { withNoContent } from '../noContent.js';
 import { organizationSchema } from '../responses/agents.js';
 import { created, noContent } from '../responses/fields.js';
 
@@ -12,10 +13,7 @@ export default function setupRoutes(app, context) {
   app.post(
     '/setup/check',
     { ...open, schema: { body: link, response: noContent } },
-    async (request, reply) => {
-      await checkSetupLink(context, request.body.token);
-      return reply.code(204).send();
-    },
+    withNoContent((request) => checkSetupLink(context, request.body.token)),
   );
 
   app.post(

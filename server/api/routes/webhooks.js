@@ -16,7 +16,7 @@ export default function webhookRoutes(app, context) {
     async ({ params, query }, reply) =>
       reply
         .type('text/plain')
-        .header('x-content-type-options', 'nosniff')
+
         .send(await answerHandshake(context, params, query)),
   );
 

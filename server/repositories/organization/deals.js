@@ -1,4 +1,4 @@
-import { fromCents } from '../../../rules/money.js';
+import { fromCents } from '../../../rules/cents.js';
 import { customerRecords } from '../customerRecords.js';
 
 const view = (deal) => ({

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { fromCents } from '../../../rules/money.js';
+import { fromCents } from '../../../rules/cents.js';
 import { orderNumberIn } from '../../../rules/orders.js';
 import { searchableText, searchTerms } from '../../../rules/search.js';
 import { customerRecords } from '../customerRecords.js';

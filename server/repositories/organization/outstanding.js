@@ -1,6 +1,6 @@
 import { firstCompiledOnce } from '../../db/compiledOnce.js';
 
-const tally = firstCompiledOnce((db, { orgId, id, readSeq }) => {
+const countsOf = firstCompiledOnce((db, { orgId, id, readSeq }) => {
   const inChat = db.selectFrom('messages').where('conversationId', '=', id);
   const fromCustomer = inChat.where('senderType', '=', 'customer').where('imported', '=', 0);
   const count = ({ fn }) => fn.countAll().as('count');
@@ -37,6 +37,6 @@ export default function outstanding({ db, orgId }) {
      * The customer's messages after `readSeq`, the platform's time of the oldest that no reply
      * answers, and the agents' replies that failed and were neither retried nor discarded.
      */
-    in: ({ id, readSeq }) => tally(db, { orgId, id, readSeq }),
+    in: ({ id, readSeq }) => countsOf(db, { orgId, id, readSeq }),
   };
 }

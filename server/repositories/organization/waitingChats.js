@@ -56,7 +56,7 @@ export default function waitingChats({ db, orgId }) {
         limit,
       ),
 
-    /** The unassigned, longest wait first, each with the history line that left it so, if any. */
+    /** The unassigned, longest wait first, each with the activity that left it so, if any. */
     unassigned: (limit) =>
       waiting()
         .where('assigneeId', 'is', null)

@@ -1,14 +1,9 @@
-import { TZDate } from '@date-fns/tz';
 import { auditFilters } from '../../../rules/admin.js';
+import { startOfDay } from '../../../rules/timeZones.js';
 import { found, invalid, parse } from '../../core/errors.js';
 import { viewPage } from '../../repositories/paging.js';
 import { requireAdministrator } from '../shared/actors.js';
 import { actionsInsteadOf } from './auditActions.js';
-
-function startOfDay(day, timezone, daysLater = 0) {
-  const [year, month, date] = day.split('-').map(Number);
-  return new TZDate(year, month - 1, date + daysLater, timezone).getTime();
-}
 
 /** A page of the audit log, newest first. `since` and `until` are days in the organization's zone. */
 export async function readAuditLog({ store }, actor, input) {

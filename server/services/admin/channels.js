@@ -1,14 +1,9 @@
 // What an administrator does to a channel account, which the input names by its `id`.
-import { found, invalid } from '../../core/errors.js';
+import { invalid } from '../../core/errors.js';
 import * as accounts from '../channelAccounts/accounts.js';
 import { checkAccounts } from '../channelAccounts/healthChecks.js';
 import { offerConsent } from '../channelAccounts/oauth.js';
 import { requireAdministrator, requireRecentPassword } from '../shared/actors.js';
-
-async function accountInUse({ store }, actor, id) {
-  const account = await store.read(actor.orgId).channelAccounts.get(id);
-  return found(account?.removedAt === null && account);
-}
 
 // Over HTTP it would let one organization aim the server at any address that the server can reach.
 function refuseApiBase(actor, settings) {
@@ -29,27 +24,27 @@ export async function connectChannel(context, actor, { check = true, ...input })
 export async function updateChannel(context, actor, { id, check = true, ...changes }) {
   requireRecentPassword(context, actor);
   refuseApiBase(actor, changes.settings);
-  const account = await accountInUse(context, actor, id);
+  const account = await accounts.accountInUse(context, actor, id);
   return accounts.updateAccount(context, account, { ...changes, check, by: actor.id });
 }
 
 export async function removeChannel(context, actor, { id, check = true }) {
   requireRecentPassword(context, actor);
-  const account = await accountInUse(context, actor, id);
+  const account = await accounts.accountInUse(context, actor, id);
   return accounts.removeAccount(context, account, { check, by: actor.id });
 }
 
 /** Checks one account with its platform, or without an `id` all of them. */
 export async function checkChannels(context, actor, { id }) {
   requireAdministrator(actor);
-  const only = id && (await accountInUse(context, actor, id));
+  const only = id && (await accounts.accountInUse(context, actor, id));
   await record(context, actor, 'channel.checked', only && { id, kind: only.kind, name: only.name });
   return checkAccounts(context, actor.orgId, only);
 }
 
 export async function offerChannelConsent(context, actor, { id }) {
   requireRecentPassword(context, actor);
-  const account = await accountInUse(context, actor, id);
+  const account = await accounts.accountInUse(context, actor, id);
   const consent = await offerConsent(context, account);
   const { kind, name } = account;
   await record(context, actor, 'channel.consent_offered', { id, kind, name });

@@ -35,7 +35,7 @@ export async function setUp(context, { token, ...input }) {
 
   const added = await context.store.installationTransaction(async (tx) => {
     await requireLink(tx, token);
-    await tx.facts.set(FACT, 'null');
+    await tx.facts.remove(FACT);
     const organization = await tx.organizations.add(fields);
     const agent = await tx
       .agentsOf(organization.id)

@@ -1,3 +1,4 @@
+import { PHOTO_TYPES } from '../../../rules/channels.js';
 import { withPicture } from '../../core/decoding.js';
 import { found, invalid } from '../../core/errors.js';
 import { randomToken } from '../../core/secrets.js';
@@ -5,12 +6,12 @@ import { saveAgent } from './agents.js';
 import { ownAccountTransaction } from '../auth/sessions.js';
 
 const SIDE = 320;
-const TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 /** Drawn anew as a small square, which also drops where and when it was taken. */
 async function asPortrait(bytes) {
   const { fileTypeFromBuffer } = await import('file-type');
-  if (!TYPES.includes((await fileTypeFromBuffer(bytes))?.mime)) throw new Error('Not a picture');
+  if (!PHOTO_TYPES.includes((await fileTypeFromBuffer(bytes))?.mime))
+    throw new Error('Not a picture');
   return withPicture(bytes, (picture) =>
     picture.resize(SIDE, SIDE).flatten({ background: 'white' }).jpeg().toBuffer(),
   );

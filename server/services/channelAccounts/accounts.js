@@ -3,11 +3,11 @@ import { accountName } from '../../../rules/admin.js';
 import { channelKinds, channelLimits } from '../../../rules/channels.js';
 import { isSecretSetting } from '../../channels/fields.js';
 import { channels } from '../../channels/index.js';
-import { parse, SetupError } from '../../core/errors.js';
+import { found, parse, SetupError } from '../../core/errors.js';
 import { importProgressOf } from '../../repositories/organization/channelAccounts.js';
 import { webhookPath, webhookUrlOf } from './platformCalls.js';
 import { offerConsent, redirectUrlOf } from './oauth.js';
-import { enrol } from './register.js';
+import { registerAccount } from './register.js';
 import { saveAccount, explain, HEALTHY } from './health.js';
 import { NO_HISTORY } from './historyRequests.js';
 import { openClient } from './client.js';
@@ -73,6 +73,11 @@ export async function findAccount({ store }, orgId, given) {
   return account;
 }
 
+export async function accountInUse({ store }, { orgId }, id) {
+  const account = await store.read(orgId).channelAccounts.get(id);
+  return found(account?.removedAt === null && account);
+}
+
 export const listAccounts = async ({ store }, orgId) =>
   (await store.read(orgId).channelAccounts.list()).map(describeAccount);
 
@@ -87,14 +92,14 @@ export function dashboardOf(context, account, isTokenNew) {
   };
 }
 
-async function enrolWith(context, orgId, { given, ...wanted }) {
+async function registerWith(context, orgId, { given, ...wanted }) {
   const channel = channels[wanted.kind];
   const settings = parse(channel.settings, given);
   const needsConsent = channel.externalIdOf(settings) === null;
   // Asked for first, so that nothing is stored which could never be finished.
   if (needsConsent) redirectUrlOf(context, { kind: wanted.kind, settings });
 
-  const { account, notes } = await enrol(context, orgId, { ...wanted, settings });
+  const { account, notes } = await registerAccount(context, orgId, { ...wanted, settings });
   return {
     ...describeAccount(account),
     notes,
@@ -105,7 +110,7 @@ async function enrolWith(context, orgId, { given, ...wanted }) {
 
 export function addAccount(context, orgId, { kind, name, settings, check, by }) {
   const given = parse(settingsObject, settings);
-  return enrolWith(context, orgId, { ...parse(named, { name }), kind, given, check, by });
+  return registerWith(context, orgId, { ...parse(named, { name }), kind, given, check, by });
 }
 
 /** Changes the name, or the settings that are given. A null takes a setting back to its default. */
@@ -126,7 +131,7 @@ export async function updateAccount(
 
   const merged = Object.entries({ ...existing.settings, ...parse(settingsObject, settings) });
   const given = Object.fromEntries(merged.filter(([, value]) => value !== null));
-  return enrolWith(context, orgId, { ...renamed, kind, given, check, existing, by });
+  return registerWith(context, orgId, { ...renamed, kind, given, check, existing, by });
 }
 
 /** Forgets the account's credentials and tells the platform to stop. Its conversations stay. */

@@ -2,7 +2,7 @@ import { channelLimits } from '../../../rules/channels.js';
 import { channels } from '../../channels/index.js';
 import { conflict, invalid } from '../../core/errors.js';
 import { digest, randomToken, sameSecret } from '../../core/secrets.js';
-import { enrol, publicUrlFor, runForAdministrator } from './register.js';
+import { registerAccount, publicUrlFor, runForAdministrator } from './register.js';
 import { openClient } from './client.js';
 
 const LINK_MS = 24 * 3_600_000;
@@ -44,5 +44,5 @@ export async function finishConsent(context, kind, { state = '', code }) {
   );
   const settings = { ...existing.settings, ...tokens };
   const wanted = { kind, name: existing.name, settings, existing, lastsMs, check: true };
-  return (await enrol(context, existing.orgId, wanted)).account;
+  return (await registerAccount(context, existing.orgId, wanted)).account;
 }

@@ -52,7 +52,7 @@ async function storedAs({ store }, orgId, { kind, externalId, existing }) {
  * Checks settings with their platform, then stores them: as a new account, over the `existing` one, or
  * over a removed one, whose conversations then go on. Nothing is stored if the check fails.
  */
-export async function enrol(
+export async function registerAccount(
   context,
   orgId,
   { kind, name, settings, check, existing, lastsMs, by = null },

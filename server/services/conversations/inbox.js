@@ -59,6 +59,12 @@ export async function listMessages({ store }, agent, conversationId, paging) {
   return viewPage(await messages.page(conversationId, { ...paging, firstSeq }), messages.view);
 }
 
+/** One message, with fresh addresses for its files. */
+export async function getMessage({ store }, agent, id) {
+  const { messages } = store.read(agent.orgId);
+  return messages.view(found(await messages.get(id)));
+}
+
 /** Clears the unread count up to `seq`. Reading is not answering, so the chat keeps waiting. */
 export function markRead({ store }, agent, conversationId, seq) {
   return store.transaction(agent.orgId, async (tx) => {

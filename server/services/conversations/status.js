@@ -18,7 +18,7 @@ const opensWithNote = (conversation, { note, status, snooze, spam }) =>
   !conversation.spam &&
   (status ?? snooze ?? spam) === undefined;
 
-/** What a request changes and the history line that says so, or null if it changes nothing. */
+/** What a request changes and the activity that says so, or null if it changes nothing. */
 function moveFor(conversation, { status, snooze, spam }, now) {
   if (snooze) {
     const snoozedUntil = snooze.until && Date.parse(snooze.until);

@@ -15,6 +15,13 @@ const previewText = (message) => ({
   type: typeOf(message),
 });
 
+export const NO_PREVIEW = {
+  lastMessagePreview: null,
+  lastMessageType: null,
+  lastSenderType: null,
+  lastSentBy: null,
+};
+
 export function previewOf(message) {
   const { text, type } = previewText(message);
   const { senderType: lastSenderType, sentBy: lastSentBy } = message;

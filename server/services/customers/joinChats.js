@@ -3,12 +3,16 @@
 import { labelIdsOf } from '../../repositories/organization/labelled.js';
 import { recordActivity } from '../conversations/activity.js';
 import { recounted } from '../conversations/recount.js';
+import { NO_PREVIEW } from '../conversations/timeline.js';
 import { mergeCustomer } from './updates.js';
 
 // The stray chat is the later one, so these are as it has them.
 const FROM_STRAY = [
-  ...['lastMessageAt', 'lastMessagePreview', 'lastMessageType', 'lastSenderType', 'lastSentBy'],
-  ...['status', 'snoozed', 'snoozedUntil'],
+  ...Object.keys(NO_PREVIEW),
+  'lastMessageAt',
+  'status',
+  'snoozed',
+  'snoozedUntil',
 ];
 
 function joinedFields(stray, lasting) {
@@ -51,7 +55,7 @@ export async function joinChats(tx, stray, lasting) {
     lastSeq: lasting.lastSeq + stray.lastSeq,
   });
   const changes = await recounted(tx, grown, joinedFields(stray, lasting));
-  // A device that holds this chat sees a gap before this line, and fetches it.
+  // A device that holds this chat sees a gap before this activity, and fetches it.
   await recordActivity(tx, grown, null, { type: 'newNumber' }, changes);
   await dropStrayCustomer(tx, stray, lasting);
   return tx.conversations.get(lasting.id);

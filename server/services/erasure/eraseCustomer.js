@@ -3,7 +3,7 @@ import { removeFile } from '../../core/mediaFolder.js';
 import { withCustomer } from '../../repositories/organization/conversations.js';
 import { recounted } from '../conversations/recount.js';
 import { NOT_SNOOZED_OR_SPAM } from '../conversations/status.js';
-import { saveConversation } from '../conversations/timeline.js';
+import { NO_PREVIEW, saveConversation } from '../conversations/timeline.js';
 import { administratorTransaction, requireRecentPassword } from '../shared/actors.js';
 import { announce } from '../shared/records.js';
 
@@ -37,10 +37,7 @@ const EMPTY_CHAT = {
   earlierCount: 0,
   lastSeq: 0,
   readSeq: 0,
-  lastMessagePreview: null,
-  lastMessageType: null,
-  lastSenderType: null,
-  lastSentBy: null,
+  ...NO_PREVIEW,
   earlyAmendments: null,
   customerWroteAt: null,
   replyWindowEndsAt: null,
@@ -109,15 +106,15 @@ async function removeFiles({ store, settings }, orgId, ids) {
 export async function eraseCustomer(context, actor, { id }) {
   requireRecentPassword(context, actor);
   const { store } = context;
-  const change = (work) => administratorTransaction(context, actor, work);
+  const inTransaction = (work) => administratorTransaction(context, actor, work);
   const { customers, conversations } = store.read(actor.orgId);
   const files = new Set();
 
   // A long chat goes in steps, between which webhooks are answered.
   for (const chat of await conversations.ofCustomer(found(await customers.get(id)).id)) {
-    while (!(await change((tx) => eraseSomeMessages(tx, chat.id, files))));
+    while (!(await inTransaction((tx) => eraseSomeMessages(tx, chat.id, files))));
   }
-  const erased = await change((tx) => eraseTheRest(tx, actor, id, files));
+  const erased = await inTransaction((tx) => eraseTheRest(tx, actor, id, files));
   await removeFiles(context, actor.orgId, files);
   await store.scrub();
   return erased;

@@ -2,19 +2,18 @@ import fs from 'node:fs';
 import { join, relative, resolve, sep } from 'node:path';
 import { writeArchive } from '../../core/archive.js';
 import { SetupError } from '../../core/errors.js';
+import { mediaRoot } from '../../core/mediaFolder.js';
 import { describeBackup, FORMAT, inspectBackup } from './backupContents.js';
 import { recordBackupStatus } from './backupStatus.js';
 import { requireFitTarget, requireNoLoss } from './backupTarget.js';
 import { holdsNothing } from './health.js';
-
-const MEDIA = 'media';
 
 function jsonEntry(name, value) {
   const bytes = Buffer.from(JSON.stringify(value));
   return { name, size: bytes.length, body: [bytes] };
 }
 
-async function* mediaEntries(dataDir, folder = join(dataDir, MEDIA)) {
+async function* mediaEntries(dataDir, folder = mediaRoot({ dataDir })) {
   if (!fs.existsSync(folder)) return;
   for await (const item of await fs.promises.opendir(folder)) {
     const path = join(folder, item.name);

@@ -33,7 +33,7 @@ export function setLabel({ store }, agent, { id, labelId }, isOn) {
 }
 
 /** Takes a label off a batch of its chats, and deletes it with the last. Tells whether it is gone. */
-async function peelOff(tx, labelId) {
+async function removeFromSomeChats(tx, labelId) {
   found(await tx.labels.get(labelId));
   const { items, nextCursor } = await tx.conversations.page({ labelId, limit: BATCH });
   for (const conversation of items) await withLabel(tx, conversation, labelId, false);
@@ -47,5 +47,5 @@ async function peelOff(tx, labelId) {
 
 export async function deleteLabel({ store }, lead, labelId) {
   requireLead(lead);
-  while (!(await store.transaction(lead.orgId, (tx) => peelOff(tx, labelId))));
+  while (!(await store.transaction(lead.orgId, (tx) => removeFromSomeChats(tx, labelId))));
 }

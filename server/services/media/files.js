@@ -88,9 +88,3 @@ export async function removeDiscardedMedia({ store, settings }) {
   }
   await removeAbandonedDrafts(settings);
 }
-
-/** One message, with fresh addresses for its files. */
-export async function getMessage({ store }, agent, id) {
-  const { messages } = store.read(agent.orgId);
-  return messages.view(found(await messages.get(id)));
-}

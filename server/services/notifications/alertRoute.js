@@ -1,5 +1,5 @@
 // How an alert would travel now. Sending and what Settings says both ask here.
-import { TZDate } from '@date-fns/tz';
+import { dayIn } from '../../../rules/days.js';
 
 // An alert that leaves at the window's last moment would be refused by the time it arrives.
 const WINDOW_MARGIN_MS = 5 * 60_000;
@@ -7,7 +7,7 @@ const WINDOW_MARGIN_MS = 5 * 60_000;
 /** A number's template and cap, and how many it has sent on the organization's present `day`. */
 export async function templateAllowance(scope, account) {
   const { timezone } = await scope.organization.get();
-  const day = new TZDate(scope.now, timezone).toISOString().slice(0, 10);
+  const day = dayIn(scope.now, timezone);
   const sentToday = await scope.alerts.billedOn(account.id, day);
   return { ...(await scope.alertTemplates.of(account.id)), day, sentToday };
 }

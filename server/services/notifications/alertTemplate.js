@@ -2,15 +2,15 @@
 import { alertTemplateChoice } from '../../../rules/alerts.js';
 import { alertCarriers } from '../../channels/alerts.js';
 import { channels } from '../../channels/index.js';
-import { ApiError, found, invalid, parse } from '../../core/errors.js';
+import { ApiError, invalid, parse } from '../../core/errors.js';
+import { accountInUse } from '../channelAccounts/accounts.js';
 import { callAccount } from '../channelAccounts/platformCalls.js';
 import { administratorTransaction, requireAdministrator } from '../shared/actors.js';
 import { templateAllowance } from './alertRoute.js';
 
-async function accountWithTemplates({ store }, actor, id) {
+async function accountWithTemplates(context, actor, id) {
   requireAdministrator(actor);
-  const account = await store.read(actor.orgId).channelAccounts.get(id);
-  found(account?.removedAt === null && account);
+  const account = await accountInUse(context, actor, id);
   if (!alertCarriers[account.kind]?.canCarryAlerts) throw invalid('alert_template_not_whatsapp');
   return account;
 }

@@ -1,8 +1,8 @@
-import { TZDate } from '@date-fns/tz/date';
+import { dayIn } from '../../../rules/days.js';
 
 async function currentMonth({ organization, now }) {
   const { timezone } = await organization.get();
-  return new TZDate(now, timezone).toISOString().slice(0, 'yyyy-mm'.length);
+  return dayIn(now, timezone).slice(0, 'yyyy-mm'.length);
 }
 
 /** Moves the points of an order's creator. The entry is dated now, so a past month never changes. */

@@ -1,12 +1,7 @@
-import { TZDate } from '@date-fns/tz/date';
 import { MAX_DISPATCHED } from '../../../rules/orders.js';
+import { startOfDay } from '../../../rules/timeZones.js';
 import { found, invalid } from '../../core/errors.js';
 import { viewPage } from '../../repositories/paging.js';
-
-function startOfDay(day, timezone, daysLater = 0) {
-  const [year, month, date] = day.split('-').map(Number);
-  return new TZDate(year, month - 1, date + daysLater, timezone).getTime();
-}
 
 /** A list's filters as the repository takes them, with days cut in the organization's zone. */
 export async function orderFilters({ organization, customers }, { from, to, ...filters }) {

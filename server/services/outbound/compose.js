@@ -5,6 +5,7 @@ import { channels } from '../../channels/index.js';
 import { conflict, invalid, ApiError } from '../../core/errors.js';
 import { leadsNowhere } from '../../repositories/replyAddress.js';
 import { quoteOf } from '../conversations/timeline.js';
+import { uploadedFile } from '../media/files.js';
 import { quotableId } from './sendToPlatform.js';
 
 function refuseIf(problem) {
@@ -12,11 +13,10 @@ function refuseIf(problem) {
 }
 
 /** An upload as an attachment, kept for good, unless `problemOf(file)` gives a reason. */
-async function attach({ media }, mediaId, problemOf) {
-  const { orgId, uploadedBy, discardAt, ...file } = (await media.get(mediaId)) ?? {};
-  if (!uploadedBy) throw new ApiError(404, 'file_missing');
+async function attach(tx, mediaId, problemOf) {
+  const file = await uploadedFile(tx, mediaId);
   refuseIf(problemOf(file));
-  await media.discardAt([mediaId], null);
+  await tx.media.discardAt([mediaId], null);
   return [file];
 }
 

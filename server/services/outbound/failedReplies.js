@@ -1,36 +1,27 @@
 // What the team can do about a reply that has not gone: send it again, or discard it.
 import { conflict, found } from '../../core/errors.js';
+import { asActivity } from '../conversations/activity.js';
 import { recount, recounted } from '../conversations/recount.js';
-import { announceNewest, previewOf, saveMessage } from '../conversations/timeline.js';
+import { announceNewest, NO_PREVIEW, previewOf, saveMessage } from '../conversations/timeline.js';
 import { requireLead } from '../shared/permissions.js';
 import { failed, NOT_FAILED } from './messageParts.js';
 
 const CHATS_AT_ONCE = 50;
-const NO_PREVIEW = {
-  lastMessagePreview: null,
-  lastMessageType: null,
-  lastSenderType: null,
-  lastSentBy: null,
-};
 
-/** The customer gets the reply now, so it goes last. A history line keeps its old `seq` filled. */
+/** The customer gets the reply now, so it goes last. An activity keeps its old `seq` filled. */
 async function moveToEnd(tx, conversation, message, changes) {
   const { messages, events, now } = tx;
   const seq = conversation.lastSeq + 1;
   const moved = await messages.update(message, { ...changes, seq, createdAt: now });
-  const line = await messages.add({
+  const activity = await messages.add({
     conversationId: conversation.id,
     seq: message.seq,
-    kind: 'activity',
-    direction: 'out',
-    state: 'sent',
-    text: '',
-    content: { type: 'resent' },
+    ...asActivity({ type: 'resent' }),
     createdAt: message.createdAt,
     // A device keeps whichever has the higher version at a `seq`.
     version: moved.version,
   });
-  events.add('message.state', messages.view(line));
+  events.add('message.state', messages.view(activity));
   await announceNewest(tx, conversation, moved, await recounted(tx, conversation));
   return moved;
 }

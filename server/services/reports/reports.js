@@ -1,7 +1,8 @@
 import { statusFilters } from '../../../rules/conversations.js';
 import { mayReadReports } from '../../../rules/permissions.js';
 import { dayNumber, dayText } from '../../../rules/days.js';
-import { dayAt, MAX_REPORT_DAYS } from '../../../rules/reports.js';
+import { MAX_REPORT_DAYS } from '../../../rules/reports.js';
+import { dayAt } from '../../../rules/timeZones.js';
 import { forbidden, found, invalid } from '../../core/errors.js';
 import { readApart } from '../installation/longReads.js';
 

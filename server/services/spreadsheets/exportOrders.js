@@ -1,4 +1,5 @@
-import { dayIn, itemLine } from '../../../rules/orders.js';
+import { dayIn } from '../../../rules/days.js';
+import { itemLine } from '../../../rules/orders.js';
 import { mayExportOrders } from '../../../rules/permissions.js';
 import { showPhone } from '../../../rules/phone.js';
 import { MAX_EXPORTED_ORDERS } from '../../../rules/spreadsheets.js';

@@ -1,4 +1,4 @@
-import { weekdays } from '../../../rules/inboxSettings.js';
+import { weekdays } from '../../../rules/days.js';
 
 const DAY = 86_400_000;
 

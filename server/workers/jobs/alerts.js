@@ -1,24 +1,15 @@
 import { queueAlerts } from '../../services/notifications/alertQueue.js';
 import { forgetOldAlerts, sendDueAlerts } from '../../services/notifications/alertDelivery.js';
-import { repeat } from '../repeat.js';
+import { drain, repeat } from '../repeat.js';
 
 export default function alerts(context) {
-  function drain(name, work) {
-    const job = repeat(context, { name, everyMs: 1000 }, async () => {
-      if (await work(context)) job.wake();
-    });
-    return job;
-  }
-
-  const sending = drain('sending alerts', sendDueAlerts);
-  const jobs = [
+  const sending = drain(context, { name: 'sending alerts', everyMs: 1000 }, sendDueAlerts);
+  context.signals.subscribe('alerts', sending.wake);
+  return [
     sending,
-    drain('queueing alerts', queueAlerts),
+    drain(context, { name: 'queueing alerts', everyMs: 1000 }, queueAlerts),
     repeat(context, { name: 'forgetting alerts', everyMs: 3_600_000 }, () =>
       forgetOldAlerts(context),
     ),
   ];
-  context.signals.subscribe('alerts', sending.wake);
-
-  return { stop: () => Promise.all(jobs.map((job) => job.stop())) };
 }

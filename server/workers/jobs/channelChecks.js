@@ -1,23 +1,12 @@
-import { setMaxListeners } from 'node:events';
 import { checkDueAccounts, makeChecksDue } from '../../services/channelAccounts/healthChecks.js';
 import { repeat } from '../repeat.js';
 
 /** Checks every account at start, since Meta drops a subscription during an outage, then hourly. */
 export default function channelChecks(context) {
-  const stopping = new AbortController();
-  setMaxListeners(0, stopping.signal);
   let hasStarted = false;
-
-  const checking = repeat(context, { name: 'channel check', everyMs: 1000 }, async () => {
+  return repeat(context, { name: 'channel check', everyMs: 1000 }, async (signal) => {
     if (!hasStarted) await makeChecksDue(context);
     hasStarted = true;
-    await checkDueAccounts(context, stopping.signal);
+    await checkDueAccounts(context, signal);
   });
-
-  return {
-    stop() {
-      stopping.abort();
-      return checking.stop();
-    },
-  };
 }

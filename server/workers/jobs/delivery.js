@@ -17,5 +17,5 @@ export default function delivery(context) {
   const sweeping = repeat(context, { name: 'delivery sweep', everyMs: 1000 }, () =>
     failAbandonedDeliveries(context),
   );
-  return { stop: () => Promise.all([sending.stop(), sweeping.stop()]) };
+  return [sending, sweeping];
 }

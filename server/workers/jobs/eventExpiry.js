@@ -1,9 +1,6 @@
 import { deleteExpiredEvents } from '../../services/events/eventLog.js';
-import { repeat } from '../repeat.js';
+import { drain } from '../repeat.js';
 
 export default function eventExpiry(context) {
-  const job = repeat(context, { name: 'event expiry', everyMs: 3_600_000 }, async () => {
-    if (await deleteExpiredEvents(context)) job.wake();
-  });
-  return job;
+  return drain(context, { name: 'event expiry', everyMs: 3_600_000 }, deleteExpiredEvents);
 }

@@ -15,10 +15,9 @@ export default function inboxRules(context) {
       }
     });
 
-  const jobs = [
+  return [
     inEachShop('away replies', 1000, sendAwayReplies),
     inEachShop('dealing the backlog', 1000, dealBacklog),
     inEachShop('marking late chats', 5000, markLateChats),
   ];
-  return { stop: () => Promise.all(jobs.map((job) => job.stop())) };
 }

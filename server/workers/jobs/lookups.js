@@ -1,23 +1,13 @@
-import { setMaxListeners } from 'node:events';
 import { dueLookups, lookUp } from '../../services/inbound/downloads.js';
 import { workPerAccount } from '../perAccount.js';
 
 export default function lookups(context) {
-  const stopping = new AbortController();
-  setMaxListeners(0, stopping.signal);
-  const fetching = workPerAccount(context, {
+  return workPerAccount(context, {
     name: 'lookups',
     everyMs: 500,
     // A live sale brings 25 photos a second, and each waits on the platform twice.
     places: 64,
     due: (busy, limit) => dueLookups(context, busy, limit),
-    work: (due) => lookUp(context, due, stopping.signal),
+    work: (due, signal) => lookUp(context, due, signal),
   });
-
-  return {
-    stop() {
-      stopping.abort();
-      return fetching.stop();
-    },
-  };
 }

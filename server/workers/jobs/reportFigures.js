@@ -6,16 +6,9 @@ const PAUSE_MS = 15;
 
 /** Only makes reports quicker: one that is read meanwhile counts the changed chats itself. */
 export default function reportFigures(context) {
-  let isStopping = false;
-  const job = repeat(context, { name: 'counting for reports', everyMs: 60_000 }, async () => {
+  return repeat(context, { name: 'counting for reports', everyMs: 60_000 }, async (signal) => {
     for (const { id } of await organizationsBehind(context)) {
-      while (!isStopping && (await storeSomeFigures(context, id))) await sleep(PAUSE_MS);
+      while (!signal.aborted && (await storeSomeFigures(context, id))) await sleep(PAUSE_MS);
     }
   });
-  return {
-    stop() {
-      isStopping = true;
-      return job.stop();
-    },
-  };
 }

@@ -3,7 +3,7 @@ import { Controller, useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { weekdays } from '../../../../rules/inboxSettings.js';
+import { weekdays } from '../../../../rules/days.js';
 import { asOpeningHoursForm, openingHoursForm } from '../../../../rules/openingHoursForm.js';
 import Button from '../../components/Button';
 import Card from '../../components/Card';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { dayIn } from '../../../../rules/orders.js';
+import { dayIn } from '../../../../rules/days.js';
 import { sheetTypes } from '../../../../rules/spreadsheets.js';
 import { printHtml } from '../../device/print';
 import { saveFile } from '../../device/saveFile';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { dayIn } from '../../../../rules/orders.js';
+import { dayIn } from '../../../../rules/days.js';
 import { matchesSearch, searchTerms } from '../../../../rules/search.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useNow } from '../../hooks/useNow';

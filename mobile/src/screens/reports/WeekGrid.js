@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
-import { weekdays } from '../../../../rules/inboxSettings.js';
+import { weekdays } from '../../../../rules/days.js';
 import AppText from '../../components/AppText';
 import { colors } from '../../theme/tokens';
 import Chart, { CHART_HEIGHT } from './Chart';

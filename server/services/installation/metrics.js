@@ -1,7 +1,7 @@
 import { backupStatus } from './backupStatus.js';
 
 /** What an operator watches: the queues, the accounts' problems and the backups. */
-export async function readFigures(context) {
+export async function readMetrics(context) {
   const { backlog, now } = context.store.installation();
   const queues = (await backlog.queues()).map(({ name, length, oldestAt }) => ({
     name,

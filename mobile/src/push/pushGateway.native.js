@@ -53,7 +53,7 @@ async function alarmType() {
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
-/** PushGateway on a phone. docs/notifications.md describes each method. */
+/** PushGateway on a phone. docs/app.md describes each method. */
 export const pushGateway = {
   onReceive,
   onReply,

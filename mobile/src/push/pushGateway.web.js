@@ -89,7 +89,7 @@ async function setBadge(count) {
   await navigator.setAppBadge?.(count).catch(() => {});
 }
 
-/** PushGateway in a browser. docs/notifications.md describes each method. */
+/** PushGateway in a browser. docs/app.md describes each method. */
 export const pushGateway = {
   onReceive,
   onOpen,

@@ -1,11 +1,4 @@
-import * as z from 'zod';
-import { id, optionalParameter, pageQuery } from './fields.js';
 import { fold } from './search.js';
-
-export const messageSearchQuery = pageQuery.extend({
-  q: z.string().max(200).default(''),
-  conversationId: optionalParameter(id),
-});
 
 // Scripts that put no spaces between words: Thai, Lao, Burmese, Khmer, kana and Chinese.
 const UNSPACED = '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3040-\\u30ff\\u3400-\\u9fff';

@@ -1,8 +1,4 @@
-import * as z from 'zod';
 import { channelLimits, MB } from './channels.js';
-import { clientId, id, optionalParameter, pageQuery } from './fields.js';
-import { teamworkFields } from './notes.js';
-import { templateChoice } from './templates.js';
 import { codePoints, firstCodePoints } from './text.js';
 
 export const PREVIEW_LENGTH = 100;
@@ -12,28 +8,6 @@ export const MAX_FILES = 10;
 
 /** WhatsApp's limit, and the lowest. */
 export const LARGEST_VOICE_NOTE = 16 * MB;
-
-const seq = optionalParameter(z.coerce.number().int());
-
-/** Each is a `seq`, for a device that knows which messages it lacks. */
-export const messagesQuery = pageQuery.extend({
-  before: seq,
-  after: seq,
-  around: seq,
-});
-
-export const outgoingMessage = z.object({
-  clientId,
-  text: z.string('text_required').default(''),
-  mediaId: id.nullish(),
-  quoteId: id.nullish(),
-  template: templateChoice.nullish(),
-  askPhone: z.boolean().nullish(),
-  phoneButton: z.string().trim().max(40).nullish(),
-  // Closes the chat with this reply, unless the customer has written since `seenSeq`.
-  close: z.boolean().nullish(),
-  ...teamworkFields,
-});
 
 /** A text's `length` and its `limit` on a channel, by whichever count leaves it less room. */
 export function measureText(text, channel) {

@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { mayManageInbox } from './permissions.js';
 
 /** What an agent can be told of. Each has its own switch in Settings. */
@@ -11,12 +10,6 @@ export const defaultNotificationSettings = {
 
 /** How long after its time a reminder is still worth showing on a device that missed it. */
 export const REMINDER_LATE_MS = 86_400_000;
-
-const switches = ['pushEnabled', ...Object.keys(defaultNotificationSettings)];
-
-export const notificationChanges = z.strictObject(
-  Object.fromEntries(switches.map((name) => [name, z.boolean().optional()])),
-);
 
 // Late chats have no switch of their own: leads ask for them by setting a time to answer.
 export const wantsToHear = (agent, kind) =>

@@ -1,5 +1,5 @@
 import { id } from '../../../rules/fields.js';
-import { outgoingMessage } from '../../../rules/messages.js';
+import { outgoingMessage } from '../../../rules/requests/messages.js';
 import { conflict } from '../../core/errors.js';
 import { reply } from '../../services/outbound/reply.js';
 

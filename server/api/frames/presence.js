@@ -1,4 +1,4 @@
-import { presenceReport } from '../../../rules/presence.js';
+import { presenceReport } from '../../../rules/requests/presence.js';
 import { createOnlineAgents } from '../../services/events/onlineAgents.js';
 import { createPresence } from '../../services/events/presence.js';
 

@@ -1,5 +1,9 @@
 import * as z from 'zod';
-import { conversationChanges, countsQuery, inboxQuery } from '../../../rules/conversations.js';
+import {
+  conversationChanges,
+  countsQuery,
+  inboxQuery,
+} from '../../../rules/requests/conversations.js';
 import { idParameter as params } from '../../../rules/fields.js';
 import {
   countConversations,

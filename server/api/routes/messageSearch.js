@@ -1,5 +1,5 @@
 import { idParameter as params, pageQuery } from '../../../rules/fields.js';
-import { messageSearchQuery } from '../../../rules/messageSearch.js';
+import { messageSearchQuery } from '../../../rules/requests/messageSearch.js';
 import { listFiles, searchMessages } from '../../services/messages/search.js';
 import { ok, pageOf } from '../responses/fields.js';
 import { foundMessageSchema, messageSchema } from '../responses/messages.js';

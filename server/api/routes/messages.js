@@ -1,5 +1,5 @@
 import { idParameter as params } from '../../../rules/fields.js';
-import { messagesQuery, outgoingMessage } from '../../../rules/messages.js';
+import { messagesQuery, outgoingMessage } from '../../../rules/requests/messages.js';
 import { getMessage, listMessages } from '../../services/conversations/inbox.js';
 import { reply } from '../../services/outbound/reply.js';
 import { createdOnce, ok, pageOf } from '../responses/fields.js';

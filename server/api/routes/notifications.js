@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id } from '../../../rules/fields.js';
-import { notificationChanges } from '../../../rules/notifications.js';
+import { notificationChanges } from '../../../rules/requests/notifications.js';
 import { acknowledge } from '../../services/notifications/alertQueue.js';
 import { saveNotifications, listReminders } from '../../services/notifications/settings.js';
 import { withNoContent } from '../noContent.js';

@@ -1,5 +1,5 @@
 import { idParameter as params } from '../../../rules/fields.js';
-import { savedReplyFields } from '../../../rules/savedReplies.js';
+import { savedReplyFields } from '../../../rules/requests/savedReplies.js';
 import {
   countSavedReplyUse,
   deleteSavedReply,

@@ -1,7 +1,8 @@
 import i18next from 'i18next';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
-import { NAME_SLOT, savedReplyFields } from '../../../../rules/savedReplies.js';
+import { savedReplyFields } from '../../../../rules/requests/savedReplies.js';
+import { NAME_SLOT } from '../../../../rules/savedReplies.js';
 import { firstCodePoints } from '../../../../rules/text.js';
 import TextField from '../../components/TextField';
 import {

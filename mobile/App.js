@@ -4,6 +4,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { app } from './src/app';
 import Providers from './src/navigation/Providers';
 import RootNavigator from './src/navigation/RootNavigator';
+import StagedFilesGuard from './src/screens/message/compose/StagedFilesGuard';
 import FirstSignIn from './src/screens/notifications/FirstSignIn';
 import { fontFiles } from './src/theme/fonts';
 
@@ -18,6 +19,7 @@ export default function App() {
       <Providers store={app.store}>
         <RootNavigator onReady={SplashScreen.hide} />
         <FirstSignIn />
+        <StagedFilesGuard />
       </Providers>
     </PersistGate>
   );

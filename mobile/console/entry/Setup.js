@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import axios from 'axios';
+import { getCountries } from 'libphonenumber-js/min';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,12 +24,18 @@ const post = (url, data) =>
     throw response ? { code: 'server_error', ...response.data } : { code: 'unreachable' };
   });
 
+const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+
+// Not by the browser's language, which is American English on many a Vietnamese laptop.
+const keepsTimeZone = (region) =>
+  new Intl.Locale('und', { region }).getTimeZones?.()?.includes(timeZone);
+
 const defaultValues = {
   organization: {
     name: '',
     code: '',
-    country: new Intl.Locale(navigator.language).maximize().region ?? '',
-    timezone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    country: getCountries().find(keepsTimeZone) ?? '',
+    timezone: timeZone,
     currency: '',
   },
   administrator: { name: '', email: '', password: '' },

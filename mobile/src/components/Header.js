@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, space } from '../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { usePaneAround } from './paneContext';
+
+// Under this, a large title leaves no room for its actions.
+const LARGE_TITLE_WIDTH = 360;
 
 export function BackButton() {
   const { t } = useTranslation();
@@ -24,13 +27,15 @@ export function BackButton() {
 
 /** A tab's large title, or with `back` a pushed screen's centred one. Children are its actions. */
 export default function Header({ title, subtitle, back, children }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isCramped = width / fontScale < LARGE_TITLE_WIDTH;
   return (
     <View style={[styles.bar, back && styles.pushed]}>
       {back ? <BackButton /> : null}
       <View style={styles.titles}>
         <AppText
           role="heading"
-          variant={back ? 'title' : 'display'}
+          variant={back || isCramped ? 'title' : 'display'}
           centered={back}
           numberOfLines={1}
         >

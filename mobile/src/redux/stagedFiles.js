@@ -29,11 +29,12 @@ export const stagedFilesSlice = createSlice({
       }),
   selectors: {
     selectStaged: (state, conversationId) => state.byConversation[conversationId] ?? NONE,
+    selectHasStaged: (state) => Object.keys(state.byConversation).length > 0,
   },
 });
 
 export const { filesStaged } = stagedFilesSlice.actions;
-export const { selectStaged } = stagedFilesSlice.selectors;
+export const { selectStaged, selectHasStaged } = stagedFilesSlice.selectors;
 
 /**
  * Queues one message for each staged file, the last with the `body`, so that the words follow the

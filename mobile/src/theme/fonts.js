@@ -33,5 +33,13 @@ export const type = {
   tiny: style(11, 'medium'),
 };
 
+/** Khmer's dense letters need more room than Latin ones to be read as easily. */
+export const khmerType = Object.fromEntries(
+  Object.entries(type).map(([variant, { fontSize, fontFamily }]) => [
+    variant,
+    { ...style(Math.round(fontSize * 1.15)), fontFamily },
+  ]),
+);
+
 /** A browser cuts a one-line field to its line, which at the font's own height shows Ấ as Â. */
 export const oneLineInput = Platform.select({ web: { lineHeight: 28 }, default: {} });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
+import Figure from '../../components/Figure';
 import ListCard from '../../components/ListCard';
 import { useAgent } from '../../hooks/useAgent';
 import { useMoney } from '../../hooks/useMoney';
@@ -41,9 +42,9 @@ export default function BoardRow({ standing: { agentId, displayName, points, ran
               </AppText>
             ) : null}
           </View>
-          <AppText variant="title" color={points > 0 ? 'accent' : 'soft'} style={styles.points}>
+          <Figure variant="title" color={points > 0 ? 'accent' : 'soft'} style={styles.points}>
             {shown}
-          </AppText>
+          </Figure>
         </View>
       </View>
     </ListCard>

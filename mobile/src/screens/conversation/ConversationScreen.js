@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import Screen from '../../components/Screen';
 import { useIsWide } from '../../hooks/useIsWide';
 import ConversationPane from './ConversationPane';
@@ -9,7 +9,9 @@ export default function ConversationScreen({ route, navigation }) {
   const isFocused = useIsFocused();
   // Opened from a customer or an order, it stays a screen so that Back leads there.
   const isOverTabs = useNavigationState(({ routes }) => routes[1]?.key === route.key);
-  const belongsBesideInbox = useIsWide() && isOverTabs && isFocused;
+  // A typed form would not survive the move.
+  const [hasUnsaved, setHasUnsaved] = useState(false);
+  const belongsBesideInbox = useIsWide() && isOverTabs && isFocused && !hasUnsaved;
 
   useEffect(() => {
     if (belongsBesideInbox)
@@ -24,6 +26,7 @@ export default function ConversationScreen({ route, navigation }) {
           back
           conversationId={conversationId}
           onLeave={navigation.goBack}
+          onUnsaved={setHasUnsaved}
           onMoveOn={(id) => navigation.replace('Conversation', { conversationId: id })}
         />
       )}

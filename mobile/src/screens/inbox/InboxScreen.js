@@ -14,18 +14,20 @@ import { colors } from '../../theme/tokens';
 import ConversationPane from '../conversation/ConversationPane';
 import SidePane from '../panes/SidePane';
 import { usePane } from '../panes/usePane';
+import { useSqueeze } from '../panes/useSqueeze';
 import InboxPane from './InboxPane';
 
 /** The list, and on a wide screen the Conversation that the address names beside it. A desk adds the customer. */
 export default function InboxScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const isFocused = useIsFocused();
   const chosenId = route.params?.conversationId;
   const customerId = useSelector((state) => selectConversation(state, chosenId)?.customerId);
   // A typed form would go with its pane when the window is resized, and in a sheet with its chat.
   const [hasUnsaved, setHasUnsaved] = useState(false);
+  const isWide = useHeld(useIsWide(), hasUnsaved);
   const isDesk = useHeld(useIsDesk(), hasUnsaved);
+  const squeeze = useSqueeze(isWide);
   const shownId = useHeld(chosenId, hasUnsaved && !isDesk);
   const pane = usePane(chosenId);
   const choose = useCallback(
@@ -42,12 +44,12 @@ export default function InboxScreen({ route, navigation }) {
 
   return (
     <Screen wide={isWide}>
-      <View style={styles.panes}>
-        <View style={isWide ? styles.list : styles.fill}>
+      <View style={[styles.panes, squeeze.room]}>
+        <View style={[isWide ? styles.list : styles.fill, squeeze.aside]}>
           <InboxPane chosenId={chosenId} onOpen={choose} />
         </View>
         {isWide ? (
-          <View style={[styles.fill, !shownId && styles.prompt]}>
+          <View style={[styles.fill, !shownId && styles.prompt, isDesk && squeeze.aside]}>
             {shownId ? (
               <ConversationPane
                 key={shownId}

@@ -54,7 +54,7 @@ export default function MessageFooter({ message, isSigned, isMarked }) {
         {mark ? (
           <>
             <Icon of={mark.icon} size={13} color={mark.color} />
-            <AppText variant="tiny" color={mark.color}>
+            <AppText variant="tiny" color={mark.color} style={styles.mark}>
               {t(markKey(message, stage))}
             </AppText>
           </>
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingTop: 2,
   },
-  words: { flexShrink: 1 },
+  mark: { flexShrink: 0, maxWidth: '60%' },
+  words: { flexShrink: 1, minWidth: 0 },
 });

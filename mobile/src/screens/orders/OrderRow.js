@@ -53,9 +53,10 @@ export default function OrderRow({ order, title }) {
 
 const styles = StyleSheet.create({
   row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: 10 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
   facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
   made: { flexGrow: 1, flexShrink: 1 },
-  fill: { flex: 1 },
+  // A long total drops to a line of its own rather than crush the name.
+  fill: { flexGrow: 1, flexBasis: 110 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import Figure from '../../components/Figure';
 import { useMoney } from '../../hooks/useMoney';
 import { space } from '../../theme/tokens';
 
@@ -12,9 +13,9 @@ export default function Total({ amount }) {
       <AppText variant="name" color="soft">
         {t('orders.total')}
       </AppText>
-      <AppText variant="display" color="accent">
+      <Figure variant="display" color="accent">
         {money(amount)}
-      </AppText>
+      </Figure>
     </View>
   );
 }

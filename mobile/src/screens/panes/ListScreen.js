@@ -6,6 +6,7 @@ import { useHeld } from '../../hooks/useHeld';
 import { useIsDesk } from '../../hooks/useIsWide';
 import SidePane from './SidePane';
 import { OpensIn, usePane } from './usePane';
+import { useSqueeze } from './useSqueeze';
 
 const OpenedContext = createContext(null);
 
@@ -17,6 +18,7 @@ export default function ListScreen({ icon, prompt, children }) {
   const [hasUnsaved, setHasUnsaved] = useState(false);
   const isDesk = useHeld(useIsDesk(), hasUnsaved);
   const pane = usePane(isDesk);
+  const squeeze = useSqueeze(isDesk);
   const empty = (
     <View style={styles.prompt}>
       <EmptyState icon={icon} title={prompt} />
@@ -25,8 +27,8 @@ export default function ListScreen({ icon, prompt, children }) {
 
   return (
     <Screen wide={isDesk}>
-      <View style={styles.panes}>
-        <View style={styles.list}>
+      <View style={[styles.panes, squeeze.room]}>
+        <View style={[styles.list, squeeze.aside]}>
           <OpensIn pane={isDesk ? pane : null}>
             <OpenedContext value={pane.opened}>{children}</OpenedContext>
           </OpensIn>

@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AboveKeyboard from '../../components/AboveKeyboard';
+import { useIsWide } from '../../hooks/useIsWide';
 import { colors } from '../../theme/tokens';
 import PaneStack from './PaneStack';
 
 /** The pane at the right of a desk. Other props are `PaneStack`'s. */
 export default function SidePane({ isHidden, ...stack }) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   return (
     <View
       role="complementary"
       aria-label={t('panes.details')}
-      style={isHidden ? styles.hidden : styles.pane}
+      style={[isWide ? styles.pane : styles.alone, isHidden && styles.hidden]}
     >
       <AboveKeyboard>
         <PaneStack {...stack} />
@@ -22,6 +24,7 @@ export default function SidePane({ isHidden, ...stack }) {
 
 const styles = StyleSheet.create({
   hidden: { display: 'none' },
+  alone: { flex: 1 },
   pane: {
     width: '28%',
     minWidth: 350,

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import Figure from '../../components/Figure';
 import Tappable from '../../components/Tappable';
 import { colors, radius, space } from '../../theme/tokens';
 
@@ -10,9 +11,9 @@ export function Tile({ label, value, note, color, noteColor = 'muted', chosen, w
       <AppText variant="caption" color="muted">
         {label}
       </AppText>
-      <AppText variant="title" color={color}>
+      <Figure variant="title" color={color}>
         {value}
-      </AppText>
+      </Figure>
       {note ? (
         <AppText variant="caption" color={noteColor}>
           {note}

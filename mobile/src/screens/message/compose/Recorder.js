@@ -7,6 +7,7 @@ import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import { useRecorder } from '../../../device/useRecorder';
 import { useIsOnScreen } from '../../../hooks/useIsOnScreen';
+import { useUnloadQuestion } from '../../../hooks/useUnloadQuestion';
 import { colors, radius, space } from '../../../theme/tokens';
 import { clockOf } from '../media/Recording';
 import { stopPlayback } from '../media/usePlayback';
@@ -24,6 +25,7 @@ export default function Recorder({ onEnd }) {
   const [seconds, setSeconds] = useState(null);
   const isStopping = useRef(false);
   const isRecording = seconds !== null;
+  useUnloadQuestion(isRecording);
   const fail = (problem) => onEnd({ files: [], problem: explained(problem) });
 
   function stop() {

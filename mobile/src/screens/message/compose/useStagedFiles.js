@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { fileProblem } from '../../../../../rules/channels.js';
 import { MAX_FILES } from '../../../../../rules/messages.js';
-import { useUnloadQuestion } from '../../../hooks/useUnloadQuestion';
 import { filesStaged, selectStaged } from '../../../redux/stagedFiles';
 
 // The server repacks a recording into a kind that each channel with files takes.
@@ -15,7 +14,6 @@ export function useStagedFiles({ id: conversationId, channel }) {
   const store = useStore();
   const files = useSelector((state) => selectStaged(state, conversationId));
   const [{ error, isAdding }, setState] = useState({});
-  useUnloadQuestion(files.length > 0);
 
   function set(next) {
     dispatch(filesStaged({ conversationId, files: next }));

@@ -2,10 +2,12 @@ import { adminErrors } from './admin.js';
 import { channelErrors } from './channels.js';
 import { conversationErrors } from './conversations.js';
 import { customerErrors } from './customers.js';
+import { followUpErrors } from './followUps.js';
 import { generalErrors } from './general.js';
 import { inboxSettingsErrors } from './inboxSettings.js';
 import { messageErrors } from './messages.js';
 import { notificationErrors } from './notifications.js';
+import { orderErrors } from './orders.js';
 import { platformErrors } from './platforms.js';
 import { signInErrors } from './signIn.js';
 import { spreadsheetErrors } from './spreadsheets.js';
@@ -21,6 +23,8 @@ export const errorTexts = {
   ...platformErrors,
   ...messageErrors,
   ...customerErrors,
+  ...followUpErrors,
+  ...orderErrors,
   ...spreadsheetErrors,
   ...notificationErrors,
 };

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { setAway } from '../../services/agents/profile.js';
 import { reassignChatsOf } from '../../services/conversations/assignment.js';
 import { listAvailability } from '../../services/conversations/availability.js';
 import { id, idParameter } from '../../../rules/fields.js';
@@ -28,6 +29,12 @@ export default function agentRoutes(app, context) {
     },
     (request) =>
       reassignChatsOf(context, request.agent, request.params.id, request.body.assigneeId),
+  );
+
+  const away = { body: z.object({ away: z.boolean() }), response: ok(agentSchema) };
+  app.put('/me/away', { schema: away }, ({ agent, body }) => setAway(context, agent, body.away));
+  app.put('/agents/:id/away', { schema: { ...away, params: idParameter } }, (request) =>
+    setAway(context, request.agent, request.body.away, request.params.id),
   );
 
   // An image tag sends no token, so the address itself is the secret.

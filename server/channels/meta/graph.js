@@ -9,7 +9,7 @@ const MAX_PAGES = 30;
 const THROTTLED = new Set([4, 17, 32, 613, 80001, 80006, 80007, 130429, 131016, 131056, 131057]);
 const TAG_ABUSE = 2018338;
 // Meta words these as "temporary downtime" and "failed to send", and says to try again.
-const NOT_TAKEN = new Set([2, 131000]);
+const RETRYABLE = new Set([2, 131000]);
 // "Invalid request or possible server error" does not say what became of the call.
 const UNEXPLAINED = 1;
 const OTHER_APP = 2018300;
@@ -42,7 +42,7 @@ function graphFault(error, isSend) {
   const reason = error.error_data?.details ?? error.error_user_msg ?? error.message;
   const codes = { code: error.code, subcode: error.error_subcode };
   if (codes.code === UNEXPLAINED) return new Error(reason);
-  if (NOT_TAKEN.has(codes.code)) return new RetryableError(reason);
+  if (RETRYABLE.has(codes.code)) return new RetryableError(reason);
   if (isSend && codes.subcode === OTHER_APP) return new ChatRejection('held_by_other_app', codes);
   if (BAD_TOKEN.has(codes.code)) return new AccountRejection('credentials', reason, codes);
   if ((THROTTLED.has(codes.code) && codes.subcode !== TAG_ABUSE) || error.is_transient)

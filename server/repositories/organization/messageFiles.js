@@ -35,10 +35,5 @@ export default function messageFiles({ db, orgId }) {
       const items = ids.length > 0 ? await withIds.orderBy('seq', 'desc').execute() : [];
       return { ...page, items };
     },
-
-    async mediaIdsIn(conversationId) {
-      const inChat = all().where('conversationId', '=', conversationId);
-      return (await inChat.select('mediaId').distinct().execute()).map(({ mediaId }) => mediaId);
-    },
   };
 }

@@ -1,0 +1,26 @@
+// Orders, and the amounts that deals share with them.
+export const orderErrors = {
+  amount_required: 'Enter an amount',
+  amount_invalid: 'Enter an amount of 0 or more, in digits',
+  amount_ambiguous: 'Thousands or decimals? Write it like 1500 or 1.50',
+  amount_has_decimals: 'This currency has no decimals. For thousands, write it like 150000.',
+  amount_too_large: 'An amount can be up to 999,999,999,999',
+  amount_too_precise: 'Use up to 2 decimals',
+  price_too_precise: 'Use up to 4 decimals',
+
+  items_required: 'Add at least one item',
+  too_many_items: 'An order takes up to 100 items',
+  item_name_required: 'Enter the item’s name',
+  qty_invalid: 'Enter a whole number from 1 to 999',
+  total_too_large: 'An order’s total can be up to 999,999,999,999',
+  delivery_note_too_long: 'Use a note of up to 500 characters',
+  conversation_of_another: 'That conversation is another customer’s',
+  cancel_not_allowed: 'Only the order’s creator or a lead can cancel it',
+  already_cancelled: 'Already cancelled',
+  order_repeated: 'Order #{{number}} has the same customer and total, and is less than a day old',
+  order_dispatched: 'This order has been dispatched, so it cannot be corrected',
+  too_many_to_dispatch: 'Up to 1,000 orders can be dispatched at once',
+  dates_reversed: 'The last day comes before the first',
+  confirmation_too_long: 'Use up to 500 characters',
+  confirmation_slot_unknown: 'Only the listed words can stand in { }',
+};

@@ -1,0 +1,38 @@
+export default {
+  console: {
+    title: 'Administrator’s console',
+    sections: {
+      team: 'Team',
+      channels: 'Channels',
+      customers: 'Customers',
+      audit: 'Audit log',
+      organization: 'Organization',
+    },
+    about: {
+      team: 'Who can sign in, and as what.',
+      channels: 'The accounts that customers write to.',
+      customers: 'Bring customers in, take them out, or erase one.',
+      audit: 'Sign-ins and every administrator’s action, newest first.',
+      organization: 'Settings for the whole shop.',
+    },
+    noRight: '{{email}} is not an administrator. Ask one for the right.',
+    needsTwoStep: 'The console needs it.',
+    passwordAgain: 'Your password again',
+    openInbox: 'Open the inbox',
+    ownSettings: 'Your password, language and Sign out are in its Settings.',
+    copy: 'Copy',
+    confirm: 'Confirm',
+    done: 'Done',
+    saved: 'Saved',
+  },
+  setup: {
+    title: 'Set up your shop',
+    step: 'Step {{step}} of 4',
+    codeHint: 'A short word that your team types at sign-in, such as lotus.',
+    yourName: 'Your name',
+    channel: 'Connect a channel',
+    next: 'Next: your agents',
+    agents: 'Add your agents',
+    stay: 'Stay in the console',
+  },
+};

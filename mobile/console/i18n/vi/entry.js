@@ -1,0 +1,38 @@
+export default {
+  console: {
+    title: 'Trang quản trị',
+    sections: {
+      team: 'Nhân viên',
+      channels: 'Kênh',
+      customers: 'Khách hàng',
+      audit: 'Nhật ký',
+      organization: 'Tổ chức',
+    },
+    about: {
+      team: 'Ai được đăng nhập, với vai trò gì.',
+      channels: 'Các tài khoản mà khách nhắn tin đến.',
+      customers: 'Nhập, xuất hoặc xóa dữ liệu khách hàng.',
+      audit: 'Các lần đăng nhập và mọi thao tác quản trị, mới nhất ở trên.',
+      organization: 'Cài đặt cho cả cửa hàng.',
+    },
+    noRight: '{{email}} không phải quản trị viên. Hãy nhờ quản trị viên cấp quyền.',
+    needsTwoStep: 'Trang quản trị yêu cầu bật tính năng này.',
+    passwordAgain: 'Nhập lại mật khẩu',
+    openInbox: 'Mở hộp thư',
+    ownSettings: 'Mật khẩu, ngôn ngữ và Đăng xuất nằm trong Cài đặt của hộp thư.',
+    copy: 'Sao chép',
+    confirm: 'Xác nhận',
+    done: 'Xong',
+    saved: 'Đã lưu',
+  },
+  setup: {
+    title: 'Thiết lập cửa hàng',
+    step: 'Bước {{step}} trong 4',
+    codeHint: 'Một từ ngắn để nhân viên nhập khi đăng nhập, ví dụ lotus.',
+    yourName: 'Tên của bạn',
+    channel: 'Kết nối một kênh',
+    next: 'Tiếp: thêm nhân viên',
+    agents: 'Thêm nhân viên',
+    stay: 'Ở lại trang quản trị',
+  },
+};

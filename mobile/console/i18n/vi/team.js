@@ -1,0 +1,43 @@
+export default {
+  team: {
+    add: 'Thêm nhân viên',
+    create: 'Tạo tài khoản',
+    role: 'Vai trò',
+    emailHint: 'Dùng để đăng nhập. Không có e-mail nào được gửi.',
+    adminHint: 'Được dùng trang này, khi đã bật đăng nhập hai bước.',
+    devices_other: 'đang đăng nhập trên {{count}} thiết bị',
+    marks: {
+      disabled: 'Đã vô hiệu',
+      locked: 'Bị khóa',
+      hasTemporaryPassword: 'Mật khẩu tạm',
+      isAdmin: 'Quản trị viên',
+      twoStep: 'Hai bước',
+    },
+    actions: {
+      unlock: 'Mở khóa',
+      'reset-password': 'Đặt lại mật khẩu',
+      'reset-two-step': 'Đặt lại hai bước',
+      'sign-out': 'Đăng xuất mọi nơi',
+      enable: 'Kích hoạt lại',
+      disable: 'Vô hiệu hóa',
+    },
+    effects: {
+      unlock: '{{name}} có thể thử lại mật khẩu ngay.',
+      'reset-password': '{{name}} bị đăng xuất ở mọi nơi, và bạn nhận một mật khẩu tạm cho họ.',
+      'reset-two-step': '{{name}} bị đăng xuất ở mọi nơi, sau đó đăng nhập không cần mã.',
+      'sign-out': '{{name}} bị đăng xuất trên mọi thiết bị, và có thể đăng nhập lại.',
+      enable: '{{name}} có thể đăng nhập lại bằng mật khẩu cũ.',
+      disable:
+        '{{name}} bị đăng xuất ngay và dữ liệu trên thiết bị bị xóa. Lịch sử và điểm vẫn còn.',
+    },
+    disableTitle: 'Vô hiệu hóa {{name}}',
+    heir: 'Ai nhận các hội thoại và công việc đang mở?',
+    noHeir: 'Không chỉ định ai',
+    noHeirHint: 'Hội thoại trở thành chưa phân công, công việc chuyển cho trưởng nhóm.',
+    handOver: 'Gửi thông tin này cho {{name}}',
+    shownOnce: 'Mật khẩu chỉ hiện lần này, dùng được trong 7 ngày và phải đổi ở lần đăng nhập đầu.',
+    temporaryPassword: 'Mật khẩu tạm',
+    address: 'Địa chỉ ứng dụng',
+    qr: 'Mã QR của địa chỉ ứng dụng',
+  },
+};

@@ -1,8 +1,7 @@
 import { api } from '../src/redux/api';
-import { listAt } from '../src/redux/endpoints/definitions';
+import { listAt, whileShown } from '../src/redux/endpoints/definitions';
 
 // What an administrator sees is fetched when it is shown, and never kept on the device.
-const whileShown = { keepUnusedDataFor: 0 };
 const get = (url, providesTags) => ({ ...whileShown, query: () => url, providesTags });
 
 export const {

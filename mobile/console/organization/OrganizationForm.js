@@ -21,13 +21,13 @@ export default function OrganizationForm({ organization }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { run, isBusy, error } = useAdminAction();
-  const [held, setHeld] = useState(null);
+  const [unconfirmed, setUnconfirmed] = useState(null);
   const form = useForm({ resolver: zodResolver(organizationChanges), values: organization });
   const { control } = form;
   const { field: twoStep } = useController({ control, name: 'requireTwoStep' });
 
   async function save(data) {
-    setHeld(null);
+    setUnconfirmed(null);
     if (!(await run({ method: 'PATCH', url: '/admin/organization', data }))) return;
     await dispatch(checkSignIn());
     dispatch(toastShown(t('console.saved')));
@@ -38,7 +38,7 @@ export default function OrganizationForm({ organization }) {
     const changes = Object.fromEntries(
       Object.entries(values).filter(([name, value]) => value !== organization[name]),
     );
-    return changes.currency ? setHeld(changes) : save(changes);
+    return changes.currency ? setUnconfirmed(changes) : save(changes);
   });
 
   return (
@@ -62,14 +62,14 @@ export default function OrganizationForm({ organization }) {
           onPress={submit}
         />
       </View>
-      {held ? (
+      {unconfirmed ? (
         <ConfirmDialog
           danger
-          title={t('organization.currencyTitle', { currency: held.currency })}
+          title={t('organization.currencyTitle', { currency: unconfirmed.currency })}
           text={t('organization.currencyText', { currency: organization.currency })}
           confirmLabel={t('console.confirm')}
-          onConfirm={() => save(held)}
-          onCancel={() => setHeld(null)}
+          onConfirm={() => save(unconfirmed)}
+          onCancel={() => setUnconfirmed(null)}
         />
       ) : null}
     </Card>

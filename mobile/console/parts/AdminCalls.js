@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { api } from '../../src/redux/api';
 import { postSecret } from '../../src/redux/endpoints/account';
+import { directRequest } from '../../src/redux/endpoints/definitions';
 import PasswordSheet from '../../src/screens/account/PasswordSheet';
 
 // A platform may take 20 seconds over each of the calls that check an account.
@@ -10,11 +11,7 @@ const TIMEOUT_MS = 120_000;
 
 const Calls = createContext(null);
 
-// Straight to the server and back, so that no password or token passes through the store.
-const request =
-  (config) =>
-  (_dispatch, _getState, { http }) =>
-    http.request({ method: 'POST', timeout: TIMEOUT_MS, ...config });
+const request = (config) => directRequest({ method: 'POST', timeout: TIMEOUT_MS, ...config });
 
 /** Provides `useAdminCall`, and asks for the password whenever the server wants it again. */
 export function AdminCalls({ children }) {

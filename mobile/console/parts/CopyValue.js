@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../src/components/AppText';
-import CopyButton from '../../src/screens/account/CopyButton';
+import CopyButton from '../../src/components/shared/CopyButton';
 import { layout } from './layout';
 
 /** Something to be typed in elsewhere. */

@@ -9,7 +9,7 @@ export default function Banner({ text, icon, tone = 'orange', role = 'alert', st
   return (
     <View role={role} style={[styles.banner, { backgroundColor: fill }, style]}>
       {icon ? <Icon of={icon} size={18} color={color} /> : null}
-      <AppText variant="small" style={[styles.text, { color: color }]}>
+      <AppText variant="small" style={[styles.text, { color }]}>
         {text}
       </AppText>
       {children}

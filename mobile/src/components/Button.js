@@ -5,7 +5,7 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
-const INK = { main: 'onAccent', danger: 'onAccent', plain: 'text', link: 'accent' };
+const TEXT_COLORS = { main: 'onAccent', danger: 'onAccent', plain: 'text', link: 'accent' };
 
 /** `kind` is main, plain, danger or link. While `busy` it takes no second press. */
 export default function Button({
@@ -33,9 +33,9 @@ export default function Button({
         style,
       ]}
     >
-      {busy ? <ActivityIndicator size={18} color={colors[INK[kind]]} aria-hidden /> : null}
-      {icon && !busy ? <Icon of={icon} size={18} color={INK[kind]} /> : null}
-      <AppText variant="name" font="bold" color={INK[kind]} centered style={styles.label}>
+      {busy ? <ActivityIndicator size={18} color={colors[TEXT_COLORS[kind]]} aria-hidden /> : null}
+      {icon && !busy ? <Icon of={icon} size={18} color={TEXT_COLORS[kind]} /> : null}
+      <AppText variant="name" font="bold" color={TEXT_COLORS[kind]} centered style={styles.label}>
         {label}
       </AppText>
     </Tappable>

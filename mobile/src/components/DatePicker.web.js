@@ -37,12 +37,12 @@ export default function DatePicker({ label, value, withTime, onChange }) {
         setIsFocused(false);
         if (!event.target.value) report(event);
       }}
-      style={{ ...look, borderColor: isFocused ? colors.accent : colors.fieldBorder }}
+      style={{ ...inputStyle, borderColor: isFocused ? colors.accent : colors.fieldBorder }}
     />
   );
 }
 
-const look = {
+const inputStyle = {
   boxSizing: 'border-box',
   width: '100%',
   minHeight: sizes.field,

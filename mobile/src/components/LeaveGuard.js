@@ -20,22 +20,22 @@ export function DiscardQuestion(props) {
 
 /**
  * Asks before the screen is left, `when` it holds something typed, but not about an action that
- * `isHandled` elsewhere. `wording` replaces `Question`'s.
+ * `isHandled` elsewhere. `wording` replaces `DiscardQuestion`'s.
  */
 export default function LeaveGuard({ when, isHandled, ...wording }) {
   const navigation = useNavigation();
-  const [heldAction, setHeldAction] = useState(null);
-  usePreventRemove(when, ({ data }) => isHandled?.(data.action) || setHeldAction(data.action));
+  const [askedAction, setAskedAction] = useState(null);
+  usePreventRemove(when, ({ data }) => isHandled?.(data.action) || setAskedAction(data.action));
   useUnloadQuestion(when);
 
-  return heldAction ? (
+  return askedAction ? (
     <DiscardQuestion
       {...wording}
       onConfirm={() => {
-        setHeldAction(null);
-        navigation.dispatch(heldAction);
+        setAskedAction(null);
+        navigation.dispatch(askedAction);
       }}
-      onCancel={() => setHeldAction(null)}
+      onCancel={() => setAskedAction(null)}
     />
   ) : null;
 }

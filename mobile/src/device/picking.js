@@ -73,6 +73,10 @@ export async function chooseFile() {
   return canceled ? null : asFile(assets[0]);
 }
 
+/** A picker's own failure has no code, and so no words for the agent. */
+export const pickingProblem = (error) =>
+  error instanceof Error ? { code: 'file_not_picked' } : error;
+
 /** Makes picked things into `files` for the send queue. `problem` is why any was left out. */
 export async function readPicked(picked, { arePhotos } = {}) {
   const files = [];
@@ -82,7 +86,7 @@ export async function readPicked(picked, { arePhotos } = {}) {
     try {
       files.push(await asFile(one, arePhotos));
     } catch (error) {
-      problem = error instanceof Error ? { code: 'file_not_picked' } : error;
+      problem = pickingProblem(error);
     }
   }
   return { files, problem };

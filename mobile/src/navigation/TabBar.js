@@ -5,7 +5,7 @@ import AppText from '../components/AppText';
 import CountBadge from '../components/CountBadge';
 import Icon from '../components/Icon';
 import Tappable from '../components/Tappable';
-import { useInboxCountsQuery } from '../redux/endpoints/inboxSettings';
+import { useInboxCountsQuery } from '../redux/endpoints/conversations';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import { tabScreens } from './screens';
 

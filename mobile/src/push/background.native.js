@@ -7,7 +7,7 @@ import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
 import { t } from 'i18next';
 import { AppState, Platform } from 'react-native';
-import { androidLook } from './forNotifee';
+import { androidDefaults } from './forNotifee';
 
 const [CATCH_UP, SERVICE] = ['catch-up', 'stay-connected'];
 const SHORTEST_MINUTES = 15;
@@ -29,7 +29,7 @@ async function startService() {
   });
 
   const android = {
-    ...androidLook,
+    ...androidDefaults,
     channelId: SERVICE,
     ongoing: true,
     autoCancel: false,

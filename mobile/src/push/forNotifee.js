@@ -6,7 +6,7 @@ import { colors } from '../theme/tokens';
 export const REPLY = 'reply';
 
 /** What all of the app's notifications share on Android. The config plugin supplies the icon. */
-export const androidLook = {
+export const androidDefaults = {
   smallIcon: 'notification_icon',
   color: colors.accent,
   pressAction: { id: 'default' },
@@ -32,7 +32,7 @@ export function toNotifee({ id, title, subtitle, body, lines = [body], isQuiet =
     body: plain(body),
     data: { json: JSON.stringify(data) },
     android: {
-      ...androidLook,
+      ...androidDefaults,
       channelId: data.task ? 'reminders' : 'chats',
       category: data.task ? AndroidCategory.REMINDER : AndroidCategory.MESSAGE,
       visibility: AndroidVisibility.PRIVATE,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
-import { useAvailabilityQuery } from '../../redux/endpoints/inboxSettings';
+import { useAvailabilityQuery } from '../../redux/endpoints/agents';
 import { selectMe } from '../../redux/session';
 import AgentAvatar from '../AgentAvatar';
 import Icon from '../Icon';

@@ -56,7 +56,6 @@ export const twoStep = {
   copyKey: 'Copy key',
   openApp: 'Open authenticator',
   noApp: 'No authenticator app was found',
-  copied: 'Copied',
   enter: '2. Enter the code that the app shows.',
   code: '6-digit code',
   ask: 'Enter the code from your authenticator app.',

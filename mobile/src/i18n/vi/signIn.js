@@ -56,7 +56,6 @@ export const twoStep = {
   copyKey: 'Sao chép khóa',
   openApp: 'Mở ứng dụng xác thực',
   noApp: 'Không tìm thấy ứng dụng xác thực',
-  copied: 'Đã sao chép',
   enter: '2. Nhập mã mà ứng dụng hiển thị.',
   code: 'Mã 6 chữ số',
   ask: 'Nhập mã từ ứng dụng xác thực của bạn.',

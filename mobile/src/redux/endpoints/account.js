@@ -1,11 +1,9 @@
 import { api } from '../api';
 import { profileReceived } from '../session';
+import { directRequest, shortListAt, whileShown } from './definitions';
 
 /** Passwords, keys and codes go straight to the server and back, never through the store. */
-export const postSecret =
-  (url, data) =>
-  (_dispatch, _getState, { http }) =>
-    http.request({ method: 'POST', url, data });
+export const postSecret = (url, data) => directRequest({ method: 'POST', url, data });
 
 export const changeProfile =
   (config) =>
@@ -13,14 +11,11 @@ export const changeProfile =
     dispatch(profileReceived(await http.request(config))).payload;
 
 // No event announces these, so they are fetched whenever their screen opens.
-const whileShown = { keepUnusedDataFor: 0 };
-
 export const { useDevicesQuery, useTwoStepQuery, useSignOutDeviceMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     devices: build.query({
       ...whileShown,
-      query: () => '/me/devices',
-      transformResponse: ({ items }) => items,
+      ...shortListAt('/me/devices'),
     }),
     twoStep: build.query({ ...whileShown, query: () => '/me/two-step' }),
     /** Without an id, every other device. */

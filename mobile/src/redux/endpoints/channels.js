@@ -1,12 +1,9 @@
 import { api } from '../api';
+import { shortListAt } from './definitions';
 
 export const { useChannelsQuery, useTakeControlMutation } = api.injectEndpoints({
   endpoints: (build) => ({
-    channels: build.query({
-      query: () => '/channels',
-      transformResponse: ({ items }) => items,
-      providesTags: ['channel'],
-    }),
+    channels: build.query(shortListAt('/channels', ['channel'])),
     takeControl: build.mutation({
       query: (messageId) => ({ method: 'POST', url: `/messages/${messageId}/take-control` }),
     }),

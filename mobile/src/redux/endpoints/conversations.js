@@ -21,6 +21,7 @@ const onRow = (toRequest) => ({
 
 export const {
   useInboxInfiniteQuery,
+  useInboxCountsQuery,
   useConversationQuery,
   useMarkReadMutation,
   useMarkUnreadMutation,
@@ -43,6 +44,10 @@ export const {
           ids: items.map(({ id }) => id),
         }),
       ),
+    }),
+    inboxCounts: build.query({
+      query: (params) => ({ url: '/conversations/counts', params }),
+      providesTags: ['conversation', 'forYou'],
     }),
     conversation: build.query({
       providesTags: ['inSlice'],

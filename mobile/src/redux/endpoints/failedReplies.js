@@ -1,4 +1,5 @@
 import { api } from '../api';
+import { shortListAt } from './definitions';
 
 export const { useDiscardMessageMutation, useOutagesQuery, useRetryAfterOutageMutation } =
   api.injectEndpoints({
@@ -6,11 +7,7 @@ export const { useDiscardMessageMutation, useOutagesQuery, useRetryAfterOutageMu
       discardMessage: build.mutation({
         query: (id) => ({ method: 'DELETE', url: `/messages/${id}` }),
       }),
-      outages: build.query({
-        query: () => '/outages',
-        transformResponse: ({ items }) => items,
-        providesTags: ['conversation'],
-      }),
+      outages: build.query(shortListAt('/outages', ['conversation'])),
       retryAfterOutage: build.mutation({
         query: (accountId) => ({ method: 'POST', url: `/channels/${accountId}/retry` }),
       }),

@@ -1,4 +1,5 @@
 import { api } from '../api';
+import { oneAt, whileShown } from './definitions';
 
 /** A stored file's address starts at the server's root; a queued one's is on this device. */
 export const fullAddress =
@@ -8,10 +9,12 @@ export const fullAddress =
 
 const { endpoints } = api.injectEndpoints({
   endpoints: (build) => ({
-    freshMessage: build.query({ query: (id) => `/messages/${id}`, keepUnusedDataFor: 0 }),
-    freshUpload: build.query({ query: (id) => `/uploads/${id}`, keepUnusedDataFor: 0 }),
+    freshMessage: build.query({ ...oneAt('/messages'), ...whileShown }),
+    freshUpload: build.query({ ...oneAt('/uploads'), ...whileShown }),
   }),
 });
+
+export const { useQuery: useFreshMessageQuery } = endpoints.freshMessage;
 
 const ANEW = { subscribe: false, forceRefetch: true };
 

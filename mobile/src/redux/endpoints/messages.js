@@ -1,5 +1,6 @@
 import { api } from '../api';
 import { messagesReceived } from '../messages';
+import { whileShown } from './definitions';
 
 export const MESSAGES_A_PAGE = 40;
 
@@ -7,7 +8,7 @@ export const { useMessagePageQuery, useLazyMessagePageQuery, useRetryMessageMuta
   api.injectEndpoints({
     endpoints: (build) => ({
       messagePage: build.query({
-        keepUnusedDataFor: 0,
+        ...whileShown,
         providesTags: ['inSlice'],
         async queryFn({ conversationId, ...where }, { dispatch }, _options, request) {
           const { data, error } = await request({

@@ -1,5 +1,6 @@
 import { api } from '../api';
 import { frameAction } from '../serverFrames';
+import { shortListAt } from './definitions';
 
 export const {
   useSaveNotificationsMutation,
@@ -19,11 +20,7 @@ export const {
       },
     }),
     alerts: build.query({ query: () => '/me/alerts', providesTags: ['agent', 'channel'] }),
-    teamReach: build.query({
-      query: () => '/agents/reach',
-      transformResponse: ({ items }) => items,
-      providesTags: ['agent', 'channel'],
-    }),
+    teamReach: build.query(shortListAt('/agents/reach', ['agent', 'channel'])),
     alertCode: build.mutation({
       query: (data) => ({ method: 'POST', url: '/me/alerts/code', data }),
     }),

@@ -1,5 +1,5 @@
 import { api } from '../api';
-import { listAt, oneAt, saveAt } from './definitions';
+import { directRequest, listAt, oneAt, saveAt, whileShown } from './definitions';
 
 const filteredAt = (url, providesTags) => ({ query: (params) => ({ url, params }), providesTags });
 
@@ -10,7 +10,6 @@ export const {
   useOrderQuery,
   useSoldItemsQuery,
   useLastRecipientQuery,
-  useOrderMessageQuery,
   useSaveOrderMutation,
   useCancelOrderMutation,
   useMarkDispatchedMutation,
@@ -22,15 +21,14 @@ export const {
     // An order carries its customer's name, and a row of the Board its agent's.
     orders: build.infiniteQuery(listAt('/orders', ['order', 'customer'])),
     orderSums: build.query(filteredAt('/orders/sums', ['order'])),
-    orderBatch: build.query({ ...filteredAt('/orders/batch', ['order']), keepUnusedDataFor: 0 }),
+    orderBatch: build.query({ ...filteredAt('/orders/batch', ['order']), ...whileShown }),
     order: build.query(oneAt('/orders', ['order', 'customer'])),
     soldItems: build.query(filteredAt('/orders/items', ['order'])),
     lastRecipient: build.query({
       query: (customerId) => `/customers/${customerId}/last-recipient`,
       providesTags: ['order', 'customer'],
-      keepUnusedDataFor: 0,
+      ...whileShown,
     }),
-    orderMessage: build.query({ ...oneAt('/messages'), keepUnusedDataFor: 0 }),
     saveOrder: build.mutation(saveAt('/orders', ['order', 'board'])),
     cancelOrder: build.mutation({
       query: (id) => ({ method: 'POST', url: `/orders/${id}/cancel` }),
@@ -53,7 +51,5 @@ export const {
 });
 
 /** The bytes of an export. They do not pass through the store. */
-export const fetchOrderSheet =
-  (params) =>
-  (_dispatch, _getState, { http }) =>
-    http.request({ url: '/orders/export', params, responseType: 'arraybuffer', timeout: 60_000 });
+export const fetchOrderSheet = (params) =>
+  directRequest({ url: '/orders/export', params, responseType: 'arraybuffer', timeout: 60_000 });

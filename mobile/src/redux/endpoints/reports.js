@@ -1,10 +1,10 @@
 import { api } from '../api';
+import { directRequest, whileShown } from './definitions';
 
-// Figures are of the moment, and a year of them would crowd the chats out of the device's cache.
-const whileShown = { keepUnusedDataFor: 0 };
 // Just after an upgrade, a report counts the stored history itself.
 const TIMEOUT_MS = 60_000;
 
+// Figures are of the moment, and a year of them would crowd the chats out of the device's cache.
 export const { useReportQuery, usePresentLoadQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     report: build.query({
@@ -20,12 +20,10 @@ export const { useReportQuery, usePresentLoadQuery } = api.injectEndpoints({
   }),
 });
 
-export const fetchReportSheet =
-  (params) =>
-  (_dispatch, _getState, { http }) =>
-    http.request({
-      url: '/reports/export',
-      params,
-      responseType: 'arraybuffer',
-      timeout: TIMEOUT_MS,
-    });
+export const fetchReportSheet = (params) =>
+  directRequest({
+    url: '/reports/export',
+    params,
+    responseType: 'arraybuffer',
+    timeout: TIMEOUT_MS,
+  });

@@ -1,16 +1,16 @@
 import { api } from '../api';
-import { listAt } from './definitions';
+import { listAt, whileShown } from './definitions';
 
 export const { useFoundMessagesInfiniteQuery, useChatFilesInfiniteQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    foundMessages: build.infiniteQuery({ ...listAt('/messages'), keepUnusedDataFor: 0 }),
+    foundMessages: build.infiniteQuery({ ...listAt('/messages'), ...whileShown }),
     chatFiles: build.infiniteQuery({
       ...listAt(),
       query: ({ queryArg: conversationId, pageParam }) => ({
         url: `/conversations/${conversationId}/files`,
         params: { cursor: pageParam, limit: 60 },
       }),
-      keepUnusedDataFor: 0,
+      ...whileShown,
     }),
   }),
 });

@@ -38,7 +38,7 @@ function asAnswer(key, data, saved) {
   return isSame ? saved : { key, data: kept, savedAt: Date.now() };
 }
 
-/** Not a search, nor an endpoint that has asked RTK Query to keep nothing. */
+/** Not a search, nor an endpoint that is kept only `whileShown`. */
 function isWorthSaving({ endpointName, originalArgs }) {
   let keptFor;
   const read = (definition) => (keptFor = definition.keepUnusedDataFor);

@@ -8,6 +8,8 @@ import { twoStepForm } from '../../../../rules/signIn.js';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import QrCode from '../../components/QrCode';
+import CopyButton from '../../components/shared/CopyButton';
 import InlineError from '../../components/shared/InlineError';
 import OnlineButton from '../../components/shared/OnlineButton';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -15,8 +17,6 @@ import { askForRecoveryCodes, checkTwoStep } from '../../redux/accountState';
 import { toastShown } from '../../redux/toast';
 import { sizes, space } from '../../theme/tokens';
 import { CodeField } from '../signIn/fields';
-import CopyButton from './CopyButton';
-import QrCode from './QrCode';
 
 /**
  * Hands `secret` to an authenticator app, and turns two-step on with the first code from it.

@@ -4,9 +4,9 @@ import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import CopyButton from '../../components/shared/CopyButton';
 import { recoveryCodesSettled } from '../../redux/session';
 import { space } from '../../theme/tokens';
-import CopyButton from './CopyButton';
 
 export default function RecoveryCodes({ codes, onDone }) {
   const { t } = useTranslation();

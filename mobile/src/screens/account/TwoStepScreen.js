@@ -28,7 +28,7 @@ const POSTS = {
   turnOff: (form) => postSecret('/me/two-step/off', form),
 };
 
-function Standing({ isOn, isRequired, recoveryCodesLeft, onChoose }) {
+function TwoStepState({ isOn, isRequired, recoveryCodesLeft, onChoose }) {
   const { t } = useTranslation();
   const areCodesOwed = useSelector(selectAreCodesOwed);
   return (
@@ -92,7 +92,7 @@ export default function TwoStepScreen() {
         confirmLabel={t('twoStep.codesSaved')}
         cancelLabel={t('common.cancel')}
       />
-      {data && !answer ? <Standing {...data} onChoose={setChoice} /> : null}
+      {data && !answer ? <TwoStepState {...data} onChoose={setChoice} /> : null}
       {choice ? (
         <PasswordSheet
           title={t(`twoStep.${choice}`)}

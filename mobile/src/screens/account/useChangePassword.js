@@ -31,8 +31,8 @@ export function useChangePassword(isTemporary, onDone) {
     } catch (problem) {
       if (mayHaveWorked(problem)) unanswered.current.set(clientId, newPassword);
       // The server asks for the present password once the temporary one has been replaced.
-      const isInDoubt = unanswered.current.size > 0 || problem.code === 'password_required';
-      const made = isInDoubt && (await findMadeChange().catch(() => null));
+      const isOutcomeUnknown = unanswered.current.size > 0 || problem.code === 'password_required';
+      const made = isOutcomeUnknown && (await findMadeChange().catch(() => null));
       if (!made) throw problem;
       if (!isTemporary) onDone();
       if (made !== newPassword) dispatch(toastShown(t('account.changedEarlier')));

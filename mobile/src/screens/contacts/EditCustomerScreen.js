@@ -7,16 +7,17 @@ import { contactSources, customerForm } from '../../../../rules/customers.js';
 import { mayMerge } from '../../../../rules/permissions.js';
 import { normalisePhone } from '../../../../rules/phone.js';
 import RecordForm from '../../components/shared/RecordForm';
+import { useMay } from '../../hooks/useMay';
 import { following, useSaveRecord } from '../../hooks/useSaveRecord';
 import { useSaveCustomerMutation } from '../../redux/endpoints/customers';
-import { selectMe, selectOrganization } from '../../redux/session';
+import { selectOrganization } from '../../redux/session';
 import MergeQuestion from '../customer/MergeQuestion';
 import WithCustomer from '../customer/WithCustomer';
 import CustomerFields from './CustomerFields';
 
 function CustomerEditor({ customer, onSaved }) {
   const { t } = useTranslation();
-  const me = useSelector(selectMe);
+
   const country = useSelector(selectOrganization)?.country;
   const [saveCustomer] = useSaveCustomerMutation();
   const form = useForm({
@@ -37,7 +38,7 @@ function CustomerEditor({ customer, onSaved }) {
   });
 
   const holder = saving.error?.code === 'phone_taken' && saving.error;
-  const offersMerge = holder && me && mayMerge(me, customer);
+  const offersMerge = useMay(mayMerge, customer) && holder;
   const askLead = holder && !offersMerge && t('customer.askLead', { name: holder.name });
 
   // As the field's own error, it goes once the number is corrected.

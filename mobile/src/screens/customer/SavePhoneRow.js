@@ -2,14 +2,14 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch } from 'react-redux';
 import { mayMerge } from '../../../../rules/permissions.js';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/Row';
 import InlineError from '../../components/shared/InlineError';
+import { useMay } from '../../hooks/useMay';
 import { usePhone } from '../../hooks/usePhone';
 import { useSaveCustomerMutation } from '../../redux/endpoints/customers';
-import { selectMe } from '../../redux/session';
 import { toastShown } from '../../redux/toast';
 import { space } from '../../theme/tokens';
 import MergeQuestion from './MergeQuestion';
@@ -18,13 +18,13 @@ import MergeQuestion from './MergeQuestion';
 export default function SavePhoneRow({ customer, phoneE164, onSaved }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const me = useSelector(selectMe);
+
   const { phone } = usePhone();
   const [saveCustomer, { isLoading, error, reset }] = useSaveCustomerMutation();
   const [isAsking, setIsAsking] = useState(false);
   const words = { phone: phone(phoneE164), name: customer.name, former: phone(customer.phoneE164) };
   const holder = error?.code === 'phone_taken' && { id: error.customerId, name: error.name };
-  const offersMerge = holder && me && mayMerge(me, customer);
+  const offersMerge = useMay(mayMerge, customer) && holder;
 
   function done() {
     dispatch(toastShown(t('customer.phoneSaved')));

@@ -2,7 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useCustomerQuery } from '../../redux/endpoints/customers';
 
-/** `Editor`'s `subtitle` and `saving` for a deal or task of the customer in the screen's address. */
+/** `RecordForm`'s `subtitle` and `saving` for a deal or task of the customer in the screen's address. */
 export function useFollowUpSaving(form, record, [saveRecord]) {
   const navigation = useNavigation();
   const { customerId, fromList } = useRoute().params;

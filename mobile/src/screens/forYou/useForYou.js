@@ -1,18 +1,15 @@
 import { useEffect } from 'react';
-import { useSelector } from 'react-redux';
 import { mayManageInbox } from '../../../../rules/permissions.js';
+import { useMay } from '../../hooks/useMay';
+import { useInboxCountsQuery } from '../../redux/endpoints/conversations';
 import { useForYouQuery } from '../../redux/endpoints/forYou';
-import { useInboxCountsQuery } from '../../redux/endpoints/inboxSettings';
-import { selectMe } from '../../redux/session';
 
 const [SOONEST_MS, LATEST_MS] = [2000, 3_600_000];
 
 /** The list, with for a lead how many chats are late. Those count as one in the badge. */
 export function useForYou() {
   const query = useForYouQuery();
-  const isLead = useSelector((state) =>
-    Boolean(selectMe(state) && mayManageInbox(selectMe(state))),
-  );
+  const isLead = useMay(mayManageInbox);
   const { lateCount } = useInboxCountsQuery(
     { status: 'active' },
     { selectFromResult: ({ data }) => ({ lateCount: (isLead && data?.needs?.late) || 0 }) },

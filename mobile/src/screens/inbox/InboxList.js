@@ -7,7 +7,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
 import { api } from '../../redux/api';
-import { useInboxCountsQuery } from '../../redux/endpoints/inboxSettings';
+import { useInboxCountsQuery } from '../../redux/endpoints/conversations';
 import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
 import FoundMessages from '../search/FoundMessages';
 import { useFoundMessages } from '../search/useFoundMessages';

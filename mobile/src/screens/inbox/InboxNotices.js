@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import { useToastOnError } from '../../hooks/useToastOnError';
-import { useSetAwayMutation } from '../../redux/endpoints/inboxSettings';
+import { useSetAwayMutation } from '../../redux/endpoints/agents';
 import { selectHeldElsewhere } from '../../redux/heldReplies';
 import { selectMe } from '../../redux/session';
 import { space } from '../../theme/tokens';

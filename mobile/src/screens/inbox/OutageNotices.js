@@ -7,10 +7,10 @@ import { mayManageInbox } from '../../../../rules/permissions.js';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import { useMay } from '../../hooks/useMay';
 import { selectIsOffline } from '../../redux/connection';
 import { selectChannelsQuery } from '../../redux/endpoints/channels';
 import { useOutagesQuery, useRetryAfterOutageMutation } from '../../redux/endpoints/failedReplies';
-import { selectMe } from '../../redux/session';
 import { toastShown } from '../../redux/toast';
 
 function Notice({ outage: { accountId, count, unknownCount }, account: { kind, name }, style }) {
@@ -50,9 +50,8 @@ function Notice({ outage: { accountId, count, unknownCount }, account: { kind, n
 
 /** For a lead: the replies that an outage failed on each account, to send again all at once. */
 export default function OutageNotices({ style }) {
-  const me = useSelector(selectMe);
   const isOffline = useSelector(selectIsOffline);
-  const skip = !me || !mayManageInbox(me) || isOffline;
+  const skip = !useMay(mayManageInbox) || isOffline;
   const { currentData: outages = [] } = useOutagesQuery(undefined, { skip });
   const { data: accounts = [] } = useSelector(selectChannelsQuery);
 

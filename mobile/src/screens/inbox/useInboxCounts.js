@@ -1,5 +1,5 @@
+import { useInboxCountsQuery } from '../../redux/endpoints/conversations';
 import { FIRST_FILTERS } from '../../redux/inboxFilters';
-import { useInboxCountsQuery } from '../../redux/endpoints/inboxSettings';
 
 /** The counts beside the filters. Under the first filters they share the tab's request. */
 export function useInboxCounts({ sort, view, ...filters }) {

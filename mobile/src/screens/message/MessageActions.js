@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
@@ -6,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
+import { useCopy } from '../../hooks/useCopy';
 import { dateAndTime } from '../../i18n/dates';
 import { quoteChosen } from '../../redux/quoting';
-import { toastShown } from '../../redux/toast';
 import MessageOrderActions from '../orders/MessageOrderActions';
 import { asQuote } from '../../../../rules/messages.js';
 import { useUnsent } from './useUnsent';
@@ -34,6 +33,7 @@ export default function MessageActions({ message, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const unsent = useUnsent(message);
+  const copyText = useCopy();
   const words = wordsOf(message);
 
   function quote() {
@@ -42,8 +42,7 @@ export default function MessageActions({ message, onClose }) {
   }
 
   async function copy() {
-    const isCopied = await setStringAsync(words);
-    dispatch(toastShown(t(isCopied ? 'message.copied' : 'message.notCopied')));
+    await copyText(words);
     onClose();
   }
 

@@ -31,6 +31,6 @@ export const kindIcons = {
   unsupported: CircleQuestionMark,
 };
 
-/** The same for a conversation's newest message. */
+/** A conversation's newest message in one line. */
 export const previewOf = (t, { lastMessagePreview, lastMessageType }) =>
   summaryOf(t, { text: lastMessagePreview, type: lastMessageType });

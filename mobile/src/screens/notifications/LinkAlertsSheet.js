@@ -7,13 +7,13 @@ import { channelLimits } from '../../../../rules/channels.js';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import QrCode from '../../components/QrCode';
 import InlineError from '../../components/shared/InlineError';
 import Sheet from '../../components/Sheet';
 import { useIsWide } from '../../hooks/useIsWide';
 import { timeOfDay } from '../../i18n/dates';
 import { useAlertCodeMutation } from '../../redux/endpoints/notifications';
 import { colors, radius, space } from '../../theme/tokens';
-import QrCode from '../account/QrCode';
 
 function Code({ channel, offer, onRenew }) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import Button from '../../components/Button';
 import { useToastOnError } from '../../hooks/useToastOnError';
 import { dateAndTime } from '../../i18n/dates';
 import { background } from '../../push/background';
-import { useSetAwayMutation } from '../../redux/endpoints/inboxSettings';
+import { useSetAwayMutation } from '../../redux/endpoints/agents';
 import { useSaveNotificationsMutation } from '../../redux/endpoints/notifications';
 import { pushDeviceChanged } from '../../redux/pushDevice';
 import { space } from '../../theme/tokens';

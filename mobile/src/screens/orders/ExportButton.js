@@ -1,17 +1,16 @@
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { mayExportOrders } from '../../../../rules/permissions.js';
 import Button from '../../components/Button';
-import { selectMe } from '../../redux/session';
+import { useMay } from '../../hooks/useMay';
 import ExportSheet from './ExportSheet';
 
 export default function ExportButton({ filters }) {
   const { t } = useTranslation();
-  const me = useSelector(selectMe);
+  const isAllowed = useMay(mayExportOrders);
   const [isOpen, setIsOpen] = useState(false);
-  if (!me || !mayExportOrders(me)) return null;
+  if (!isAllowed) return null;
 
   return (
     <>

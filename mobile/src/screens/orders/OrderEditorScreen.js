@@ -5,7 +5,8 @@ import RecordLoader from '../../components/shared/RecordLoader';
 import { selectConversation } from '../../redux/conversations';
 import { useConversationQuery } from '../../redux/endpoints/conversations';
 import { useCustomerQuery } from '../../redux/endpoints/customers';
-import { useOrderMessageQuery, useOrderQuery } from '../../redux/endpoints/orders';
+import { useFreshMessageQuery } from '../../redux/endpoints/media';
+import { useOrderQuery } from '../../redux/endpoints/orders';
 import { selectMessages } from '../../redux/messages';
 import { selectOrganization } from '../../redux/session';
 import OrderEditor from './OrderEditor';
@@ -26,7 +27,7 @@ export default function OrderEditorScreen({ navigation, route }) {
   const loaded = useSelector((state) =>
     selectMessages(state, conversationId).find(({ id }) => id === messageId),
   );
-  const messageQuery = useOrderMessageQuery(messageId && !loaded ? messageId : skipToken);
+  const messageQuery = useFreshMessageQuery(messageId && !loaded ? messageId : skipToken);
   const message = loaded ?? messageQuery.currentData;
 
   function leave(order) {

@@ -7,7 +7,6 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
 import { totalOf } from '../../../../rules/orders.js';
 import { mayCancelOrder } from '../../../../rules/permissions.js';
 import AppText from '../../components/AppText';
@@ -18,10 +17,10 @@ import InlineError from '../../components/shared/InlineError';
 import RecordLoader from '../../components/shared/RecordLoader';
 import Row from '../../components/Row';
 import { useAgent } from '../../hooks/useAgent';
+import { useMay } from '../../hooks/useMay';
 import { useMoney } from '../../hooks/useMoney';
 import { dateAndTime } from '../../i18n/dates';
 import { useOrderQuery } from '../../redux/endpoints/orders';
-import { selectMe } from '../../redux/session';
 import { space } from '../../theme/tokens';
 import CancelOrder from './CancelOrder';
 import OrderBadges from './OrderBadges';
@@ -67,10 +66,10 @@ function OrderDetail({ order, query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { money } = useMoney();
-  const me = useSelector(selectMe);
+
   const { number, customerId, conversationId } = order;
   const copy = { customerId, conversationId: conversationId ?? undefined, copyOf: order.id };
-  const mayCancel = me && order.status === 'active' && mayCancelOrder(me, order);
+  const mayCancel = useMay(mayCancelOrder, order) && order.status === 'active';
 
   return (
     <FormScreen

@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { mayManageInbox } from '../../../../rules/permissions.js';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
-import { selectMe } from '../../redux/session';
+import { useMay } from '../../hooks/useMay';
 
 export default function OrderSettingsCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const me = useSelector(selectMe);
-  if (!me || !mayManageInbox(me)) return null;
+  const isAllowed = useMay(mayManageInbox);
+  if (!isAllowed) return null;
 
   return (
     <Card title={t('tabs.Orders')}>

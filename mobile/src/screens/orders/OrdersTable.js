@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { itemLine } from '../../../../rules/orders.js';
 import AppText from '../../components/AppText';
 import { TableHead, TableRow } from '../../components/Table';
 import { useAgent } from '../../hooks/useAgent';
@@ -27,7 +28,7 @@ export function OrdersTableRow({ order }) {
   const { id, number, customer, source, status, dispatchedAt } = order;
   const total = useMoney().money(order.total);
   const creator = useAgent(order.createdBy)?.displayName;
-  const items = order.items.map(({ qty, name }) => `${qty} × ${name}`).join(', ');
+  const items = order.items.map(itemLine).join(', ');
   const time = shortMoment(order.createdAt);
   const spoken = [
     ...[customer.name, total, t(`orders.sources.${source}`), t(`orders.statuses.${status}`)],

@@ -1,24 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row, { SwitchRow } from '../../components/Row';
+import { useCopy } from '../../hooks/useCopy';
 import { usePhone } from '../../hooks/usePhone';
 import { useToastOnError } from '../../hooks/useToastOnError';
 import { dateAndTime } from '../../i18n/dates';
 import { selectIsOffline } from '../../redux/connection';
 import { useMarkDispatchedMutation } from '../../redux/endpoints/orders';
-import { toastShown } from '../../redux/toast';
 
 /** Where an order goes, and whether it has gone. */
 export default function RecipientCard({ order }) {
   const { t } = useTranslation();
-  const dispatch = useDispatch();
+  const copyText = useCopy();
   const navigation = useNavigation();
   const isOffline = useSelector(selectIsOffline);
   const toastOnError = useToastOnError();
@@ -28,10 +27,7 @@ export default function RecipientCard({ order }) {
   const phone = usePhone().phone(recipient.phoneE164);
   const isActive = order.status === 'active';
 
-  async function copy() {
-    const isCopied = await setStringAsync([name, phone, address].filter(Boolean).join('\n'));
-    dispatch(toastShown(t(isCopied ? 'message.copied' : 'message.notCopied')));
-  }
+  const copy = () => copyText([name, phone, address].filter(Boolean).join('\n'));
 
   return (
     <Card

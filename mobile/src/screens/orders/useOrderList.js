@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { dayIn } from '../../../../rules/days.js';
+import { dayIn, dayNumber, dayText } from '../../../../rules/days.js';
 import { matchesSearch, searchTerms } from '../../../../rules/search.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useNow } from '../../hooks/useNow';
@@ -8,11 +8,9 @@ import { narrowedList } from '../../redux/cachedLists';
 import { useOrdersInfiniteQuery } from '../../redux/endpoints/orders';
 import { selectOrganization } from '../../redux/session';
 
-const DAY_MS = 86_400_000;
-
 /** The days that `chosen` stands for: `today`, `yesterday`, or its own `from` and `to`. */
 function daysOf({ day, from, to }, today) {
-  const yesterday = new Date(Date.parse(today) - DAY_MS).toISOString().slice(0, 10);
+  const yesterday = dayText(dayNumber(today) - 1);
   const one = { today, yesterday }[day];
   return one ? { from: one, to: one } : { from, to };
 }

@@ -7,7 +7,7 @@ import { MAX_FILES } from '../../../../rules/messages.js';
 import Field from '../../components/Field';
 import InlineError from '../../components/shared/InlineError';
 import OnlineButton from '../../components/shared/OnlineButton';
-import { chooseFiles, choosePhotos } from '../../device/picking';
+import { chooseFiles, choosePhotos, pickingProblem } from '../../device/picking';
 import { uploadFile } from '../../redux/endpoints/savedReplies';
 import { space } from '../../theme/tokens';
 import FileTray from '../message/compose/FileTray';
@@ -36,7 +36,7 @@ export default function SavedReplyFiles({ control }) {
       const isOver = ids.length + files.length > MAX_FILES;
       setState({ error: problem ?? (isOver && { code: 'too_many_files' }) });
     } catch (problem) {
-      setState({ error: problem instanceof Error ? { code: 'file_not_picked' } : problem });
+      setState({ error: pickingProblem(problem) });
     }
   }
 

@@ -14,10 +14,10 @@ import Card from '../../components/Card';
 import Row, { SwitchRow } from '../../components/Row';
 import { useToastOnError } from '../../hooks/useToastOnError';
 import { selectIsOffline } from '../../redux/connection';
+import { useSetAwayMutation } from '../../redux/endpoints/agents';
 import {
   useInboxSettingsQuery,
   useSaveInboxSettingsMutation,
-  useSetAwayMutation,
 } from '../../redux/endpoints/inboxSettings';
 import { selectMe } from '../../redux/session';
 import ShortcutsRow from '../shortcuts/ShortcutsRow';

@@ -12,8 +12,8 @@ import Row, { SwitchRow } from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import SkeletonRows from '../../components/SkeletonRows';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
-import { useSetAgentAwayMutation } from '../../redux/endpoints/agents';
-import { useInboxCountsQuery, useReassignChatsMutation } from '../../redux/endpoints/inboxSettings';
+import { useReassignChatsMutation, useSetAgentAwayMutation } from '../../redux/endpoints/agents';
+import { useInboxCountsQuery } from '../../redux/endpoints/conversations';
 import { toastShown } from '../../redux/toast';
 import { space } from '../../theme/tokens';
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { mayManageInbox } from '../../../../rules/permissions.js';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -10,7 +9,7 @@ import InlineError from '../../components/shared/InlineError';
 import OnlineButton from '../../components/shared/OnlineButton';
 import Row from '../../components/Row';
 import SkeletonRows from '../../components/SkeletonRows';
-import { selectMe } from '../../redux/session';
+import { useMay } from '../../hooks/useMay';
 import EntrySheet from './EntrySheet';
 
 /** A list that leads keep. `texts` names its strings, and `rowOf(entry)` gives a `Row`'s props. */
@@ -18,7 +17,7 @@ export default function SharedListScreen({ query, icon, blank, ...list }) {
   const { t } = useTranslation();
   const { texts, rowOf } = list;
   const { data: entries, error, isLoading, refetch } = query;
-  const isLead = useSelector((state) => selectMe(state) && mayManageInbox(selectMe(state)));
+  const isLead = useMay(mayManageInbox);
   const [edited, setEdited] = useState(null);
 
   return (

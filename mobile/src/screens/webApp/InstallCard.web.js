@@ -6,12 +6,12 @@ import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
+import QrCode from '../../components/QrCode';
 import Row from '../../components/Row';
+import CopyButton from '../../components/shared/CopyButton';
 import Sheet from '../../components/Sheet';
 import { installation, isInstalled } from '../../device/webApp';
 import { space } from '../../theme/tokens';
-import CopyButton from '../account/CopyButton';
-import QrCode from '../account/QrCode';
 
 const isOnlyOnThisComputer = () => /^(localhost$|127\.|\[::1\])/.test(window.location.hostname);
 

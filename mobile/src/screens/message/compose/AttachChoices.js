@@ -6,7 +6,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { channelLimits, MB } from '../../../../../rules/channels.js';
 import InlineError from '../../../components/shared/InlineError';
 import Row from '../../../components/Row';
-import { chooseFiles, choosePhotos, takePhoto } from '../../../device/picking';
+import { chooseFiles, choosePhotos, pickingProblem, takePhoto } from '../../../device/picking';
 import { space } from '../../../theme/tokens';
 import { kindIcons } from '../kinds';
 
@@ -31,7 +31,7 @@ export default function AttachChoices({
       if (count > 0) onAdded();
       else staged.fail(undefined);
     } catch (problem) {
-      setState({ error: problem instanceof Error ? { code: 'file_not_picked' } : problem });
+      setState({ error: pickingProblem(problem) });
     }
   }
 

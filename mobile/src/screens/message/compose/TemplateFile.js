@@ -7,7 +7,7 @@ import { headerProblem } from '../../../../../rules/templates.js';
 import Field from '../../../components/Field';
 import PickerButton from '../../../components/PickerButton';
 import InlineError from '../../../components/shared/InlineError';
-import { chooseFile, choosePhoto } from '../../../device/picking';
+import { chooseFile, choosePhoto, pickingProblem } from '../../../device/picking';
 import { colors, radius } from '../../../theme/tokens';
 import { kindIcons } from '../kinds';
 
@@ -27,7 +27,7 @@ export default function TemplateFile({ control, template }) {
       setProblem(refusal);
       if (picked && !refusal) field.onChange(picked);
     } catch (error) {
-      setProblem(error instanceof Error ? { code: 'file_not_picked' } : error);
+      setProblem(pickingProblem(error));
     }
   }
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
-import { colors } from '../../theme/tokens';
+import { colors } from '../theme/tokens';
 
 const SIDE = 220;
 

@@ -10,6 +10,7 @@ import { button } from './records.js';
 import { expect, fillSignIn, inboxRow, openTab, test } from './support.js';
 import { legs } from './tourLegs.js';
 import { paths, settle, visit, en, vi } from './touring.js';
+import { escapeSheet } from './moments.js';
 
 const CONTROLS =
   'button, input, textarea, [role=button], [role=link], [role=tab], [role=radio], [role=switch], [role=checkbox]';
@@ -133,6 +134,18 @@ test('a chat is opened, answered and left with the keyboard alone', async ({ sho
   await expect(button(page, 'Edit customer')).toBeVisible();
 });
 
+test('a sheet takes the focus and Escape while it is still fading in', async ({ phoneOf }) => {
+  const page = await phoneOf('mai', { reducedMotion: 'no-preference' });
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Animation.setPlaybackRate', { playbackRate: 0 });
+
+  await button(page, 'Filter and sort').click();
+
+  await expect(button(page.getByRole('dialog'), 'Close')).toBeFocused();
+  await expect(page.getByRole('dialog')).toHaveCSS('opacity', '0');
+  await escapeSheet(page);
+});
+
 test('the Tab key stays out of the tabs behind the open one', async ({ phoneOf }) => {
   const page = await phoneOf('mai');
   for (const tab of ['Settings', 'Contacts', 'Board']) await openTab(page, tab);
@@ -178,8 +191,7 @@ test("the administrator's console, with its sheets, is accessible on a small pho
       await page.getByRole('button', { name }).click();
       await settle(page);
       await expectAccessible(page, name);
-      await page.keyboard.press('Escape');
-      await expect(page.getByRole('dialog')).toHaveCount(0);
+      await escapeSheet(page);
     }
   }
 });

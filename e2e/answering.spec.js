@@ -1,12 +1,7 @@
 import sharp from 'sharp';
-import { findBrowser } from '../scripts/browser.js';
 import { picture } from '../simulator/samples.js';
 import { fetchFile, upload } from '../server/test/support/messages.js';
 import { expect, openChat, shown, test } from './support.js';
-
-test.use({
-  launchOptions: { executablePath: findBrowser(), args: ['--use-fake-device-for-media-stream'] },
-});
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const boxOf = (page) => page.getByRole('textbox', { name: 'Message' });

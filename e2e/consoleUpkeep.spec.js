@@ -3,6 +3,7 @@ import { command } from '../server/test/support/command.js';
 import { turnOnTwoStep } from '../server/test/support/twoStep.js';
 import { openConsole, press, topDialog } from './console.js';
 import { expect, openTab, test } from './support.js';
+import { escapeSheet } from './moments.js';
 
 test("an administrator looks after an agent's account and the shop's settings", async ({
   page,
@@ -29,7 +30,7 @@ test("an administrator looks after an agent's account and the shop's settings", 
   expect((await shop.dara.get('/me')).status).toBe(401);
   await act('Reset two-step');
   expect((await onOwnPhone()).body.agent.role).toBe('lead');
-  await page.keyboard.press('Escape');
+  await escapeSheet(page);
 
   await openTab(page, 'Organization');
   await expect(page.getByText('No backup yet')).toBeVisible();
@@ -74,7 +75,7 @@ test('an administrator checks, updates and removes a channel, and approves an ow
   await press(card, 'Telegram Business');
   await topDialog(page).getByRole('switch').click();
   await expect(topDialog(page).getByRole('switch')).toBeChecked();
-  await page.keyboard.press('Escape');
+  await escapeSheet(page);
   await hoa.customer({ name: 'Lina' }).write('Hello');
   await expect(card).toContainText('Last message:');
 

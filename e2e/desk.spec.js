@@ -1,6 +1,7 @@
 import { addWalkIn, postOrder } from '../server/test/support/records.js';
 import { expect, openTab, test } from './support.js';
 import { button, openChat, replyBox } from './teamwork.js';
+import { edit, escapeSheet } from './moments.js';
 
 const LAPTOP = { viewport: { width: 1280, height: 800 } };
 const details = (page) => page.getByRole('complementary', { name: 'Details' });
@@ -28,7 +29,7 @@ test('a laptop edits the customer beside the chat, and asks before dropping what
   await button(pane, 'Back').click();
 
   await button(pane, 'Edit customer').click();
-  await name.fill('Lina T');
+  await edit(name, 'Lina T');
   await page.getByRole('button', { name: /^Niran,/ }).click();
   await button(page, 'Keep editing').click();
   await button(pane, 'Save').click();
@@ -45,13 +46,9 @@ test('a typed form outlasts a resize, and in a sheet asks before another chat op
   const page = await phoneOf('mai', LAPTOP);
   const name = page.getByRole('textbox', { name: 'Name', exact: true });
   const niran = page.getByRole('button', { name: /^Niran,/ });
-  async function type(text) {
-    await name.fill(text);
-    await page.evaluate(() => new Promise((drawn) => globalThis.requestIdleCallback(drawn)));
-  }
   await openChat(page, 'Lina');
   await button(page, 'Edit customer').click();
-  await type('Lina T');
+  await edit(name, 'Lina T');
   await page.setViewportSize({ width: 1000, height: 800 });
   await button(page, 'Save').click();
   await expect(chatWith(page, 'Lina T')).toBeVisible();
@@ -59,7 +56,7 @@ test('a typed form outlasts a resize, and in a sheet asks before another chat op
 
   await chatWith(page, 'Lina T').click();
   await button(page, 'Edit customer').click();
-  await type('Lina Tran');
+  await edit(name, 'Lina Tran');
   await niran.click();
   await button(page, 'Keep editing').click();
   await expect(name).toHaveValue('Lina Tran');
@@ -97,7 +94,7 @@ test("on a phone the browser's Back steps out of the sheet before the chat", asy
   }
   await chatWith(page, 'Lina').click();
   await button(page, 'Edit customer').click();
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Lina T');
+  await edit(page.getByRole('textbox', { name: 'Name', exact: true }), 'Lina T');
 
   await goBackInChat();
   await button(page, 'Discard').click();
@@ -136,8 +133,7 @@ test('the keyboard works the Inbox', async ({ shop, phoneOf }) => {
   ]) {
     await keyboard.press(key);
     await expect(page.getByRole('dialog', { name })).toBeVisible();
-    await keyboard.press('Escape');
-    await expect(page.getByRole('dialog')).toBeHidden();
+    await escapeSheet(page);
   }
   await keyboard.press('/');
   await expect(page.getByRole('searchbox')).toBeFocused();
@@ -147,6 +143,7 @@ test('the keyboard works the Inbox', async ({ shop, phoneOf }) => {
   await keyboard.press('Escape');
 
   await keyboard.press('r');
+  await expect(replyBox(page)).toBeFocused();
   await keyboard.type('take a jar');
   await keyboard.press('Control+Enter');
   await expect(chatWith(page, 'Niran')).toBeVisible();
@@ -171,8 +168,7 @@ test('Alt and an arrow work while typing, and with one-key shortcuts off', async
   await keyboard.press('Escape');
   await keyboard.press('Shift+?');
   await page.getByRole('dialog').getByRole('switch').click();
-  await keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await escapeSheet(page);
   await keyboard.press('e');
   await keyboard.press('Alt+ArrowUp');
   await expect(replyBox(page)).toHaveValue('One moment');

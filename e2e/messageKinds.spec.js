@@ -1,5 +1,6 @@
 import { picture, place, samples } from '../simulator/samples.js';
 import { expect, inboxRow, openChat, sendReply, shown, test } from './support.js';
+import { escapeSheet } from './moments.js';
 
 const HOUR = 3_600_000;
 
@@ -123,8 +124,7 @@ test('a slow transfer slip is a loading tile, then a photo that opens full scree
   await expect(viewer.locator('img').last()).toHaveJSProperty('naturalWidth', 1200);
   await viewer.getByRole('button', { name: 'Zoom in' }).click();
   await expect(viewer.getByRole('button', { name: 'Zoom out' })).toBeVisible();
-  await mai.keyboard.press('Escape');
-  await expect(viewer).toHaveCount(0);
+  await escapeSheet(mai);
 });
 
 test('a photo and a file still open after their addresses have expired', async ({
@@ -177,9 +177,9 @@ test('a voice message plays to its end, and what cannot play is offered as a fil
   const play = mai.getByRole('button', { name: 'Play: Voice message' });
 
   await lina.write(await samples.voice());
-  const states = mai.locator('[aria-label$="Voice message"][role="button"]');
-  await play.click();
-  await expect(states).toContainText(/0:0[12] \/ 0:03/);
+  // Watched from inside the page, since it shows for two seconds only.
+  const underWay = mai.waitForFunction(() => /0:0[12] \/ 0:03/.test(document.body.textContent));
+  await Promise.all([underWay, play.click()]);
   await expect(play).toContainText('0:00 / 0:03');
 
   await lina.write(asFile('voice', 'audio/ogg', undefined, 'not a recording'));

@@ -174,11 +174,13 @@ test('open tasks come before any number of finished ones, and turn overdue on th
   await addTask('Call back', new Date(Date.now() + 600_000).toISOString());
   await shop.mai.post('/deals', { customerId, title: 'Gift boxes', amount: 90 });
   const mai = await phoneOf('mai');
+  await mai.clock.install();
   await openCustomer(mai, 'Lina Tran');
   await expect(row(mai, 'Call back')).not.toContainText('Overdue');
 
   await mai.clock.setSystemTime(Date.now() + 660_000);
-  await expect(row(mai, 'Call back')).toContainText('Overdue', { timeout: 40_000 });
+  await mai.clock.fastForward(15_000);
+  await expect(row(mai, 'Call back')).toContainText('Overdue');
 
   await button(mai, 'Back').click();
   await mai.getByRole('radio', { name: 'Deals' }).click();

@@ -2,6 +2,7 @@ import { picture, samples } from '../simulator/samples.js';
 import { expect, openChat, shown, test } from './support.js';
 import { button, choose } from './teamwork.js';
 import { lengthen } from './timeline.js';
+import { escapeSheet } from './moments.js';
 
 test('older pages come with a sign, and move nothing', async ({ shop, phoneOf }) => {
   const lina = await shop.chat('whatsapp');
@@ -22,6 +23,7 @@ test('older pages come with a sign, and move nothing', async ({ shop, phoneOf })
     const line = shown(mai, `Line ${first}`);
     await line.click({ trial: true });
     const before = await line.boundingBox();
+    await expect.poll(() => held.length).toBeGreaterThan(0);
     await held.shift().continue();
     await expect(shown(mai, `Line ${first - 1}`)).toBeAttached();
     await lina.write('And another');
@@ -102,7 +104,7 @@ test('photos form a grid whose viewer swipes, and it and a voice note outlast mo
   await expect(viewer).toContainText('2 of 14');
   await mai.keyboard.press('ArrowRight');
   await expect(viewer).toContainText('3 of 14');
-  await mai.keyboard.press('Escape');
+  await escapeSheet(mai);
   // Only a recording that has played to its end shows its length beside 0:00.
   await expect(mai.getByRole('button', { name: /Voice message/ })).toContainText('0:00 / 0:03');
 });

@@ -9,6 +9,7 @@ import {
   row,
 } from './records.js';
 import { expect, openTab, shown, test } from './support.js';
+import { edit } from './moments.js';
 
 /** The server gets the next `times` POSTs to `path`, but their answers never arrive. */
 async function loseAnswers(page, path, times) {
@@ -96,7 +97,7 @@ test('the order editor outlasts a reload, names bad input, and keeps what is typ
 
 test('the browser’s own Back asks about typed text too', async ({ shop, phoneOf }) => {
   const mai = await editorFor(shop, phoneOf, 'Add deal');
-  await field(mai, 'Title').fill('Gift boxes');
+  await edit(field(mai, 'Title'), 'Gift boxes');
   await mai.evaluate(() => history.back());
   await button(mai, 'Discard').click();
   await expect(shown(mai, 'No deals yet')).toBeVisible();

@@ -51,6 +51,11 @@ test('two agents and a lead play a shift', async ({ shop, phoneOf }) => {
 
   await test.step('a reply that the lead has overtaken is held', async () => {
     await openChat(lead, 'Lina');
+    // For two seconds Mai's reply counts as unnoticed, and would itself hold theirs.
+    for (const page of [lead, dara]) {
+      await expect(shown(page, 'Let me check')).toBeVisible();
+      await page.clock.setSystemTime(Date.now() + 2500);
+    }
     line.hold();
     await sendReply(lead, 'Yes, we have M');
     await button(lead, 'Send reply').click();
@@ -69,6 +74,7 @@ test('two agents and a lead play a shift', async ({ shop, phoneOf }) => {
     await lina.write('Thank you');
     await choose(dara, 'Closed');
     await sees(dara, 'The customer has written again');
+    await expect(shown(dara, 'Thank you')).toBeVisible();
     await setStatus(dara, 'Closed');
     await sees(mai, 'Dara closed this conversation');
     await sees(lead, 'All caught up');

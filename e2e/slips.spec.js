@@ -1,6 +1,7 @@
 import { addSimulatedAccount, connectSimulatedAccounts } from '../server/cli/demo/wiring.js';
 import { expect, inboxRow, sendReply, shown, test } from './support.js';
 import { button, choose, openChat } from './teamwork.js';
+import { edit } from './moments.js';
 
 test('a reply that is refused after its chat was closed is told of, and reopens it', async ({
   shop,
@@ -28,7 +29,7 @@ test("the browser's Back asks before dropping a hand-off note", async ({ shop, p
   await openChat(lead, 'Lina');
   await button(lead, 'Assign: Unassigned').click();
   await choose(lead, 'Dara');
-  await lead.getByLabel('Note (optional)').fill('She paid already');
+  await edit(lead.getByLabel('Note (optional)'), 'She paid already');
 
   await lead.goBack();
   await button(lead, 'Keep editing').click();

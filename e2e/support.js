@@ -1,5 +1,7 @@
 import { test as base, expect } from '@playwright/test';
+import { findBrowser } from '../scripts/browser.js';
 import { startShop } from '../server/test/support/shop.js';
+import { nextConnection, untilLoaded } from './moments.js';
 
 export { expect };
 
@@ -16,6 +18,7 @@ export const inboxRow = (page, customerName) =>
 export async function openChat(page, customerName) {
   await inboxRow(page, customerName).click();
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible();
+  await untilLoaded(page);
   return page;
 }
 
@@ -39,18 +42,39 @@ export const test = base.extend({
     await shop.close();
   },
 
-  /** Opens a browser of its own, signed in as `mai`, `dara` or `somchai`. A crash fails the test. */
-  phoneOf: async ({ browser, shop }, use) => {
+  /** Starts the whole Chrome when first called. The headless shell has no notifications to allow. */
+  wholeBrowser: [
+    async ({ playwright }, use) => {
+      const options = {
+        executablePath: findBrowser(),
+        args: ['--use-fake-device-for-media-stream'],
+      };
+      let launched;
+      await use(() => (launched ??= playwright.chromium.launch(options)));
+      await (await launched)?.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /**
+   * Opens a browser of its own, signed in as `mai`, `dara` or `somchai` and connected: a whole one
+   * if the options name `permissions`. A crash fails the test.
+   */
+  phoneOf: async ({ browser, wholeBrowser, shop }, use) => {
     const contexts = [];
     const crashes = [];
     await use(async (name, options) => {
-      const context = await browser.newContext(options);
+      const context = await (options?.permissions ? await wholeBrowser() : browser).newContext(
+        options,
+      );
       contexts.push(context);
       context.on('weberror', (event) => crashes.push(event.error().stack));
       const page = await context.newPage();
+      const connected = nextConnection(page);
       await page.goto(shop.url);
       await fillSignIn(page, shop.credentials(name));
       await expect(page.getByRole('tab', { name: 'Inbox' })).toBeVisible();
+      await connected;
       return page;
     });
     for (const page of contexts.flatMap((context) => context.pages()))

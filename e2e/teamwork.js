@@ -1,4 +1,5 @@
 import { expect, inboxRow } from './support.js';
+import { untilLoaded } from './moments.js';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const replyBox = (page) => page.getByRole('textbox', { name: 'Message' });
@@ -7,6 +8,7 @@ export const choose = (page, name) => page.getByRole('radio', { name }).click();
 export async function openChat(page, customerName) {
   await inboxRow(page, customerName).click();
   await expect(page.getByRole('link', { name: `Customer page of ${customerName}` })).toBeVisible();
+  await untilLoaded(page);
 }
 
 /**

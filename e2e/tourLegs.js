@@ -1,6 +1,6 @@
 import { tour } from './tour.js';
 
-const STOPS_PER_LEG = 4;
+const STOPS_PER_LEG = 10;
 
 const stops = Object.entries(tour).flatMap(([screen, own]) =>
   [['screen', []], ...Object.entries(own)].map(([name, steps]) => ({

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { nameIn } from './tour.js';
 import { expect } from './support.js';
+import { untilIdle } from './moments.js';
 
 // Playwright compiles the app's files to CommonJS.
 const require = createRequire(import.meta.url);
@@ -23,11 +24,11 @@ export const paths = Object.fromEntries(
 const addressOf = (shop, ids, screen) =>
   `${shop.url}/app/${paths[screen].replace(/:(\w+)/g, (_, id) => ids[id])}`;
 
-/** Waits until nothing is loading or fading in. */
+/** Waits until nothing is loading or left to draw. */
 export async function settle(page) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.locator('[role=progressbar]:visible, [aria-busy=true]')).toHaveCount(0);
-  await page.waitForFunction(() => globalThis.document.getAnimations().length === 0);
+  await untilIdle(page);
 }
 
 /** Takes a step with the keyboard alone. */

@@ -2,6 +2,7 @@ import { patchChat, put } from '../server/test/support/teamwork.js';
 import { ALLOWED, notificationsOf, tapNotification } from './notifications.js';
 import { expect, inboxRow, openTab, shown, test } from './support.js';
 import { button, openChat } from './teamwork.js';
+import { escapeSheet } from './moments.js';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const filter = (page, name) => page.getByRole('checkbox', { name, exact: true });
@@ -185,7 +186,7 @@ test('a lead sets opening hours as they would say them', async ({ shop, phoneOf 
   await button(page, 'Who takes turns').click();
   await page.getByRole('switch', { name: 'Somchai' }).click();
   await expect(page.getByRole('switch', { name: 'Somchai' })).not.toBeChecked();
-  await page.keyboard.press('Escape');
+  await escapeSheet(page);
 
   await page.getByRole('button', { name: /^Opening hours/ }).click();
   await page.getByRole('radio', { name: '15 min' }).click();

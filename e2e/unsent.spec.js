@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { ALLOWED, notificationsOf, tapNotification } from './notifications.js';
 import { expect, openChat, sendReply, shown, test } from './support.js';
+import { nextConnection } from './moments.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const box = (page) => page.getByRole('textbox', { name: 'Message' });
@@ -87,7 +88,7 @@ for (const [size, viewport] of [
     const mai = await phoneOf('mai', { ...ALLOWED, viewport });
 
     for (const opener of ['Attach', 'Status: Open', 'Conversation options']) {
-      await mai.goto(shop.url);
+      await Promise.all([nextConnection(mai), mai.goto(shop.url)]);
       await openChat(mai, 'Lina Tran');
       await button(mai, opener).click();
       await expect(mai.getByRole('dialog')).toBeVisible();

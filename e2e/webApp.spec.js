@@ -52,7 +52,7 @@ async function upgrade(server, page) {
 }
 
 test('the app can be installed, and Settings shows how', async ({ shop, phoneOf }) => {
-  const mai = await phoneOf('mai');
+  const mai = await phoneOf('mai', { permissions: [] });
   const browser = await mai.context().newCDPSession(mai);
   const { url, errors, data } = await browser.send('Page.getAppManifest');
   const manifest = JSON.parse(data);

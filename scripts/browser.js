@@ -17,3 +17,7 @@ export const findBrowser = () =>
     ...ELSEWHERE,
     chromium.executablePath(),
   ].find((path) => path && existsSync(path));
+
+/** Chromium without windows and toolbars, which opens a page for a fifth of the work. */
+export const findHeadlessShell = () =>
+  process.env.CHROME_PATH ? null : which.sync('chromium-headless-shell', { nothrow: true });

@@ -1,41 +1,14 @@
 import { expect, test } from 'vitest';
 import { picture } from '../../../simulator/samples.js';
 import { channels } from '../../channels/index.js';
-import { checkAccounts } from '../../services/channelAccounts/healthChecks.js';
 import { eraseCustomer } from '../../services/erasure/eraseCustomer.js';
-import { openPublicShop, openRecorder } from '../support/accounts.js';
+import { openRecorder } from '../support/accounts.js';
+import { openWithPast } from '../support/history.js';
 import { connectedIds } from '../support/teamwork.js';
 import { until } from '../support/index.js';
-import { answered, copiedFile, gate, HOUR, hurrying, LASTING, said } from '../support/messages.js';
+import { answered, copiedFile, gate, HOUR, hurrying, said } from '../support/messages.js';
 
 const KINDS = ['messenger', 'tiktok'];
-
-/** A shop with an account at the platform that is not connected yet. */
-async function openWithPast(kind) {
-  const shop = await openPublicShop({ ...LASTING.env });
-  const { simulator } = shop;
-  simulator.world.listsHistory = true;
-  const atPlatform = simulator.openAccount(kind, 'Outlet');
-  const outlet = {
-    atPlatform,
-    customer: (name) => simulator.customer(atPlatform.id, { name }),
-    fault: (fault) => simulator.world.faults.add(atPlatform.id, 'history', fault),
-    untilRead: () =>
-      hurrying(shop, async () => (await shop.stored(outlet.id)).historyDueAt === null),
-
-    async connect() {
-      const { id, webhookPath } = await shop.add(kind, { ...atPlatform.settings });
-      await simulator.enterInDashboard(atPlatform.id, shop.url + webhookPath);
-      outlet.id = id;
-    },
-
-    async check() {
-      await checkAccounts(shop.server.context, shop.organization.id, await shop.stored(outlet.id));
-      await outlet.untilRead();
-    },
-  };
-  return { shop, mai: shop.mai, outlet };
-}
 
 const saying = (shop, customer, text) =>
   shop.simulator.world.record(customer.chat, 'business', { text });

@@ -71,8 +71,9 @@ export function messageIndexOf(db) {
     find(orgId, { terms, conversationId, before, limit }) {
       const seed = seedOf(orgId);
       const tokens = terms.flatMap((term) => tokensOfTerm(seed, term));
-      if (conversationId) tokens.unshift(conversationToken(seed, conversationId));
-      return engine.find(db, { orgId, tokens, before, limit });
+      const chat = conversationId ? conversationToken(seed, conversationId) : undefined;
+      if (conversationId) tokens.unshift(chat);
+      return engine.find(db, { orgId, tokens, chat, before, limit });
     },
   };
 }

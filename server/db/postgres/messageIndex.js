@@ -15,6 +15,8 @@ const schema = [
     place bigint not null, tokens integer[] not null, unique ("orgId", place))`,
   `create index if not exists "messageIndexByToken" on "messageIndex" using gin (tokens)
     with (gin_pending_list_limit = 512)`,
+  // A message's first token is its conversation's.
+  `create index if not exists "messageIndexByChat" on "messageIndex" ((tokens[1]), place)`,
   ...trigger(
     'queueNewMessage',
     `after insert on messages for each row when (new.kind <> 'activity')`,
@@ -51,13 +53,15 @@ const insert = (db, orgId, entries) =>
       where "orgId" = ${orgId} and place < "to" order by place desc limit 1) as latest on true
     on conflict (id) do update set tokens = excluded.tokens`.execute(db);
 
-const amongLatest = compiledOnce((db, { orgId, tokens, before }, { count, limit }) =>
+const amongLatest = compiledOnce((db, { orgId, tokens, before, chat }, { count, limit }) =>
   db
     .selectFrom(
-      sql`(select id, place, tokens from "messageIndex" where "orgId" = ${orgId} and place < ${before}
+      sql`(select id, place, tokens, "orgId" from "messageIndex"
+        where ${chat ? sql`tokens[1] = ${chat}` : sql`"orgId" = ${orgId}`} and place < ${before}
         order by place desc limit ${sql.lit(count)})`.as('latest'),
     )
     .select(['id', 'place'])
+    .where('orgId', '=', orgId)
     .where(sql`tokens @> ${tokens}::integer[]`)
     .orderBy('place', 'desc')
     .limit(sql.lit(limit)),
@@ -85,10 +89,10 @@ export const postgresMessageIndex = {
     await insert(db, orgId, JSON.stringify(rows));
   },
 
-  async find(db, { orgId, tokens, before, limit }) {
+  async find(db, { orgId, tokens, chat, before, limit }) {
     const values = { orgId, tokens: asText(tokens), before };
     for (const count of LATEST) {
-      const latest = await amongLatest(db, values, { count, limit });
+      const latest = await amongLatest(db, { ...values, chat }, { count, limit });
       if (latest.length === limit) return latest;
       if (latest.length === 0) break;
     }

@@ -47,3 +47,10 @@ export const asQuote = ({ id, direction, text, attachments, content, referral })
 /** Whether a quote would be lost on the way: TikTok takes one only with words. */
 export const dropsQuote = (channel, text) =>
   Boolean(channelLimits[channel].quotesOnlyWithText) && text.trim() === '';
+
+/** Who wrote a message, unless it is known to be automatic. */
+export function senderTypeOf({ direction, sentBy, kind }) {
+  if (direction === 'in') return 'customer';
+  if (sentBy) return 'agent';
+  return kind === 'message' ? 'outside' : 'automatic';
+}

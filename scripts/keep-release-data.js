@@ -1,4 +1,4 @@
-// Keeps the demo's data as this release stores, backs up and reads it, for later ones to open.
+// Keeps the demo's data as this release stores, backs up, reads and caches it, for later ones to open.
 import fs from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -14,6 +14,7 @@ import {
 } from '../server/test/support/releaseData.js';
 import { emptyStorage } from '../server/test/support/storage.js';
 import { until } from '../server/test/support/waiting.js';
+import { deviceData } from './device-data.js';
 
 const { version } = JSON.parse(fs.readFileSync(new URL('../package.json', import.meta.url)));
 const target = fileURLToPath(new URL(version, RELEASES));
@@ -55,5 +56,8 @@ fs.writeFileSync(join(target, 'answers.json.gz'), gzipSync(JSON.stringify(answer
 const { code, stderr } = await command(storage, ['backup', join(target, 'backup.age')], {
   env: { DATA_DIR: data, BACKUP_PASSPHRASE },
 });
-await storage.remove();
 if (code !== 0) throw new Error(stderr);
+
+const device = await deviceData(await serveProcess(storage, { env: { DATA_DIR: data } }), answers);
+fs.writeFileSync(join(target, 'device.json.gz'), gzipSync(JSON.stringify(device)));
+await storage.remove();

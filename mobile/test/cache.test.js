@@ -97,7 +97,7 @@ test('5,000 chats of 50 Khmer messages stay within the cap, and a queued message
   expect(mai.select(selectMe).id).toBe('mai');
 });
 
-test("1.0.0's cache, whose records lack fields, is dropped, and its queue is kept", async () => {
+test("a later release's cache is dropped, and the queue is kept", async () => {
   const { server, mai, storage, goOffline } = await openPhone();
   server.emit('conversation.updated', row(1));
   await goOffline();
@@ -105,7 +105,7 @@ test("1.0.0's cache, whose records lack fields, is dropped, and its queue is kep
   await mai.app.save();
   mai.kill();
   const index = JSON.parse(await storage.getItem('cache/index'));
-  await storage.setItem('cache/index', JSON.stringify({ ...index, format: 1 }));
+  await storage.setItem('cache/index', JSON.stringify({ ...index, format: 99 }));
 
   await mai.start();
 

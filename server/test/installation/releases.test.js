@@ -1,12 +1,16 @@
-import fs from 'node:fs';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { gunzipSync } from 'node:zlib';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { httpClient } from '../support/clients.js';
 import { command, serveProcess } from '../support/command.js';
 import { openStorage } from '../support/index.js';
-import { BACKUP_PASSPHRASE, LEAD, readEverything, RELEASES } from '../support/releaseData.js';
+import {
+  BACKUP_PASSPHRASE,
+  LEAD,
+  readEverything,
+  keptFile,
+  keptJson,
+  keptReleases,
+  unpackData,
+} from '../support/releaseData.js';
 
 /** Release 1.0.0 counted a wait from when the webhook came, and not from the platform's time. */
 function upgraded(release, answers) {
@@ -23,14 +27,11 @@ function upgraded(release, answers) {
   return answers;
 }
 
-const fileOf = (release, name) => fileURLToPath(new URL(`${release}/${name}`, RELEASES));
-const unzip = (release, name) => gunzipSync(fs.readFileSync(fileOf(release, `${name}.gz`)));
-
 async function expectWhole(storage, release) {
   const server = await serveProcess(storage);
   onTestFinished(() => server.stop());
   const answers = await readEverything(server.url);
-  expect(answers).toMatchObject(upgraded(release, JSON.parse(unzip(release, 'answers.json'))));
+  expect(answers).toMatchObject(upgraded(release, keptJson(release, 'answers')));
   const orders = answers.orders.items.toReversed();
   expect(orders.map(({ number }) => number)).toEqual(orders.map((_, at) => at + 1));
   expect(answers.soldItems.items).toContainEqual({ name: 'Blue kettle', unitPrice: '34.00' });
@@ -46,12 +47,11 @@ async function expectWhole(storage, release) {
   expect(team.answers).toBeGreaterThanOrEqual(10);
 }
 
-describe.each(fs.readdirSync(RELEASES))('release %s', (release) => {
+describe.each(keptReleases())('release %s', (release) => {
   test('its data opens whole', async () => {
     const storage = await openStorage();
     const { DATA_DIR, DATABASE_URL } = storage.env;
-    fs.cpSync(new URL(release, RELEASES), DATA_DIR, { recursive: true });
-    fs.writeFileSync(join(DATA_DIR, 'team-inbox.sqlite'), unzip(release, 'team-inbox.sqlite'));
+    unpackData(release, DATA_DIR);
     if (DATABASE_URL) expect((await command(storage, ['move-to-postgres'])).stderr).toBe('');
 
     await expectWhole(storage, release);
@@ -60,7 +60,7 @@ describe.each(fs.readdirSync(RELEASES))('release %s', (release) => {
   test('its backup verifies, and restores whole', async () => {
     const storage = await openStorage();
     const run = (...args) =>
-      command(storage, [...args, fileOf(release, 'backup.age'), '--json'], {
+      command(storage, [...args, keptFile(release, 'backup.age'), '--json'], {
         env: { BACKUP_PASSPHRASE },
       });
 

@@ -1,9 +1,26 @@
+import fs from 'node:fs';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { gunzipSync } from 'node:zlib';
 import { agentClient, httpClient } from './clients.js';
 import { PASSWORD } from './shop.js';
 
 export const RELEASES = new URL('../releases/', import.meta.url);
 export const BACKUP_PASSPHRASE = PASSWORD;
 export const LEAD = { orgCode: 'demo', email: 'somchai@demo.example', password: PASSWORD };
+/** What a kept device wrote while its server was away. */
+export const [QUEUED, DRAFT] = ['Two boxes, written offline', 'Half a thought'];
+
+export const keptReleases = () => fs.readdirSync(RELEASES);
+export const keptFile = (release, name) => fileURLToPath(new URL(`${release}/${name}`, RELEASES));
+const unzip = (release, name) => gunzipSync(fs.readFileSync(keptFile(release, `${name}.gz`)));
+export const keptJson = (release, name) => JSON.parse(unzip(release, `${name}.json`));
+
+/** Makes `folder` the data folder that the release left. */
+export function unpackData(release, folder) {
+  fs.cpSync(new URL(release, RELEASES), folder, { recursive: true });
+  fs.writeFileSync(join(folder, 'team-inbox.sqlite'), unzip(release, 'team-inbox.sqlite'));
+}
 
 const LISTS = [
   'conversations',

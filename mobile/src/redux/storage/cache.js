@@ -3,11 +3,13 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import { selectCursor } from '../connection';
 import { selectMe } from '../session';
 import { fromParts, intoParts, partNames } from './cacheParts';
+import { fromFormat1 } from './fromFormat1';
 
 const PREFIX = 'cache/';
 const INDEX = `${PREFIX}index`;
-/** Raise this when the shape of anything cached changes: an older cache is then dropped. */
+/** Raise this when the shape of anything cached changes, and say how to read the older one. */
 const FORMAT = 2;
+const READERS = { 1: fromFormat1, [FORMAT]: (state) => state };
 
 /**
  * The offline cache, as a storage engine for redux-persist. The index holds the cursor and is
@@ -25,12 +27,13 @@ export function createCache({ storage, timings, newId, onOtherTabWrite }) {
     const keys = ['index', ...partNames];
     const texts = await Promise.all(keys.map((name) => storage.getItem(PREFIX + name)));
     const { format, cursor } = JSON.parse(texts[0]) ?? {};
-    if (format !== FORMAT || !Number.isInteger(cursor)) return undefined;
+    if (!READERS[format] || !Number.isInteger(cursor)) return undefined;
 
     const parts = new Map(keys.map((name, at) => [name, texts[at]]));
-    const state = fromParts(parts);
+    const state = READERS[format](fromParts(parts));
     index = texts[0];
-    for (const name of partNames) written.set(name, parts.get(name));
+    // An older format's parts are all written again before an index names them as this one's.
+    if (format === FORMAT) for (const name of partNames) written.set(name, parts.get(name));
     return { ...state, connection: { cursor } };
   }
 

@@ -10,7 +10,8 @@ export function buildConsole(folder) {
   const exported = join(root, 'mobile/dist');
   run('npx expo export --platform web --output-dir dist', {
     folder: 'mobile',
-    env: { BUILD_CONSOLE: '1' },
+    // A file loaded later would be looked for under /app/.
+    env: { BUILD_CONSOLE: '1', EXPO_NO_BUNDLE_SPLITTING: '1' },
     stdio: ['ignore', 2, 2],
   });
   const page = fs

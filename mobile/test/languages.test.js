@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 import { consoleTexts } from '../console/i18n';
-import { languages } from '../src/i18n';
+import * as en from '../src/i18n/en';
+import * as vi from '../src/i18n/vi';
 
 /** Each key with its slots. Vietnamese has no singular, so plural endings are left aside. */
 const keysOf = (texts, path = '') =>
@@ -10,7 +11,7 @@ const keysOf = (texts, path = '') =>
   });
 
 test('English and Vietnamese have the same keys and slots', () => {
-  expect(keysOf(languages.vi).sort()).toEqual(keysOf(languages.en).sort());
+  expect(keysOf(vi).sort()).toEqual(keysOf(en).sort());
   expect(keysOf(consoleTexts.vi).sort()).toEqual(keysOf(consoleTexts.en).sort());
 });
 
@@ -22,7 +23,7 @@ const singulars = (texts, path = '') =>
 
 test('a count of one stays in Vietnamese on an engine without plural rules', () => {
   const vietnamese = i18next.getFixedT('vi');
-  const keys = singulars(languages.en);
+  const keys = singulars(en);
 
   expect([Intl.ListFormat, [].toSorted, Object.groupBy].filter(Boolean)).toEqual([]);
   expect(keys).toContain('push.summary');

@@ -3,9 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectMe } from '../redux/session';
+import { later } from '../screens/later';
 import { navigationTheme } from '../theme/libraries';
 import { covering } from './covering';
-import { loadEntry, pushedScreens, tabScreens } from './screens';
+import { pushedScreens, tabScreens } from './screens';
 import Tabs from './Tabs';
 import { useSignInUpkeep } from './useSignInUpkeep';
 import { followLinks, useWantedScreen } from './wantedScreen';
@@ -59,17 +60,12 @@ export default function RootNavigator({ onReady }) {
         {isSignedIn ? (
           <>
             <Stack.Screen name="Tabs" component={Tabs} />
-            {pushedScreens.map(({ name, load }) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                getComponent={() => load().default}
-                getId={idOf}
-              />
+            {pushedScreens.map(({ name }) => (
+              <Stack.Screen key={name} name={name} component={later(name)} getId={idOf} />
             ))}
           </>
         ) : (
-          <Stack.Screen name="SignIn" getComponent={() => loadEntry().default} />
+          <Stack.Screen name="SignIn" component={later('SignIn')} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

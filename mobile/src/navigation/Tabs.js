@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Platform } from 'react-native';
 import { useIsWide } from '../hooks/useIsWide';
 import { useTeamLists } from '../hooks/useTeamLists';
+import InboxScreen from '../screens/inbox/InboxScreen';
 import { useHeldReplyToast } from '../screens/inbox/useHeldReplyToast';
+import { later, useLoadAhead } from '../screens/later';
 import { tabScreens } from './screens';
 import TabBar from './TabBar';
 
@@ -28,6 +30,7 @@ export default function Tabs() {
   const isWide = useIsWide();
   useTeamLists();
   useHeldReplyToast();
+  useLoadAhead();
 
   return (
     <Tab.Navigator
@@ -35,8 +38,12 @@ export default function Tabs() {
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
       tabBar={(props) => <TabBar {...props} isRail={isWide} />}
     >
-      {tabScreens.map(({ name, load }) => (
-        <Tab.Screen key={name} name={name} getComponent={() => load().default} />
+      {tabScreens.map(({ name }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={name === 'Inbox' ? InboxScreen : later(name)}
+        />
       ))}
     </Tab.Navigator>
   );

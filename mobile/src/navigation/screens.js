@@ -3,65 +3,37 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Settings from 'lucide-react-native/icons/settings';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Users from 'lucide-react-native/icons/users';
-import { accountRoutes } from '../screens/account/routes';
-import { contactRoutes } from '../screens/contacts/routes';
-import { conversationRoutes } from '../screens/conversation/routes';
-import { customerRoutes } from '../screens/customer/routes';
-import { followUpRoutes } from '../screens/followUps/routes';
-import { forYouRoutes } from '../screens/forYou/routes';
-import { labelRoutes } from '../screens/labels/routes';
-import { openingHoursRoutes } from '../screens/openingHours/routes';
-import { orderRoutes } from '../screens/orders/routes';
-import { reportRoutes } from '../screens/reports/routes';
-import { savedReplyRoutes } from '../screens/savedReplies/routes';
 
-/** A screen's code runs when `load` is first called, so the start pays for the Inbox alone. */
 export const tabScreens = [
-  {
-    name: 'Inbox',
-    path: 'inbox',
-    load: () => require('../screens/inbox/InboxScreen'),
-    icon: Inbox,
-  },
-  {
-    name: 'Contacts',
-    path: 'contacts',
-    load: () => require('../screens/contacts/ContactsScreen'),
-    icon: Users,
-  },
-  {
-    name: 'Orders',
-    path: 'orders',
-    load: () => require('../screens/orders/OrdersScreen'),
-    icon: ClipboardList,
-  },
-  {
-    name: 'Board',
-    path: 'board',
-    load: () => require('../screens/board/BoardScreen'),
-    icon: Trophy,
-  },
-  {
-    name: 'Settings',
-    path: 'settings',
-    load: () => require('../screens/settings/SettingsScreen'),
-    icon: Settings,
-  },
+  { name: 'Inbox', path: 'inbox', icon: Inbox },
+  { name: 'Contacts', path: 'contacts', icon: Users },
+  { name: 'Orders', path: 'orders', icon: ClipboardList },
+  { name: 'Board', path: 'board', icon: Trophy },
+  { name: 'Settings', path: 'settings', icon: Settings },
 ];
 
-/** Screens that open over the tabs. Each `path` is its address under /app/. */
+/**
+ * Screens that open over the tabs. Each `path` is its address under /app/, and its code is listed
+ * under its `name` in `screens/laterScreens.js`.
+ */
 export const pushedScreens = [
-  ...conversationRoutes,
-  ...forYouRoutes,
-  ...openingHoursRoutes,
-  ...labelRoutes,
-  ...savedReplyRoutes,
-  ...contactRoutes,
-  ...customerRoutes,
-  ...followUpRoutes,
-  ...orderRoutes,
-  ...reportRoutes,
-  ...accountRoutes,
+  { name: 'Conversation', path: 'conversations/:conversationId' },
+  { name: 'ForYou', path: 'for-you' },
+  { name: 'OpeningHours', path: 'opening-hours' },
+  { name: 'Labels', path: 'labels' },
+  { name: 'SavedReplies', path: 'saved-replies' },
+  { name: 'AddCustomer', path: 'customers/new' },
+  { name: 'EditCustomer', path: 'customers/:customerId/edit' },
+  { name: 'Customer', path: 'customers/:customerId' },
+  { name: 'DealEditor', path: 'customers/:customerId/deal' },
+  { name: 'TaskEditor', path: 'customers/:customerId/task' },
+  { name: 'OrderEditor', path: 'customers/:customerId/order' },
+  { name: 'Order', path: 'orders/:orderId' },
+  { name: 'CorrectOrder', path: 'orders/:orderId/recipient' },
+  { name: 'OrderConfirmation', path: 'order-confirmation' },
+  { name: 'Reports', path: 'reports' },
+  { name: 'Profile', path: 'settings/profile' },
+  { name: 'ChangePassword', path: 'settings/password' },
+  { name: 'TwoStep', path: 'settings/two-step' },
+  { name: 'Devices', path: 'settings/devices' },
 ];
-
-export const loadEntry = () => require('../screens/signIn/EntryScreen');

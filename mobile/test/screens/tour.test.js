@@ -3,14 +3,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { nameIn, tour } from '../../../e2e/tour.js';
 import { legs } from '../../../e2e/tourLegs.js';
-import { languages } from '../../src/i18n';
+import * as en from '../../src/i18n/en';
 import { initialsOf } from '../../src/i18n/initials';
 import { pushedScreens, tabScreens } from '../../src/navigation/screens';
 import { openApp } from '../support/phone';
 import { openRemoteShop } from '../support/remoteShop';
 
 async function take(step) {
-  const name = nameIn(languages.en, step);
+  const name = nameIn(en, step);
   if (step.role) {
     fireEvent.press((await screen.findAllByRole(step.role, { name, disabled: false })).at(-1));
   } else fireEvent.changeText((await screen.findAllByLabelText(name)).at(-1), step.typed);

@@ -1,6 +1,8 @@
 export const webApp = {
   newRelease: 'A new version is ready. Drafts and unsent messages are kept.',
   update: 'Update',
+  notLoaded: 'This screen has not loaded',
+  notLoadedHint: 'It opens by itself when the server can be reached.',
   install: 'Put it on your phone',
   installDetail: 'Add Team Inbox to the home screen, with no app store',
   installed: 'Installed here. Show a colleague how.',

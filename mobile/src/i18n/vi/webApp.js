@@ -1,6 +1,8 @@
 export const webApp = {
   newRelease: 'Đã có phiên bản mới. Bản nháp và tin chưa gửi vẫn được giữ.',
   update: 'Cập nhật',
+  notLoaded: 'Chưa tải được màn hình này',
+  notLoadedHint: 'Màn hình sẽ tự mở khi kết nối được với máy chủ.',
   install: 'Cài lên điện thoại',
   installDetail: 'Thêm Team Inbox vào màn hình chính, không cần kho ứng dụng',
   installed: 'Đã cài trên máy này. Hãy chỉ cho đồng nghiệp.',

@@ -11,11 +11,13 @@ import { useHeld } from '../../hooks/useHeld';
 import { useIsDesk, useIsWide } from '../../hooks/useIsWide';
 import { selectConversation } from '../../redux/conversations';
 import { colors } from '../../theme/tokens';
-import ConversationPane from '../conversation/ConversationPane';
+import { later } from '../later';
 import SidePane from '../panes/SidePane';
 import { usePane } from '../panes/usePane';
 import { useSqueeze } from '../panes/useSqueeze';
 import InboxPane from './InboxPane';
+
+const ConversationPane = later('ConversationPane');
 
 /** The list, and on a wide screen the Conversation that the address names beside it. A desk adds the customer. */
 export default function InboxScreen({ route, navigation }) {

@@ -9,6 +9,7 @@ import { BackHandler, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import LeaveGuard from '../../components/LeaveGuard';
 import { PaneHostContext } from '../../components/paneContext';
+import { later } from '../later';
 import { createPaneNavigator } from './PaneNavigator';
 import { paneScreens } from './paneScreens';
 
@@ -111,13 +112,8 @@ export default function PaneStack({ pane, root = EMPTY, empty = null, onUnsaved 
           >
             <Stack.Navigator onUnsaved={setHasUnsaved}>
               <Stack.Screen name={EMPTY.name}>{() => empty}</Stack.Screen>
-              {paneScreens.map(({ name, load }) => (
-                <Stack.Screen
-                  key={name}
-                  name={name}
-                  getComponent={() => load().default}
-                  getId={idOf}
-                />
+              {paneScreens.map((name) => (
+                <Stack.Screen key={name} name={name} component={later(name)} getId={idOf} />
               ))}
             </Stack.Navigator>
           </BaseNavigationContainer>

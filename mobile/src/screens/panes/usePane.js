@@ -2,8 +2,6 @@ import { NavigationContext, useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { paneScreens } from './paneScreens';
 
-const fitsPane = (name) => paneScreens.some((screen) => screen.name === name);
-
 /**
  * A pane for `PaneStack` to fill. Whatever is inside `<OpensIn pane>` and navigates to one of the
  * `paneScreens` opens it there. What was `opened` lapses when `subject` changes.
@@ -17,7 +15,7 @@ export function usePane(subject) {
     () => ({
       ...outer,
       navigate: (name, params, ...rest) =>
-        fitsPane(name)
+        paneScreens.includes(name)
           ? setAsked({ name, params, subject })
           : outer.navigate(name, params, ...rest),
     }),

@@ -1,0 +1,3 @@
+import { codeFile } from '../device/codeFile';
+
+export const vietnamese = codeFile(() => import('./vi'));

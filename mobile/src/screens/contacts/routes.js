@@ -1,8 +1,0 @@
-export const contactRoutes = [
-  { name: 'AddCustomer', path: 'customers/new', load: () => require('./AddCustomerScreen') },
-  {
-    name: 'EditCustomer',
-    path: 'customers/:customerId/edit',
-    load: () => require('./EditCustomerScreen'),
-  },
-];

@@ -1,7 +1,0 @@
-export const conversationRoutes = [
-  {
-    name: 'Conversation',
-    path: 'conversations/:conversationId',
-    load: () => require('./ConversationScreen'),
-  },
-];

@@ -1,3 +1,0 @@
-export const customerRoutes = [
-  { name: 'Customer', path: 'customers/:customerId', load: () => require('./CustomerScreen') },
-];

@@ -1,3 +1,0 @@
-export const forYouRoutes = [
-  { name: 'ForYou', path: 'for-you', load: () => require('./ForYouScreen') },
-];

@@ -1,3 +1,0 @@
-export const labelRoutes = [
-  { name: 'Labels', path: 'labels', load: () => require('./LabelsScreen') },
-];

@@ -1,3 +1,0 @@
-export const openingHoursRoutes = [
-  { name: 'OpeningHours', path: 'opening-hours', load: () => require('./OpeningHoursScreen') },
-];

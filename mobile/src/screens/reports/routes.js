@@ -1,3 +1,0 @@
-export const reportRoutes = [
-  { name: 'Reports', path: 'reports', load: () => require('./ReportsScreen') },
-];

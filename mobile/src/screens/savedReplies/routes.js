@@ -1,3 +1,0 @@
-export const savedReplyRoutes = [
-  { name: 'SavedReplies', path: 'saved-replies', load: () => require('./SavedRepliesScreen') },
-];

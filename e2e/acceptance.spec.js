@@ -9,7 +9,16 @@ import {
   openCustomer,
   row,
 } from './records.js';
-import { expect, fillSignIn, inboxRow, openTab, sendReply, shown, test } from './support.js';
+import {
+  expect,
+  fillSignIn,
+  inboxRow,
+  openChat,
+  openTab,
+  sendReply,
+  shown,
+  test,
+} from './support.js';
 
 const SENT = /^(Sent|Delivered|Read)$/;
 
@@ -151,7 +160,7 @@ test('9. a message written offline shows as sending, then is sent once', async (
     else sockets.push(socket, socket.connectToServer());
   });
   await mai.reload();
-  await inboxRow(mai, 'Niran').click();
+  await openChat(mai, 'Niran');
   await expect.poll(() => sockets.length).toBeGreaterThan(0);
 
   isOffline = true;

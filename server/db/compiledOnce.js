@@ -1,4 +1,4 @@
-import { execute, send } from './pipeline.js';
+import { execute } from './connections.js';
 
 const MAX_SHAPES = 200;
 const MAX_NAMED = 64;
@@ -36,7 +36,8 @@ function keyOf(values, shape) {
 /** The name under which PostgreSQL keeps each of these statements prepared, by its text. */
 export const statementNames = new Map();
 
-function compiler(build) {
+/** Gives `compile(db, values, shape)`, for a `build` as `compiledOnce` describes it. */
+export function compiler(build) {
   const byDatabase = new WeakMap();
   let named = 0;
 
@@ -76,8 +77,8 @@ export function firstCompiledOnce(build) {
   return async (db, values, shape) => (await execute(db, compile(db, values, shape))).rows[0];
 }
 
-/** The same for a write that gives nothing. Its failure may show only later in its change. */
+/** The same for a write that gives nothing. */
 export function writeCompiledOnce(build) {
   const compile = compiler(build);
-  return (db, values, shape) => send(db, compile(db, values, shape));
+  return (db, values, shape) => execute(db, compile(db, values, shape));
 }

@@ -1,38 +1,36 @@
 import { CompiledQuery } from 'kysely';
-import { execute, firstFailure, send } from './pipeline.js';
+import { connectionOf, execute } from './connections.js';
 
 // Under PostgreSQL's cache of 64 subtransactions.
 export const MAX_PER_COMMIT = 48;
 
-// Each has a name of its own, so that one which could not be made never leads back to another's.
-const SAVEPOINTS = Array.from({ length: MAX_PER_COMMIT }, (_, at) => ({
-  make: CompiledQuery.raw(`savepoint change${at}`),
-  release: CompiledQuery.raw(`release change${at}`),
-  undo: CompiledQuery.raw(`rollback to change${at}`),
-}));
+const [MAKE, RELEASE, UNDO] = ['savepoint', 'release', 'rollback to'].map((verb) =>
+  CompiledQuery.raw(`${verb} attempt`),
+);
 
-/** Runs `work` to its end, but does not wait for the answers to the last writes that it sent. */
-async function start(db, work, savepoint, { isPipelined }) {
-  const attempt = { savepoint, finishes: [], value: undefined, failure: null, lateFailure: null };
-  try {
-    if (savepoint) await send(db, savepoint.make);
-    attempt.value = await work(db, (finish, items) => attempt.finishes.push({ finish, items }));
-    // Where nothing can fail later, the savepoint would only slow the writes that follow.
-    if (savepoint && !isPipelined) await execute(db, savepoint.release);
-  } catch (error) {
-    attempt.failure = { error };
-  }
-  attempt.lateFailure = firstFailure(db);
-  return attempt;
+/** Sends `statement`, which undoes writes, without those that have not left yet. */
+export function undo(db, statement) {
+  connectionOf(db).forgetGathered?.();
+  return execute(db, statement);
 }
 
-/** Waits for an attempt's answers, and tells whether it stands. If not, it is undone. */
-async function conclude(db, attempt) {
-  attempt.failure = (await attempt.lateFailure) ?? attempt.failure;
-  if (!attempt.failure) return true;
-  if (!attempt.savepoint) throw attempt.failure.error;
-  await execute(db, attempt.savepoint.undo);
-  return false;
+async function attemptAlone(db, work) {
+  const finishes = [];
+  const value = await work(db, (finish, items) => finishes.push({ finish, items }));
+  return { value, finishes };
+}
+
+async function attemptAmongOthers(db, work) {
+  await execute(db, MAKE);
+  try {
+    const attempt = await attemptAlone(db, work);
+    await execute(db, RELEASE);
+    return attempt;
+  } catch (error) {
+    await undo(db, UNDO);
+    await execute(db, RELEASE);
+    return { failure: { error }, finishes: [] };
+  }
 }
 
 /**
@@ -41,21 +39,10 @@ async function conclude(db, attempt) {
  * used up, the rest are left for another commit.
  */
 export async function attemptEach(db, works, engine) {
+  if (works.length === 1) return [await attemptAlone(db, works[0])];
   const attempts = [];
   const deadline = performance.now() + engine.commitMs;
-  let unconcluded = null;
-  for (const work of works) {
-    if (attempts.length > 0 && performance.now() > deadline) break;
-    const savepoint = works.length > 1 ? SAVEPOINTS[attempts.length] : null;
-    // Its first read travels with the last writes of the one before, and fails if one of them does.
-    let attempt = await start(db, work, savepoint, engine);
-    if (unconcluded && !(await conclude(db, unconcluded)))
-      attempt = await start(db, work, savepoint, engine);
-
-    if (attempt.failure) await conclude(db, attempt);
-    unconcluded = attempt.failure ? null : attempt;
-    attempts.push(attempt);
-  }
-  if (unconcluded) await conclude(db, unconcluded);
+  do attempts.push(await attemptAmongOthers(db, works[attempts.length]));
+  while (attempts.length < works.length && performance.now() < deadline);
   return attempts;
 }

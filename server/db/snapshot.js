@@ -1,11 +1,11 @@
-import { join } from 'node:path';
 import { Kysely, sql } from 'kysely';
+import { databaseFile } from '../core/dataFolder.js';
 
 async function openReader({ databaseUrl, dataDir }) {
   // A connection that drops fails its query, which is all that the caller needs to hear.
-  const log = { warn() {}, debug() {} };
+  const log = { error() {}, warn() {}, debug() {} };
   if (databaseUrl) return (await import('./postgres/engine.js')).openPostgres(databaseUrl, log);
-  return (await import('./sqlite/reader.js')).openSqliteReader(join(dataDir, 'team-inbox.sqlite'));
+  return (await import('./sqlite/reader.js')).openSqliteReader(databaseFile(dataDir));
 }
 
 /** Calls `use(db)` on a connection of its own, which sees the data as it stood at one moment. */

@@ -1,13 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CompiledQuery } from 'kysely';
-import { attemptEach, MAX_PER_COMMIT } from './savepoints.js';
-import { execute, firstFailure, openPipeline, send } from './pipeline.js';
+import { execute, takeConnection } from './connections.js';
+import { attemptEach, MAX_PER_COMMIT, undo } from './savepoints.js';
 
 const { raw } = CompiledQuery;
+const COMMIT = raw('commit');
+const ROLLBACK = raw('rollback');
 
 async function finishAll(db, attempts) {
   const gathered = new Map();
-  for (const { finish, items } of attempts.flatMap((one) => (one.failure ? [] : one.finishes)))
+  for (const { finish, items } of attempts.flatMap(({ finishes }) => finishes))
     gathered.set(finish, (gathered.get(finish) ?? []).concat(items));
   for (const [finish, items] of gathered) await finish(db, items);
 }
@@ -28,26 +30,23 @@ function takeTurns(queue) {
  * once it is on disk. Writes that arrive together share one commit; each still fails alone.
  * `work(db, beforeCommit)` may call `beforeCommit(finish, items)`: then `finish(db, items)` runs
  * once, for the items of all the writes that are in the commit.
- * `work` is undone and run again in the rare case that the database refuses the write before it.
  */
 export function createWriter(kysely, engine) {
   const lanes = new Map();
 
   const commit = (lane, jobs) =>
     kysely.connection().execute(async (db) => {
-      await openPipeline(db, engine);
+      await takeConnection(db);
       try {
         await execute(db, raw(engine.begin(lane)));
         const works = jobs.map(({ work }) => work);
         const attempts = await attemptEach(db, works, engine);
         await finishAll(db, attempts);
-        await send(db, raw('commit'));
-        const failure = await firstFailure(db);
-        if (failure) throw failure.error;
+        await execute(db, COMMIT);
         return attempts;
       } catch (error) {
         // The database may have rolled back already; the first error is the one that matters.
-        await execute(db, raw('rollback')).catch(() => {});
+        await undo(db, ROLLBACK).catch(() => {});
         throw error;
       }
     });

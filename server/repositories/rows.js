@@ -1,5 +1,5 @@
 import { v7 } from 'uuid';
-import { firstCompiledOnce, writeCompiledOnce } from '../db/compiledOnce.js';
+import { firstCompiledOnce } from '../db/compiledOnce.js';
 
 /** Ids rise with time, so new rows land at the end of their index. */
 export const newId = () => v7();
@@ -21,15 +21,14 @@ const select = firstCompiledOnce((db, columns, table) =>
     .where((eb) => eb.and(columns)),
 );
 
-const updating = (db, { orgId, id, ...changes }, table) =>
+const update = firstCompiledOnce((db, { orgId, id, ...changes }, table) =>
   db
     .updateTable(table)
     .set((eb) => ({ ...changes, version: eb('version', '+', 1) }))
     .where('orgId', '=', orgId)
-    .where('id', '=', id);
-
-const update = firstCompiledOnce((...given) => updating(...given).returning('version'));
-const updateUnread = writeCompiledOnce(updating);
+    .where('id', '=', id)
+    .returning('version'),
+);
 
 /** Adds a row to the organization and returns it whole. */
 export const insertRow = ({ db, orgId }, table, row) => insert(db, { orgId, ...row }, table);
@@ -41,16 +40,5 @@ export const rowWhere = async ({ db, orgId }, table, columns) =>
 /** Writes `changes` to a row with a `version`, raises it, and returns the row as it now stands. */
 export async function updateVersioned({ db, orgId }, table, row, changes) {
   const { version } = await update(db, { orgId, id: row.id, ...changes }, table);
-  return { ...row, ...changes, version };
-}
-
-/**
- * The same without waiting for the database, for a row that was read in this change. Under its lock
- * nobody else raises the version, so the scope's `versions` can keep count.
- */
-export async function updateStored({ db, orgId, versions }, table, row, changes) {
-  const version = (versions.get(row.id) ?? row.version) + 1;
-  versions.set(row.id, version);
-  await updateUnread(db, { orgId, id: row.id, ...changes }, table);
   return { ...row, ...changes, version };
 }

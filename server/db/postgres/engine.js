@@ -1,18 +1,17 @@
 import { hash } from 'node:crypto';
-import { PostgresDialect, sql } from 'kysely';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { SetupError } from '../../core/errors.js';
 import { statementNames } from '../compiledOnce.js';
+import { gatheringDialect } from './gathering.js';
 import { postgresSearchIndex } from './searchIndex.js';
 import { postgresSignals } from './signals.js';
 import { dropWhenSilent } from './silence.js';
+import { storable } from './storable.js';
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-
-// PostgreSQL refuses U+0000 in text, and a customer's message must never be refused.
-const storable = (value) => (typeof value === 'string' ? value.replaceAll('\0', '\ufffd') : value);
 
 class Client extends pg.Client {
   query(text, values, ...rest) {
@@ -84,13 +83,12 @@ export async function openPostgres(connectionString, log) {
   const signals = postgresSignals({ config: { ...config, application_name: SERVER }, pool, log });
 
   return {
-    dialect: new PostgresDialect({ pool }),
+    dialect: gatheringDialect({ pool }),
     // Keys sort by code point, as they do in SQLite.
     types: { key: sql`text collate "C"`, integer: 'bigint' },
     laneOf: (lock) => lock,
     begin: beginHolding,
     commitMs: 250,
-    isPipelined: true,
     searchIndex: postgresSearchIndex,
     beginSnapshot: 'begin isolation level repeatable read, read only',
     batchesOf,

@@ -83,8 +83,6 @@ export async function openSqlite(file, log) {
     begin: () => 'begin immediate',
     // Nothing else in the process runs during a commit.
     commitMs: 20,
-    // Every open savepoint slows each later write.
-    releasesSavepoints: true,
     signals: {
       publish: (topic, payload) => emitter.emit(topic, payload),
       subscribe: (topic, listener) => emitter.on(topic, listener),

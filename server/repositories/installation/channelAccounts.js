@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { firstCompiledOnce } from '../../db/compiledOnce.js';
+import { sharedRead } from '../../db/sharedRead.js';
 import { unsealAccount } from '../organization/channelAccounts.js';
 
 const bothIds = sql`${sql.ref('chatId')} || ' ' || coalesce(${sql.ref('otherChatId')}, '')`;
@@ -13,13 +14,15 @@ const linkedChatIds = (eb) =>
     .whereRef('alertLinks.accountId', '=', 'channelAccounts.id')
     .as('linkedChatIds');
 
-const byAddress = firstCompiledOnce((db, { kind, id }) =>
-  db
-    .selectFrom('channelAccounts')
-    .selectAll()
-    .select(linkedChatIds)
-    .where('kind', '=', kind)
-    .where('id', '=', id),
+const byAddress = sharedRead(
+  firstCompiledOnce((db, { kind, id }) =>
+    db
+      .selectFrom('channelAccounts')
+      .selectAll()
+      .select(linkedChatIds)
+      .where('kind', '=', kind)
+      .where('id', '=', id),
+  ),
 );
 
 export default function channelAccounts({ db, vault, now }) {

@@ -1,8 +1,10 @@
 import { isLate, shelfOf, waitingSinceOf, waitRankOf } from '../../../rules/conversations.js';
 import { firstCompiledOnce } from '../../db/compiledOnce.js';
+import { groupedUpdate } from '../../db/groupedWrites.js';
+import { chatsByIdentity } from '../chatsByIdentity.js';
 import { inboxPage, selectRows } from '../inboxPage.js';
 import { replyPhoneOf } from '../replyAddress.js';
-import { insertRow, isoTime, newId, updateStored } from '../rows.js';
+import { insertRow, isoTime, newId } from '../rows.js';
 import { labelIdsOf } from './labelled.js';
 
 export const withCustomer = (conversation, customer) => ({
@@ -28,24 +30,21 @@ const byId = firstCompiledOnce((db, { orgId, id }) =>
   rowsOf(db, orgId).where('conversations.id', '=', id),
 );
 
-const byIdentity = firstCompiledOnce((db, { orgId, accountId, externalId, messageExternalId }) =>
-  rowsOf(db, orgId)
-    .innerJoin('identities', 'identities.conversationId', 'conversations.id')
-    .where('identities.accountId', '=', accountId)
-    .where('identities.externalId', '=', externalId)
-    .select((eb) =>
-      eb
-        .selectFrom('messages')
-        .select('messages.id')
-        .whereRef('messages.conversationId', '=', 'conversations.id')
-        .where('messages.externalId', '=', messageExternalId)
-        .as('knownMessageId'),
-    ),
-);
+const write = groupedUpdate('conversations', { hasVersion: true });
 
 export default function conversations(scope) {
-  const { db, orgId, now } = scope;
+  const { db, orgId, now, versions } = scope;
   const all = () => rowsOf(db, orgId);
+  const byIdentity = chatsByIdentity(scope);
+
+  /** Under the transaction's lock nobody else raises the version, so it need not be read back. */
+  async function save(conversation, changes) {
+    const { id } = conversation;
+    const version = (versions.get(id) ?? conversation.version) + 1;
+    versions.set(id, version);
+    await write(db, { orgId, id, ...changes });
+    return { ...conversation, ...changes, version };
+  }
 
   return {
     get: (id) => byId(db, { orgId, id }),
@@ -54,7 +53,10 @@ export default function conversations(scope) {
 
     /** Its `knownMessageId` is our id for the message with `messageExternalId`, if it has one. */
     byIdentity: (accountId, externalId, messageExternalId = null) =>
-      byIdentity(db, { orgId, accountId, externalId, messageExternalId }),
+      byIdentity.find({ accountId, externalId, messageExternalId }),
+
+    /** Tells `byIdentity` what it will be asked, so that one statement can answer for many. */
+    expectIdentities: byIdentity.expect,
 
     page: (filters) => inboxPage(scope, filters),
 
@@ -85,7 +87,7 @@ export default function conversations(scope) {
         if (indexed[name] !== conversation[name]) written[name] = indexed[name];
       if ('assigneeId' in written) written.assignedSeq = after.lastSeq;
       if (written.waitingSince && !conversation.waitingSince) written.waitSeq = after.lastSeq;
-      const changed = await updateStored(scope, 'conversations', conversation, written);
+      const changed = await save(conversation, written);
       await scope.inboxCounts.follow(conversation, changed);
       await scope.labelled.follow(conversation, changed);
       return changed;

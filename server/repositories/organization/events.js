@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { blankAll, subjectOf, withoutMessage } from '../../core/redaction.js';
-import { compiledOnce, firstCompiledOnce, writeCompiledOnce } from '../../db/compiledOnce.js';
+import { compiledOnce, firstCompiledOnce } from '../../db/compiledOnce.js';
+import { groupedInsert } from '../../db/groupedWrites.js';
 import { redactStored } from '../../db/storedEvents.js';
 import { isoTime } from '../rows.js';
 
-const MAX_PER_INSERT = 16;
 const LARGE_BYTES = 32 * 1024;
 
 const advanceCursor = firstCompiledOnce((db, { orgId, count }) =>
@@ -15,20 +15,7 @@ const advanceCursor = firstCompiledOnce((db, { orgId, count }) =>
     .returning('cursor'),
 );
 
-const insertEvents = writeCompiledOnce(
-  (db, { orgId, createdAt, cursors, types, data, onlyFor, subjects }) =>
-    db.insertInto('events').values(
-      cursors.map((cursor, at) => ({
-        orgId,
-        createdAt,
-        cursor,
-        type: types[at],
-        data: data[at],
-        onlyFor: onlyFor[at],
-        subjectId: subjects[at],
-      })),
-    ),
-);
+const insert = groupedInsert('events');
 
 const eventsAfter = compiledOnce((db, { orgId, cursor }, limit) =>
   db
@@ -45,24 +32,13 @@ async function insertAll(db, events) {
   for (const orgId of new Set(events.map((event) => event.orgId))) {
     const pending = events.filter((event) => event.orgId === orgId);
     const { cursor: last } = await advanceCursor(db, { orgId, count: pending.length });
-    while (pending.length > 0) {
-      const first = last - pending.length + 1;
-      const slice = pending.splice(0, MAX_PER_INSERT);
-      await insertEvents(db, {
-        orgId,
-        createdAt: slice.at(-1).createdAt,
-        cursors: slice.map((_, at) => first + at),
-        types: slice.map(({ type }) => type),
-        data: slice.map(({ data }) => data),
-        onlyFor: slice.map(({ onlyFor }) => onlyFor),
-        subjects: slice.map(({ subjectId }) => subjectId),
-      });
-    }
+    let cursor = last - pending.length;
+    for (const event of pending) await insert(db, { ...event, cursor: (cursor += 1) });
   }
 }
 
 /**
- * Appends the events of every change in one commit, each with its `orgId`, in their order. A
+ * Appends the events of every transaction in one commit, each with its `orgId`, in their order. A
  * redaction among them acts on all that came before it, in this commit too.
  */
 export async function appendEvents(db, entries) {
@@ -83,7 +59,7 @@ export default function events({ db, orgId, now }) {
   return {
     pending,
 
-    /** Appends an event with this change. `onlyFor` keeps it to one agent's devices. */
+    /** Appends an event with this transaction. `onlyFor` keeps it to one agent's devices. */
     add(type, data = {}, { onlyFor = null } = {}) {
       const subjectId = subjectOf(type, data);
       pending.push({ orgId, type, data: JSON.stringify(data), onlyFor, subjectId, createdAt: now });

@@ -1,5 +1,5 @@
 import { isLate } from '../../../rules/conversations.js';
-import { writeCompiledOnce } from '../../db/compiledOnce.js';
+import { groupedSum } from '../../db/groupedWrites.js';
 import { labelIdsOf } from './labelled.js';
 
 const PLACE = ['orgId', 'labelId', 'assigneeId', 'shelf', 'channel'];
@@ -23,14 +23,7 @@ const countsAlike = (a, b) =>
 
 const eachTotal = (valueOf) => Object.fromEntries(TOTALS.map((name) => [name, valueOf(name)]));
 
-const added = (name) => (eb) => eb(`inboxCounts.${name}`, '+', eb.ref(`excluded.${name}`));
-
-const addToPlace = writeCompiledOnce((db, row) =>
-  db
-    .insertInto('inboxCounts')
-    .values(row)
-    .onConflict((conflict) => conflict.columns(PLACE).doUpdateSet(eachTotal(added))),
-);
+const addToPlace = groupedSum('inboxCounts', PLACE, TOTALS);
 
 /** Running totals, kept with each change so that counting never reads the conversations. */
 export default function inboxCounts({ db, orgId }) {

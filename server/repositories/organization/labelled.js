@@ -1,13 +1,11 @@
-import { writeCompiledOnce } from '../../db/compiledOnce.js';
+import { groupedUpdate } from '../../db/groupedWrites.js';
 import { fromJson } from '../rows.js';
 
 const COPIED = ['assigneeId', 'shelf', 'channel', 'lastMessageAt', 'waitRank', 'searchText'];
 
 export const labelIdsOf = (conversation) => fromJson(conversation.labelIds) ?? [];
 
-const move = writeCompiledOnce((db, { id, ...place }) =>
-  db.updateTable('labelled').set(place).where('id', '=', id),
-);
+const move = groupedUpdate('labelled');
 
 /** Copies of what the Inbox filters and sorts by, so that a label's list has indexes of its own. */
 export default function labelled({ db, orgId }) {
@@ -22,7 +20,7 @@ export default function labelled({ db, orgId }) {
         const rows = labelIds.map((labelId) => ({ ...place, id: after.id, labelId, orgId }));
         if (rows.length > 0) await db.insertInto('labelled').values(rows).execute();
       } else if (labelIds.length > 0 && COPIED.some((name) => before[name] !== after[name])) {
-        await move(db, { id: after.id, ...place });
+        await move(db, { orgId, id: after.id, ...place });
       }
     },
   };

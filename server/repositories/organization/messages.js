@@ -1,4 +1,4 @@
-import { writeCompiledOnce } from '../../db/compiledOnce.js';
+import { groupedInsert } from '../../db/groupedWrites.js';
 import { viewAttachment } from '../mediaLinks.js';
 import { pageOf } from '../paging.js';
 import { fromJson, isoTime, newId, rowWhere, toJson, updateVersioned } from '../rows.js';
@@ -57,7 +57,7 @@ function sentPartOf({ state, externalId, captionExternalId, attachments }) {
   return captionExternalId ? 'caption' : null;
 }
 
-const insert = writeCompiledOnce((db, message) => db.insertInto('messages').values(message));
+const insert = groupedInsert('messages');
 
 export default function messages(scope) {
   const { db, orgId, now } = scope;

@@ -1,7 +1,12 @@
+import { firstCompiledOnce } from '../../db/compiledOnce.js';
+
+const byId = firstCompiledOnce((db, { orgId }) =>
+  db.selectFrom('organizations').selectAll().where('id', '=', orgId),
+);
+
 export default function organization({ db, orgId }) {
   return {
-    get: () =>
-      db.selectFrom('organizations').selectAll().where('id', '=', orgId).executeTakeFirst(),
+    get: () => byId(db, { orgId }),
 
     update: (changes) =>
       db

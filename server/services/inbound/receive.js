@@ -11,7 +11,7 @@ import { applyEcho, applyReceipt, referencedConversation } from '../outbound/rec
 import { findOwner } from '../conversations/assignment.js';
 import { saveConversation } from '../conversations/timeline.js';
 import { appendFromCustomer } from '../conversations/waitingState.js';
-import { inTurns } from '../shared/inTurns.js';
+import { inGroups } from './inGroups.js';
 
 /** An open chat that holds only history was dealt to nobody, and is as good as new. */
 const isOnlyHistory = ({ connectedAt }, { status, assigneeId, customerWroteAt, unansweredSince }) =>
@@ -56,8 +56,20 @@ async function storeItem(tx, account, item) {
   return amend(tx, conversation, item);
 }
 
+/** Most are a few words from somebody known, whose chats can all be read at once. */
+function expectSenders({ conversations }, steps) {
+  conversations.expectIdentities(
+    steps.map(({ account, item: { kind, files, customer, externalId } }) =>
+      kind === 'message' && files.length === 0
+        ? { accountId: account.id, externalId: customer.ids[0], messageExternalId: externalId }
+        : null,
+    ),
+  );
+}
+
+const storeItems = inGroups({ prepare: expectSenders, storeItem });
+
 /** Stores a channel's items in order. One that was stored before changes nothing. */
 export async function receive(context, account, items) {
-  const fromCustomers = await customerItems(context, account, items);
-  await inTurns(context, account.orgId, fromCustomers, (tx, item) => storeItem(tx, account, item));
+  await storeItems(context, account, await customerItems(context, account, items));
 }

@@ -1,5 +1,6 @@
+import { call, element } from './parts.js';
+
 const list = document.querySelector('#accounts');
-const element = (tag, properties) => Object.assign(document.createElement(tag), properties);
 
 const effectsOf = ({ isRevoked, hasWebhook, canExpire }) =>
   [
@@ -9,11 +10,7 @@ const effectsOf = ({ isRevoked, hasWebhook, canExpire }) =>
   ].filter(Boolean);
 
 async function apply(accountId, effect) {
-  await fetch('page/accounts', {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: JSON.stringify({ accountId, effect }),
-  });
+  await call('accounts', { accountId, effect });
   await refresh();
 }
 
@@ -29,7 +26,7 @@ function rowOf(account) {
 }
 
 async function refresh() {
-  const accounts = await (await fetch('page/accounts')).json();
+  const accounts = await call('accounts');
   list.replaceChildren(...accounts.map(rowOf));
 }
 

@@ -40,13 +40,13 @@ const Kinds = memo(function Kinds({ chosen, onChange }) {
 
 /** Reply or Note, and beside them whoever else is in the chat. Children sit at the end. */
 export default function ComposerTabs({ conversationId, kind, onChange, children }) {
-  const company = useViewers(conversationId);
+  const viewers = useViewers(conversationId);
 
   return (
     <View style={styles.bar}>
       <Kinds chosen={kind} onChange={onChange} />
-      <View aria-live="polite" style={styles.company}>
-        {company ? <ViewersLine company={company} /> : null}
+      <View aria-live="polite" style={styles.viewers}>
+        {viewers ? <ViewersLine viewers={viewers} /> : null}
       </View>
       {children}
     </View>
@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 2,
     borderBottomColor: 'transparent',
   },
-  company: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  viewers: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
 });

@@ -5,8 +5,8 @@ import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import { space } from '../../theme/tokens';
 
-/** Says who else is in a chat. `company` comes from `useViewers`. */
-export default function ViewersLine({ company: { text, typing } }) {
+/** Says who else is in a chat. `viewers` comes from `useViewers`. */
+export default function ViewersLine({ viewers: { text, typing } }) {
   const color = typing ? 'warning' : 'muted';
   return (
     <View style={styles.line}>

@@ -49,7 +49,7 @@ function InboxRow({ conversation, isChosen, isSelected = null, onOpen, onToggle 
   const assignee = useAgent(conversation.assigneeId);
   const account = useAccountName(conversation);
   const labels = useLabels(conversation.labelIds);
-  const company = useViewers(id);
+  const viewers = useViewers(id);
   const wait = useWait(conversation.waitingSince);
   const closing = useClosingSoon(conversation);
   const unsent = useSelector((state) => selectUnsent(state, conversation), shallowEqual);
@@ -73,7 +73,7 @@ function InboxRow({ conversation, isChosen, isSelected = null, onOpen, onToggle 
     wait,
     conversation.late && t('inbox.late'),
     closing,
-    company?.text,
+    viewers?.text,
     ...labels.map(({ name }) => name),
   ];
   const unsentMark = unsent ? (
@@ -143,10 +143,10 @@ function InboxRow({ conversation, isChosen, isSelected = null, onOpen, onToggle 
         </View>
         <View style={[styles.line, styles.details]}>
           <View style={[styles.line, styles.grow]}>
-            {company ? <ViewersLine company={company} /> : null}
+            {viewers ? <ViewersLine viewers={viewers} /> : null}
             {conversation.late && !closing ? <Pill label={t('inbox.late')} tone="rose" /> : null}
             {closing ? <Pill label={closing} tone="rose" /> : null}
-            {wait && !company && !closing ? <Wait text={wait} /> : null}
+            {wait && !viewers && !closing ? <Wait text={wait} /> : null}
             <RowLabels labels={labels} />
           </View>
           <StatusPill status={shelf} />

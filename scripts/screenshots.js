@@ -3,7 +3,8 @@ import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { chromium } from '@playwright/test';
 import sharp from 'sharp';
-import { fillSignIn, inboxRow, openChat, openTab, sendReply, shown } from '../e2e/support.js';
+import { button, field, row } from '../e2e/records.js';
+import { fillSignIn, inboxRow, openChat, shown } from '../e2e/support.js';
 import { serveProcess } from '../server/test/support/command.js';
 import { emptyStorage } from '../server/test/support/storage.js';
 import { until } from '../server/test/support/waiting.js';
@@ -11,8 +12,9 @@ import { findBrowser } from './browser.js';
 
 const FOLDER = fileURLToPath(new URL('../docs/images/', import.meta.url));
 const PHONE = { width: 390, height: 844 };
-const WIDE = { width: 1280, height: 800 };
+const WIDE = { width: 1440, height: 860 };
 const GAP = 24;
+const TOAST_MS = 5000;
 
 /** The page once it has loaded, with round corners. */
 async function capture(page) {
@@ -48,21 +50,22 @@ async function photograph(browser, demo) {
 
   await inboxRow(page, 'Mai Pham').waitFor();
   const phones = [await capture(page)];
-  await sendReply(
-    await openChat(page, 'Mai Pham'),
-    'It is! Order today and it arrives on Thursday.',
-  );
-  await shown(page, /^(Sent|Delivered|Read)$/).waitFor();
+  await openChat(page, 'Mai Pham');
+  await button(page, 'More actions').last().click();
+  await button(page, 'Make an order').waitFor();
   phones.push(await capture(page));
-  await page.getByRole('button', { name: 'Back' }).click();
-  for (const tab of ['Orders', 'Board']) {
-    await openTab(page, tab);
-    phones.push(await capture(page));
-  }
+  await button(page, 'Make an order').click();
+  await field(page, 'Address').waitFor();
+  await row(page, 'Blue kettle').click();
+  phones.push(await capture(page));
+  await button(page, 'Save and send confirmation').click();
+  await shown(page, /^(Sent|Delivered|Read)$/).waitFor();
+  await page.waitForTimeout(TOAST_MS);
+  phones.push(await capture(page));
+  await button(page, 'Back').click();
   await save('phones', PHONE, phones);
 
   await page.setViewportSize(WIDE);
-  await openTab(page, 'Inbox');
   await openChat(page, 'Marcus Webb');
   await inboxRow(page, 'Mai Pham').scrollIntoViewIfNeeded();
   await save('wide', WIDE, [await capture(page)]);

@@ -1,3 +1,4 @@
+import { senderTypeOf } from '../../../rules/messages.js';
 import { groupedInsert } from '../../db/groupedWrites.js';
 import { viewAttachment } from '../mediaLinks.js';
 import { pageOf } from '../paging.js';
@@ -43,12 +44,6 @@ const BLANK = {
   outageAt: null,
   version: 1,
 };
-
-function senderTypeOf({ direction, sentBy, kind }) {
-  if (direction === 'in') return 'customer';
-  if (sentBy) return 'agent';
-  return kind === 'message' ? 'outside' : 'automatic';
-}
 
 /** Of a file and a caption that go apart: the one that the customer has, when the other failed. */
 function sentPartOf({ state, externalId, captionExternalId, attachments }) {

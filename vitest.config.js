@@ -2,12 +2,19 @@ import { defineConfig } from 'vitest/config';
 import { findPostgres } from './scripts/postgres.js';
 
 const patient = { testTimeout: 90_000, hookTimeout: 90_000, expect: { poll: { timeout: 20_000 } } };
+// These are about files, platforms' formats and settings, with queries that others run on both.
+const ONCE = [
+  'inbound/{pictureLimits,telegramText}',
+  'installation/{scheduledBackups,standIn}',
+  'outbound/{length,pictures,platformCalls,voiceNotes}',
+].map((files) => `server/test/${files}.test.js`);
+
 const on = (name) => ({
   ...patient,
   name,
   include: ['server/test/**/*.test.js'],
   setupFiles: ['server/test/support/contract.js'],
-  exclude: [`server/test/${name === 'sqlite' ? 'postgres' : 'sqlite'}/**`],
+  exclude: name === 'sqlite' ? ['server/test/postgres/**'] : ['server/test/sqlite/**', ...ONCE],
 });
 
 // The server's tests run once on each database, but for those in a folder named after one.
@@ -15,6 +22,10 @@ export default defineConfig({
   test: {
     // The product's modules load as Node loads them, which is also faster.
     experimental: { viteModuleRunner: false, nodeLoader: false },
+    // Loading the server takes longer than most files' tests, so a process goes on to the next file.
+    isolate: false,
+    restoreMocks: true,
+    unstubEnvs: true,
     projects: [
       { extends: true, test: { ...patient, name: 'rules', include: ['rules/**/*.test.js'] } },
       { extends: true, test: on('sqlite') },

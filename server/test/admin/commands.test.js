@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { mediaRoot, pathOf } from '../../core/mediaFolder.js';
 import { newId } from '../../repositories/rows.js';
 import { command } from '../support/command.js';
-import { openShop, openStorage, PASSWORD } from '../support/index.js';
+import { openShop, openStorage, PASSWORD, testOnce } from '../support/index.js';
 import { stock } from '../support/sampleRequests.js';
 import { rowsOf } from '../support/routeList.js';
 import { turnOnTwoStep } from '../support/twoStep.js';
@@ -73,7 +73,7 @@ test('role, unlock, reset-two-step and sign-out act on a running server', async 
   expect(answers.map(({ status }) => status)).toEqual([200, 200, 401, 401]);
 });
 
-test('a role and a temporary password are taken as people type and paste them', async () => {
+testOnce('a role and a temporary password are taken as people type and paste them', async () => {
   const { json, attempt } = await administeredShop();
   const { role, temporaryPassword } = await json(
     'agent add lotus an@lotus.example --name An --role Lead',
@@ -84,7 +84,7 @@ test('a role and a temporary password are taken as people type and paste them', 
   expect([role, pasted.body.nextStep, lasting.status]).toEqual(['lead', 'password', 400]);
 });
 
-test('a bad order is refused in one line that names the cause', async () => {
+testOnce('a bad order is refused in one line that names the cause', async () => {
   const { run } = await administeredShop();
   const refusals = {
     'agent disable lotus nobody@lotus.example': 'No agent of this organization',
@@ -188,7 +188,7 @@ test('the audit log tells of sign-ins and of account and channel changes, page b
   expect((await json('audit lotus --since 2999-01-01')).items).toEqual([]);
 });
 
-test('every command of the administrator has help with an example', async () => {
+testOnce('every command of the administrator has help with an example', async () => {
   const storage = await openStorage();
   const help = async (...path) => (await command(storage, [...path, '--help'])).stdout;
   const paths = [['audit']];

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { agentClient, httpClient } from '../support/clients.js';
 import { command, serveProcess } from '../support/command.js';
-import { openShop, openStorage } from '../support/index.js';
+import { openShop, openStorage, testOnce } from '../support/index.js';
 import { fetchFile, pdf, upload } from '../support/messages.js';
 import { codeFor, turnOnTwoStep } from '../support/twoStep.js';
 
@@ -109,7 +109,7 @@ test('two-step and files survive a restore under another key, however the accent
   expect((await fetchFile(server, attachmentUrl)).bytes).toEqual(pdf.bytes);
 });
 
-test('a wrong path is named, and nothing but a backup is ever replaced', async () => {
+testOnce('a wrong path is named, and nothing but a backup is ever replaced', async () => {
   const shop = await openShop();
   const refusal = async (...args) => (await command(shop.storage, args, { env })).stderr;
   await upload(shop, pdf);
@@ -146,16 +146,19 @@ const backUp = ({ storage }, ...args) => command(storage, ['backup', ...args, '-
 const loseMedia = ({ storage }) =>
   fs.rmSync(join(storage.env.DATA_DIR, 'media'), { recursive: true });
 
-test('with its media lost the rest is saved, also over a backup that lacks it too', async () => {
-  const shop = await openShop();
-  await upload(shop, pdf);
-  loseMedia(shop);
-  expect((await backUp(shop, 'rest.age')).json).toMatchObject({ files: 0, missingFiles: 1 });
+testOnce(
+  'with its media lost the rest is saved, also over a backup that lacks it too',
+  async () => {
+    const shop = await openShop();
+    await upload(shop, pdf);
+    loseMedia(shop);
+    expect((await backUp(shop, 'rest.age')).json).toMatchObject({ files: 0, missingFiles: 1 });
 
-  await upload(shop, pdf);
-  expect((await backUp(shop, 'rest.age')).json).toMatchObject({ files: 1, missingFiles: 1 });
-  expect(fs.readdirSync(shop.storage.folder)).toEqual(['data', 'rest.age']);
-});
+    await upload(shop, pdf);
+    expect((await backUp(shop, 'rest.age')).json).toMatchObject({ files: 1, missingFiles: 1 });
+    expect(fs.readdirSync(shop.storage.folder)).toEqual(['data', 'rest.age']);
+  },
+);
 
 describe('a backup that holds media which has since been lost', () => {
   async function backedUpBeforeTheLoss() {
@@ -167,7 +170,7 @@ describe('a backup that holds media which has since been lost', () => {
     return { shop, file };
   }
 
-  test('is kept', async () => {
+  testOnce('is kept', async () => {
     const { shop, file } = await backedUpBeforeTheLoss();
     const good = fs.readFileSync(file);
 
@@ -178,7 +181,7 @@ describe('a backup that holds media which has since been lost', () => {
     expect(fs.readdirSync(shop.storage.folder)).toEqual(['data', 'shop.age']);
   });
 
-  test('gives way to --replace', async () => {
+  testOnce('gives way to --replace', async () => {
     const { shop, file } = await backedUpBeforeTheLoss();
 
     expect((await backUp(shop, file, '--replace')).json).toMatchObject({
@@ -189,7 +192,7 @@ describe('a backup that holds media which has since been lost', () => {
   });
 });
 
-test("another installation's backup is not replaced", async () => {
+testOnce("another installation's backup is not replaced", async () => {
   const [shop, other] = [await openShop(), await openShop()];
 
   expect((await backUp(other, await backupOf(shop))).stderr).toMatch(
@@ -197,7 +200,7 @@ test("another installation's backup is not replaced", async () => {
   );
 });
 
-test('--verify tells a sound backup from a cut one', async () => {
+testOnce('--verify tells a sound backup from a cut one', async () => {
   const shop = await openShop();
   await shop.chat('telegram');
   const file = await backupOf(shop);
@@ -213,7 +216,7 @@ test('--verify tells a sound backup from a cut one', async () => {
   expect((await verify()).stderr).toMatch(/is damaged or cut short\n$/);
 });
 
-test('a restore says when the backup was made, and who can sign in again', async () => {
+testOnce('a restore says when the backup was made, and who can sign in again', async () => {
   const shop = await openShop();
   await command(shop.storage, ['agent', 'disable', 'lotus', shop.mai.email]);
   const { file, madeAt } = (await command(shop.storage, ['backup', 'a.age', '--json'], { env }))

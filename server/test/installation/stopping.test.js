@@ -5,17 +5,21 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { openShop, until } from '../support/index.js';
 import { gate } from '../support/messages.js';
 
-/** Stops the server while a transaction waits whose sender has gone, then starts it again. */
-async function stopAfterLeaving(shop, send) {
-  const { store } = shop.server.context;
+/** Holds back the transaction that the file `service` begins, and none of a background job's. */
+function holdTransaction({ server }, service) {
+  const { store } = server.context;
   const { transaction } = store;
   const held = gate();
-  const changing = vi.spyOn(store, 'transaction');
-  changing.mockImplementationOnce(async (...given) => {
-    await held.wait();
-    return transaction(...given);
+  vi.spyOn(store, 'transaction').mockImplementation((...given) => {
+    if (!new Error().stack.includes(service)) return transaction(...given);
+    return (held.result = held.wait().then(() => transaction(...given)));
   });
+  return held;
+}
 
+/** Stops the server while a transaction waits whose sender has gone, then starts it again. */
+async function stopAfterLeaving(shop, service, send) {
+  const held = holdTransaction(shop, service);
   const leave = send();
   await held.reached;
   leave();
@@ -24,13 +28,13 @@ async function stopAfterLeaving(shop, send) {
   await Promise.race([stopping, sleep(600)]);
   held.open();
   await stopping;
-  await changing.mock.results[0].value;
+  await held.result;
   await shop.restart();
 }
 
 test('a stop finishes a request whose sender has hung up', async () => {
   const shop = await openShop();
-  await stopAfterLeaving(shop, () => {
+  await stopAfterLeaving(shop, 'profile.js', () => {
     const caller = new AbortController();
     fetch(`${shop.url}/me`, {
       method: 'PATCH',
@@ -53,7 +57,7 @@ test('a stop finishes a frame whose socket has closed', async () => {
   await shop.restart();
   const socket = await shop.mai.socket();
   const note = { conversationId: id, clientId: 'k1', kind: 'note', text: 'Call her' };
-  await stopAfterLeaving(shop, () => {
+  await stopAfterLeaving(shop, 'reply.js', () => {
     socket.send('message.send', note);
     return socket.close;
   });
@@ -63,12 +67,7 @@ test('a stop finishes a frame whose socket has closed', async () => {
 
 test('a socket that is opened during a stop does not hold it up', async () => {
   const shop = await openShop();
-  const held = gate();
-  const { store } = shop.server.context;
-  const { transaction } = store;
-  vi.spyOn(store, 'transaction').mockImplementationOnce((...given) =>
-    held.wait().then(() => transaction(...given)),
-  );
+  const held = holdTransaction(shop, 'profile.js');
   const renaming = shop.mai.patch('/me', { displayName: 'Mai Nguyễn' });
   await held.reached;
 

@@ -1,6 +1,6 @@
 // Loaded before every server test: holds each answer against its route's response schema.
-import { subscribe } from 'node:diagnostics_channel';
-import { afterEach, expect } from 'vitest';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
+import { afterAll, afterEach, expect } from 'vitest';
 import * as z from 'zod';
 
 const breaches = [];
@@ -15,12 +15,14 @@ function breachOf({ routeOptions }, reply, payload) {
   return error && z.prettifyError(error);
 }
 
-subscribe('fastify.initialization', ({ fastify }) =>
+const watch = ({ fastify }) =>
   fastify.addHook('onSend', (request, reply, payload, done) => {
     const breach = request.method !== 'HEAD' && breachOf(request, reply, payload);
     if (breach) breaches.push(`${request.method} ${request.routeOptions.url}: ${breach}`);
     done();
-  }),
-);
+  });
+
+subscribe('fastify.initialization', watch);
+afterAll(() => unsubscribe('fastify.initialization', watch));
 
 afterEach(() => expect([...new Set(breaches.splice(0))], 'answers off their schema').toEqual([]));

@@ -1,4 +1,4 @@
-import { onTestFinished } from 'vitest';
+import { onTestFinished, test } from 'vitest';
 import { startShop } from './shop.js';
 import { emptyStorage } from './storage.js';
 
@@ -18,3 +18,6 @@ export async function openStorage() {
   onTestFinished(storage.remove);
   return storage;
 }
+
+/** A test that no database can change the outcome of, and so is not run on the second. */
+export const testOnce = test.skipIf(process.env.TEST_POSTGRES_URL);

@@ -1,17 +1,30 @@
 import { startSimulator } from '../../../simulator/index.js';
 import { addSimulatedAccounts, connectSimulatedAccounts } from '../../cli/demo/wiring.js';
+import { hashPassword } from '../../core/passwords.js';
 import { readSettings } from '../../core/settings.js';
 import { startServer } from '../../server.js';
-import { addAgent } from '../../services/admin/agentAccounts.js';
 import { addOrganization } from '../../services/admin/organizations.js';
+import { beginSignIn } from '../../services/auth/sessions.js';
 import { commandLine } from '../../services/shared/actors.js';
 import { agentClient, httpClient } from './clients.js';
-import { emptyStorage } from './storage.js';
+import { migratedStorage } from './storage.js';
 import { until } from './waiting.js';
 
 export const PASSWORD = 'jasmine kettle 42';
 
 const TEAM = { mai: ['Mai', 'agent'], dara: ['Dara', 'agent'], somchai: ['Somchai', 'lead'] };
+
+let passwordHash;
+
+/** Adds an agent, signed in. A password is slow to hash and check on purpose, so this does neither. */
+async function enrol({ store, settings }, orgId, fields) {
+  passwordHash ??= await hashPassword(PASSWORD);
+  return store.transaction(orgId, async (tx) => {
+    const agent = await tx.agents.add({ ...fields, passwordHash, mustChangePassword: 0 });
+    await tx.audit.addAbout(agent, 'agent.added', { role: agent.role }, null);
+    return beginSignIn(tx, settings, agent, { deviceName: null, address: '127.0.0.1' });
+  });
+}
 
 async function addShop(installation, code, fields) {
   const { server, simulator, anyone } = installation;
@@ -33,8 +46,9 @@ async function addShop(installation, code, fields) {
 
   const team = {};
   for (const [name, [displayName, role]] of Object.entries(TEAM)) {
-    await administer(addAgent, { ...credentials(name), name: displayName, role });
-    team[name] = await signIn(name);
+    const agent = { email: credentials(name).email, displayName, role };
+    const granted = await enrol(server.context, organization.id, agent);
+    team[name] = agentClient(() => installation.url, granted);
   }
 
   const customer = (kind, person = { name: 'Lina Tran' }) =>
@@ -64,7 +78,7 @@ async function addShop(installation, code, fields) {
 export async function startShop({ env, organization } = {}) {
   let aheadMs = 0;
   const clock = () => Date.now() + aheadMs;
-  const storage = await emptyStorage();
+  const storage = await migratedStorage();
   const simulator = await startSimulator({ clock });
   const start = (more, options) =>
     startServer(readSettings({ ...storage.env, ...env, ...more }), { clock, ...options });

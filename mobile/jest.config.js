@@ -23,6 +23,7 @@ const on = (platform, testMatch) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch,
+  testEnvironment: '<rootDir>/test/support/environment.js',
   setupFiles: ['<rootDir>/test/support/hermes.js', '<rootDir>/test/support/nativeModules.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/cleanUp.js'],
   moduleNameMapper: {
@@ -44,10 +45,9 @@ const on = (platform, testMatch) => ({
 
 module.exports = {
   testTimeout: 180_000,
-  maxWorkers: 2,
-  // Tests under test/screens run as both phones.
+  // Tests under test/screens run as both phones, but for those that reach nothing of an iPhone's own.
   projects: [
     on('android', ['<rootDir>/test/**/*.test.js']),
-    on('ios', ['<rootDir>/test/screens/**/*.test.js']),
+    on('ios', ['<rootDir>/test/screens/!(account|channelHealth|sheetBack|teamwork).test.js']),
   ],
 };

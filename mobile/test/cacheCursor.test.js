@@ -1,7 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import { createCache } from '../src/redux/storage/cache';
-import { newDevice } from './support/phone';
+import { newDevice } from './support/device';
 
 const session = { agent: { id: 'mai' } };
 

@@ -6,7 +6,8 @@ import { openScreen } from '../src/navigation/wantedScreen';
 import { selectOnScreenConversationId } from '../src/redux/presence';
 import { filesStaged, selectStaged } from '../src/redux/stagedFiles';
 import { recoverPhotos } from '../src/screens/message/compose/recoverPhotos';
-import { newDevice, openApp } from './support/phone';
+import { newDevice } from './support/device';
+import { openApp } from './support/phone';
 import { openRemoteShop } from './support/remoteShop';
 import { setAppState } from './support/tray';
 

@@ -4,7 +4,7 @@ import { selectIsLive } from '../src/redux/connection';
 import { draftChanged, selectDraft } from '../src/redux/drafts';
 import { selectMe, selectUnfinishedSignOuts } from '../src/redux/session';
 import { finishSignOuts, signIn, signOut } from '../src/redux/signIn';
-import { newDevice, startApp } from './support/phone';
+import { newDevice, startApp } from './support/device';
 import { openRemoteShop } from './support/remoteShop';
 
 const { request } = axios.Axios.prototype;

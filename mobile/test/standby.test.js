@@ -4,7 +4,7 @@ import '../src/push/background';
 import { selectIsLive } from '../src/redux/connection';
 import { signIn } from '../src/redux/signIn';
 import { eventually } from './support/headlessApp';
-import { newDevice, startApp } from './support/phone';
+import { newDevice, startApp } from './support/device';
 import { openRemoteShop } from './support/remoteShop';
 import { setAppState } from './support/tray';
 

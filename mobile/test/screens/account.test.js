@@ -3,14 +3,15 @@ import { Linking } from 'react-native';
 import { openScreen } from '../../src/navigation/wantedScreen';
 import { draftChanged, selectDraft } from '../../src/redux/drafts';
 import { leave, signIn } from '../../src/redux/signIn';
-import { newDevice, openApp, startApp } from '../support/phone';
+import { newDevice, startApp } from '../support/device';
+import { openApp } from '../support/phone';
 import { openRemoteShop } from '../support/remoteShop';
 
 // The package's usual entry is an ES module, which Jest does not load.
 const { TOTP } = require('../../../node_modules/otpauth/dist/otpauth.node.cjs');
 
 const press = async (name, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function fillSignIn({ orgCode, email, password }) {

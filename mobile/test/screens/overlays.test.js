@@ -6,7 +6,7 @@ import { Modal } from 'react-native';
 import AppText from '../../src/components/AppText';
 import FormSheet from '../../src/components/FormSheet';
 import Providers from '../../src/navigation/Providers';
-import { newDevice, startApp } from '../support/phone';
+import { newDevice, startApp } from '../support/device';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,11 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler } from 'react-native';
 import { openApp } from '../support/phone';
 import { openRemoteShop } from '../support/remoteShop';
 
-const onAndroid = Platform.OS === 'android' ? test : test.skip;
-
-onAndroid("Android's Back closes the order sheet, and then the chat", async () => {
+test("Android's Back closes the order sheet, and then the chat", async () => {
   const listeners = new Set();
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_event, listener) => {
     listeners.add(listener);

@@ -3,7 +3,8 @@ import { RefreshControl } from 'react-native';
 import { conversationsReceived, selectConversation } from '../../src/redux/conversations';
 import { frameAction } from '../../src/redux/serverFrames';
 import { openBadNetwork } from '../support/badNetwork';
-import { newDevice, openApp } from '../support/phone';
+import { newDevice } from '../support/device';
+import { openApp } from '../support/phone';
 import { press } from '../support/press';
 import { openRemoteShop } from '../support/remoteShop';
 

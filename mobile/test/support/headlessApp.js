@@ -4,7 +4,7 @@ import { selectMessages } from '../../src/redux/messages';
 import { selectQueue, sendMessage } from '../../src/redux/sendQueue';
 import { signIn } from '../../src/redux/signIn';
 import { openBadNetwork } from './badNetwork';
-import { newDevice, startApp } from './phone';
+import { newDevice, startApp } from './device';
 
 const QUICK = { firstWaitMs: 5, longestWaitMs: 40, refetchMs: 20, cacheMs: 10 };
 

@@ -1,35 +1,12 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
-import path from 'node:path';
-
 /**
- * The real server and simulator in a process of their own. `shop.run(fn, ...values)` runs
+ * The real server and simulator in another process. `shop.run(fn, ...values)` runs
  * `fn(shop, ...values)` there, on the shop of server/test/support; `fn` travels as text, so it sees
  * nothing of the test's and cannot be `async`.
  */
 export async function openRemoteShop(options = {}) {
-  const child = fork(
-    path.join(__dirname, '../../../server/test/support/shopProcess.js'),
-    [JSON.stringify(options)],
-    {
-      execArgv: [],
-    },
-  );
-  const [{ url }] = await once(child, 'message');
-  const waiting = new Map();
-  child.on('message', ({ id, value, error }) =>
-    waiting.get(id)(error ? Promise.reject(new Error(error)) : value),
-  );
-  global.afterThisTest(() => {
-    child.disconnect();
-    return once(child, 'exit');
-  });
-
-  const run = (fn, ...values) =>
-    new Promise((resolve) => {
-      waiting.set(waiting.size, resolve);
-      child.send({ id: waiting.size - 1, source: String(fn), values });
-    });
+  const url = await global.callShopProcess('open', options);
+  global.afterThisTest(() => global.callShopProcess('close', url));
+  const run = (fn, ...values) => global.callShopProcess('run', url, String(fn), values);
 
   return {
     url,

@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import axios from 'axios';
-import { newDevice } from './phone';
+import { newDevice } from './device';
 
 const AGENT = { id: 'mai', orgId: 'lotus', displayName: 'Mai', role: 'agent', version: 1 };
 const ORGANIZATION = { id: 'lotus', name: 'Lotus Tea', country: 'VN', currency: 'USD' };

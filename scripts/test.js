@@ -1,34 +1,73 @@
 // `npm test`: installs what is missing, then runs every check. With CI set, leaving one out fails.
-import { installIfMissing, run } from './tasks.js';
+import { once } from 'node:events';
+import { availableParallelism, constants, setPriority } from 'node:os';
+import { downloadIfMissing, launch, markInstalled, run } from './tasks.js';
 
-installIfMissing();
+const isFresh = downloadIfMissing();
 const { findBrowser } = await import('./browser.js');
 const { findPostgres } = await import('./postgres.js');
-
-function step(title, command, options) {
-  console.log(`\n== ${title}`);
-  run(command, options);
-}
 
 if (!findPostgres() && process.env.CI) {
   console.error('PostgreSQL was not found, and CI leaves nothing out.');
   process.exit(1);
 }
-if (!findBrowser()) step('Installing a browser', 'npx playwright install chromium');
+if (!findBrowser()) run('npx playwright install chromium');
 
-step('ESLint and Prettier', 'npm run --silent lint');
-step('Web build', 'npm run --silent build');
-step('Server tests', 'npx vitest run');
-step('App tests', 'npx jest', { folder: 'mobile' });
-// Hermes's compiler ships for x64 Linux only.
-const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
-step('iOS and Android bundles', `npx expo export -p ios -p android --output-dir dist ${bytecode}`, {
-  folder: 'mobile',
-});
-step('Browser tests', 'npx playwright test');
+const outcomes = [];
 
-console.log(
-  findPostgres()
-    ? '\nAll checks passed.'
-    : '\nPassed, but left out the PostgreSQL runs: it is not installed.',
-);
+/** A step `aside` takes only the processor time that the others leave, and prints at its end. */
+async function step(title, command, { folder, aside } = {}) {
+  const start = performance.now();
+  const heading = `\n== ${title}\n`;
+  const child = launch(command, { folder, stdio: aside ? ['ignore', 'pipe', 'pipe'] : 'inherit' });
+  let output = heading;
+  if (aside) {
+    setPriority(child.pid, constants.priority.PRIORITY_LOW);
+    for (const stream of [child.stdout, child.stderr])
+      stream.setEncoding('utf8').on('data', (text) => (output += text));
+  } else process.stdout.write(heading);
+
+  const [status] = await once(child, 'close');
+  if (aside) process.stdout.write(output);
+  outcomes.push({ title, hasPassed: status === 0, seconds: (performance.now() - start) / 1000 });
+  return status === 0;
+}
+
+// Where no ready-made SQLite can be downloaded, compiling it keeps one core busy for minutes.
+async function compile() {
+  if (!isFresh) return true;
+  const isCompiled = await step('SQLite', 'npm rebuild better-sqlite3 --loglevel=error');
+  if (isCompiled) markInstalled();
+  return isCompiled;
+}
+
+const building = step('Web build', 'npm run --silent build');
+
+async function runTests() {
+  if ((await Promise.all([compile(), building])).includes(false)) return;
+  // These tests often wait for a server's timers, so there are more of them than cores.
+  const workers = Math.ceil(availableParallelism() * 1.5);
+  await step('Server tests', `npx vitest run --maxWorkers ${workers}`);
+  await step('App tests', `npx jest --maxWorkers ${availableParallelism()}`, { folder: 'mobile' });
+  await step('Browser tests', 'npx playwright test');
+}
+
+async function checkSources() {
+  await building;
+  // Hermes's compiler ships for x64 Linux only.
+  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? '--no-bytecode' : '';
+  const exporting = `npx expo export -p ios -p android --output-dir dist ${bytecode}`;
+  await Promise.all([
+    step('ESLint, Prettier and Knip', 'npm run --silent lint', { aside: true }),
+    step('iOS and Android bundles', exporting, { folder: 'mobile', aside: true }),
+  ]);
+}
+
+await Promise.all([runTests(), checkSources()]);
+
+console.log();
+for (const { title, hasPassed, seconds } of outcomes)
+  console.log(`${hasPassed ? 'Passed' : 'FAILED'}: ${title} (${Math.round(seconds)} s)`);
+if (!findPostgres()) console.log('The PostgreSQL runs were left out: it is not installed.');
+if (outcomes.some(({ hasPassed }) => !hasPassed)) process.exitCode = 1;
+else console.log('All checks passed.');

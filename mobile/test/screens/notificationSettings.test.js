@@ -5,7 +5,6 @@ import Providers from '../../src/navigation/Providers';
 import { signOut } from '../../src/redux/signIn';
 import FirstSignIn from '../../src/screens/notifications/FirstSignIn';
 import { openApp } from '../support/phone';
-import { press } from '../support/press';
 import { shopWithLina, withPush } from '../support/pushShop';
 import { setAppState } from '../support/tray';
 

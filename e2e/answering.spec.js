@@ -76,10 +76,16 @@ test('a price with three photos, saved once, goes in three taps', async ({ shop,
   const somchai = await phoneOf('somchai');
   await somchai.goto(`${shop.url}/app/saved-replies`);
   await button(somchai, /^\/price/).click();
+  let letUpload;
+  const slowNetwork = new Promise((resolve) => (letUpload = resolve));
+  await somchai.route('**/media', (route) => slowNetwork.then(() => route.continue()));
   await pick(somchai, 'Add photos', [
     await photo('red.jpg', 'red'),
     await photo('blue.jpg', 'blue'),
   ]);
+  await expect(button(somchai, 'Save')).toBeDisabled();
+  letUpload();
+  await expect(button(somchai, 'Save')).toBeEnabled();
   await button(somchai, 'Move blue.jpg earlier').click();
   await button(somchai, 'Save').click();
   await expect(shown(somchai, '$12 a box · 3 attachments')).toBeVisible();
@@ -87,9 +93,17 @@ test('a price with three photos, saved once, goes in three taps', async ({ shop,
 
   await button(mai, 'Saved replies').click();
   await button(mai, '/price, $12 a box, 3 attachments').click();
+  // The page asks before a reload for as long as files wait in any chat.
+  const asksFirst = () =>
+    mai.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
+  await button(mai, 'Back').click();
+  await expect(boxOf(mai)).toBeHidden();
+  expect(await asksFirst()).toBe(true);
+  await openChat(mai, 'Lina Tran');
   await button(mai, 'Send').click();
 
   await expect.poll(lina.replies).toEqual(['', '', '$12 a box']);
+  expect(await asksFirst()).toBe(false);
   const files = (await shop.mai.messages(lina.id)).flatMap(({ attachments }) => attachments);
   expect(files).toMatchObject([{ id: first.id }, { name: 'blue.jpg' }, { name: 'red.jpg' }]);
 });

@@ -29,6 +29,8 @@ const test = base.extend({
   },
 });
 
+test.use({ timezoneId: 'Asia/Ho_Chi_Minh' });
+
 async function fill(page, fields) {
   for (const [label, text] of Object.entries(fields))
     await page.getByLabel(label, { exact: true }).fill(text);
@@ -39,10 +41,10 @@ test('the printed link leads to an answered Telegram message, and works once', a
   installation: { simulator, link },
 }) => {
   await page.goto(link);
+  await expect(page.getByLabel('Country')).toHaveValue('VN');
   await fill(page, {
     'Shop name': 'Lotus Tea',
     'Organization code': 'Lotus',
-    Country: 'vn',
     'Time zone': 'Asia/Ho_Chi_Minh',
     Currency: 'vnd',
     'Your name': 'Linh',

@@ -1,7 +1,7 @@
 import { addWalkIn, postOrder } from '../server/test/support/records.js';
 import { expect, openTab, test } from './support.js';
 import { button, openChat, replyBox } from './teamwork.js';
-import { edit, escapeSheet } from './moments.js';
+import { edit, escapeSheet, untilIdle } from './moments.js';
 
 const LAPTOP = { viewport: { width: 1280, height: 800 } };
 const details = (page) => page.getByRole('complementary', { name: 'Details' });
@@ -63,6 +63,17 @@ test('a typed form outlasts a resize, and in a sheet asks before another chat op
   await niran.click();
   await button(page, 'Discard').click();
   await expect(chatWith(page, 'Niran')).toBeVisible();
+
+  for (const width of [390, 1280]) {
+    await chatWith(page, 'Niran').click();
+    await button(page, 'Edit customer').click();
+    await edit(name, `Niran ${width}`);
+    await page.setViewportSize({ width, height: 800 });
+    await untilIdle(page);
+    await button(page, 'Save').click();
+    await expect(chatWith(page, `Niran ${width}`)).toBeVisible();
+    await expect(page).toHaveURL(width === 390 ? /conversations\// : /conversationId=/);
+  }
 });
 
 test('on a phone the order form leaves the chat readable', async ({ shop, phoneOf }) => {
@@ -192,7 +203,7 @@ test('Contacts and Orders are tables with the detail beside them', async ({ shop
   await button(pane, 'Cancel order').click();
   await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();
-  await openTab(page, 'Orders');
+  await expect(page).toHaveURL(/orders$/);
   await button(pane, 'Cancel order').click();
   await button(page.getByRole('dialog'), 'Cancel order').click();
   await expect(page.getByRole('button', { name: /^Lina Tran,.*Cancelled/ })).toBeVisible();

@@ -2,14 +2,14 @@
 export const platformErrors = {
   // `message` is the platform's own reason, which comes in English.
   refused: 'The platform refused this reply: {{message}}',
-  refused_window: 'Too long has passed since the customer last wrote. ({{message}})',
-  refused_recipient: 'The customer has blocked the shop, or cannot be reached here. ({{message}})',
-  refused_marketing: 'WhatsApp is holding back marketing messages to this customer. ({{message}})',
-  refused_file: 'The platform did not take this file. ({{message}})',
-  refused_template: 'WhatsApp does not take this template as it is. ({{message}})',
+  refused_window: 'Too long has passed since the customer last wrote. “{{message}}”',
+  refused_recipient: 'The customer has blocked the shop, or cannot be reached here. “{{message}}”',
+  refused_marketing: 'WhatsApp is holding back marketing messages to this customer. “{{message}}”',
+  refused_file: 'The platform did not take this file. “{{message}}”',
+  refused_template: 'WhatsApp does not take this template as it is. “{{message}}”',
   refused_rules:
-    'TikTok allows only so many replies, for a limited time. Wait for the customer to write again. ({{message}})',
-  refused_account: "The shop's account cannot send. Tell your administrator. ({{message}})",
+    'TikTok allows only so many replies, for a limited time. Wait for the customer to write again. “{{message}}”',
+  refused_account: "The shop's account cannot send. Tell your administrator. “{{message}}”",
   tiktok_app_only: 'TikTok takes an answer to this only in its own app',
   held_by_other_app: 'Another app is answering this chat, so Messenger refused the reply',
   control_refused:

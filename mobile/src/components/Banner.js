@@ -25,5 +25,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.field,
   },
-  text: { flex: 1, paddingVertical: space.sm },
+  text: { flex: 1, minWidth: 0, paddingVertical: space.sm },
 });

@@ -7,10 +7,16 @@ import Tappable from './Tappable';
 export function Chip({ label, icon, chosen, ...props }) {
   const color = chosen ? 'onAccent' : 'muted';
   return (
-    <Tappable {...props}>
+    <Tappable {...props} style={styles.target}>
       <View style={[styles.chip, chosen && styles.chosen]}>
         {icon ? <Icon of={icon} size={15} color={color} /> : null}
-        <AppText variant="label" font={chosen ? 'bold' : undefined} color={color}>
+        <AppText
+          variant="label"
+          font={chosen ? 'bold' : undefined}
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>
@@ -56,6 +62,8 @@ const styles = StyleSheet.create({
   gutter: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   row: { flexDirection: 'row', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
+  target: { maxWidth: '100%' },
+  label: { flexShrink: 1 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

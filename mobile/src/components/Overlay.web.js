@@ -1,4 +1,5 @@
 import { Modal } from 'react-native';
+import { useBackButton } from '../hooks/useBackButton';
 import { useIsScreenInFront } from '../hooks/useIsScreenInFront';
 
 /** `Modal` makes only the top layer a dialog, and leaves the rest modal and labelled with no role. */
@@ -28,6 +29,8 @@ function prepare(layer) {
 
 /** A layer over the whole app, shown while it is rendered and its screen is in front. Props are `Modal`'s. */
 export default function Overlay(props) {
-  if (!useIsScreenInFront(props.onRequestClose)) return null;
+  const isShown = useIsScreenInFront(props.onRequestClose);
+  useBackButton(isShown, props.onRequestClose);
+  if (!isShown) return null;
   return <Modal ref={prepare} {...props} />;
 }

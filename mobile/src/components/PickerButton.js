@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.field,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

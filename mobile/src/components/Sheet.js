@@ -85,6 +85,6 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingTop: space.sm },
 });

@@ -92,15 +92,21 @@ export async function readPicked(picked, { arePhotos } = {}) {
   return { files, problem };
 }
 
-export async function choosePhotos() {
+// The next two call `onPicked` as the picker closes, since reading the files takes seconds more.
+
+export async function choosePhotos(onPicked) {
   const { assets } = await inPicker(ImagePicker.launchImageLibraryAsync, {
     ...ONLY_PHOTOS,
     allowsMultipleSelection: true,
     orderedSelection: true,
     selectionLimit: MAX_FILES,
   });
+  onPicked?.();
   return readPicked(assets ?? [], { arePhotos: true });
 }
 
-export const chooseFiles = async () =>
-  readPicked((await getDocumentAsync({ base64: false, multiple: true })).assets ?? []);
+export async function chooseFiles(onPicked) {
+  const { assets } = await getDocumentAsync({ base64: false, multiple: true });
+  onPicked?.();
+  return readPicked(assets ?? []);
+}

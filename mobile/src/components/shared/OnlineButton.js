@@ -15,7 +15,7 @@ export default function OnlineButton(props) {
           {t('editor.needsConnection')}
         </AppText>
       ) : null}
-      <Button {...props} disabled={isOffline} />
+      <Button {...props} disabled={isOffline || props.disabled} />
     </>
   );
 }

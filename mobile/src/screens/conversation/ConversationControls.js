@@ -49,6 +49,7 @@ function ConversationControls({ conversation, disabled, onOpen }) {
           tone={statusTones[shelf]}
           disabled={disabled}
           onPress={() => onOpen('status')}
+          style={styles.status}
         />
         <MenuChip
           label={t('conversation.newOrder')}
@@ -77,5 +78,6 @@ export default memo(ConversationControls);
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', columnGap: space.sm },
-  assignee: { flexShrink: 1, minWidth: 80 },
+  assignee: { flexShrink: 100, minWidth: 66 },
+  status: { flexShrink: 1 },
 });

@@ -13,7 +13,7 @@ import {
 import SharedListScreen from '../settings/SharedListScreen';
 import SavedReplyFiles from './SavedReplyFiles';
 
-function SavedReplyFields({ control }) {
+function SavedReplyFields({ control, onBusy }) {
   const { t } = useTranslation();
   return (
     <>
@@ -32,7 +32,7 @@ function SavedReplyFields({ control }) {
         label={t('savedReplies.text')}
         hint={t('savedReplies.textHint', { slot: NAME_SLOT })}
       />
-      <SavedReplyFiles control={control} />
+      <SavedReplyFiles control={control} onBusy={onBusy} />
     </>
   );
 }

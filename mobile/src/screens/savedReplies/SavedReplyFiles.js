@@ -13,8 +13,8 @@ import { space } from '../../theme/tokens';
 import FileTray from '../message/compose/FileTray';
 import { kindIcons } from '../message/kinds';
 
-/** The form's `mediaIds`. Each file is uploaded as it is picked, and never again. */
-export default function SavedReplyFiles({ control }) {
+/** The form's `mediaIds`. Each file is uploaded as it is picked, and never again; `onBusy` hears of it. */
+export default function SavedReplyFiles({ control, onBusy }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { field } = useController({ control, name: 'mediaIds' });
@@ -25,8 +25,10 @@ export default function SavedReplyFiles({ control }) {
 
   async function addFrom(pick) {
     try {
-      const { files, problem } = await pick();
-      setState({ picker: pick });
+      const { files, problem } = await pick(() => {
+        setState({ picker: pick });
+        onBusy(true);
+      });
       let all = ids;
       for (const file of files.slice(0, MAX_FILES - ids.length)) {
         const uploaded = await dispatch(uploadFile(file));
@@ -38,6 +40,7 @@ export default function SavedReplyFiles({ control }) {
     } catch (problem) {
       setState({ error: pickingProblem(problem) });
     }
+    onBusy(false);
   }
 
   const source = (pick, icon, label) => (

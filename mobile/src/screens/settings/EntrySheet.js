@@ -17,6 +17,8 @@ export default function EntrySheet({ entry, texts, schema, Fields, rowOf, onClos
   const [save, saving] = useSave();
   const [remove, deleting] = useDelete();
   const [isAsking, setIsAsking] = useState(false);
+  // Saved while its files are still on their way, the entry would be without them.
+  const [isFilling, setIsFilling] = useState(false);
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: entry,
@@ -36,7 +38,13 @@ export default function EntrySheet({ entry, texts, schema, Fields, rowOf, onClos
   const footer = (
     <>
       <InlineError error={!saving.error?.field && saving.error} />
-      <OnlineButton compact label={t('common.save')} busy={saving.isLoading} onPress={submit} />
+      <OnlineButton
+        compact
+        label={t('common.save')}
+        busy={saving.isLoading}
+        disabled={isFilling}
+        onPress={submit}
+      />
       {entry.id ? (
         <Button compact kind="plain" label={t('entry.delete')} onPress={() => setIsAsking(true)} />
       ) : null}
@@ -45,12 +53,12 @@ export default function EntrySheet({ entry, texts, schema, Fields, rowOf, onClos
   return (
     <FormSheet
       title={t(`${texts}.${entry.id ? 'edit' : 'add'}`)}
-      isDirty={formState.isDirty}
+      isDirty={formState.isDirty || isFilling}
       onClose={onClose}
       footer={footer}
     >
       <View style={styles.fields}>
-        <Fields control={control} />
+        <Fields control={control} onBusy={setIsFilling} />
       </View>
       {isAsking ? (
         <ConfirmDialog

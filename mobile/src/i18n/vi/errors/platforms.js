@@ -1,14 +1,14 @@
 export default {
   refused: 'Nền tảng đã từ chối tin nhắn này: {{message}}',
-  refused_window: 'Đã quá thời hạn trả lời kể từ tin nhắn cuối của khách. ({{message}})',
-  refused_recipient: 'Khách đã chặn cửa hàng hoặc không thể nhận tin ở đây. ({{message}})',
-  refused_marketing: 'WhatsApp đang tạm ngừng gửi tin tiếp thị tới khách này. ({{message}})',
-  refused_file: 'Nền tảng không nhận tệp này. ({{message}})',
-  refused_template: 'WhatsApp hiện không nhận mẫu tin này. ({{message}})',
+  refused_window: 'Đã quá thời hạn trả lời kể từ tin nhắn cuối của khách. “{{message}}”',
+  refused_recipient: 'Khách đã chặn cửa hàng hoặc không thể nhận tin ở đây. “{{message}}”',
+  refused_marketing: 'WhatsApp đang tạm ngừng gửi tin tiếp thị tới khách này. “{{message}}”',
+  refused_file: 'Nền tảng không nhận tệp này. “{{message}}”',
+  refused_template: 'WhatsApp hiện không nhận mẫu tin này. “{{message}}”',
   refused_rules:
-    'TikTok giới hạn số tin và thời gian trả lời. Hãy chờ khách nhắn lại. ({{message}})',
+    'TikTok giới hạn số tin và thời gian trả lời. Hãy chờ khách nhắn lại. “{{message}}”',
   refused_account:
-    'Tài khoản của cửa hàng không gửi được tin. Hãy báo quản trị viên. ({{message}})',
+    'Tài khoản của cửa hàng không gửi được tin. Hãy báo quản trị viên. “{{message}}”',
   tiktok_app_only: 'Chỉ có thể trả lời tin này trong ứng dụng TikTok',
   held_by_other_app:
     'Một ứng dụng khác đang trả lời cuộc trò chuyện này nên Messenger từ chối tin nhắn',

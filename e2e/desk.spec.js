@@ -123,6 +123,30 @@ test("on a phone the browser's Back steps out of the sheet before the chat", asy
   await expect(chatWith(page, 'Lina')).toBeHidden();
 });
 
+for (const width of [390, 1000]) {
+  test(`after a reload at ${width} points, Back closes one sheet at a time`, async ({
+    shop,
+    phoneOf,
+  }) => {
+    await shop.chat('telegram', { name: 'Lina' });
+    const page = await openChat(await phoneOf('mai', { viewport: { width, height: 800 } }), 'Lina');
+    await page.reload();
+    await button(page, 'New order').click();
+    await expect(page.getByLabel('Item name')).toBeVisible();
+    await button(page, 'Conversation options').click();
+    const address = page.url();
+
+    for (const sheet of [page.getByRole('dialog'), details(page)]) {
+      await expect(sheet).toBeVisible();
+      await untilIdle(page);
+      await page.goBack();
+      await expect(sheet).toBeHidden();
+      await expect(page).toHaveURL(address);
+    }
+    await expect(replyBox(page)).toBeVisible();
+  });
+}
+
 test('the keyboard works the Inbox', async ({ shop, phoneOf }) => {
   const niran = await shop.chat('telegram', { name: 'Niran' });
   const lina = await shop.chat('telegram', { name: 'Lina' });
@@ -201,6 +225,8 @@ test('Contacts and Orders are tables with the detail beside them', async ({ shop
   await openTab(page, 'Orders');
   await page.getByRole('button', { name: /^Lina Tran,.*Outside, Active/ }).click();
   await button(pane, 'Cancel order').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await untilIdle(page);
   await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page).toHaveURL(/orders$/);

@@ -17,7 +17,7 @@ function intercept(event) {
   else handlers.at(-1)?.();
 }
 
-window.addEventListener('popstate', intercept, { capture: true });
+window.addEventListener('popstate', intercept);
 
 /** Gives the browser's Back to `handle`, unless a later one takes it. Returns the undo. */
 export function takeBackButton(handle) {

@@ -1,3 +1,5 @@
+// A browser calls its listeners in the order they came, and this one must be ahead of the navigator's.
+import '../device/backButton';
 import '../i18n';
 import { StatusBar } from 'expo-status-bar';
 import { PaperProvider } from 'react-native-paper';

@@ -1,14 +1,14 @@
 import {
   BaseNavigationContainer,
   NavigationIndependentTree,
-  useFocusEffect,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import LeaveGuard from '../../components/LeaveGuard';
 import { PaneHostContext } from '../../components/paneContext';
+import { useBackButton } from '../../hooks/useBackButton';
+import { useIsScreenInFront } from '../../hooks/useIsScreenInFront';
 import { later } from '../later';
 import { createPaneNavigator } from './PaneNavigator';
 import { paneScreens } from './paneScreens';
@@ -25,25 +25,12 @@ function routesFor(root, opened) {
   return isAbove ? [root, { name: opened.name, params: opened.params }] : [root];
 }
 
-function useAndroidBack(stack) {
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (!stack.canGoBack()) return false;
-        stack.goBack();
-        return true;
-      });
-      return () => back.remove();
-    }, [stack]),
-  );
-}
-
 /** The app's own buttons name the screen that they leave, and the browser's Back does not. */
 const isBackWithin = (stack, { type, source }) =>
   type === 'GO_BACK' && !source && stack.canGoBack();
 
-function useBrowserBack(stack, host) {
+/** For a browser without the Navigation API, whose Back shows only as the screen being left. */
+function useOlderBrowsersBack(stack, host) {
   useEffect(
     () =>
       host.addListener('beforeRemove', (event) => {
@@ -69,8 +56,9 @@ export default function PaneStack({ pane, root = EMPTY, empty = null, onUnsaved 
     onUnsaved?.(hasUnsaved);
     return () => onUnsaved?.(false);
   }, [hasUnsaved, onUnsaved]);
-  useAndroidBack(stack);
-  useBrowserBack(stack, pane.outer);
+  const [canGoBack, setCanGoBack] = useState(initialState.routes.length > 1);
+  useBackButton(useIsScreenInFront() && canGoBack, () => stack.goBack());
+  useOlderBrowsersBack(stack, pane.outer);
 
   function show(opened) {
     if (!stack.isReady()) return;
@@ -88,6 +76,7 @@ export default function PaneStack({ pane, root = EMPTY, empty = null, onUnsaved 
 
   // A form that was kept when the root changed returns to its own customer, who must not stay.
   function settle({ routes }) {
+    setCanGoBack(routes.length > 1);
     if (routes.length > 1) return;
     pane.forget();
     show(null);

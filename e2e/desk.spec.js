@@ -129,7 +129,8 @@ for (const width of [390, 1000]) {
     phoneOf,
   }) => {
     await shop.chat('telegram', { name: 'Lina' });
-    const page = await openChat(await phoneOf('mai', { viewport: { width, height: 800 } }), 'Lina');
+    const page = await phoneOf('mai', { viewport: { width, height: 800 } });
+    await openChat(page, 'Lina');
     await page.reload();
     await button(page, 'New order').click();
     await expect(page.getByLabel('Item name')).toBeVisible();
@@ -138,7 +139,6 @@ for (const width of [390, 1000]) {
 
     for (const sheet of [page.getByRole('dialog'), details(page)]) {
       await expect(sheet).toBeVisible();
-      await untilIdle(page);
       await page.goBack();
       await expect(sheet).toBeHidden();
       await expect(page).toHaveURL(address);
@@ -226,7 +226,6 @@ test('Contacts and Orders are tables with the detail beside them', async ({ shop
   await page.getByRole('button', { name: /^Lina Tran,.*Outside, Active/ }).click();
   await button(pane, 'Cancel order').click();
   await expect(page.getByRole('dialog')).toBeVisible();
-  await untilIdle(page);
   await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page).toHaveURL(/orders$/);

@@ -1,8 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { takeBackButton } from '../device/backButton';
 
 /** `when` something is open over the screen, the system's Back calls `onBack` and leaves no screen. */
 export function useBackButton(when, onBack) {
   const handle = useEffectEvent(() => onBack?.());
-  useEffect(() => (when ? takeBackButton(() => handle()) : undefined), [when]);
+  useLayoutEffect(() => (when ? takeBackButton(() => handle()) : undefined), [when]);
 }

@@ -3,11 +3,11 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AboveKeyboard from '../../components/AboveKeyboard';
+import AfterPaint, { AfterPaintProvider } from '../../components/AfterPaint';
 import ChannelHealth from '../../components/shared/ChannelHealth';
 import Header from '../../components/Header';
 import InlineError from '../../components/shared/InlineError';
 import SkeletonRows from '../../components/SkeletonRows';
-import { useHasPainted } from '../../hooks/useHasPainted';
 import { selectConversation, selectJoinedInto } from '../../redux/conversations';
 import { useConversationQuery } from '../../redux/endpoints/conversations';
 import { space } from '../../theme/tokens';
@@ -23,6 +23,27 @@ import { useViewing } from './usePresence';
 
 const ERASED = { code: 'customer_erased' };
 
+/** Fetches a chat that the device does not hold. */
+function Loading({ conversationId, back }) {
+  const { error, refetch } = useConversationQuery(conversationId);
+  return (
+    <>
+      <Header back={back} />
+      <InlineError error={error} onRetry={refetch} style={styles.error} />
+      {error ? null : <SkeletonRows count={3} />}
+    </>
+  );
+}
+
+/** Checks an open chat with the server, and tells it that the chat is being looked at. */
+function Reading({ conversation, isLeaving }) {
+  useConversationQuery(conversation.id);
+  useMarkRead(conversation, isLeaving);
+  useViewing(conversation.id);
+  useSeeNotices(conversation.id);
+  return null;
+}
+
 /**
  * A whole chat, as a screen with `back` or beside the Inbox. Key it by its conversation. The customer
  * and their forms open in `sidePane`, or without one in a sheet under the messages.
@@ -36,11 +57,7 @@ export default function ConversationPane({
   onUnsaved,
 }) {
   const conversation = useSelector((state) => selectConversation(state, conversationId));
-  const skip = !useHasPainted() && Boolean(conversation);
-  const { error, refetch } = useConversationQuery(conversationId, { skip });
-  const stopReading = useMarkRead(conversation);
-  useViewing(conversation?.id ?? null);
-  useSeeNotices(conversationId);
+  const [isLeaving, setIsLeaving] = useState(false);
   const closing = useMovingOn(conversationId, conversation, onMoveOn);
   const sheet = usePane(conversationId);
   const [lowered, setLowered] = useState(null);
@@ -54,42 +71,39 @@ export default function ConversationPane({
   }, [joinedInto, isFocused]);
 
   function leave() {
-    stopReading();
+    setIsLeaving(true);
     onLeave();
   }
 
-  if (!conversation) {
-    return (
-      <>
-        <Header back={back} />
-        <InlineError error={error} onRetry={refetch} style={styles.error} />
-        {error ? null : <SkeletonRows count={3} />}
-      </>
-    );
-  }
+  if (!conversation) return <Loading conversationId={conversationId} back={back} />;
   return (
     <OpensIn pane={sidePane ?? sheet}>
       <ClosingContext value={closing}>
-        <ConversationHeader conversation={conversation} back={back} onLeave={leave} />
-        <ChannelHealth accountId={conversation.accountId} />
-        <AboveKeyboard>
-          <Timeline conversation={conversation} />
-          <View style={isSheetUp ? styles.hidden : styles.composer}>
-            {conversation.erased ? (
-              <InlineError error={ERASED} style={styles.error} />
-            ) : (
-              <Composer conversation={conversation} />
-            )}
-          </View>
-          {sheet.opened ? (
-            <PaneSheet
-              pane={sheet}
-              onUnsaved={onUnsaved}
-              isLowered={!isSheetUp}
-              onLower={(isDown) => setLowered(isDown ? sheet.opened : null)}
-            />
-          ) : null}
-        </AboveKeyboard>
+        <AfterPaintProvider>
+          <ConversationHeader conversation={conversation} back={back} onLeave={leave} />
+          <ChannelHealth accountId={conversation.accountId} />
+          <AboveKeyboard>
+            <Timeline conversation={conversation} />
+            <View style={isSheetUp ? styles.hidden : styles.composer}>
+              {conversation.erased ? (
+                <InlineError error={ERASED} style={styles.error} />
+              ) : (
+                <Composer conversation={conversation} />
+              )}
+            </View>
+            {sheet.opened ? (
+              <PaneSheet
+                pane={sheet}
+                onUnsaved={onUnsaved}
+                isLowered={!isSheetUp}
+                onLower={(isDown) => setLowered(isDown ? sheet.opened : null)}
+              />
+            ) : null}
+          </AboveKeyboard>
+          <AfterPaint>
+            <Reading conversation={conversation} isLeaving={isLeaving} />
+          </AfterPaint>
+        </AfterPaintProvider>
       </ClosingContext>
     </OpensIn>
   );

@@ -51,13 +51,14 @@ export default function TimelineRow({
   if (type === 'day') return <DayLabel time={time} />;
   if (type === 'unread') return <NewMessagesLine />;
   return (
-    <View style={isWanted && styles.wanted}>
+    <>
+      {isWanted ? <View style={[StyleSheet.absoluteFill, styles.wanted]} /> : null}
       {isOrderCard(message) ? <OrderCard activity={message} /> : null}
       {message.kind === 'activity' && !isOrderCard(message) ? <ActivityRow line={message} /> : null}
       {message.kind === 'note' ? <NoteRow note={message} /> : null}
       {message.kind === 'message' ? <MessageRow {...row} customerName={customerName} /> : null}
       {isHeld(message.queued) ? <HeldReply entry={message.queued} /> : null}
-    </View>
+    </>
   );
 }
 

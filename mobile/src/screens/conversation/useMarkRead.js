@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { readingClearsUnread } from '../../../../rules/conversations.js';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
@@ -8,15 +8,14 @@ import { selectMessages } from '../../redux/messages';
 import { currentSeenSeq, selectLeftAt } from '../../redux/seen';
 import { selectMe } from '../../redux/session';
 
-/** Marks as read what has been on screen, when this agent's reading counts. Returns a way to stop. */
-export function useMarkRead(conversation) {
+/** Marks as read what has been on screen, when this agent's reading counts. */
+export function useMarkRead(conversation, hasStopped) {
   const [markRead] = useMarkReadMutation();
   const dispatch = useDispatch();
-  const id = conversation?.id;
+  const id = conversation.id;
   const me = useSelector(selectMe);
   const isOffline = useSelector(selectIsOffline);
-  const [hasStopped, setHasStopped] = useState(false);
-  const isUnread = conversation?.unreadCount > 0;
+  const isUnread = conversation.unreadCount > 0;
   const seq = useSelector(
     (state) => isUnread && (selectLeftAt(state, id) ?? selectMessages(state, id).at(-1)?.seq),
   );
@@ -34,6 +33,4 @@ export function useMarkRead(conversation) {
     // The timeline may have left its end, for the first unread message, since this was rendered.
     if (isDue && seq <= dispatch(currentSeenSeq(id))) markRead({ id, seq });
   }, [isDue, id, seq, markRead, dispatch]);
-
-  return () => setHasStopped(true);
 }

@@ -33,11 +33,12 @@ export function usePlace({ id, unreadCount, readSeq, lastSeq }) {
     if (wanted) dispatch(wantedMessageTaken());
     if (isAtEnd) dispatch(endLeft({ conversationId: id, seq: isUnread ? readSeq : lastSeq }));
   });
+  const reachEnd = useEffectEvent(() => isAtEnd || dispatch(endReached(id)));
   const { place, readTo } = state;
   useLayoutEffect(() => {
     if (place.seq !== undefined) leaveEnd();
-    else dispatch(endReached(id));
-  }, [place, dispatch, id]);
+    else reachEnd();
+  }, [place]);
   useLayoutEffect(() => () => void dispatch(endReached(id)), [dispatch, id]);
 
   const toEnd = useCallback(() => setState((before) => ({ ...before, place: {} })), []);

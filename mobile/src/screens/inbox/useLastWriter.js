@@ -8,9 +8,9 @@ import { selectShortName } from './RowAssignee';
 export function useLastWriter({ lastSenderType, lastSentBy }) {
   const { t } = useTranslation();
   const agent = useAgent(lastSentBy);
-  const name = useSelector((state) =>
-    lastSentBy === selectMe(state)?.id ? t('inbox.writers.me') : selectShortName(state, agent),
-  );
+  const isMine = useSelector((state) => lastSentBy === selectMe(state)?.id);
+  const name = useSelector((state) => selectShortName(state, agent));
   if (!lastSenderType || lastSenderType === 'customer') return null;
+  if (isMine) return t('inbox.writers.me');
   return name ?? t(`inbox.writers.${lastSenderType}`);
 }

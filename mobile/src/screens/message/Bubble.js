@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { radius, space } from '../../theme/tokens';
@@ -62,7 +63,7 @@ function Parts({ message, album, customerName, palette, onLongPress, onActOn }) 
 }
 
 /** Everything that a message holds, on its side's colour. */
-export default function Bubble({ message, album, customerName, startsRun, onLongPress, onActOn }) {
+function Bubble({ message, album, customerName, startsRun, onLongPress, onActOn }) {
   const { direction, attachments, text, quote, deletedAt } = message;
   const palette = palettes[direction];
   const [{ type, state } = {}] = deletedAt ? [] : attachments;
@@ -78,7 +79,7 @@ export default function Bubble({ message, album, customerName, startsRun, onLong
           styles.bubble,
           styles[direction],
           !startsRun && joins[direction],
-          !isBare && { backgroundColor: palette.fill },
+          !isBare && fills[direction],
           type === 'photo' && styles.asWideAsPicture,
         ]}
       >
@@ -87,6 +88,8 @@ export default function Bubble({ message, album, customerName, startsRun, onLong
     </BubbleContext>
   );
 }
+
+export default memo(Bubble);
 
 const styles = StyleSheet.create({
   bubble: {
@@ -101,6 +104,11 @@ const styles = StyleSheet.create({
   out: { borderBottomRightRadius: radius.tail },
   asWideAsPicture: { maxWidth: PICTURE_WIDTH + 2 * INSET },
   text: { paddingHorizontal: space.md, paddingVertical: 5 },
+});
+
+const fills = StyleSheet.create({
+  in: { backgroundColor: palettes.in.fill },
+  out: { backgroundColor: palettes.out.fill },
 });
 
 const joins = StyleSheet.create({

@@ -5,7 +5,11 @@ import AppText from '../../components/AppText';
 import { colors } from '../../theme/tokens';
 import { isSafeLink, useOpenLink } from './useOpenLink';
 
+// Every address has a dot or a colon inside it. Most messages have neither, and the search is slow.
+const MAY_HOLD_LINK = /\S[.:]\S/;
+
 function piecesOf(text) {
+  if (!MAY_HOLD_LINK.test(text)) return [{ words: text }];
   const pieces = [];
   let at = 0;
   for (const { start, end, href } of find(text, { defaultProtocol: 'https' })) {

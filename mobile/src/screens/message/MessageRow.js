@@ -1,7 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AfterPaint from '../../components/AfterPaint';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Icon from '../../components/Icon';
@@ -14,6 +15,8 @@ import MessageFooter from './MessageFooter';
 import { isSameRun, needsOwnMark } from './runs';
 
 const AVATAR = 34;
+const INDENT = space.lg + AVATAR + space.sm;
+const GAP = 2;
 
 function Reactions({ emojis }) {
   const { t } = useTranslation();
@@ -26,12 +29,27 @@ function Reactions({ emojis }) {
   );
 }
 
+/** Always there for a keyboard or screen reader, but drawn only when pointed at. */
+function ActionsButton({ isOut, isPointedAt, onPointAt, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <Tappable
+      aria-label={t('message.actions')}
+      onFocus={() => onPointAt(true)}
+      onBlur={() => onPointAt(false)}
+      onPress={onPress}
+      style={[styles.beside, isOut ? styles.besideOut : styles.besideIn]}
+    >
+      {isPointedAt ? <Icon of={Ellipsis} color="muted" /> : null}
+    </Tappable>
+  );
+}
+
 /**
  * One message, or an `album` of photos that ends with it. `previous` and `next` are its neighbours,
  * which tell where its run starts and ends.
  */
 export default function MessageRow({ message, album, previous, next, customerName }) {
-  const { t } = useTranslation();
   const [isPointedAt, setIsPointedAt] = useState(false);
   const [actingOn, setActingOn] = useState(null);
   const shown = album ? asOneMessage(album) : message;
@@ -39,9 +57,10 @@ export default function MessageRow({ message, album, previous, next, customerNam
   const endsRun = !isSameRun(message, next);
   const isMarked = isOut && (endsRun || needsOwnMark(message, next));
   const hasReactions = message.reactions?.length > 0;
-  const showActions = hasActions(message)
-    ? () => setActingOn(album?.find(({ text }) => text) ?? message)
-    : undefined;
+  const hasFooter = hasReactions || endsRun || isMarked || Boolean(message.editedAt);
+  const subject = album?.find(({ text }) => text) ?? message;
+  const actOnSubject = useCallback(() => setActingOn(subject), [subject]);
+  const showActions = hasActions(message) ? actOnSubject : undefined;
 
   function hideActions() {
     setActingOn(null);
@@ -49,15 +68,17 @@ export default function MessageRow({ message, album, previous, next, customerNam
   }
 
   return (
-    <View
-      onPointerEnter={() => setIsPointedAt(true)}
-      onPointerLeave={() => setIsPointedAt(false)}
-      style={[styles.row, endsRun && styles.last]}
-    >
+    <>
       <View
+        onPointerEnter={() => setIsPointedAt(true)}
+        onPointerLeave={() => setIsPointedAt(false)}
         // A browser would turn the lifted finger into a click, which closes the sheet just opened.
         onTouchEnd={(event) => actingOn && event.cancelable && event.preventDefault()}
-        style={[styles.line, isOut ? styles.lineOut : !endsRun && styles.indented]}
+        style={[
+          styles.line,
+          isOut ? styles.lineOut : !endsRun && styles.indented,
+          !hasFooter && styles.gap,
+        ]}
       >
         {endsRun && !isOut ? (
           <View style={styles.avatar}>
@@ -73,41 +94,60 @@ export default function MessageRow({ message, album, previous, next, customerNam
           onActOn={showActions && setActingOn}
         />
         {showActions ? (
-          // Always there for a keyboard or screen reader, but drawn only when pointed at.
-          <Tappable
-            aria-label={t('message.actions')}
-            onFocus={() => setIsPointedAt(true)}
-            onBlur={() => setIsPointedAt(false)}
-            onPress={showActions}
-            style={styles.beside}
-          >
-            {isPointedAt ? <Icon of={Ellipsis} color="muted" /> : null}
-          </Tappable>
-        ) : (
-          <View style={styles.beside} />
-        )}
+          <AfterPaint>
+            <ActionsButton
+              {...{ isOut, isPointedAt }}
+              onPointAt={setIsPointedAt}
+              onPress={showActions}
+            />
+          </AfterPaint>
+        ) : null}
       </View>
-      {hasReactions || endsRun || isMarked || message.editedAt ? (
-        <View style={isOut ? styles.underOut : [styles.underIn, styles.indented]}>
+      {hasFooter ? (
+        <View
+          style={[isOut ? styles.underOut : styles.underIn, endsRun ? styles.last : styles.gap]}
+        >
           {hasReactions ? <Reactions emojis={message.reactions.join(' ')} /> : null}
           <MessageFooter message={message} isSigned={endsRun} isMarked={isMarked} />
         </View>
       ) : null}
       {actingOn ? <MessageActions message={actingOn} onClose={hideActions} /> : null}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: space.lg, paddingBottom: 2 },
-  last: { paddingBottom: space.sm },
-  line: { flexDirection: 'row', alignItems: 'flex-end', marginRight: -space.lg },
-  lineOut: { flexDirection: 'row-reverse', marginLeft: space.sm, marginRight: 0 },
+  // It keeps room for the actions button, which so moves nothing when it comes.
+  line: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    minHeight: sizes.target - GAP,
+    paddingLeft: space.lg,
+    paddingRight: sizes.target,
+  },
+  lineOut: {
+    flexDirection: 'row-reverse',
+    paddingLeft: space.lg + space.sm + sizes.target,
+    paddingRight: space.lg,
+  },
+  indented: { paddingLeft: INDENT },
+  gap: { marginBottom: GAP },
+  last: { marginBottom: space.sm },
   avatar: { width: AVATAR + space.sm },
-  indented: { marginLeft: AVATAR + space.sm },
-  beside: { alignSelf: 'center', alignItems: 'center', width: sizes.target, marginVertical: -1 },
-  underIn: { alignItems: 'flex-start' },
-  underOut: { alignItems: 'flex-end', marginLeft: sizes.target },
+  beside: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    width: sizes.target,
+    marginVertical: -GAP / 2,
+  },
+  besideIn: { marginRight: -sizes.target },
+  besideOut: { marginLeft: -sizes.target },
+  underIn: { alignItems: 'flex-start', paddingLeft: INDENT, paddingRight: space.lg },
+  underOut: {
+    alignItems: 'flex-end',
+    paddingLeft: space.lg + sizes.target,
+    paddingRight: space.lg,
+  },
   reactions: {
     marginTop: -space.sm,
     marginHorizontal: space.sm,

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useSelector } from 'react-redux';
 import { tinykeys } from 'tinykeys';
@@ -11,12 +11,14 @@ const isTextBox = (element) => element.matches?.('input, textarea');
 
 /** Binds `handlers`, named as in `shortcutKeys`, while their screen is in front and under no sheet. */
 export function useShortcuts(handlers) {
-  const isFocused = useIsFocused();
+  // Asked at each key, so that a screen is not redrawn for being covered.
+  const { isFocused } = useNavigation();
   const usesSingleKeys = useSelector(selectUsesSingleKeys);
   const names = Object.keys(handlers).join();
 
   const press = useEffectEvent((name, event) => {
-    if (!handlers[name] || event.isComposing || document.querySelector('[role=dialog]')) return;
+    if (!handlers[name] || event.isComposing) return;
+    if (!isFocused() || document.querySelector('[role=dialog]')) return;
     // The box may have a use for Escape too, such as closing its suggestions.
     if (name === 'leaveField') return isTextBox(event.target) && handlers[name](event);
     const isSingleKey = !(event.altKey || event.ctrlKey || event.metaKey);
@@ -28,7 +30,6 @@ export function useShortcuts(handlers) {
   });
 
   useEffect(() => {
-    if (!isFocused) return;
     const bindings = names
       .split(',')
       .flatMap((name) =>
@@ -36,5 +37,5 @@ export function useShortcuts(handlers) {
       );
     // React Native's text boxes keep their keys from bubbling.
     return tinykeys(window, Object.fromEntries(bindings), { capture: true });
-  }, [isFocused, names]);
+  }, [names]);
 }

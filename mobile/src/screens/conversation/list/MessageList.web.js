@@ -7,8 +7,15 @@ import { createScroller } from './scroller';
 const SCREENFUL = 16;
 const STEP = 40;
 
+// A bare element, since a chat has many and a `View` costs several times as much.
+const ROW = { position: 'relative', display: 'flex', flexDirection: 'column' };
+
 const Row = memo(function Row({ row, renderRow }) {
-  return <View dataSet={{ row: row.key }}>{renderRow(row)}</View>;
+  return (
+    <div data-row={row.key} style={ROW}>
+      {renderRow(row)}
+    </div>
+  );
 });
 
 /**
@@ -72,6 +79,7 @@ const styles = StyleSheet.create({
     overflowX: 'hidden',
     overflowY: 'auto',
     overflowAnchor: 'none',
+    contain: 'strict',
   },
-  content: { paddingBottom: space.sm },
+  content: { display: 'block', paddingBottom: space.sm },
 });

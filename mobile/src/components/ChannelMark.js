@@ -1,6 +1,6 @@
-import Svg, { Circle, Path } from 'react-native-svg';
 import marks from '../theme/channelMarks.json';
 import { channelColors, colors } from '../theme/tokens';
+import { Circle, Path, Svg } from './svg';
 
 export default function ChannelMark({ channel, size = 20 }) {
   // TikTok's black needs an edge on our page.

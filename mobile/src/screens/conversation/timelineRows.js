@@ -21,6 +21,10 @@ const messageRow = weakMapMemoize((previous, next, isWanted, ...messages) => ({
   isWanted,
 }));
 
+const isNewDay = weakMapMemoize(
+  (previous, message) => !isSameDay(previous.createdAt, message.createdAt),
+);
+
 /**
  * The rows of an unbroken stretch of messages. Day labels and the unread line are rows of their
  * own, so that a message's row keeps its height when older ones are put above it.
@@ -38,9 +42,7 @@ export function timelineRows(messages, { readTo, wantedSeq, firstSeq = 1 }) {
     for (at += 1; messages[at] !== firstUnread && joinsAlbum(group, messages[at]); at += 1)
       group.push(messages[at]);
 
-    const startsDay = previous
-      ? !isSameDay(previous.createdAt, first.createdAt)
-      : !(first.seq > firstSeq);
+    const startsDay = previous ? isNewDay(previous, first) : !(first.seq > firstSeq);
     if (startsDay) rows.push(dayRow(first));
     if (first === firstUnread) rows.push(UNREAD_LINE);
     const isWanted = wantedSeq !== undefined && group.some(({ seq }) => seq === wantedSeq);

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AfterPaint from '../../components/AfterPaint';
@@ -30,7 +30,7 @@ function Reactions({ emojis }) {
 }
 
 /** Always there for a keyboard or screen reader, but drawn only when pointed at. */
-function ActionsButton({ isOut, isPointedAt, onPointAt, onPress }) {
+const ActionsButton = memo(function ActionsButton({ isOut, isPointedAt, onPointAt, onPress }) {
   const { t } = useTranslation();
   return (
     <Tappable
@@ -43,7 +43,7 @@ function ActionsButton({ isOut, isPointedAt, onPointAt, onPress }) {
       {isPointedAt ? <Icon of={Ellipsis} color="muted" /> : null}
     </Tappable>
   );
-}
+});
 
 /**
  * One message, or an `album` of photos that ends with it. `previous` and `next` are its neighbours,

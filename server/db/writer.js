@@ -43,6 +43,7 @@ export function createWriter(kysely, engine) {
         const attempts = await attemptEach(db, works, engine);
         await finishAll(db, attempts);
         await execute(db, COMMIT);
+        engine.afterCommit?.();
         return attempts;
       } catch (error) {
         // The database may have rolled back already; the first error is the one that matters.

@@ -23,6 +23,7 @@ const OrganizationScope = await scopeOver('./organization/');
 const InstallationScope = await scopeOver('./installation/');
 
 const running = new AsyncLocalStorage();
+let openCount = 0;
 
 // SQLite has one connection, so this would wait for ever on the transaction around it.
 function requireNoTransaction() {
@@ -36,8 +37,13 @@ export function createStore({ database, vault, clock }) {
     requireNoTransaction();
     return database.write(lock, (...parts) => {
       const transaction = { isOpen: true };
+      openCount += 1;
       const outcome = running.run(transaction, async () => work(...parts));
-      return outcome.finally(() => (transaction.isOpen = false));
+      return outcome.finally(() => {
+        transaction.isOpen = false;
+        // On Node 20 it slows every promise of the process for as long as it is on.
+        if (--openCount === 0) running.disable();
+      });
     });
   }
 

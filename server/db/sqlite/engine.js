@@ -5,6 +5,7 @@ import Database from 'better-sqlite3';
 import { SqliteDialect } from 'kysely';
 import { SetupError } from '../../core/errors.js';
 import { draftsOf } from '../../core/mediaFolder.js';
+import { checkpointsApart, LOG_PAGES } from './checkpoints.js';
 import { emptyLog, finishScrubbing, scrub } from './compacting.js';
 import { copyOf } from './copying.js';
 import { fixQueryPlans } from './plans.js';
@@ -12,8 +13,6 @@ import { sqliteSearchIndex } from './searchIndex.js';
 import { preparingOnce } from './statements.js';
 
 const BUSY_MS = 10_000;
-// 16 MB. With SQLite's own 4 MB, the pages that every message changes are folded four times as often.
-export const LOG_PAGES = 4000;
 
 // Two processes turning a new file to WAL at once get SQLITE_BUSY without the busy timeout.
 async function useWal(database) {
@@ -74,6 +73,12 @@ export async function openSqlite(file, log) {
   database.pragma('secure_delete = ON');
   const emitter = new EventEmitter();
   let lock = null;
+  let checkpoints = null;
+  // Only one at a time can fold the log.
+  const alone = (work) => async () => {
+    await checkpoints?.finished();
+    return work();
+  };
 
   return {
     dialect: new SqliteDialect({ database: preparingOnce(database) }),
@@ -93,12 +98,18 @@ export async function openSqlite(file, log) {
     copy: () => !database.memory && copyOf(database, draftsOf({ dataDir: dirname(file) })),
     batchesOf,
     claim() {
-      if (!database.memory) lock = lockBeside(file);
+      if (database.memory) return;
+      lock = lockBeside(file);
       finishScrubbing(database, log);
+      checkpoints = checkpointsApart(database, log);
     },
-    scrub: () => database.memory || scrub(database, { isServed: isServed(file) }, log),
-    finishScrubbing: () => finishScrubbing(database, log),
-    emptyLog: () => emptyLog(database),
-    close: () => lock?.close(),
+    afterCommit: () => checkpoints?.afterCommit(),
+    scrub: alone(() => database.memory || scrub(database, { isServed: isServed(file) }, log)),
+    finishScrubbing: alone(() => finishScrubbing(database, log)),
+    emptyLog: alone(() => emptyLog(database)),
+    async close() {
+      await checkpoints?.stop();
+      lock?.close();
+    },
   };
 }

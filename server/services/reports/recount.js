@@ -34,5 +34,10 @@ export const storeSomeFigures = ({ store }, orgId) =>
     return chats.length === CHATS_AT_ONCE;
   });
 
-export const organizationsBehind = ({ store }) =>
-  store.installation().figures.organizationsBehind();
+/** The same for every organization that is behind. */
+export async function countSomeChats(context) {
+  let isAnyLeft = false;
+  for (const { id } of await context.store.installation().figures.organizationsBehind())
+    if (await storeSomeFigures(context, id)) isAnyLeft = true;
+  return isAnyLeft;
+}

@@ -1,6 +1,10 @@
 import { deleteExpiredEvents } from '../../services/events/eventLog.js';
-import { drain } from '../repeat.js';
+import { drainInBackground } from '../background.js';
 
 export default function eventExpiry(context) {
-  return drain(context, { name: 'event expiry', everyMs: 3_600_000 }, deleteExpiredEvents);
+  return drainInBackground(
+    context,
+    { name: 'event expiry', everyMs: 3_600_000 },
+    deleteExpiredEvents,
+  );
 }

@@ -1,6 +1,6 @@
 import { indexMessages } from '../../services/messages/search.js';
-import { drain } from '../repeat.js';
+import { drainInBackground } from '../background.js';
 
 export default function messageIndex(context) {
-  return drain(context, { name: 'indexing messages', everyMs: 2000 }, indexMessages);
+  return drainInBackground(context, { name: 'indexing messages', everyMs: 2000 }, indexMessages);
 }

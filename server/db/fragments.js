@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { SHORTEST_RUN_TOGETHER } from '../../rules/search.js';
 import { isSqlite } from './isSqlite.js';
+import { SEARCHED } from './searchIndex.js';
 
 export { isSqlite };
 
@@ -26,9 +27,10 @@ export function holdsTerm(db, column, term) {
 }
 
 /** The ids of the `candidates` that the search index gave, as a subquery. */
-export const idsOf = (db, candidates) =>
+export const idsOf = (db, candidates, table = 'customers') =>
   isSqlite(db)
-    ? sql`(select searchKeys.id from json_each(${candidates}) cross join searchKeys on place = value)`
+    ? sql`(select known.id from json_each(${candidates})
+        cross join ${sql.table(SEARCHED[table].keys)} as known on place = value)`
     : sql`(select unnest(${candidates}::text[]))`;
 
 /**

@@ -5,6 +5,12 @@ import { sql } from 'kysely';
 // the terms.
 export const LONGEST = 3;
 
+/** Orders have one too, of their recipients. These name each index, its keys and its triggers. */
+export const SEARCHED = {
+  customers: { index: 'searchIndex', keys: 'searchKeys', noun: 'Customer' },
+  orders: { index: 'orderSearchIndex', keys: 'orderSearchKeys', noun: 'Order' },
+};
+
 function piecesOf(word, length) {
   const letters = [...word];
   const count = Math.max(1, letters.length - length + 1);
@@ -33,26 +39,31 @@ const firstPieces = (terms) => terms.map((term) => piecesOf(term, LONGEST)[0]);
 export const tooManyIn = (orgId) =>
   sql`(select cast(sqrt(3 * "customerCount") as integer) + 20 from organizations where id = ${orgId})`;
 
-/** The search index over one database's queries. Its `candidates` are a text that `idsOf` reads. */
-export const searchIndexOver = ({ schema, refill, upToTooMany, firstByName }) => ({
-  async create(db) {
-    for (const statement of schema) await sql.raw(statement).execute(db);
-  },
+async function runAll(db, statements) {
+  for (const statement of statements) await sql.raw(statement).execute(db);
+}
 
-  /** Works every customer's pieces out again, after a change to how they are made. */
-  async rebuild(db) {
-    for (const statement of refill) await sql.raw(statement).execute(db);
-  },
+const indexOf = (table, { schemaOf, upToTooMany }) => ({
+  create: (db) => runAll(db, schemaOf(table, SEARCHED[table])),
 
   /** Gives `{candidates, count}`, or null when they are too many to sort. */
   async few(db, orgId, terms) {
     // Each piece costs a walk through all who have it, and one of each word mostly leaves few.
     for (const choose of terms.length > 1 ? [firstPieces, everyPiece] : [everyPiece]) {
-      const found = await upToTooMany(db, orgId, choose(terms));
+      const found = await upToTooMany(db, orgId, choose(terms), table);
       if (found.count < found.tooMany) return found;
     }
     return null;
   },
+});
+
+/** The search indexes over one database's queries. `candidates` are a text that `idsOf` reads. */
+export const searchIndexOver = ({ refill, firstByName, ...queries }) => ({
+  ...indexOf('customers', queries),
+  ofOrders: indexOf('orders', queries),
+
+  /** Works every customer's pieces out again, after a change to how they are made. */
+  rebuild: (db) => runAll(db, refill),
 
   /**
    * Gives `{candidates, restFrom}`: all whose search text is from `after` up to `restFrom`.

@@ -18,8 +18,8 @@ export function customerRecords(scope, table, definition) {
       .where(`${table}.orgId`, '=', orgId);
 
   /** Each filter that `narrow` leaves must equal its column. */
-  function filtered(filters) {
-    const [query, equal] = narrow(all(), filters);
+  function filtered(filters, rows = all()) {
+    const [query, equal] = narrow(rows, filters);
     return Object.entries(equal)
       .filter(([, value]) => value !== undefined)
       .map(([name, value]) => [name, typeof value === 'boolean' ? Number(value) : value])

@@ -3,16 +3,18 @@ import { firstCompiledOnce } from '../compiledOnce.js';
 import { contains } from '../fragments.js';
 import { LONGEST, searchIndexOver, tooManyIn } from '../searchIndex.js';
 
-const SCHEMA = [
-  // The cost keeps the planner from working the pieces out row by row.
-  `create or replace function search_pieces(org text, words text) returns text[]
+// The cost keeps the planner from working the pieces out row by row.
+const PIECES = `create or replace function search_pieces(org text, words text) returns text[]
     language sql immutable parallel safe cost 100000 as $$
       select array(
         select distinct right(org, 6) || substr(word, start, size)
         from replace(words, ' ', '') word,
           generate_series(1, length(word)) start, generate_series(1, ${LONGEST}) size)
-    $$`,
-  `create index "searchIndex" on customers using gin (search_pieces("orgId", "searchText"))
+    $$`;
+
+const schemaOf = (table, { index }) => [
+  PIECES,
+  `create index "${index}" on ${table} using gin (search_pieces("orgId", "searchText"))
     with (gin_pending_list_limit = 128)`,
 ];
 
@@ -25,10 +27,10 @@ const having = (tokens) =>
 
 const asTokens = (orgId, pieces) => pieces.map((piece) => orgId.slice(-6) + piece);
 
-const upToTooMany = firstCompiledOnce((db, { orgId, tokens }) =>
+const upToTooMany = firstCompiledOnce((db, { orgId, tokens }, table) =>
   db
     .selectFrom(
-      sql`(select id from customers where ${having(tokens)} limit ${tooManyIn(orgId)})`.as(
+      sql`(select id from ${sql.table(table)} where ${having(tokens)} limit ${tooManyIn(orgId)})`.as(
         'matches',
       ),
     )
@@ -61,9 +63,10 @@ const firstFrom = firstCompiledOnce((db, { orgId, pieces, tokens, after }) => {
 });
 
 export const postgresSearchIndex = searchIndexOver({
-  schema: SCHEMA,
-  refill: [SCHEMA[0], 'reindex index "searchIndex"'],
-  upToTooMany: (db, orgId, pieces) => upToTooMany(db, { orgId, tokens: asTokens(orgId, pieces) }),
+  schemaOf,
+  refill: [PIECES, 'reindex index "searchIndex"'],
+  upToTooMany: (db, orgId, pieces, table) =>
+    upToTooMany(db, { orgId, tokens: asTokens(orgId, pieces) }, table),
   firstByName: (db, orgId, pieces, after) =>
     firstFrom(db, { orgId, pieces, tokens: asTokens(orgId, pieces), after }),
 });

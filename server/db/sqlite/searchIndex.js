@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { firstCompiledOnce } from '../compiledOnce.js';
-import { piecesOfText, searchIndexOver, tooManyIn } from '../searchIndex.js';
+import { piecesOfText, SEARCHED, searchIndexOver, tooManyIn } from '../searchIndex.js';
 
 // FTS5 gives its matches in rowid order. So that this is roughly the alphabet's, a rowid is the
 // first letters of the search text, its section, and then a serial number within that section.
@@ -42,36 +42,47 @@ function tokensOfHex(orgId, hexPieces) {
 const asTokens = (orgId, pieces) => tokensOfHex(orgId, [...new Set(pieces)].map(hexOf));
 
 const SECTION_START = `(search_section(new.searchText) << ${SERIAL_BITS})`;
-const placeOf = (row) => `(select place from searchKeys where id = ${row}.id)`;
-const ADD = `insert into searchKeys (place, id)
-    select 1 + max(${SECTION_START}, coalesce(max(place), 0)), new.id
-    from searchKeys where place < ${SECTION_START} + (1 << ${SERIAL_BITS});
-  insert into searchIndex (rowid, pieces)
-    values (${placeOf('new')}, search_pieces(new.orgId, new.searchText));`;
-const REMOVE = `delete from searchIndex where rowid = ${placeOf('old')};
-  delete from searchKeys where id = old.id;`;
 
-const SCHEMA = [
-  'create table if not exists searchKeys (place integer primary key, id text not null unique)',
-  `create virtual table if not exists searchIndex using fts5 (pieces, content = '',
-    contentless_delete = 1, detail = none, tokenize = ascii)`,
-  `create trigger indexNewCustomer after insert on customers begin ${ADD} end`,
-  `create trigger unindexCustomer after delete on customers begin ${REMOVE} end`,
-  `create trigger reindexCustomer after update of searchText on customers
-    when new.searchText <> old.searchText begin ${REMOVE} ${ADD} end`,
-];
+const indexAll = (table, { index, keys }) => `insert into ${index} (rowid, pieces)
+  select place, search_pieces(orgId, searchText)
+  from ${keys} cross join ${table} using (id) order by place`;
+
+function schemaOf(table, { index, keys, noun }) {
+  const placeOf = (row) => `(select place from ${keys} where id = ${row}.id)`;
+  const add = `insert into ${keys} (place, id)
+      select 1 + max(${SECTION_START}, coalesce(max(place), 0)), new.id
+      from ${keys} where place < ${SECTION_START} + (1 << ${SERIAL_BITS});
+    insert into ${index} (rowid, pieces)
+      values (${placeOf('new')}, search_pieces(new.orgId, new.searchText));`;
+  const remove = `delete from ${index} where rowid = ${placeOf('old')};
+    delete from ${keys} where id = old.id;`;
+
+  return [
+    `create table if not exists ${keys} (place integer primary key, id text not null unique)`,
+    `create virtual table if not exists ${index} using fts5 (pieces, content = '',
+      contentless_delete = 1, detail = none, tokenize = ascii)`,
+    `insert into ${keys} (place, id) select (search_section(searchText) << ${SERIAL_BITS})
+      + row_number() over (partition by search_section(searchText)), id from ${table}`,
+    indexAll(table, { index, keys }),
+    `create trigger indexNew${noun} after insert on ${table} begin ${add} end`,
+    `create trigger unindex${noun} after delete on ${table} begin ${remove} end`,
+    `create trigger reindex${noun} after update of searchText on ${table}
+      when new.searchText <> old.searchText begin ${remove} ${add} end`,
+  ];
+}
 
 const gathered = (db, matches) =>
   db
     .selectFrom(matches.as('matches'))
     .select([sql`json_group_array(place)`.as('candidates'), sql`count(*)`.as('count')]);
 
-const upToTooMany = firstCompiledOnce((db, { orgId, tokens }) =>
-  gathered(
+const upToTooMany = firstCompiledOnce((db, { orgId, tokens }, table) => {
+  const index = sql.raw(SEARCHED[table].index);
+  return gathered(
     db,
-    sql`(select rowid as place from searchIndex where searchIndex match ${tokens} limit ${tooManyIn(orgId)})`,
-  ).select(tooManyIn(orgId).as('tooMany')),
-);
+    sql`(select rowid as place from ${index} where ${index} match ${tokens} limit ${tooManyIn(orgId)})`,
+  ).select(tooManyIn(orgId).as('tooMany'));
+});
 
 const firstFrom = firstCompiledOnce((db, { tokens, section }) => {
   const bits = sql.lit(SERIAL_BITS);
@@ -91,13 +102,13 @@ export function sqliteSearchIndex(database) {
   database.function('search_section', pure, sectionOf);
 
   return searchIndexOver({
-    schema: SCHEMA,
+    schemaOf,
     refill: [
       `insert into searchIndex (searchIndex) values ('delete-all')`,
-      `insert into searchIndex (rowid, pieces) select place, search_pieces(orgId, searchText)
-        from searchKeys cross join customers using (id) order by place`,
+      indexAll('customers', SEARCHED.customers),
     ],
-    upToTooMany: (db, orgId, pieces) => upToTooMany(db, { orgId, tokens: asTokens(orgId, pieces) }),
+    upToTooMany: (db, orgId, pieces, table) =>
+      upToTooMany(db, { orgId, tokens: asTokens(orgId, pieces) }, table),
     async firstByName(db, orgId, pieces, after) {
       const values = { tokens: asTokens(orgId, pieces), section: sectionOf(after) };
       const { candidates, count, lastSection } = await firstFrom(db, values);

@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
 import { fromCents } from '../../../rules/cents.js';
-import { orderNumberIn } from '../../../rules/orders.js';
-import { searchableText, searchTerms } from '../../../rules/search.js';
+import { searchableText } from '../../../rules/search.js';
 import { customerRecords } from '../customerRecords.js';
+import { orderSearch } from '../orderSearch.js';
 import { isoTime } from '../rows.js';
-import { matching } from '../searching.js';
 
 const view = (order) => ({
   number: order.number,
@@ -26,25 +25,12 @@ const view = (order) => ({
   cancelledBy: order.cancelledBy,
 });
 
-/** An order is found by its number, or by the name or phone of its recipient or its customer. */
-function search(db, q, country) {
-  const { number, isOnlyNumber } = orderNumberIn(q);
-  const terms = searchTerms(q, country);
-  return (eb) =>
-    eb.or([
-      ...(number ? [eb('orders.number', '=', number)] : []),
-      ...(isOnlyNumber
-        ? []
-        : ['orders', 'customers'].map((table) => eb.and(matching(db, table, terms)))),
-    ]);
-}
-
 export default function orders(scope) {
   const { db, orgId } = scope;
 
-  const narrow = (query, { q, country, since, before, dispatched, upTo, ...equal }) => [
+  const narrow = (query, { search, since, before, dispatched, upTo, ...equal }) => [
     query
-      .$if(Boolean(q?.trim()), (rows) => rows.where(search(db, q, country)))
+      .$if(Boolean(search), (rows) => rows.where(search))
       .$if(since !== undefined, (rows) => rows.where('orders.createdAt', '>=', since))
       .$if(before !== undefined, (rows) => rows.where('orders.createdAt', '<', before))
       .$if(upTo !== undefined, (rows) => rows.where(sql`orders."number" + 0`, '<=', upTo))
@@ -55,8 +41,15 @@ export default function orders(scope) {
   ];
   const records = customerRecords(scope, 'orders', { view, narrow });
 
+  const withSearch = async ({ q, country, ...filters }) => ({
+    ...filters,
+    search: q?.trim() && (await orderSearch(scope, q, country)),
+  });
+
   return {
     ...records,
+
+    page: async (filters) => records.page(await withSearch(filters)),
 
     /** Under the organization's lock, so numbers have no gaps and none is given twice. */
     async nextNumber() {
@@ -79,8 +72,7 @@ export default function orders(scope) {
     /** The `count` and `total` of the orders that `filters` let through, by status. */
     async sums(filters) {
       const rows = await records
-        .filtered(filters)
-        .clearSelect()
+        .filtered(await withSearch(filters), db.selectFrom('orders').where('orgId', '=', orgId))
         // As text, since a sum can be past what a JavaScript number holds exactly.
         .select(['status', sql`count(*)`.as('count')])
         .select(sql`cast(sum("totalCents") as text)`.as('cents'))

@@ -3,11 +3,14 @@ import { itemKey } from '../../../rules/orders.js';
 import { fold } from '../../../rules/search.js';
 import { matching } from '../searching.js';
 
-/** The items of the active orders, from which the order form makes its offers. */
+/** The items of the active orders, with running totals, from which the order form makes its offers. */
 export default function soldItems({ db, orgId }) {
+  const ofKeys = (query, keys) => query.where('orgId', '=', orgId).where('itemKey', 'in', keys);
+
   return {
-    addFrom: ({ id: orderId, number }, items) =>
-      db
+    /** `order` must be the organization's newest. */
+    async addFrom({ id: orderId, number }, items) {
+      const added = await db
         .insertInto('soldItems')
         .values(
           items.map(({ name, unitPrice }) => ({
@@ -21,24 +24,48 @@ export default function soldItems({ db, orgId }) {
           })),
         )
         .onConflict((conflict) => conflict.doNothing())
-        .execute(),
+        .returning(['orgId', 'itemKey', 'searchText'])
+        .execute();
+      await db
+        .insertInto('itemTotals')
+        .values(added.map((item) => ({ ...item, orders: 1, last: number })))
+        .onConflict((conflict) =>
+          conflict
+            .columns(['orgId', 'itemKey'])
+            .doUpdateSet((eb) => ({ orders: eb('itemTotals.orders', '+', 1), last: number })),
+        )
+        .execute();
+    },
 
-    removeOf: (orderId) => db.deleteFrom('soldItems').where('orderId', '=', orderId).execute(),
+    async removeOf(orderId) {
+      const removing = db.deleteFrom('soldItems').where('orderId', '=', orderId);
+      const keys = (await removing.returning('itemKey').execute()).map((item) => item.itemKey);
+      if (keys.length === 0) return;
+      await ofKeys(db.deleteFrom('itemTotals'), keys).where('orders', '=', 1).execute();
+      const last = db
+        .selectFrom('soldItems')
+        .select(sql`max("number")`.as('last'))
+        .where('soldItems.orgId', '=', orgId)
+        .whereRef('soldItems.itemKey', '=', 'itemTotals.itemKey');
+      await ofKeys(db.updateTable('itemTotals'), keys)
+        .set((eb) => ({ orders: eb('orders', '-', 1), last }))
+        .execute();
+    },
 
     /** Those with every word of `q`, most often ordered first, each as its last order had it. */
     mostSold({ q = '', limit }) {
       const words = fold(q).split(/\s+/).filter(Boolean);
-      const ranked = db
-        .selectFrom('soldItems')
-        .select(['itemKey', sql`count(*)`.as('orders'), sql`max("number")`.as('last')])
+      const byRank = (query, table) =>
+        query
+          .orderBy(`${table}.orders`, 'desc')
+          .orderBy(`${table}.last`, 'desc')
+          .orderBy(`${table}.itemKey`);
+      const ranked = byRank(db.selectFrom('itemTotals'), 'itemTotals')
+        .select(['itemKey', 'orders', 'last'])
         .where('orgId', '=', orgId)
-        .where((eb) => eb.and(matching(db, 'soldItems', words)))
-        .groupBy('itemKey')
-        .orderBy('orders', 'desc')
-        .orderBy('last', 'desc')
+        .where((eb) => eb.and(matching(db, 'itemTotals', words)))
         .limit(limit);
-      return db
-        .selectFrom(ranked.as('ranked'))
+      return byRank(db.selectFrom(ranked.as('ranked')), 'ranked')
         .innerJoin('soldItems', (join) =>
           join
             .on('soldItems.orgId', '=', orgId)
@@ -46,9 +73,6 @@ export default function soldItems({ db, orgId }) {
             .onRef('soldItems.number', '=', 'ranked.last'),
         )
         .select(['name', 'unitPrice'])
-        .orderBy('ranked.orders', 'desc')
-        .orderBy('ranked.last', 'desc')
-        .orderBy('ranked.itemKey')
         .execute();
     },
   };

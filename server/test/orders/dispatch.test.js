@@ -139,6 +139,23 @@ test('orders are found by number, name, phone, day and mark, with their count an
   });
 });
 
+test('an order is found by its recipient as corrected and its customer as renamed, among few or many', async () => {
+  const { mai, lina } = await shopWithLina();
+  const { id } = (await postOrder(mai, lina.id, { recipient: { name: 'Sokha' } })).body;
+  await mai.patch(`/orders/${id}`, { recipient: { name: 'Bà Tư' } });
+  await mai.patch(`/customers/${lina.id}`, { name: 'Mỹ Duyên' });
+
+  expect(await numbersAt(mai, 'q=sokha')).toEqual([]);
+  expect(await numbersAt(mai, 'q=ba tu')).toEqual([1]);
+  expect(await numbersAt(mai, 'q=myduyen')).toEqual([1]);
+
+  // More than the search index hands over to be sorted.
+  const more = Array.from({ length: 25 }, () => ({ recipient: { name: 'Bà Tám' } }));
+  await Promise.all(more.map((fields) => postOrder(mai, lina.id, fields)));
+  expect((await mai.get('/orders/sums?q=ba t')).body.active.count).toBe(26);
+  expect(await numbersAt(mai, 'q=ba tu')).toEqual([1]);
+});
+
 test('a recipient abroad is found by the whole number, and not by a local form', async () => {
   const { mai, lina } = await shopWithLina();
   await postOrder(mai, lina.id, { recipient: { name: 'Sokha', phone: '+855 12 888 678' } });

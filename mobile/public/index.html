@@ -32,6 +32,25 @@
       #root {
         display: flex;
       }
+      /* A first visit on a slow network takes a while. A quick start is over before this shows. */
+      #root:empty::before {
+        content: '';
+        width: 32px;
+        height: 32px;
+        margin: auto;
+        border: 3px solid transparent;
+        border-radius: 50%;
+        animation: loading 1s linear 1.5s infinite;
+      }
+      @keyframes loading {
+        from {
+          border-top-color: #17cbe8;
+        }
+        to {
+          border-top-color: #17cbe8;
+          rotate: 1turn;
+        }
+      }
       :focus-visible {
         outline: 2px solid #f8fafc;
         outline-offset: -2px;

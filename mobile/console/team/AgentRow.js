@@ -19,6 +19,13 @@ export default function AgentRow({ agent, onPress }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const marks = MARKS.filter(([name]) => agent[name]);
+  const pills = (
+    <View style={styles.marks}>
+      {marks.slice(0, isWide && !agent.disabled ? undefined : 1).map(([name, tone]) => (
+        <Pill key={name} tone={tone} label={t(`team.marks.${name}`)} />
+      ))}
+    </View>
+  );
 
   return (
     <Row
@@ -26,13 +33,10 @@ export default function AgentRow({ agent, onPress }) {
       leading={<AgentAvatar agent={agent} size={40} />}
       label={agent.displayName}
       detail={`${t(`account.roles.${agent.role}`)} · ${agent.email}`}
+      under={isWide ? null : pills}
       onPress={onPress}
     >
-      <View style={styles.marks}>
-        {marks.slice(0, isWide && !agent.disabled ? undefined : 1).map(([name, tone]) => (
-          <Pill key={name} tone={tone} label={t(`team.marks.${name}`)} />
-        ))}
-      </View>
+      {isWide ? pills : null}
     </Row>
   );
 }

@@ -6,8 +6,18 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
-/** A row of a card or sheet. `opens` adds a chevron; children sit at its end. */
-export default function Row({ label, detail, icon, leading, danger, opens, children, ...press }) {
+/** A row of a card or sheet. `opens` adds a chevron; children sit at its end, and `under` below its words. */
+export default function Row({
+  label,
+  detail,
+  icon,
+  leading,
+  danger,
+  opens,
+  under,
+  children,
+  ...press
+}) {
   const Frame = press.onPress ? Tappable : View;
   return (
     <Frame {...press} style={styles.row}>
@@ -19,6 +29,7 @@ export default function Row({ label, detail, icon, leading, danger, opens, child
             {detail}
           </AppText>
         ) : null}
+        {under}
       </View>
       {children}
       {opens ? <Icon of={ChevronRight} size={20} color="muted" /> : null}

@@ -15,14 +15,18 @@ import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
 import { space, tones } from '../../theme/tokens';
 
-/** Assign, Status and New order, which always fit the screen, then the chat's labels. */
+// With less room than this, as with large text, the three scroll rather than lie under the labels.
+const LEAST_WIDTH = 288;
+
+/** Assign, Status and New order, which fit the screen, then the chat's labels. */
 function ConversationControls({ conversation, disabled, onOpen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: conversationId, customerId } = conversation;
   const assignee = useAgent(conversation.assigneeId);
   const labels = useLabels(conversation.labelIds);
-  const maxWidth = useWindowDimensions().width - 2 * space.lg;
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = Math.max(width - 2 * space.lg, LEAST_WIDTH * fontScale);
   const shelf = shelfOf(conversation);
   const status = t(`inbox.statuses.${shelf}`);
 
@@ -49,7 +53,6 @@ function ConversationControls({ conversation, disabled, onOpen }) {
           tone={statusTones[shelf]}
           disabled={disabled}
           onPress={() => onOpen('status')}
-          style={styles.status}
         />
         <MenuChip
           label={t('conversation.newOrder')}
@@ -78,6 +81,5 @@ export default memo(ConversationControls);
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', columnGap: space.sm },
-  assignee: { flexShrink: 100, minWidth: 66 },
-  status: { flexShrink: 1 },
+  assignee: { flexShrink: 1, minWidth: 80 },
 });

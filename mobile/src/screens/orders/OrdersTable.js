@@ -14,7 +14,7 @@ const columnsIn = (t) => [
   { title: t('customer.title'), share: 3 },
   { title: t('tables.items'), share: 3 },
   { title: t('tables.saved'), width: 92 },
-  { title: t('orders.total'), width: 104, isNumber: true },
+  { title: t('orders.total'), width: 130, isNumber: true },
   { title: t('status.title'), width: 230 },
 ];
 

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectMe } from '../redux/session';
+import { usingSpareChat } from '../screens/conversation/spare';
 import { later } from '../screens/later';
 import { navigationTheme } from '../theme/libraries';
 import { covering } from './covering';
@@ -56,6 +57,7 @@ export default function RootNavigator({ onReady }) {
       <Stack.Navigator
         screenOptions={{ headerShown: false, ...covering.options }}
         screenLayout={covering.layout}
+        UNSTABLE_router={usingSpareChat}
       >
         {isSignedIn ? (
           <>

@@ -14,4 +14,8 @@ export const covering = {
   layout: ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>,
 };
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, covered: { visibility: 'hidden' } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // The second spares the browser from restyling all that is inside, on covering and on return.
+  covered: { visibility: 'hidden', contentVisibility: 'hidden' },
+});

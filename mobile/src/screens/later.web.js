@@ -1,5 +1,6 @@
 import { useEffect, useSyncExternalStore } from 'react';
 import { codeFile } from '../device/codeFile';
+import { whenIdle } from '../device/whenIdle';
 import { useHasPainted } from '../hooks/useHasPainted';
 import { vietnamese } from '../i18n/vietnamese';
 import NotLoaded from './webApp/NotLoaded';
@@ -18,9 +19,6 @@ const standIn = (name) =>
 
 /** The component of that name in `laterScreens`, which waits for its code if it must. */
 export const later = (name) => (components[name] ??= standIn(name));
-
-// Safari has no idle callback.
-const whenIdle = () => new Promise(window.requestIdleCallback ?? setTimeout);
 
 async function loadAhead() {
   await Promise.all([screens.load(), vietnamese.load()]);

@@ -1,4 +1,4 @@
-import { memo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
@@ -31,7 +31,8 @@ import { useClosing } from './useClosing';
 import { useDraft } from './useDraft';
 import { useSuggestions } from './useSuggestions';
 
-function Composer({ conversation }) {
+// Not in `memo`, where React 19.2 leaves a `useEffectEvent` with its first render's values.
+export default function Composer({ conversation }) {
   const dispatch = useDispatch();
   const input = useRef(null);
   const agents = useActiveAgents();
@@ -182,8 +183,6 @@ function Composer({ conversation }) {
     </View>
   );
 }
-
-export default memo(Composer);
 
 const styles = StyleSheet.create({
   bar: {

@@ -23,6 +23,9 @@ import { useViewing } from './usePresence';
 
 const ERASED = { code: 'customer_erased' };
 
+// What the header and composer of a spare are mounted with.
+const BLANK = { id: '', channel: 'telegram', status: 'open', labelIds: [], customer: { name: '' } };
+
 /** Fetches a chat that the device does not hold. */
 function Loading({ conversationId, back }) {
   const { error, refetch } = useConversationQuery(conversationId);
@@ -45,8 +48,9 @@ function Reading({ conversation, isLeaving }) {
 }
 
 /**
- * A whole chat, as a screen with `back` or beside the Inbox. Key it by its conversation. The customer
- * and their forms open in `sidePane`, or without one in a sheet under the messages.
+ * A whole chat, as a screen with `back` or beside the Inbox. It may start without a
+ * `conversationId`, but must never go from one to another. The customer and their forms open in
+ * `sidePane`, or without one in a sheet under the messages.
  */
 export default function ConversationPane({
   conversationId,
@@ -56,7 +60,9 @@ export default function ConversationPane({
   onMoveOn,
   onUnsaved,
 }) {
-  const conversation = useSelector((state) => selectConversation(state, conversationId));
+  const conversation = useSelector((state) =>
+    conversationId ? selectConversation(state, conversationId) : BLANK,
+  );
   const [isLeaving, setIsLeaving] = useState(false);
   const closing = useMovingOn(conversationId, conversation, onMoveOn);
   const sheet = usePane(conversationId);
@@ -79,31 +85,33 @@ export default function ConversationPane({
   return (
     <OpensIn pane={sidePane ?? sheet}>
       <ClosingContext value={closing}>
-        <AfterPaintProvider>
-          <ConversationHeader conversation={conversation} back={back} onLeave={leave} />
-          <ChannelHealth accountId={conversation.accountId} />
-          <AboveKeyboard>
-            <Timeline conversation={conversation} />
-            <View style={isSheetUp ? styles.hidden : styles.composer}>
-              {conversation.erased ? (
-                <InlineError error={ERASED} style={styles.error} />
-              ) : (
-                <Composer conversation={conversation} />
-              )}
-            </View>
-            {sheet.opened ? (
-              <PaneSheet
-                pane={sheet}
-                onUnsaved={onUnsaved}
-                isLowered={!isSheetUp}
-                onLower={(isDown) => setLowered(isDown ? sheet.opened : null)}
-              />
-            ) : null}
-          </AboveKeyboard>
-          <AfterPaint>
-            <Reading conversation={conversation} isLeaving={isLeaving} />
-          </AfterPaint>
-        </AfterPaintProvider>
+        <ConversationHeader conversation={conversation} back={back} onLeave={leave} />
+        <ChannelHealth accountId={conversation.accountId} />
+        <AboveKeyboard>
+          {conversationId ? (
+            <AfterPaintProvider>
+              <Timeline conversation={conversation} />
+              <AfterPaint>
+                <Reading conversation={conversation} isLeaving={isLeaving} />
+              </AfterPaint>
+            </AfterPaintProvider>
+          ) : null}
+          <View style={isSheetUp ? styles.hidden : styles.composer}>
+            {conversation.erased ? (
+              <InlineError error={ERASED} style={styles.error} />
+            ) : (
+              <Composer conversation={conversation} />
+            )}
+          </View>
+          {sheet.opened ? (
+            <PaneSheet
+              pane={sheet}
+              onUnsaved={onUnsaved}
+              isLowered={!isSheetUp}
+              onLower={(isDown) => setLowered(isDown ? sheet.opened : null)}
+            />
+          ) : null}
+        </AboveKeyboard>
       </ClosingContext>
     </OpensIn>
   );

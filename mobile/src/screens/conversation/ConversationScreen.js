@@ -4,6 +4,7 @@ import Screen from '../../components/Screen';
 import { useIsWide } from '../../hooks/useIsWide';
 import ConversationPane from './ConversationPane';
 
+/** Each chat has a screen of its own, which may begin as a spare without one (`spare.web.js`). */
 export default function ConversationScreen({ route, navigation }) {
   const { conversationId } = route.params;
   const isFocused = useIsFocused();
@@ -22,7 +23,6 @@ export default function ConversationScreen({ route, navigation }) {
     <Screen>
       {belongsBesideInbox ? null : (
         <ConversationPane
-          key={conversationId}
           back
           conversationId={conversationId}
           onLeave={navigation.goBack}

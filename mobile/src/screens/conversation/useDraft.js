@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { draftChanged, selectDraft } from '../../redux/drafts';
 import { useTyping } from './usePresence';
@@ -17,9 +17,11 @@ export function useDraft(conversationId) {
   const dispatch = useDispatch();
   const store = useStore();
   const reportTyping = useTyping();
-  const [kind, setKind] = useState(() =>
-    selectDraft(store.getState(), keyOf(conversationId, 'note')) ? 'note' : 'message',
+  const firstKind = useMemo(
+    () => (selectDraft(store.getState(), keyOf(conversationId, 'note')) ? 'note' : 'message'),
+    [store, conversationId],
   );
+  const [kind = firstKind, setKind] = useState();
   const key = keyOf(conversationId, kind);
   const text = useSelector((state) => selectDraft(state, key));
 

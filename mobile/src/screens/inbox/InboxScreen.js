@@ -11,6 +11,7 @@ import { useHeld } from '../../hooks/useHeld';
 import { useIsDesk, useIsWide } from '../../hooks/useIsWide';
 import { selectConversation } from '../../redux/conversations';
 import { colors } from '../../theme/tokens';
+import { useSpareChat } from '../conversation/spare';
 import { later } from '../later';
 import SidePane from '../panes/SidePane';
 import { usePane } from '../panes/usePane';
@@ -32,6 +33,7 @@ export default function InboxScreen({ route, navigation }) {
   const squeeze = useSqueeze(isWide);
   const shownId = useHeld(chosenId, hasUnsaved && !isDesk);
   const pane = usePane(chosenId);
+  useSpareChat(isFocused && !isWide);
   const choose = useCallback(
     (conversationId) => navigation.navigate(isWide ? 'Inbox' : 'Conversation', { conversationId }),
     [navigation, isWide],

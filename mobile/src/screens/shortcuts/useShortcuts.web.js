@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 import { tinykeys } from 'tinykeys';
 import { selectUsesSingleKeys } from '../../redux/shortcuts';
 import { shortcutKeys } from './keys';
@@ -13,7 +13,7 @@ const isTextBox = (element) => element.matches?.('input, textarea');
 export function useShortcuts(handlers) {
   // Asked at each key, so that a screen is not redrawn for being covered.
   const { isFocused } = useNavigation();
-  const usesSingleKeys = useSelector(selectUsesSingleKeys);
+  const store = useStore();
   const names = Object.keys(handlers).join();
 
   const press = useEffectEvent((name, event) => {
@@ -22,7 +22,7 @@ export function useShortcuts(handlers) {
     // The box may have a use for Escape too, such as closing its suggestions.
     if (name === 'leaveField') return isTextBox(event.target) && handlers[name](event);
     const isSingleKey = !(event.altKey || event.ctrlKey || event.metaKey);
-    if (isSingleKey && (!usesSingleKeys || isTextBox(event.target))) return;
+    if (isSingleKey && (!selectUsesSingleKeys(store.getState()) || isTextBox(event.target))) return;
     event.preventDefault();
     event.stopPropagation();
     // A key held down must not close one chat after another.

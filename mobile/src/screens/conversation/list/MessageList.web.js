@@ -29,15 +29,15 @@ export default function MessageList({ rows, renderRow, goal, older, newer, ...li
   const hasPainted = useHasPainted();
   const indexOf = (key) => rows.findIndex((row) => row.key === key);
 
-  // The highest row that is drawn. Without one all are, so an older page comes in a single step.
+  // The highest row that is drawn. Once all are, all stay so: an older page comes in a single step.
   const [drawn, setDrawn] = useState({});
-  const drawFrom = (at) => setDrawn({ goal, firstKey: at > 0 ? rows[at].key : undefined });
+  const drawFrom = (at) => setDrawn({ goal, firstKey: rows[Math.max(0, at)]?.key, isAll: at <= 0 });
+  const firstAt = indexOf(drawn.firstKey);
+  const from = drawn.isAll ? 0 : Math.max(0, firstAt);
   if (drawn.goal !== goal) {
-    const goalAt = goal.rowKey ? indexOf(goal.rowKey) : rows.length;
-    const [start, known] = [goalAt - SCREENFUL, indexOf(drawn.firstKey)];
-    drawFrom(known < 0 ? start : Math.min(known, start));
+    const start = (goal.rowKey ? indexOf(goal.rowKey) : rows.length) - SCREENFUL;
+    drawFrom(firstAt < 0 ? start : Math.min(from, start));
   }
-  const from = Math.max(0, indexOf(drawn.firstKey));
 
   const report = useEffectEvent(() => {
     const sight = scroller.look();

@@ -12,12 +12,13 @@ import LengthCounter from './LengthCounter';
 /** Calls `onChosen` when the agent picks a message to quote, but not for one kept from before. */
 export function useQuoteChosen(conversationId, onChosen) {
   const quote = useSelector((state) => selectQuote(state, conversationId));
-  const known = useRef(quote);
+  const known = useRef({ conversationId, quote });
   const tell = useEffectEvent(onChosen);
   useEffect(() => {
-    if (quote && quote !== known.current) tell();
-    known.current = quote;
-  }, [quote]);
+    const was = known.current;
+    if (quote && quote !== was.quote && conversationId === was.conversationId) tell();
+    known.current = { conversationId, quote };
+  }, [conversationId, quote]);
 }
 
 /** Above the reply being typed: what it quotes, and its length. */

@@ -3,11 +3,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AboveKeyboard from '../../components/AboveKeyboard';
-import AfterPaint, { AfterPaintProvider } from '../../components/AfterPaint';
+import { AfterPaintProvider } from '../../components/AfterPaint';
 import ChannelHealth from '../../components/shared/ChannelHealth';
 import Header from '../../components/Header';
 import InlineError from '../../components/shared/InlineError';
 import SkeletonRows from '../../components/SkeletonRows';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { selectConversation, selectJoinedInto } from '../../redux/conversations';
 import { useConversationQuery } from '../../redux/endpoints/conversations';
 import { space } from '../../theme/tokens';
@@ -40,7 +41,7 @@ function Loading({ conversationId, back }) {
 
 /** Checks an open chat with the server, and tells it that the chat is being looked at. */
 function Reading({ conversation, isLeaving }) {
-  useConversationQuery(conversation.id);
+  useConversationQuery(conversation.id, { skip: !useHasPainted() });
   useMarkRead(conversation, isLeaving);
   useViewing(conversation.id);
   useSeeNotices(conversation.id);
@@ -91,9 +92,8 @@ export default function ConversationPane({
           {conversationId ? (
             <AfterPaintProvider>
               <Timeline conversation={conversation} />
-              <AfterPaint>
-                <Reading conversation={conversation} isLeaving={isLeaving} />
-              </AfterPaint>
+
+              <Reading conversation={conversation} isLeaving={isLeaving} />
             </AfterPaintProvider>
           ) : null}
           <View style={isSheetUp ? styles.hidden : styles.composer}>

@@ -38,15 +38,5 @@ export default function channelAccounts({ db, vault, now }) {
     inUse: (kind) => each(inUse(kind)),
 
     dueForCheck: (limit) => each(all().where('checkAt', '<=', now).orderBy('checkAt').limit(limit)),
-
-    /** Moves a due check on. Of several processes that try, one is told true. */
-    async claimCheck({ id, checkAt }, nextAt) {
-      const query = db.updateTable('channelAccounts').set({ checkAt: nextAt });
-      const claimed = query.where('id', '=', id).where('checkAt', '=', checkAt).returning('id');
-      return (await claimed.executeTakeFirst()) !== undefined;
-    },
-
-    makeAllDue: () =>
-      db.updateTable('channelAccounts').set({ checkAt: now }).where('checkAt', '>', now).execute(),
   };
 }

@@ -16,6 +16,7 @@ export const importProgressOf = ({ historyUntil, historyDueAt, historyRun, histo
 
 export default function channelAccounts({ db, orgId, now, vault }) {
   const all = () => db.selectFrom('channelAccounts').selectAll().where('orgId', '=', orgId);
+  const changing = () => db.updateTable('channelAccounts').where('orgId', '=', orgId);
   const first = async (query) => unsealAccount(vault, await query.executeTakeFirst());
 
   return {
@@ -40,13 +41,19 @@ export default function channelAccounts({ db, orgId, now, vault }) {
 
     update: (id, { settings, ...changes }) =>
       first(
-        db
-          .updateTable('channelAccounts')
+        changing()
           .set({ ...changes, ...(settings && { sealedSettings: vault.seal(settings) }) })
-          .where('orgId', '=', orgId)
           .where('id', '=', id)
           .returningAll(),
       ),
+
+    /** Moves a due check on. Of several processes that try, one is told true. */
+    async claimCheck({ id, checkAt }, nextAt) {
+      const claimed = changing().set({ checkAt: nextAt }).where('checkAt', '=', checkAt);
+      return (await claimed.where('id', '=', id).returning('id').executeTakeFirst()) !== undefined;
+    },
+
+    makeAllDue: () => changing().set({ checkAt: now }).where('checkAt', '>', now).execute(),
 
     delete: (id) =>
       db.deleteFrom('channelAccounts').where('orgId', '=', orgId).where('id', '=', id).execute(),

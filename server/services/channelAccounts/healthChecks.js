@@ -81,12 +81,15 @@ export async function checkAccounts(context, orgId, only) {
   );
 }
 
-export const makeChecksDue = ({ store }) =>
-  store.installationTransaction(({ channelAccounts }) => channelAccounts.makeAllDue());
+// An account is written only under its organization's lock, or two commits could deadlock over two.
+export async function makeChecksDue({ store }) {
+  for (const { id } of await store.installation().organizations.list())
+    await store.transaction(id, ({ channelAccounts }) => channelAccounts.makeAllDue());
+}
 
 async function checkIfFirst(context, account, signal) {
   const move = (from, afterMs) =>
-    context.store.installationTransaction(async ({ channelAccounts, now }) => {
+    context.store.transaction(account.orgId, async ({ channelAccounts, now }) => {
       const checkAt = now + afterMs;
       return (await channelAccounts.claimCheck(from, checkAt)) && { ...from, checkAt };
     });

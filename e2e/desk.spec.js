@@ -1,7 +1,7 @@
 import { addWalkIn, postOrder } from '../server/test/support/records.js';
 import { expect, openTab, test } from './support.js';
 import { button, openChat, replyBox } from './teamwork.js';
-import { edit, escapeSheet, untilIdle } from './moments.js';
+import { edit, escapeSheet, untilDrawn } from './moments.js';
 
 const LAPTOP = { viewport: { width: 1280, height: 800 } };
 const details = (page) => page.getByRole('complementary', { name: 'Details' });
@@ -69,7 +69,7 @@ test('a typed form outlasts a resize, and in a sheet asks before another chat op
     await button(page, 'Edit customer').click();
     await edit(name, `Niran ${width}`);
     await page.setViewportSize({ width, height: 800 });
-    await untilIdle(page);
+    await untilDrawn(page);
     await button(page, 'Save').click();
     await expect(chatWith(page, `Niran ${width}`)).toBeVisible();
     await expect(page).toHaveURL(width === 390 ? /conversations\// : /conversationId=/);

@@ -16,19 +16,29 @@ export const nextConnection = (page) =>
 export const untilLoaded = (page) =>
   expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(0);
 
-export const untilIdle = (page) =>
-  page.evaluate(() => new Promise((idle) => requestIdleCallback(idle)));
+/** Lets React draw what it has queued, and run the effects of that. It queues both as messages. */
+export const untilDrawn = (page) =>
+  page.evaluate(async () => {
+    const { port1, port2 } = new MessageChannel();
+    for (let round = 0; round < 2; round += 1) {
+      await new Promise(requestAnimationFrame);
+      await new Promise((heard) => {
+        port1.onmessage = heard;
+        port2.postMessage(null);
+      });
+    }
+  });
 
 /** Fills a field, and lets its form take note that there is something to lose. */
 export async function edit(field, text) {
   await field.fill(text);
-  await untilIdle(field.page());
+  await untilDrawn(field.page());
 }
 
 /** Closes the one open sheet with Escape, which it hears from a frame after it is drawn. */
 export async function escapeSheet(page) {
   await expect(page.getByRole('dialog')).toBeVisible();
-  await untilIdle(page);
+  await untilDrawn(page);
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 }

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { nameIn } from './tour.js';
 import { expect } from './support.js';
-import { untilIdle } from './moments.js';
+import { untilDrawn } from './moments.js';
 
 // Playwright compiles the app's files to CommonJS.
 const require = createRequire(import.meta.url);
@@ -28,7 +28,7 @@ const addressOf = (shop, ids, screen) =>
 export async function settle(page) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.locator('[role=progressbar]:visible, [aria-busy=true]')).toHaveCount(0);
-  await untilIdle(page);
+  await untilDrawn(page);
 }
 
 /** Takes a step with the keyboard alone. */

@@ -91,12 +91,14 @@ test('on a phone the order form leaves the chat readable', async ({ shop, phoneO
   await expect(note).toHaveValue('Leave at gate');
 });
 
-test("on a phone the browser's Back steps out of the sheet before the chat", async ({
+test('in an older phone browser, Back still steps out of the sheet before the chat', async ({
   shop,
   phoneOf,
 }) => {
   await shop.chat('telegram', { name: 'Lina' });
   const page = await phoneOf('mai');
+  await page.addInitScript(() => (globalThis.navigation = undefined));
+  await page.reload();
   await openChat(page, 'Lina');
   const address = page.url();
   async function goBackInChat() {

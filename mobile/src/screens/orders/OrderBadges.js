@@ -16,4 +16,6 @@ export default function OrderBadges({ order: { source, status, dispatchedAt } })
   );
 }
 
-const styles = StyleSheet.create({ badges: { flexDirection: 'row', gap: space.xs } });
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});

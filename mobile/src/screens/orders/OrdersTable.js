@@ -15,7 +15,7 @@ const columnsIn = (t) => [
   { title: t('tables.items'), share: 3 },
   { title: t('tables.saved'), width: 92 },
   { title: t('orders.total'), width: 130, isNumber: true },
-  { title: t('status.title'), width: 230 },
+  { title: t('status.title'), width: 150 },
 ];
 
 export function OrdersTableHead() {

@@ -28,7 +28,7 @@ test('a refused reply keeps its reason offline, and can be edited or discarded',
   await mai.route('**/retry', (route) => route.abort(), { times: 1 });
   await button(mai, 'Retry').click();
   await expect(mai.getByRole('alert')).toHaveCount(2);
-  await expect(shown(mai, failureReason)).toBeVisible();
+  await expect(mai.getByRole('alert').filter({ hasText: failureReason })).toBeVisible();
 
   await button(mai, 'Edit').click();
   await expect(box(mai)).toHaveValue('Sise M');

@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import { join } from 'node:path';
-import { root, run } from './tasks.js';
+import { exportWeb } from './export-web.js';
+import { root } from './tasks.js';
 
 /**
  * Builds the administrator's page into `folder`. It keeps the app's base address, so that the two
@@ -8,12 +9,8 @@ import { root, run } from './tasks.js';
  */
 export function buildConsole(folder) {
   const exported = join(root, 'mobile/dist');
-  run('npx expo export --platform web --output-dir dist', {
-    folder: 'mobile',
-    // A file loaded later would be looked for under /app/.
-    env: { BUILD_CONSOLE: '1', EXPO_NO_BUNDLE_SPLITTING: '1' },
-    stdio: ['ignore', 2, 2],
-  });
+  // A file loaded later would be looked for under /app/.
+  exportWeb({ BUILD_CONSOLE: '1', EXPO_NO_BUNDLE_SPLITTING: '1' });
   const page = fs
     .readFileSync(join(exported, 'index.html'), 'utf8')
     .replaceAll('/app/_expo/', '/console/_expo/')

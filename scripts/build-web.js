@@ -4,7 +4,8 @@ import fs from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { buildConsole } from './build-console.js';
-import { root, run } from './tasks.js';
+import { exportWeb } from './export-web.js';
+import { root } from './tasks.js';
 import { writeRelease } from './web-release.js';
 
 const FOLDERS = ['rules', 'mobile/src', 'mobile/console', 'mobile/assets', 'mobile/public'];
@@ -17,6 +18,7 @@ const FILES = [
   'mobile/metro.config.js',
   'mobile/serviceWorker.js',
   'scripts/build-console.js',
+  'scripts/export-web.js',
   'scripts/web-release.js',
 ];
 
@@ -47,11 +49,7 @@ const stamp = 'web/.sources';
 const sources = fingerprint();
 if (!fs.existsSync(join(root, stamp)) || String(read(stamp)) !== sources) {
   console.error('Building the web app. The first time takes a minute or two.');
-  // To standard error, since `npm pack` prints the tarball's name on standard output.
-  run('npx expo export --platform web --output-dir dist', {
-    folder: 'mobile',
-    stdio: ['ignore', 2, 2],
-  });
+  exportWeb();
   await writeRelease(join(root, 'mobile/dist'), sources.slice(0, 16));
   fs.rmSync(join(root, 'web'), { recursive: true, force: true });
   fs.renameSync(join(root, 'mobile/dist'), join(root, 'web'));

@@ -8,14 +8,24 @@ const NOT_FOR_THE_PAGE = ['metadata.json', 'notifications.js'];
 
 /** Every file in `folder` is kept, so a screen that loads on its own is there offline too. */
 export async function writeRelease(folder, release) {
-  const page = join(folder, 'index.html');
-  fs.writeFileSync(page, fs.readFileSync(page, 'utf8').replace('%RELEASE%', release));
-
   const files = fs
     .readdirSync(folder, { recursive: true })
     .filter((path) => fs.statSync(join(folder, path)).isFile() && !NOT_FOR_THE_PAGE.includes(path))
     .map((path) => path.replaceAll(sep, '/'))
     .map((path) => ({ url: `/app/${path}`, revision: HASHED.test(path) ? null : release }));
+
+  // The first screen waits for its fonts, which the script would ask for only once it has run.
+  const fonts = files
+    .filter(({ url }) => url.endsWith('.ttf'))
+    .map(({ url }) => `<link rel="preload" as="font" href="${url}" crossorigin />`);
+  const page = join(folder, 'index.html');
+  fs.writeFileSync(
+    page,
+    fs
+      .readFileSync(page, 'utf8')
+      .replace('%RELEASE%', release)
+      .replace('</head>', `${fonts.join('')}</head>`),
+  );
 
   await build({
     input: join(import.meta.dirname, '../mobile/serviceWorker.js'),

@@ -3,8 +3,17 @@ import { useHasPainted } from '../hooks/useHasPainted';
 import { rowOrder } from './rowOrder';
 
 const DRAWN_AHEAD = 250;
+// Left alone, it lays the page out again after every two rows of the first screenful.
+const FIRST_ROWS = { initialDrawBatchSize: 12 };
 
 /** A `FlashList` whose first frame holds only the rows in sight. */
 export default function LongList(props) {
-  return <FlashList drawDistance={useHasPainted() ? DRAWN_AHEAD : 0} {...rowOrder} {...props} />;
+  return (
+    <FlashList
+      drawDistance={useHasPainted() ? DRAWN_AHEAD : 0}
+      overrideProps={FIRST_ROWS}
+      {...rowOrder}
+      {...props}
+    />
+  );
 }

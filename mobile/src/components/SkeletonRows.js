@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../theme/tokens';
 
-export default function SkeletonRows({ count = 6 }) {
+function SkeletonRows({ count = 6 }) {
   const { t } = useTranslation();
   return (
     <View role="progressbar" aria-label={t('common.loading')}>
@@ -18,6 +19,8 @@ export default function SkeletonRows({ count = 6 }) {
     </View>
   );
 }
+
+export default memo(SkeletonRows);
 
 const styles = StyleSheet.create({
   row: {

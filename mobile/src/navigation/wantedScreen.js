@@ -2,31 +2,21 @@ import { CommonActions, getActionFromState, getStateFromPath } from '@react-navi
 import { useEffect, useSyncExternalStore } from 'react';
 import { Linking } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { watched } from '../device/watched';
 import { checkSignIn } from '../redux/signIn';
 
 // Outside React, because a tapped notification can arrive before any screen exists.
-const listeners = new Set();
-let wanted = null;
-
-function want(action) {
-  wanted = action;
-  for (const listener of listeners) listener();
-}
-
-function subscribe(listener) {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
-}
+const wanted = watched(null);
 
 /** Opens a screen over the Inbox: now, or once the agent has signed in. */
 export const openScreen = (name, params) =>
-  want(CommonActions.navigate(name, params, { pop: true }));
+  wanted.set(CommonActions.navigate(name, params, { pop: true }));
 
 function openAddress(url, config) {
   const path = url?.replace(/^teaminbox:\/\/\/?|^https?:\/\/[^/]+\//, '').replace(/#.*/, '');
   // The address bar is given this path again, and would read one without its slash as relative.
   const state = path && getStateFromPath(`/${path}`, config);
-  if (state && state.routes.at(-1).name !== 'SignIn') want(getActionFromState(state, config));
+  if (state && state.routes.at(-1).name !== 'SignIn') wanted.set(getActionFromState(state, config));
 }
 
 /** To be called as the bundle loads: iOS hands a link to an app that runs with no screen yet. */
@@ -39,7 +29,7 @@ export const followLinks = (config) =>
  */
 export function useWantedScreen(navigation, config, isInside) {
   const dispatch = useDispatch();
-  const action = useSyncExternalStore(subscribe, () => wanted);
+  const action = useSyncExternalStore(wanted.subscribe, wanted.get);
 
   useEffect(() => {
     Linking.getInitialURL().then((url) => openAddress(url, config));
@@ -48,6 +38,6 @@ export function useWantedScreen(navigation, config, isInside) {
   useEffect(() => {
     if (!action || !isInside) return;
     navigation.dispatch(action);
-    dispatch(checkSignIn()).then((stands) => stands && wanted === action && want(null));
+    dispatch(checkSignIn()).then((stands) => stands && wanted.get() === action && wanted.set(null));
   }, [action, isInside, navigation, dispatch]);
 }

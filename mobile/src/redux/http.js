@@ -22,7 +22,8 @@ function asProblem({ response }) {
 
 /** The one axios instance, with the tokens. `onRefused(code)` is called when the sign-in is over. */
 export function createHttp({ serverUrl, tokenStore }, onRefused) {
-  const client = axios.create({ timeout: TIMEOUT_MS });
+  // Otherwise each request waits for the browser's cookies, to look for a token that we never set.
+  const client = axios.create({ timeout: TIMEOUT_MS, withXSRFToken: false });
   const cookie = tokenStore.usesCookie;
   // What is held of the present sign-in; null once it is over. A call belongs to the one it began in.
   let current = {};

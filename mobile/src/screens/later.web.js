@@ -22,7 +22,9 @@ export const later = (name) => (components[name] ??= standIn(name));
 
 async function loadAhead() {
   await Promise.all([screens.load(), vietnamese.load()]);
-  for (const load of Object.values(screens.get().code?.default ?? {})) {
+  const { code } = screens.get();
+  if (!code) return;
+  for (const load of [...Object.values(code.default), code.runHeavyLibraries]) {
     await whenIdle();
     load();
   }

@@ -29,3 +29,5 @@ export default {
   Devices: () => require('./account/DevicesScreen'),
   SignIn: () => require('./signIn/EntryScreen'),
 };
+
+export const runHeavyLibraries = () => require('./heavyLibraries');

@@ -66,10 +66,11 @@ export function saveQueries({ dispatch, getState }, { listeners: { startListenin
   });
 
   startListening({
-    type: `${api.reducerPath}/executeQuery/pending`,
+    predicate: (action) => api.endpoints[action.meta?.arg?.endpointName]?.matchPending(action),
     effect({ meta: { arg } }) {
       const saved = selectSaved(getState(), arg.queryCacheKey);
       if (!saved || getState().api.queries[arg.queryCacheKey]?.data !== undefined) return;
+      // An upsert would mark the query as answered while its request is still under way.
       const patch = { op: 'replace', path: [], value: saved.data };
       dispatch(api.util.patchQueryData(arg.endpointName, arg.originalArgs, [patch]));
     },

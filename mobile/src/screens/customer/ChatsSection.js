@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { channelLimits } from '../../../../rules/channels.js';
 import ChannelMark from '../../components/ChannelMark';
@@ -26,7 +27,7 @@ function ChatRow({ chat }) {
   );
 }
 
-export default function ChatsSection({ customer, chats }) {
+function ChatsSection({ customer, chats }) {
   const { t } = useTranslation();
   const query = useCustomerChatsQuery(customer.id, { refetchOnMountOrArgChange: true });
 
@@ -43,3 +44,5 @@ export default function ChatsSection({ customer, chats }) {
     </Section>
   );
 }
+
+export default memo(ChatsSection);

@@ -1,4 +1,5 @@
 import Phone from 'lucide-react-native/icons/phone';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -10,7 +11,7 @@ import { toastShown } from '../../redux/toast';
 import { space } from '../../theme/tokens';
 import { sourceName } from '../contacts/sourceName';
 
-export default function CustomerHead({ customer: { name, phoneE164, source } }) {
+function CustomerHead({ customer: { name, phoneE164, source } }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const call = () =>
@@ -46,6 +47,8 @@ export default function CustomerHead({ customer: { name, phoneE164, source } }) 
     </View>
   );
 }
+
+export default memo(CustomerHead);
 
 const styles = StyleSheet.create({
   head: { alignItems: 'center' },

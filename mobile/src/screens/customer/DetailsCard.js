@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
@@ -5,7 +6,7 @@ import Card from '../../components/Card';
 import { space } from '../../theme/tokens';
 
 /** A customer's address and notes, if they have any. */
-export default function DetailsCard({ customer }) {
+function DetailsCard({ customer }) {
   const { t } = useTranslation();
   const known = ['address', 'notes'].filter((name) => customer[name]);
   if (known.length === 0) return null;
@@ -23,5 +24,7 @@ export default function DetailsCard({ customer }) {
     </Card>
   );
 }
+
+export default memo(DetailsCard);
 
 const styles = StyleSheet.create({ card: { gap: space.md, padding: space.lg } });

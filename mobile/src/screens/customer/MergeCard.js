@@ -1,5 +1,5 @@
 import Merge from 'lucide-react-native/icons/merge';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -77,7 +77,7 @@ function MergeSheet({ customer, onClose }) {
   );
 }
 
-export default function MergeCard({ customer }) {
+function MergeCard({ customer }) {
   const { t } = useTranslation();
   const isOffline = useSelector(selectIsOffline);
   const [isOpen, setIsOpen] = useState(false);
@@ -94,5 +94,7 @@ export default function MergeCard({ customer }) {
     </Card>
   );
 }
+
+export default memo(MergeCard);
 
 const styles = StyleSheet.create({ note: { margin: space.lg } });

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { orderSources, orderStatuses } from '../../../../rules/orders.js';
 import { Chip, ChipBar } from '../../components/Chips';
@@ -24,7 +24,7 @@ function Filter({ values, texts, chosen, onChange }) {
   ));
 }
 
-export default function OrderFilters({ chosen, choose }) {
+function OrderFilters({ chosen, choose }) {
   const { t } = useTranslation();
   const [isChoosingDays, setIsChoosingDays] = useState(false);
   const { from, to } = chosen;
@@ -64,3 +64,5 @@ export default function OrderFilters({ chosen, choose }) {
     </>
   );
 }
+
+export default memo(OrderFilters);

@@ -5,6 +5,7 @@ import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { totalOf } from '../../../../rules/orders.js';
@@ -62,7 +63,7 @@ function History({ order }) {
   );
 }
 
-function OrderDetail({ order, query }) {
+const OrderDetail = memo(function OrderDetail({ order, error, onRetry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { money } = useMoney();
@@ -76,7 +77,7 @@ function OrderDetail({ order, query }) {
       header={<Header back title={number ? t('orders.numbered', { number }) : t('orders.title')} />}
       footer={mayCancel ? <CancelOrder order={order} /> : null}
     >
-      <InlineError error={query.error} onRetry={query.refetch} />
+      <InlineError error={error} onRetry={onRetry} />
       <Card style={styles.padded}>
         <OrderBadges order={order} />
         <Total amount={order.total} />
@@ -119,7 +120,7 @@ function OrderDetail({ order, query }) {
       <History order={order} />
     </FormScreen>
   );
-}
+});
 
 export default function OrderScreen({ route }) {
   const { t } = useTranslation();
@@ -127,7 +128,7 @@ export default function OrderScreen({ route }) {
   const query = useOrderQuery(orderId);
   return (
     <RecordLoader title={t('orders.title')} query={query} id={orderId} listedIn="orders">
-      {(order) => <OrderDetail order={order} query={query} />}
+      {(order) => <OrderDetail order={order} error={query.error} onRetry={query.refetch} />}
     </RecordLoader>
   );
 }

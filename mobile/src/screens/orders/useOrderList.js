@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { dayIn, dayNumber, dayText } from '../../../../rules/days.js';
 import { matchesSearch, searchTerms } from '../../../../rules/search.js';
@@ -63,6 +63,6 @@ export function useOrderList() {
     search,
     setSearch,
     chosen,
-    choose: (changes) => setChosen((before) => ({ ...before, ...changes })),
+    choose: useCallback((changes) => setChosen((before) => ({ ...before, ...changes })), []),
   };
 }

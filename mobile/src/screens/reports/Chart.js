@@ -50,11 +50,12 @@ export default function Chart({ title, lines, figure, columns, nameOf, draw, sid
           >
             <View style={styles.drawing}>
               <Svg width={width} height={CHART_HEIGHT}>
-                {draw({
-                  shares: values.map((value) => (highest > 0 ? value / highest : 0)),
-                  step: width / columns,
-                  told: (isPressed || highest > 0) && told,
-                })}
+                {width > 0 &&
+                  draw({
+                    shares: values.map((value) => (highest > 0 ? value / highest : 0)),
+                    step: width / columns,
+                    told: (isPressed || highest > 0) && told,
+                  })}
               </Svg>
             </View>
           </Pressable>

@@ -1,12 +1,13 @@
 import { parseISO } from 'date-fns/parseISO';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { channelLimits } from '../../../../rules/channels.js';
 import AppText from '../../components/AppText';
 import ChannelMark from '../../components/ChannelMark';
 import MenuChip from '../../components/MenuChip';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useIsWide } from '../../hooks/useIsWide';
 import { fullDate } from '../../i18n/dates';
 import { space } from '../../theme/tokens';
@@ -20,10 +21,12 @@ const spanOf = ({ from, to }) =>
   [...new Set([from, to])].map((date) => fullDate(parseISO(date))).join(' – ');
 
 /** A period's figures. The chosen one is charted, and `only` narrows all to an agent or a channel. */
-export default function Report({ report, only, onNarrow }) {
+function Report({ report, only, onNarrow }) {
   const { t } = useTranslation();
   const { show, compare } = useFigures();
   const isWide = useIsWide();
+  // The charts and tables are most of the work, and lie below the figures.
+  const hasPainted = useHasPainted();
   const [charted, setCharted] = useState('newChats');
   const { team, previous, answerWithinMinutes } = report;
 
@@ -84,25 +87,31 @@ export default function Report({ report, only, onNarrow }) {
       <AppText variant="caption" color="muted">
         {t(`reports.meanings.${charted}`)}
       </AppText>
-      <View style={[styles.charts, isWide && styles.beside]}>
-        <View style={isWide && styles.half}>
-          <DayChart days={report.days} figure={charted} />
-        </View>
-        <View style={isWide && styles.half}>
-          <WeekGrid hours={report.hours} figure={charted} />
-        </View>
-      </View>
-      {Object.entries(groups).map(([field, rows]) => (
-        <Breakdown
-          key={field}
-          title={t(`reports.by.${field}`)}
-          rows={rows.filter(isShown(field))}
-          onChoose={(key) => narrow(field, key)}
-        />
-      ))}
+      {hasPainted ? (
+        <>
+          <View style={[styles.charts, isWide && styles.beside]}>
+            <View style={isWide && styles.half}>
+              <DayChart days={report.days} figure={charted} />
+            </View>
+            <View style={isWide && styles.half}>
+              <WeekGrid hours={report.hours} figure={charted} />
+            </View>
+          </View>
+          {Object.entries(groups).map(([field, rows]) => (
+            <Breakdown
+              key={field}
+              title={t(`reports.by.${field}`)}
+              rows={rows.filter(isShown(field))}
+              onChoose={(key) => narrow(field, key)}
+            />
+          ))}
+        </>
+      ) : null}
     </>
   );
 }
+
+export default memo(Report);
 
 const styles = StyleSheet.create({
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },

@@ -11,7 +11,9 @@ export function sharedRead(read) {
 
     function start() {
       const reading = { row: read(db, values), next: null };
-      const end = () => reading.next ?? readings.delete(key);
+      function end() {
+        if (!reading.next) readings.delete(key);
+      }
       reading.row.then(end, end);
       readings.set(key, reading);
       return reading.row;

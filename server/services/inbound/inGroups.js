@@ -11,10 +11,12 @@ function nextSteps(queue) {
   return steps;
 }
 
+const listsIn = (queue, steps) => queue.indexOf(steps.at(-1).request) + 1;
+
 /** A list that is not finished goes to the back, so that a long one keeps nobody else waiting. */
 function moveOn(queue, steps) {
   for (const { request } of steps) request.done += 1;
-  for (const request of queue.splice(0, queue.indexOf(steps.at(-1).request) + 1)) {
+  for (const request of queue.splice(0, listsIn(queue, steps))) {
     if (request.done < request.items.length) queue.push(request);
     else request.resolve();
   }
@@ -29,9 +31,8 @@ function moveOn(queue, steps) {
 export function inGroups({ prepare, storeItem }) {
   const queuesByStore = new WeakMap();
 
-  async function takeTurn(tx, queue) {
+  async function takeTurn(tx, steps) {
     const deadline = performance.now() + TURN_MS;
-    const steps = nextSteps(queue);
     prepare(tx, steps);
     for (const [at, { account, item }] of steps.entries()) {
       await storeItem(tx, account, item);
@@ -42,10 +43,16 @@ export function inGroups({ prepare, storeItem }) {
 
   async function drain(store, orgId, queue, onEmpty) {
     while (queue.length > 0) {
+      let involved = queue.length;
       try {
-        moveOn(queue, await store.transaction(orgId, (tx) => takeTurn(tx, queue)));
+        const stored = await store.transaction(orgId, (tx) => {
+          const steps = nextSteps(queue);
+          involved = listsIn(queue, steps);
+          return takeTurn(tx, steps);
+        });
+        moveOn(queue, stored);
       } catch (error) {
-        const suspects = queue.splice(0);
+        const suspects = queue.splice(0, involved);
         // Whose item it was shows when each list goes on by itself.
         if (suspects.length > 1) for (const request of suspects) drain(store, orgId, [request]);
         else suspects[0].reject(error);

@@ -35,7 +35,12 @@ export async function settle(page) {
 async function take(page, texts, step) {
   const name = nameIn(texts, step);
   if (step.role) await page.getByRole(step.role, { name, disabled: false }).last().press('Enter');
-  else await page.locator('input, textarea').and(page.getByLabel(name)).last().fill(step.typed);
+  else
+    await page
+      .locator('input:visible, textarea:visible')
+      .and(page.getByLabel(name))
+      .last()
+      .fill(step.typed);
   await settle(page);
 }
 

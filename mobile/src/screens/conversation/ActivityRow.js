@@ -28,7 +28,7 @@ function keyOf(content, actorId) {
 }
 
 /** Who did what to a chat. */
-export default function ActivityRow({ line: { content, sentBy, createdAt } }) {
+export default function ActivityRow({ activity: { content, sentBy, createdAt } }) {
   const { t } = useTranslation();
   const nameOf = (agent) => agent?.displayName ?? t('history.colleague');
   const text = t(`history.${keyOf(content, sentBy)}`, {

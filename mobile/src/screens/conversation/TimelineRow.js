@@ -54,7 +54,9 @@ export default function TimelineRow({
     <>
       {isWanted ? <View style={[StyleSheet.absoluteFill, styles.wanted]} /> : null}
       {isOrderCard(message) ? <OrderCard activity={message} /> : null}
-      {message.kind === 'activity' && !isOrderCard(message) ? <ActivityRow line={message} /> : null}
+      {message.kind === 'activity' && !isOrderCard(message) ? (
+        <ActivityRow activity={message} />
+      ) : null}
       {message.kind === 'note' ? <NoteRow note={message} /> : null}
       {message.kind === 'message' ? <MessageRow {...row} customerName={customerName} /> : null}
       {isHeld(message.queued) ? <HeldReply entry={message.queued} /> : null}

@@ -7,7 +7,7 @@ import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import { DiscardQuestion } from '../../components/LeaveGuard';
 import Screen from '../../components/Screen';
-import { useHeld } from '../../hooks/useHeld';
+import { useFrozen } from '../../hooks/useFrozen';
 import { useIsDesk, useIsWide } from '../../hooks/useIsWide';
 import { selectConversation } from '../../redux/conversations';
 import { colors } from '../../theme/tokens';
@@ -28,10 +28,10 @@ export default function InboxScreen({ route, navigation }) {
   const customerId = useSelector((state) => selectConversation(state, chosenId)?.customerId);
   // A typed form would go with its pane when the window is resized, and in a sheet with its chat.
   const [hasUnsaved, setHasUnsaved] = useState(false);
-  const isWide = useHeld(useIsWide(), hasUnsaved);
-  const isDesk = useHeld(useIsDesk(), hasUnsaved);
+  const isWide = useFrozen(useIsWide(), hasUnsaved);
+  const isDesk = useFrozen(useIsDesk(), hasUnsaved);
   const squeeze = useSqueeze(isWide);
-  const shownId = useHeld(chosenId, hasUnsaved && !isDesk);
+  const shownId = useFrozen(chosenId, hasUnsaved && !isDesk);
   const pane = usePane(chosenId);
   useSpareChat(isFocused && !isWide);
   const choose = useCallback(

@@ -2,7 +2,7 @@ import { createContext, use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
-import { useHeld } from '../../hooks/useHeld';
+import { useFrozen } from '../../hooks/useFrozen';
 import { useIsDesk } from '../../hooks/useIsWide';
 import SidePane from './SidePane';
 import { OpensIn, usePane } from './usePane';
@@ -16,7 +16,7 @@ export const useOpenedParams = () => use(OpenedContext)?.params ?? {};
 /** A tab with a list. On a desk it takes the whole width, and its rows open beside it. */
 export default function ListScreen({ icon, prompt, children }) {
   const [hasUnsaved, setHasUnsaved] = useState(false);
-  const isDesk = useHeld(useIsDesk(), hasUnsaved);
+  const isDesk = useFrozen(useIsDesk(), hasUnsaved);
   const pane = usePane(isDesk);
   const squeeze = useSqueeze(isDesk);
   const empty = (

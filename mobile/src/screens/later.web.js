@@ -22,9 +22,7 @@ export const later = (name) => (components[name] ??= standIn(name));
 
 async function loadAhead() {
   await Promise.all([screens.load(), vietnamese.load()]);
-  const { code } = screens.get();
-  if (!code) return;
-  for (const load of [...Object.values(code.default), code.runHeavyLibraries]) {
+  for (const load of Object.values(screens.get().code?.default ?? {})) {
     await whenIdle();
     load();
   }

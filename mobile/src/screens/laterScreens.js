@@ -28,6 +28,6 @@ export default {
   TwoStep: () => require('./account/TwoStepScreen'),
   Devices: () => require('./account/DevicesScreen'),
   SignIn: () => require('./signIn/EntryScreen'),
+  // Never shown, only run ahead with the rest.
+  heavyLibraries: () => require('./heavyLibraries'),
 };
-
-export const runHeavyLibraries = () => require('./heavyLibraries');

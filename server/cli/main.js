@@ -12,10 +12,10 @@ const program = new Command('team-inbox')
   .version(version)
   .showSuggestionAfterError(false);
 
-// Each file of `commands/` exports a function that adds its commands to the program.
-for (const [, commands] of await importFolder(new URL('./commands/', import.meta.url))) {
-  commands.default(program);
-}
+// Each file of `commands/` exports a function that adds its commands to the program. A command
+// that has a file of its name needs no other, which saves their time and memory.
+const folder = new URL('./commands/', import.meta.url);
+for (const [, commands] of await importFolder(folder, process.argv[2])) commands.default(program);
 
 try {
   await program.parseAsync();

@@ -10,7 +10,8 @@ const SERIAL_BITS = 24;
 const FIRST_BY_NAME = 50;
 
 function sectionOf(text) {
-  const codes = Array.from(text, (letter) => letter.codePointAt(0));
+  // A letter is at most two units, and an import asks this of thousands of long texts.
+  const codes = Array.from(text.slice(0, 2 * SECTION_LETTERS), (letter) => letter.codePointAt(0));
   const beyond = codes.findIndex((code) => code >= ALPHABET - 1);
   if (beyond !== -1) codes.splice(beyond, Infinity, ALPHABET - 1);
   let section = 0;

@@ -1,80 +1,17 @@
-import { isUtf8 } from 'node:buffer';
-import { detect } from 'chardet';
-import { CsvError, parse } from 'csv-parse/sync';
-import { unzipSync } from 'fflate';
-import iconv from 'iconv-lite';
-import readExcelFile from 'read-excel-file/node';
 import { invalid } from '../../core/errors.js';
 
-const SEPARATORS = [',', ';', '\t', '|'];
-const MAX_UNZIPPED = 150 * 2 ** 20;
 /** A header is looked for in this many rows. */
 const TOP_ROWS = 50;
 
 const startsWith = (bytes, hex) => bytes.subarray(0, hex.length / 2).toString('hex') === hex;
 
-// Vietnamese Windows writes most tones as marks of their own, which only ever follow a vowel.
-// On a short file that tells it from its neighbours, where letter frequencies do not.
-function isVietnameseWindows(bytes) {
-  const text = iconv.decode(bytes, 'windows-1258');
-  return /\p{M}/u.test(text) && !/[^aăâeêioôơuưy]\p{M}/iu.test(text);
-}
-
-function encodingOf(bytes) {
-  // Its digits and separators each have a zero byte. The decoder finds the byte order.
-  const start = bytes.subarray(0, 2000);
-  if (start.filter((byte) => byte === 0).length > start.length / 10) return 'utf-16';
-  if (isUtf8(bytes)) return 'utf-8';
-  const sample = bytes.subarray(0, 200_000);
-  if (isVietnameseWindows(sample)) return 'windows-1258';
-  const detected = detect(sample);
-  const isWestern =
-    !iconv.encodingExists(detected) || /^(ISO-8859-|windows-125[0247])/.test(detected);
-  return isWestern ? 'windows-1252' : detected;
-}
-
-function csvRows(text, delimiter, more) {
-  const loosely = { relax_column_count: true, relax_quotes: true };
-  return parse(text, { delimiter, record_delimiter: ['\r\n', '\n', '\r'], ...loosely, ...more });
-}
-
-function csvSheets(bytes) {
-  // Excel obeys a first line such as `sep=;` and does not show it.
-  const text = iconv.decode(bytes, encodingOf(bytes)).replace(/^"?sep=.?"?[,;\t|]*\r?\n/i, '');
-  return SEPARATORS.map((separator) => ({
-    top: csvRows(text, separator, { to: TOP_ROWS, skip_records_with_error: true }),
-    isText: true,
-    rows() {
-      try {
-        return csvRows(text, separator);
-      } catch (error) {
-        if (!(error instanceof CsvError)) throw error;
-        throw invalid('sheet_quote_open', { row: error.records + 1 });
-      }
-    },
-  }));
-}
-
-async function xlsxSheets(bytes) {
-  let size = 0;
-  try {
-    unzipSync(bytes, { filter: ({ originalSize }) => void (size += originalSize) });
-    if (size <= MAX_UNZIPPED) {
-      const sheets = await readExcelFile(bytes);
-      return sheets.map(({ data }) => ({ top: data.slice(0, TOP_ROWS), rows: () => data }));
-    }
-  } catch {
-    throw invalid('sheet_unreadable');
-  }
-  throw invalid('sheet_too_complex');
-}
-
 /**
  * The tables that a file may hold: a workbook's sheets, or a text read with each separator. Each is
  * `{top, rows(), isText}`, with empty rows kept, so that a row's place is the one that Excel shows.
  */
-export function readSheets(bytes) {
-  if (startsWith(bytes, '504b0304')) return xlsxSheets(bytes);
+export async function readSheets(bytes) {
+  if (startsWith(bytes, '504b0304'))
+    return (await import('./xlsxSheets.js')).xlsxSheets(bytes, TOP_ROWS);
   if (startsWith(bytes, 'd0cf11e0')) throw invalid('sheet_old_or_locked');
-  return csvSheets(bytes);
+  return (await import('./csvSheets.js')).csvSheets(bytes, TOP_ROWS);
 }

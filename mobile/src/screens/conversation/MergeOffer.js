@@ -4,12 +4,9 @@ import { StyleSheet } from 'react-native';
 import { phoneForms } from '../../../../rules/phoneForms.js';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import ConfirmDialog from '../../components/ConfirmDialog';
-import {
-  useCustomersInfiniteQuery,
-  useMergeCustomerMutation,
-} from '../../redux/endpoints/customers';
+import { useCustomersInfiniteQuery } from '../../redux/endpoints/customers';
 import { space } from '../../theme/tokens';
+import MergeQuestion from '../customer/MergeQuestion';
 
 /** For a WhatsApp chat from a number that another customer had first. Numbers do change hands. */
 export default function MergeOffer({ customer, phone }) {
@@ -18,8 +15,8 @@ export default function MergeOffer({ customer, phone }) {
   const holder = found?.pages[0].items.find(({ phoneE164 }) =>
     phoneForms(phone).includes(phoneE164),
   );
-  const [merge, { isLoading, error }] = useMergeCustomerMutation();
   const [isAsking, setIsAsking] = useState(false);
+  const close = () => setIsAsking(false);
   if (!holder || holder.id === customer.id) return null;
 
   return (
@@ -30,14 +27,12 @@ export default function MergeOffer({ customer, phone }) {
     >
       <Button kind="link" label={t('customer.merge')} onPress={() => setIsAsking(true)} />
       {isAsking ? (
-        <ConfirmDialog
+        <MergeQuestion
           title={t('conversation.samePerson')}
-          text={t('customer.mergeText', { name: customer.name, survivor: holder.name })}
-          confirmLabel={t('customer.merge')}
-          busy={isLoading}
-          error={error}
-          onConfirm={() => merge({ id: customer.id, intoId: holder.id })}
-          onCancel={() => setIsAsking(false)}
+          customer={customer}
+          survivor={holder}
+          onMerged={close}
+          onCancel={close}
         />
       ) : null}
     </Banner>

@@ -1,3 +1,5 @@
+// First, or its start would undo the language that is read from storage.
+import './i18n';
 import { combineReducers, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { FLUSH, persistReducer, persistStore } from 'redux-persist';
 import { createConnectionManager } from './realtime/connectionManager';

@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, inboxRow, openChat, sendReply, shown, test } from './support.js';
 import { escapeSheet } from './moments.js';
@@ -68,10 +70,13 @@ test('each channel offers only what it takes, and says why a file cannot go', as
   await shop.chat('tiktok', { name: 'Bopha' });
   const mai = await openChat(await phoneOf('mai'), 'Lina');
   const sheet = mai.getByRole('dialog');
+  // On disk, since bytes reach the page as text, which for so many takes seconds.
+  const largeVideo = join(shop.storage.folder, 'a.mp4');
+  writeFileSync(largeVideo, Buffer.alloc(16_000_001));
   const refusals = [
     [{ ...pdf, name: 'all.zip', mimeType: 'application/zip' }, 'WhatsApp does not take this kind'],
     [{ ...pdf, buffer: Buffer.alloc(0) }, 'That file is empty'],
-    [{ name: 'a.mp4', mimeType: 'video/mp4', buffer: Buffer.alloc(16_000_001) }, 'limit is 16 MB'],
+    [largeVideo, 'limit is 16 MB'],
     [{ ...pdf, name: 'a.heic', mimeType: 'image/heic' }, 'That photo could not be read'],
   ];
 

@@ -11,8 +11,10 @@ import {
   LEAD,
   readEverything,
   RELEASES,
+  signInLead,
 } from '../server/test/support/releaseData.js';
 import { emptyStorage } from '../server/test/support/storage.js';
+import { put } from '../server/test/support/teamwork.js';
 import { until } from '../server/test/support/waiting.js';
 import { deviceData } from './device-data.js';
 
@@ -24,6 +26,8 @@ const data = join(storage.folder, 'demo-data');
 const demo = await serveProcess(storage, { args: ['--demo'] });
 const reset = ['agent', 'reset-password', 'demo', LEAD.email, '--demo', '--password-stdin'];
 await command(storage, reset, { input: LEAD.password });
+// No chat may turn late between now and the day that this data is opened.
+await put(await signInLead(demo.url), '/inbox-settings', { answerWithinMinutes: null });
 await until(
   async () => !/"(copying|sending)"/.test(JSON.stringify(await readEverything(demo.url))),
 );

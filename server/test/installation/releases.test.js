@@ -1,10 +1,9 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { httpClient } from '../support/clients.js';
 import { command, serveProcess } from '../support/command.js';
 import { openStorage } from '../support/index.js';
 import {
   BACKUP_PASSPHRASE,
-  LEAD,
+  signInLead,
   readEverything,
   keptFile,
   keptJson,
@@ -37,8 +36,7 @@ async function expectWhole(storage, release) {
   expect(answers.soldItems.items).toContainEqual({ name: 'Blue kettle', unitPrice: '34.00' });
   expect((await command(storage, ['channel', 'list', 'demo'])).stdout).toContain('WhatsApp');
 
-  const { accessToken } = (await httpClient(() => server.url).post('/auth/login', LEAD)).body;
-  const lead = httpClient(() => server.url, accessToken);
+  const lead = await signInLead(server.url);
   const { team } = (await lead.get('/reports?from=2026-01-01&to=2035-01-01')).body;
   expect(team).toMatchObject({
     newChats: answers.conversations.items.length,

@@ -35,9 +35,12 @@ const LISTS = [
 ];
 const SIGNED_AFRESH = new Set(['url', 'thumbnailUrl', 'attachmentUrl', 'expiresAt']);
 
+export const signInLead = async (url) =>
+  agentClient(() => url, (await httpClient(() => url).post('/auth/login', LEAD)).body);
+
 /** Everything that the demo's lead can read, with the size of each file in place of its address. */
 export async function readEverything(url) {
-  const lead = agentClient(() => url, (await httpClient(() => url).post('/auth/login', LEAD)).body);
+  const lead = await signInLead(url);
   const read = async (path) => (await lead.get(path)).body;
   const answers = {
     board: await read('/board?period=all'),
@@ -45,7 +48,13 @@ export async function readEverything(url) {
     soldItems: await read('/orders/items'),
     search: await read('/customers?q=hong'),
   };
-  for (const list of LISTS) answers[list] = await read(`/${list}?limit=100`);
+  async function readAll(list, cursor) {
+    const page = await read(`/${list}?limit=100${cursor ? `&cursor=${cursor}` : ''}`);
+    if (!page.nextCursor) return page;
+    const rest = await readAll(list, page.nextCursor);
+    return { ...rest, items: [...page.items, ...rest.items] };
+  }
+  for (const list of LISTS) answers[list] = await readAll(list);
 
   answers.messages = [];
   for (const { id } of answers.conversations.items)

@@ -8,7 +8,8 @@ const notLoaded = (page) => shown(page, 'This screen has not loaded');
 
 /** Refuses every script but the one that the page names. Returns how to let them through again. */
 async function refuseLaterFiles(page) {
-  const first = await page.locator('script[src]').first().getAttribute('src');
+  // One that is being loaded is in the head.
+  const first = await page.locator('body > script[src]').getAttribute('src');
   const isLater = ({ pathname }) => pathname.includes('/_expo/') && pathname !== first;
   await page.route(isLater, (route) => route.abort());
   return () => page.unroute(isLater);

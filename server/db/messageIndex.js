@@ -68,12 +68,25 @@ export function messageIndexOf(db) {
     },
 
     /** Up to `limit` candidates as `{id, place}`, newest first, from before a place. */
-    find(orgId, { terms, conversationId, before, limit }) {
+    async find(orgId, { terms, conversationId, before, limit }) {
       const seed = seedOf(orgId);
-      const tokens = terms.flatMap((term) => tokensOfTerm(seed, term));
       const chat = conversationId ? conversationToken(seed, conversationId) : undefined;
-      if (conversationId) tokens.unshift(chat);
-      return engine.find(db, { orgId, tokens, chat, before, limit });
+      const having = (tokens) =>
+        engine.find(db, {
+          orgId,
+          tokens: conversationId ? [chat, ...tokens] : tokens,
+          chat,
+          before,
+          limit,
+        });
+
+      // Each token costs a walk through all who have it, and one of each term often leaves few.
+      const ofEach = terms.map((term) => tokensOfTerm(seed, term));
+      if (terms.length > 1 && ofEach.some((tokens) => tokens.length > 1)) {
+        const few = await having(ofEach.map(([first]) => first));
+        if (few.length < limit) return few;
+      }
+      return having(ofEach.flat());
     },
   };
 }

@@ -53,12 +53,21 @@ const insert = (db, orgId, entries) =>
       where "orgId" = ${orgId} and place < "to" order by place desc limit 1) as latest on true
     on conflict (id) do update set tokens = excluded.tokens`.execute(db);
 
-const amongLatest = compiledOnce((db, { orgId, tokens, before, chat }, { count, limit }) =>
+// As a hidden range: for one value the planner expects a short chat, and would sort all of a long one.
+const ofChat = ({ chat, before }) =>
+  sql`tokens[1] >= (select ${chat}::integer)
+    and (tokens[1], place) < ((select ${chat}::integer), ${before}::bigint)
+    order by tokens[1] desc, place desc`;
+
+const ofOrganization = ({ orgId, before }) =>
+  sql`"orgId" = ${orgId} and place < ${before} order by place desc`;
+
+const amongLatest = compiledOnce((db, { tokens, orgId, chat, before }, { count, limit }) =>
   db
     .selectFrom(
       sql`(select id, place, tokens, "orgId" from "messageIndex"
-        where ${chat ? sql`tokens[1] = ${chat}` : sql`"orgId" = ${orgId}`} and place < ${before}
-        order by place desc limit ${sql.lit(count)})`.as('latest'),
+        where ${chat ? ofChat({ chat, before }) : ofOrganization({ orgId, before })}
+        limit ${sql.lit(count)})`.as('latest'),
     )
     .select(['id', 'place'])
     .where('orgId', '=', orgId)

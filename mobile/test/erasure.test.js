@@ -3,6 +3,7 @@ import { selectIsLive, selectIsOffline } from '../src/redux/connection';
 import { selectConversation } from '../src/redux/conversations';
 import { draftChanged, selectDraft } from '../src/redux/drafts';
 import '../src/redux/endpoints/customers';
+import { frameAction } from '../src/redux/serverFrames';
 import { leave, signIn } from '../src/redux/signIn';
 import { eventually, openHeadlessAppBehindNetwork } from './support/headlessApp';
 import { openRemoteShop } from './support/remoteShop';
@@ -54,7 +55,24 @@ test('a device that reconnects drops the erased customer, and nothing else', asy
   expect(phone.device.clearCachedMedia).toHaveBeenCalled();
 });
 
-test("so does one that missed the event, also from what a colleague's sign-in has set aside", async () => {
+test('an unsent reply that is refused just as it is being dropped is not stored again', async () => {
+  const { phone, isForgotten } = await offlineWithTheirWords();
+  const [{ clientId }] = phone.queue();
+  const { storage } = phone.device;
+  const { removeItem } = storage;
+  storage.removeItem = (key) => {
+    const refusal = { type: 'error', data: { clientId, code: 'customer_erased' } };
+    if (key.endsWith(clientId)) phone.dispatch(frameAction(refusal));
+    return removeItem(key);
+  };
+  await phone.restart();
+  phone.network.set('good');
+
+  await isForgotten();
+  expect(phone.queue()).toEqual([]);
+});
+
+test("a device that missed the event drops them too, also from what a colleague's sign-in has set aside", async () => {
   const { shop, phone, other, isForgotten } = await offlineWithTheirWords();
   await phone.dispatch(leave('sign_in_required'));
   phone.network.set('good');

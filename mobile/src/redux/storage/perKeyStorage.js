@@ -65,8 +65,10 @@ export function storeRecords(kinds, { dispatch }, { device, listeners }) {
         recordsIn(state) !== recordsIn(before) && !recordRead.match(action),
       effect(_action, { getState, getOriginalState }) {
         const [now, before] = [recordsIn(getState()), recordsIn(getOriginalState())];
+        // An earlier turn may since have erased the record or set it aside.
+        const toStore = (id) => (id in recordsIn(getState()) ? now[id] : undefined);
         for (const id of Object.keys({ ...before, ...now })) {
-          if (now[id] !== before[id]) inTurn(() => write(keyOf(slice.name, id), now[id]));
+          if (now[id] !== before[id]) inTurn(() => write(keyOf(slice.name, id), toStore(id)));
         }
       },
     });

@@ -1,37 +1,27 @@
-import { useCallback, useState } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
-import { useThrottledValue } from '../hooks/useThrottledValue';
+import { StyleSheet } from 'react-native';
 import { useTabBarRoom } from '../hooks/useTabBarRoom';
-import { colors, space } from '../theme/tokens';
+import { space } from '../theme/tokens';
+import RowList from './list/RowList';
 import InlineError from './shared/InlineError';
-import LongList from './LongList';
 import SkeletonRows from './SkeletonRows';
 
-// In a browser the list loses its place if it has to correct it again within 100 ms.
-const SCROLLED_PACE_MS = 150;
-
-const idOf = (item) => item.id;
+const ownId = (item) => item.id;
 
 /**
  * A tab's list over an RTK `query`: skeletons, `empty`, endless paging, pull to refresh and retry.
- * Scrolled down, it holds the highest row in view still, and knows that row by `keyOf`.
+ * Scrolled down, it holds the highest row in view still, and knows that row by `keyOf(item, index)`.
  */
-export default function PagedList({ query, empty, keyOf = idOf, onPull, ...list }) {
-  const [isPulled, setIsPulled] = useState(false);
-  const [isScrolled, setIsScrolled] = useState(false);
-  const data = useThrottledValue(list.data, isScrolled ? SCROLLED_PACE_MS : 0);
+export default function PagedList({ query, empty, idOf = ownId, keyOf = idOf, onPull, ...list }) {
   const paddingBottom = useTabBarRoom();
-  // At the top it holds the first place and not the row in it, so that a new row shows.
-  const keyAt = useCallback((item, index) => (index === 0 ? 'first' : keyOf(item)), [keyOf]);
+  const mayFetchMore = query.hasNextPage && !query.isFetching && !query.error;
+  // A saved answer comes as its request starts, and no skeleton need be drawn before it.
+  const loading = query.isFetching && query.requestId ? <SkeletonRows /> : null;
 
-  async function refresh() {
-    setIsPulled(true);
+  function refresh() {
     onPull?.();
-    await query.refetch();
-    setIsPulled(false);
+    return query.refetch();
   }
 
-  const loading = query.isFetching ? <SkeletonRows /> : null;
   return (
     <>
       <InlineError
@@ -40,26 +30,14 @@ export default function PagedList({ query, empty, keyOf = idOf, onPull, ...list 
         onRetry={query.refetch}
         style={styles.error}
       />
-      <LongList
-        keyExtractor={keyAt}
-        keyboardShouldPersistTaps="handled"
+      <RowList
+        {...{ idOf, keyOf }}
         contentContainerStyle={{ paddingBottom }}
-        refreshControl={
-          <RefreshControl
-            refreshing={isPulled}
-            onRefresh={refresh}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.card}
-          />
-        }
-        onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-        onEndReachedThreshold={1}
+        onPull={refresh}
+        onEndReached={() => mayFetchMore && query.fetchNextPage()}
         ListEmptyComponent={query.currentData ? empty : loading}
         ListFooterComponent={query.isFetchingNextPage ? <SkeletonRows count={1} /> : null}
-        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
         {...list}
-        data={data}
       />
     </>
   );

@@ -15,6 +15,8 @@ import BoardRow from './BoardRow';
 
 const renderRow = ({ item }) => <BoardRow standing={item} />;
 const agentOf = ({ agentId }) => agentId;
+// The list stays at its ranks when agents overtake each other.
+const placeOf = (_standing, index) => String(index);
 
 export default function BoardScreen() {
   const { t } = useTranslation();
@@ -45,9 +47,9 @@ export default function BoardScreen() {
       <PagedList
         query={query}
         data={query.currentData?.items ?? []}
-        keyExtractor={agentOf}
+        idOf={agentOf}
         renderItem={renderRow}
-        maintainVisibleContentPosition={{ disabled: true }}
+        keyOf={placeOf}
         empty={<EmptyState icon={Trophy} title={t(`board.empty.${period}`)} />}
       />
     </Screen>

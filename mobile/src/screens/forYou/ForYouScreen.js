@@ -47,6 +47,9 @@ function Item({ item, navigation }) {
   );
 }
 
+// One message can be the subject of several kinds of item.
+const idOf = ({ kind, id }) => `${kind} ${id}`;
+
 export default function ForYouScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -87,6 +90,7 @@ export default function ForYouScreen({ navigation }) {
       <PagedList
         query={query}
         data={items}
+        idOf={idOf}
         renderItem={({ item }) => <Item item={item} navigation={navigation} />}
         empty={
           lateCount > 0 ? null : (

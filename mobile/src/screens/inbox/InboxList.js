@@ -19,6 +19,8 @@ import { useInbox } from './useInbox';
 // A row that moves counts as a new one, or the list would follow it to its new place.
 const keyOf = ({ id, lastMessageAt, waitingSince }) => `${id} ${lastMessageAt} ${waitingSince}`;
 
+const ROW_HEIGHT = 87;
+
 // A common name would otherwise put the messages that were found out of reach.
 const CHATS_ABOVE_MESSAGES = 4;
 
@@ -96,6 +98,7 @@ export default function InboxList({ ref, filters, search, chosenId, triage, onOp
       {...(search && { ListFooterComponent: messages })}
       {...(isCut && { onEndReached: undefined })}
       keyOf={keyOf}
+      rowHeight={ROW_HEIGHT}
       onPull={() => dispatch(api.util.invalidateTags(['conversation']))}
       renderItem={renderRow}
       empty={empty}

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import LongList from '../../../components/LongList';
+import LongList from '../../../components/list/LongList';
 import { space } from '../../../theme/tokens';
 import { useFollowEnd } from './useFollowEnd';
 

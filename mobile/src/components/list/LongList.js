@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useHasPainted } from '../hooks/useHasPainted';
-import { rowOrder } from './rowOrder';
+import { useHasPainted } from '../../hooks/useHasPainted';
 
 const DRAWN_AHEAD = 250;
 // Left alone, it lays the page out again after every two rows of the first screenful.
@@ -12,7 +11,6 @@ export default function LongList(props) {
     <FlashList
       drawDistance={useHasPainted() ? DRAWN_AHEAD : 0}
       overrideProps={FIRST_ROWS}
-      {...rowOrder}
       {...props}
     />
   );

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { nextConnection } from './moments.js';
 import { expect, inboxRow, sendReply, shown, test } from './support.js';
 
 const banner = (page) => page.getByText(/^You are offline/).filter({ visible: true });
@@ -137,7 +138,10 @@ test('a server error keeps the list and offers Retry', async ({ shop, phoneOf })
   await expect(inboxRow(page, 'Lina')).toBeVisible();
   const isList = ({ pathname }) => pathname === '/conversations';
   await page.route(isList, (route) => route.fulfill({ status: 500 }));
+  // Connecting tries a failed list again by itself.
+  const connected = nextConnection(page);
   await page.reload();
+  await connected;
 
   const retry = page.getByRole('button', { name: 'Retry' });
   await expect(retry).toBeVisible();

@@ -55,7 +55,7 @@ if (!fs.existsSync(join(root, stamp)) || String(read(stamp)) !== sources) {
   fs.renameSync(join(root, 'mobile/dist'), join(root, 'web'));
   buildConsole(join(root, 'web/console'));
   filesUnder('web')
-    .filter((path) => /\.(js|ttf)$/.test(path))
+    .filter((path) => path.endsWith('.js'))
     .forEach(compress);
   fs.writeFileSync(join(root, stamp), sources);
 }

@@ -14,9 +14,9 @@ export async function writeRelease(folder, release) {
     .map((path) => path.replaceAll(sep, '/'))
     .map((path) => ({ url: `/app/${path}`, revision: HASHED.test(path) ? null : release }));
 
-  // The first screen waits for its fonts, which the script would ask for only once it has run.
+  // The script would ask for the fonts only once it has run, too late for its first frame.
   const fonts = files
-    .filter(({ url }) => url.endsWith('.ttf'))
+    .filter(({ url }) => url.endsWith('.woff2'))
     .map(({ url }) => `<link rel="preload" as="font" href="${url}" crossorigin />`);
   const page = join(folder, 'index.html');
   fs.writeFileSync(

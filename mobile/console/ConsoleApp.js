@@ -1,10 +1,9 @@
 import './i18n';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useFonts } from 'expo-font';
 import { PersistGate } from 'redux-persist/integration/react';
 import Providers from '../src/navigation/Providers';
-import { fontFiles } from '../src/theme/fonts';
+import { useFontsReady } from '../src/theme/useFontsReady';
 import { navigationTheme } from '../src/theme/libraries';
 import Entry from './entry/Entry';
 import { persistor, store } from './store';
@@ -14,8 +13,7 @@ const Stack = createNativeStackNavigator();
 const linking = { prefixes: [], config: { screens: { Console: 'console/:section?' } } };
 
 export default function ConsoleApp() {
-  const [hasFonts, fontError] = useFonts(fontFiles);
-  if (!hasFonts && !fontError) return null;
+  if (!useFontsReady()) return null;
 
   return (
     <PersistGate persistor={persistor}>

@@ -2,6 +2,7 @@
 import '../device/backButton';
 import '../i18n';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
@@ -9,6 +10,7 @@ import { KeyboardProvider } from '../components/AboveKeyboard';
 import Toast from '../components/shared/Toast';
 import { WindowInsetsProvider } from '../components/WindowInsets';
 import { useActivityEnd } from '../device/pickerCalls';
+import { firstWindowMetrics } from '../device/windowMetrics';
 import { paperTheme } from '../theme/libraries';
 import GestureRoot from './GestureRoot';
 import { openScreen } from './wantedScreen';
@@ -16,11 +18,12 @@ import { openScreen } from './wantedScreen';
 const openChat = (conversationId) => openScreen('Conversation', { conversationId });
 
 export default function Providers({ store, children }) {
+  const [metrics] = useState(firstWindowMetrics);
   useActivityEnd();
   return (
     <StoreProvider store={store}>
       <GestureRoot>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={metrics}>
           <KeyboardProvider>
             <PaperProvider theme={paperTheme}>
               <StatusBar style="light" />

@@ -6,7 +6,7 @@ import { dayName } from '../../i18n/dates';
 import { isHeld } from '../../redux/heldReplies';
 import { colors, space } from '../../theme/tokens';
 import MessageRow from '../message/MessageRow';
-import OrderCard, { isOrderCard } from '../orders/OrderCard';
+import OrderCard, { isOrderCard } from './OrderCard';
 import HeldReply from './HeldReply';
 import ActivityRow from './ActivityRow';
 import NoteRow from './NoteRow';

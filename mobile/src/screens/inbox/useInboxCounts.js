@@ -1,8 +1,11 @@
 import { useInboxCountsQuery } from '../../redux/endpoints/conversations';
 import { FIRST_FILTERS } from '../../redux/inboxFilters';
 
-/** The counts beside the filters. Under the first filters they share the tab's request. */
-export function useInboxCounts({ sort, view, ...filters }) {
-  return useInboxCountsQuery({ ...filters, view: view === FIRST_FILTERS.view ? undefined : view })
-    .currentData;
-}
+/** Under the first filters, the counts share the tab's request. */
+export const countedBy = ({ sort, view, ...filters }) => ({
+  ...filters,
+  view: view === FIRST_FILTERS.view ? undefined : view,
+});
+
+/** The counts beside the filters. */
+export const useInboxCounts = (filters) => useInboxCountsQuery(countedBy(filters)).currentData;

@@ -78,7 +78,7 @@ test('after an offline restart, loaded records are readable and an unloaded list
   await openTab(mai, 'Orders');
   await expect(row(mai, 'Lina Tran')).toContainText('$301.00');
   await expectOnBoard(mai, 'Mai', '+301');
-  await isStored(mai, '"rank":1');
+  for (const text of ['Gift boxes', 'Leave at gate', '"rank":1']) await isStored(mai, text);
   await restartOffline(mai);
 
   await expectOnBoard(mai, 'Mai', '+301');

@@ -5,8 +5,10 @@ import { useTeamLists } from '../hooks/useTeamLists';
 import InboxScreen from '../screens/inbox/InboxScreen';
 import { useHeldReplyToast } from '../screens/inbox/useHeldReplyToast';
 import { later, useLoadAhead } from '../screens/later';
+import { covering } from './covering';
 import { tabScreens } from './screens';
 import TabBar from './TabBar';
+import { useTabsFetched } from './useTabsFetched';
 
 const Tab = createBottomTabNavigator();
 
@@ -31,11 +33,13 @@ export default function Tabs() {
   useTeamLists();
   useHeldReplyToast();
   useLoadAhead();
+  useTabsFetched();
 
   return (
     <Tab.Navigator
       {...BACK}
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenLayout={covering.layout}
       tabBar={(props) => <TabBar {...props} isRail={isWide} />}
     >
       {tabScreens.map(({ name }) => (

@@ -6,8 +6,8 @@ function HiddenWhenCovered({ children }) {
 }
 
 /**
- * The stack would take a covered screen out of the page's layout. Its list would then measure each
- * row as nothing, draw them all and lose its place, so the screen stays laid out, unseen.
+ * The stack would take a covered screen out of the page's layout, where its list loses its place,
+ * and the tabs would go on painting those behind. Such a screen stays laid out, unseen.
  */
 export const covering = {
   options: { presentation: 'transparentModal' },

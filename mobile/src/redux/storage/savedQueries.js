@@ -24,11 +24,16 @@ export const savedQueriesSlice = createSlice({
     builder.addCase(recordsErased, (state, { payload: ids }) => ({
       answers: original(state).answers.filter((one) => !mentionsAny(JSON.stringify(one), ids)),
     })),
-  selectors: { selectSaved: (state, key) => state.answers.find((answer) => answer.key === key) },
+  selectors: {
+    selectSaved: (state, key) => state.answers.find((answer) => answer.key === key),
+    selectHasSaved: (state, endpoint) =>
+      state.answers.some(({ key }) => key.startsWith(`${endpoint}(`)),
+  },
 });
 
 const { answersSaved } = savedQueriesSlice.actions;
 const { selectSaved } = savedQueriesSlice.selectors;
+export const { selectHasSaved } = savedQueriesSlice.selectors;
 
 function asAnswer(key, data, saved) {
   const kept = data.pageParams

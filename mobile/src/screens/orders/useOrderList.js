@@ -9,10 +9,11 @@ import { useOrdersInfiniteQuery } from '../../redux/endpoints/orders';
 import { selectOrganization } from '../../redux/session';
 
 /** The days that `chosen` stands for: `today`, `yesterday`, or its own `from` and `to`. */
-function daysOf({ day, from, to }, today) {
-  const yesterday = dayText(dayNumber(today) - 1);
-  const one = { today, yesterday }[day];
-  return one ? { from: one, to: one } : { from, to };
+function daysOf({ day, from, to }, now, timezone) {
+  if (!day) return { from, to };
+  const today = dayIn(now, timezone);
+  const one = day === 'today' ? today : dayText(dayNumber(today) - 1);
+  return { from: one, to: one };
 }
 
 function fits(order, { status, source, dispatched, from, to }, timezone) {
@@ -42,7 +43,7 @@ export function useOrderList() {
     status: chosen.status,
     source: chosen.source,
     dispatched: chosen.mark && chosen.mark === 'dispatched',
-    ...daysOf(chosen, dayIn(useNow(), timezone)),
+    ...daysOf(chosen, useNow(), timezone),
   };
   // What is cancelled is not waiting to go.
   if (chosen.mark === 'toDispatch') filters.status ??= 'active';

@@ -30,7 +30,7 @@ export default function Header({ title, subtitle, back, children }) {
   const { width, fontScale } = useWindowDimensions();
   const isCramped = width / fontScale < LARGE_TITLE_WIDTH;
   return (
-    <View style={[styles.bar, back && styles.pushed]}>
+    <View style={[styles.bar, isCramped && styles.cramped, back && styles.pushed]}>
       {back ? <BackButton /> : null}
       <View style={styles.titles}>
         <AppText
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
+  cramped: { paddingRight: space.xs },
   pushed: { paddingHorizontal: space.xs },
   titles: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.target },

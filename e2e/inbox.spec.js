@@ -155,6 +155,8 @@ test('the list pages to its end, and a new message brings an old chat to the top
     await mai.mouse.wheel(0, 3000);
     await expect(inboxRow(mai, 'Oldest')).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [50] });
+  // Only the rows that are near stay in the page.
+  await expect(inboxRow(mai, 'Guest 40')).toHaveCount(0);
 
   await choose(mai, 'Unassigned');
   await expect(inboxRow(mai, 'Guest 70')).toBeInViewport();

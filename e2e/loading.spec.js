@@ -58,6 +58,14 @@ test('the rest is fetched unasked, so every tab and the other language open offl
   await expect(mai.getByRole('tab', { name: 'Hộp thư' })).toBeVisible();
 });
 
+test('the app does not wait for its fonts', async ({ shop, page }) => {
+  await shop.chat('telegram', { name: 'Lina' });
+  await page.route('**/*.woff2', () => {});
+  await page.goto(shop.url, { waitUntil: 'commit' });
+  await fillSignIn(page, shop.credentials('mai'));
+  await expect(inboxRow(page, 'Lina')).toBeVisible();
+});
+
 test('English stands in until Vietnamese has loaded', async ({ phoneOf }) => {
   const mai = await phoneOf('mai');
   await openTab(mai, 'Settings');

@@ -43,13 +43,26 @@ export default function orders(scope) {
 
   const withSearch = async ({ q, country, ...filters }) => ({
     ...filters,
-    search: q?.trim() && (await orderSearch(scope, q, country)),
+    search: q?.trim() ? await orderSearch(scope, q, country) : undefined,
   });
 
   return {
     ...records,
 
     page: async (filters) => records.page(await withSearch(filters)),
+
+    async add(customer, fields) {
+      const order = await records.add(customer, fields);
+      await scope.orderTotals.follow(null, order);
+      return order;
+    },
+
+    /** `order` must be the row as it stands, since the totals move from it. */
+    async update(order, changes) {
+      const changed = await records.update(order, changes);
+      await scope.orderTotals.follow(order, changed);
+      return changed;
+    },
 
     /** Under the organization's lock, so numbers have no gaps and none is given twice. */
     async nextNumber() {
@@ -71,10 +84,15 @@ export default function orders(scope) {
 
     /** The `count` and `total` of the orders that `filters` let through, by status. */
     async sums(filters) {
-      const rows = await records
-        .filtered(await withSearch(filters), db.selectFrom('orders').where('orgId', '=', orgId))
+      const wanted = await withSearch(filters);
+      const counted =
+        scope.orderTotals.matching(wanted)?.select(sql`sum(orders)`.as('count')) ??
+        records
+          .filtered(wanted, db.selectFrom('orders').where('orgId', '=', orgId))
+          .select(sql`count(*)`.as('count'));
+      const rows = await counted
+        .select('status')
         // As text, since a sum can be past what a JavaScript number holds exactly.
-        .select(['status', sql`count(*)`.as('count')])
         .select(sql`cast(sum("totalCents") as text)`.as('cents'))
         .groupBy('status')
         .execute();

@@ -32,7 +32,9 @@ async function expectWhole(storage, release) {
   const answers = await readEverything(server.url);
   expect(answers).toMatchObject(upgraded(release, keptJson(release, 'answers')));
   const orders = answers.orders.items.toReversed();
+  const active = orders.filter(({ status }) => status === 'active');
   expect(orders.map(({ number }) => number)).toEqual(orders.map((_, at) => at + 1));
+  expect(answers.orderSums.active.count).toBe(active.length);
   expect(answers.soldItems.items).toContainEqual({ name: 'Blue kettle', unitPrice: '34.00' });
   expect((await command(storage, ['channel', 'list', 'demo'])).stdout).toContain('WhatsApp');
 
@@ -40,7 +42,7 @@ async function expectWhole(storage, release) {
   const { team } = (await lead.get('/reports?from=2026-01-01&to=2035-01-01')).body;
   expect(team).toMatchObject({
     newChats: answers.conversations.items.length,
-    orders: orders.filter(({ status }) => status === 'active').length,
+    orders: active.length,
   });
   expect(team.answers).toBeGreaterThanOrEqual(10);
 }

@@ -46,6 +46,7 @@ export async function readEverything(url) {
     board: await read('/board?period=all'),
     counts: await read('/conversations/counts'),
     soldItems: await read('/orders/items'),
+    orderSums: await read('/orders/sums'),
     search: await read('/customers?q=hong'),
   };
   async function readAll(list, cursor) {

@@ -78,19 +78,16 @@ test("a deleted message leaves search at once, and the database's files once no 
   await expect.poll(() => filesHold(shop, 'zebra')).toBe(false);
 });
 
-test('the log does not grow while a backup reads its snapshot', async () => {
+test('a backup that reads its snapshot does not keep the log from being emptied', async () => {
   const shop = await openShop();
+  const { store } = shop.server.context;
   const backing = await openContext(readSettings(shop.storage.env));
   onTestFinished(backing.close);
-  const write = (n) =>
-    shop.server.context.store.installationTransaction(({ facts }) =>
-      facts.set('filler', String(n % 10).repeat(2e6)),
-    );
 
   await backing.store.dump(async ({ batches }) => {
     await batches.next();
-    for (let n = 0; n < 25; n += 1) await write(n);
-    expect(fs.statSync(`${fileOf(shop)}-wal`).size).toBeLessThan(25e6);
+    await store.installationTransaction(({ facts }) => facts.set('filler', 'x'.repeat(2e6)));
+    expect(await store.emptyLog()).toBe(true);
   });
   expect(fs.readdirSync(join(shop.storage.env.DATA_DIR, 'incoming'))).toEqual([]);
 });

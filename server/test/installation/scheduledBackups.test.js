@@ -3,6 +3,7 @@ import { basename, join } from 'node:path';
 import { expect, test } from 'vitest';
 import { backupStatus } from '../../services/installation/backupStatus.js';
 import { openShop, openStorage, until } from '../support/index.js';
+import { serveApart } from '../support/kills.js';
 import { HOUR, LASTING, pdf, upload } from '../support/messages.js';
 
 /** A shop whose server backs itself up from its next start. */
@@ -47,6 +48,20 @@ test('the last whole backup outlives the stated number', async () => {
   const second = await nextBackup(shop, 25);
   expect(second).toMatch(/-incomplete\.age$/);
   expect(fs.readdirSync(folder)).toEqual([whole, second]);
+});
+
+test('a kill in the middle of a backup leaves no part of it once the next is made', async () => {
+  const { shop, folder } = await openBackedUpShop(KEEPING_ONE);
+  Object.assign(shop.storage.env, { BACKUP_DIR: folder, ...KEEPING_ONE });
+  // In a process group of its own, so that the backup's process dies with it, as in a power cut.
+  const server = await serveApart(shop, { detached: true });
+  await until(() => fs.existsSync(folder) && fs.readdirSync(folder).length > 0, 60_000).finally(
+    () => process.kill(-server.pid, 'SIGKILL'),
+  );
+  await server.stop();
+
+  const next = await nextBackup(shop, 25);
+  expect(fs.readdirSync(folder)).toEqual([next]);
 });
 
 test('a backup that cannot be made is recorded with its cause, and the server serves on', async () => {

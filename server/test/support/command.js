@@ -5,11 +5,12 @@ import { until } from './waiting.js';
 
 const main = fileURLToPath(new URL('../../cli/main.js', import.meta.url));
 
-function launch({ folder, env }, args, moreEnv, through = []) {
+function launch({ folder, env }, args, moreEnv, { through = [], detached } = {}) {
   const [program, ...rest] = [...through, process.execPath, main, ...args];
   const child = spawn(program, rest, {
     cwd: folder,
     env: { ...env, ...moreEnv },
+    detached,
   });
   const output = { stdout: '', stderr: '' };
   for (const name of Object.keys(output))
@@ -30,8 +31,8 @@ export async function command(storage, args, { input = '', env } = {}) {
 }
 
 /** Runs `team-inbox serve` as a process of its own, until `stop`. `through` wraps the command. */
-export async function serveProcess(storage, { args = [], env, through } = {}) {
-  const { child, output, exited } = launch(storage, ['serve', ...args], env, through);
+export async function serveProcess(storage, { args = [], env, ...how } = {}) {
+  const { child, output, exited } = launch(storage, ['serve', ...args], env, how);
   const [url] = await until(() => {
     if (child.exitCode !== null) throw new Error(`The server did not start: ${output.stderr}`);
     return /http:\/\/[\d.]+:\d+/.exec(output.stdout);

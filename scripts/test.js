@@ -1,6 +1,7 @@
 // `npm test`: installs what is missing, then runs every check. With CI set, leaving one out fails.
 import { once } from 'node:events';
 import { availableParallelism, constants, setPriority } from 'node:os';
+import { stripVTControlCharacters } from 'node:util';
 import { downloadIfMissing, launch, markInstalled, run } from './tasks.js';
 
 const isFresh = downloadIfMissing();
@@ -15,22 +16,28 @@ if (!findBrowser()) run('npx playwright install chromium');
 
 const outcomes = [];
 
+// How Vitest, Jest and Playwright head a failure. The next line mostly says what went wrong.
+const FAILURE = /^ *(FAIL |● .+|\d+\) e2e|⎯+ Un(handled|caught) ).*\n+.*/gm;
+
 /** A step `aside` takes only the processor time that the others leave, and prints at its end. */
 async function step(title, command, { folder, aside } = {}) {
   const start = performance.now();
-  const heading = `\n== ${title}\n`;
-  const child = launch(command, { folder, stdio: aside ? ['ignore', 'pipe', 'pipe'] : 'inherit' });
-  let output = heading;
-  if (aside) {
-    setPriority(child.pid, constants.priority.PRIORITY_LOW);
-    for (const stream of [child.stdout, child.stderr])
-      stream.setEncoding('utf8').on('data', (text) => (output += text));
-  } else process.stdout.write(heading);
+  const child = launch(command, { folder, stdio: ['ignore', 'pipe', 'pipe'] });
+  if (aside) setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  let output = '';
+  function hear(text) {
+    output += text;
+    if (!aside) process.stdout.write(text);
+  }
+  hear(`\n== ${title}\n`);
+  for (const stream of [child.stdout, child.stderr]) stream.setEncoding('utf8').on('data', hear);
 
   const [status] = await once(child, 'close');
   if (aside) process.stdout.write(output);
-  outcomes.push({ title, hasPassed: status === 0, seconds: (performance.now() - start) / 1000 });
-  return status === 0;
+  const hasPassed = status === 0;
+  const failures = hasPassed ? [] : new Set(stripVTControlCharacters(output).match(FAILURE));
+  outcomes.push({ title, hasPassed, failures, seconds: (performance.now() - start) / 1000 });
+  return hasPassed;
 }
 
 // Where no ready-made SQLite can be downloaded, compiling it keeps one core busy for minutes.
@@ -68,6 +75,7 @@ await Promise.all([runTests(), checkSources()]);
 console.log();
 for (const { title, hasPassed, seconds } of outcomes)
   console.log(`${hasPassed ? 'Passed' : 'FAILED'}: ${title} (${Math.round(seconds)} s)`);
+for (const failure of outcomes.flatMap(({ failures }) => [...failures])) console.log(failure);
 if (!findPostgres()) console.log('The PostgreSQL runs were left out: it is not installed.');
 if (outcomes.some(({ hasPassed }) => !hasPassed)) process.exitCode = 1;
 else console.log('All checks passed.');

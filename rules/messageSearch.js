@@ -1,4 +1,4 @@
-import { fold } from './search.js';
+import { digitsOf, fold } from './search.js';
 
 // Scripts that put no spaces between words: Thai, Lao, Burmese, Khmer, kana and Chinese.
 const UNSPACED = '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3040-\\u30ff\\u3400-\\u9fff';
@@ -8,18 +8,42 @@ const WORD = new RegExp(
   `(?:(?=[${UNSPACED}])${IS_WORD_PART})+|(?:(?![${UNSPACED}])${IS_WORD_PART})+|[\\u2600-\\u27bf\\u{1f300}-\\u{1faff}]`,
   'gu',
 );
+const BETWEEN_GROUPS = '[\\s.,()-]{1,3}';
+const GROUPED_NUMBER = new RegExp(`(?<!\\d)\\d{1,5}(?:${BETWEEN_GROUPS}\\d+){1,6}`, 'g');
+const FROM_EACH_GROUP = new RegExp(`(?=(${GROUPED_NUMBER.source}))`, 'g');
+// Fewer digits are more likely a quantity and a size than a phone number or an amount.
+const SHORTEST_JOINED = 6;
 const MAX_TERMS = 12;
 const LEAD_IN = 24;
 
 /** Whether this is a run of text without spaces, in which a match may start anywhere. */
 export const isUnspaced = (word) => IS_UNSPACED.test(word);
 
-/** The folded words of a text. An emoji is a word. */
-export const wordsOf = (text) => fold(text).match(WORD) ?? [];
+/** "0912.345.678" as "0912345678". */
+function joined(written) {
+  const digits = digitsOf(written);
+  return digits.length < SHORTEST_JOINED ? null : digits;
+}
+
+/** From each group on, since another number may stand right before the one that is looked for. */
+const numbersIn = (folded) =>
+  [...folded.matchAll(FROM_EACH_GROUP)].filter(({ 1: written }) => joined(written));
+
+/** The folded words of a text. An emoji is a word, and so is a number that is written in groups. */
+export function wordsOf(text) {
+  const folded = fold(text);
+  const numbers = numbersIn(folded).map(({ 1: written }) => joined(written));
+  return [...(folded.match(WORD) ?? []), ...numbers];
+}
 
 /** The words that a message must all hold. In a query, Khmer's zero-width space parts words. */
-export const messageTerms = (typed) =>
-  [...new Set(wordsOf(typed.replaceAll('\u200b', ' ')))].slice(0, MAX_TERMS);
+export function messageTerms(typed) {
+  const folded = fold(typed.replaceAll('\u200b', ' '));
+  // A long group may be a number of its own, which a message can hold anywhere.
+  const asOne = (written) => (!/\d{5}/.test(written) && joined(written)) || written;
+  const whole = folded.replace(GROUPED_NUMBER, asOne);
+  return [...new Set(whole.match(WORD))].slice(0, MAX_TERMS);
+}
 
 /** What a message can be found by: its words or caption, and its files' names. */
 export const searchedText = (text, attachments) =>
@@ -51,6 +75,11 @@ function matchesIn(text, terms) {
       return at < 0 ? [] : [[origins[index + at], origins[index + at + term.length]]];
     }),
   );
+  for (const { 1: written, index } of numbersIn(folded)) {
+    const digits = [...written.matchAll(/\d/g)];
+    for (const term of terms.filter((one) => joined(written).startsWith(one)))
+      matches.push([origins[index], origins[index + digits[term.length - 1].index + 1]]);
+  }
   return matches.sort(([a], [b]) => a - b);
 }
 

@@ -7,7 +7,7 @@ const PHONE_LIKE = /^[\d\s+\-.()/]*\d[\d\s+\-.()/]*$/;
 /** From this many letters, a term may also be several words of a name run together. */
 export const SHORTEST_RUN_TOGETHER = 4;
 
-const digitsOf = (text) => text.replace(/\D/g, '');
+export const digitsOf = (text) => text.replace(/\D/g, '');
 
 /**
  * Drops case and Latin accents. Thai and Khmer marks change the word, so they stay. Some keyboards

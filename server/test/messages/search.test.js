@@ -15,6 +15,7 @@ test('words are found without accents or case, by their start, in any order and 
     'มีชาอู่หลงที่ผู้ใหญ่ชอบไหมคะ size XL',
     'តើមាន\u200bតែម្លិះទេ?',
     'Internationalisation "or" near*',
+    'Gọi 0934.567.890',
   ];
   const lina = await shop.chat('telegram', undefined, lines[0]);
   for (const line of lines.slice(1)) await lina.write(line);
@@ -31,6 +32,8 @@ test('words are found without accents or case, by their start, in any order and 
     ['មានតែ', 2],
     ['internationalis', 3],
     ['"OR" NEAR(', 3],
+    ['0934567890', 4],
+    ['093 456 7890', 4],
   ])
     expect(await texts(mai, typed), typed).toEqual([lines[at]]);
   for (const typed of ['iao', 'giao xl', 'อูหลง', 'internationalize', '%', ''])

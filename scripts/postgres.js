@@ -46,11 +46,12 @@ export async function startPostgres({ durable = false } = {}) {
       cwd: folder,
     });
 
+  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  // Chosen last, since another process may take it until it is used.
   const port = await freePort();
   const options = `-p ${port} -h 127.0.0.1 -k ${folder} -N 300 ${durable ? '' : '-F'}`;
   const start = () => run('pg_ctl', '-w', '-l', join(folder, 'log'), '-o', options, 'start');
   const crash = () => run('pg_ctl', '-w', '-m', 'immediate', 'stop');
-  await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   await start();
 
   return {

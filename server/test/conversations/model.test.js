@@ -154,4 +154,4 @@ test('whatever happens, in whatever order, every row says what the model does', 
   const mixes = fc.array(anyStep, { minLength: STEPS, maxLength: STEPS });
   for (const steps of fc.sample(mixes, { seed: SEED, numRuns: RUNS, unbiased: true }))
     await run(steps);
-}, 240_000);
+});

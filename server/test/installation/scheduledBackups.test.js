@@ -55,8 +55,8 @@ test('a kill in the middle of a backup leaves no part of it once the next is mad
   Object.assign(shop.storage.env, { BACKUP_DIR: folder, ...KEEPING_ONE });
   // In a process group of its own, so that the backup's process dies with it, as in a power cut.
   const server = await serveApart(shop, { detached: true });
-  await until(() => fs.existsSync(folder) && fs.readdirSync(folder).length > 0, 60_000).finally(
-    () => process.kill(-server.pid, 'SIGKILL'),
+  await until(() => fs.existsSync(folder) && fs.readdirSync(folder).length > 0).finally(() =>
+    process.kill(-server.pid, 'SIGKILL'),
   );
   await server.stop();
 

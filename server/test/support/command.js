@@ -36,7 +36,7 @@ export async function serveProcess(storage, { args = [], env, ...how } = {}) {
   const [url] = await until(() => {
     if (child.exitCode !== null) throw new Error(`The server did not start: ${output.stderr}`);
     return /http:\/\/[\d.]+:\d+/.exec(output.stdout);
-  }, 60_000);
+  });
 
   async function stop(signal = 'SIGTERM') {
     child.kill(signal);

@@ -82,7 +82,7 @@ export async function startLoad(shop, { chatsPerChannel = 2, pauseMs = 15 } = {}
     /** Resolves once `count` more messages have been acknowledged. */
     progress(count) {
       const goal = acknowledged() + count;
-      return until(() => acknowledged() >= goal, 60_000);
+      return until(() => acknowledged() >= goal);
     },
 
     async finish(settleMs = 60_000) {

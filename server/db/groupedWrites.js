@@ -2,16 +2,18 @@
 // SQLite runs it at once. On PostgreSQL the rows wait and go together, so a failure may show only
 // later in the same transaction. No trigger or key of these tables may change one that is read meanwhile.
 import { sql } from 'kysely';
-import { compiler, writeCompiledOnce } from './compiledOnce.js';
-import { connectionOf } from './connections.js';
+import { compiler } from './compiledOnce.js';
+import { connectionOf, execute } from './connections.js';
 import { storableJson } from './postgres/storable.js';
 
-function grouped(table, buildOne, statementFor) {
-  const writeOne = writeCompiledOnce(buildOne);
+function grouped(table, buildOne, forMany) {
+  const forOne = compiler(buildOne);
+  // A lone row costs PostgreSQL less as plain values than as JSON.
+  const statementFor = (db, rows) => (rows.length > 1 ? forMany(db, rows) : forOne(db, rows[0]));
   const group = { table, statementFor };
   return (db, row) => {
     const connection = connectionOf(db);
-    return connection?.gather ? connection.gather(db, group, row) : writeOne(db, row);
+    return connection?.gather ? connection.gather(db, group, row) : execute(db, forOne(db, row));
   };
 }
 

@@ -23,14 +23,23 @@ export const amount = money(2, 'amount_too_precise');
 
 export const unitPrice = money(4, 'price_too_precise');
 
-const currencyFormat = (currency, language, options) =>
-  new Intl.NumberFormat(language, { style: 'currency', currency, ...options });
+// Making a format takes far longer than using it, and every row of a list has an amount.
+const formats = new Map();
+
+function currencyFormat(currency, language, maximumFractionDigits) {
+  const key = [currency, language, maximumFractionDigits].join();
+  if (!formats.has(key)) {
+    const options = { style: 'currency', currency, maximumFractionDigits };
+    formats.set(key, new Intl.NumberFormat(language, options));
+  }
+  return formats.get(key);
+}
 
 const hasDecimals = (currency) =>
   currencyFormat(currency, 'en').resolvedOptions().maximumFractionDigits > 0;
 
 export const showMoney = (value, currency, language) =>
-  currencyFormat(currency, language, { maximumFractionDigits: 4 }).format(Number(value));
+  currencyFormat(currency, language, 4).format(Number(value));
 
 /** A stored amount as the text to edit. */
 export const asTyped = (value, currency) => (hasDecimals(currency) ? value : Big(value).toFixed());

@@ -4,15 +4,21 @@ import { digitsOf, fold } from './search.js';
 const UNSPACED = '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3040-\\u30ff\\u3400-\\u9fff';
 const IS_UNSPACED = new RegExp(`^[${UNSPACED}]`, 'u');
 const IS_WORD_PART = '(?!\\ufe0f)[\\p{L}\\p{M}\\p{N}]';
+const SPACED_PART = `(?:(?![${UNSPACED}])${IS_WORD_PART})`;
 const WORD = new RegExp(
-  `(?:(?=[${UNSPACED}])${IS_WORD_PART})+|(?:(?![${UNSPACED}])${IS_WORD_PART})+|[\\u2600-\\u27bf\\u{1f300}-\\u{1faff}]`,
+  `(?:(?=[${UNSPACED}])${IS_WORD_PART})+|${SPACED_PART}+|[\\u2600-\\u27bf\\u{1f300}-\\u{1faff}]`,
   'gu',
 );
-const BETWEEN_GROUPS = '[\\s.,()-]{1,3}';
-const GROUPED_NUMBER = new RegExp(`(?<!\\d)\\d{1,5}(?:${BETWEEN_GROUPS}\\d+){1,6}`, 'g');
-const FROM_EACH_GROUP = new RegExp(`(?=(${GROUPED_NUMBER.source}))`, 'g');
-// Fewer digits are more likely a quantity and a size than a phone number or an amount.
-const SHORTEST_JOINED = 6;
+const SEPARATOR = /[\s.,()\u2010-\u2015-]/gu;
+// With any unit that is written onto it, as in "150.000đ".
+const GROUPED_NUMBER = new RegExp(
+  `(?=\\d)(?<!${SPACED_PART})\\d+(?:${SEPARATOR.source}{1,3}\\d+){1,6}${SPACED_PART}*`,
+  'gu',
+);
+const FROM_EACH_GROUP = new RegExp(`(?=(${GROUPED_NUMBER.source}))`, 'gu');
+// Fewer digits are more likely a quantity and a size than an amount.
+const SHORTEST_JOINED = 5;
+const SHORTEST_PHONE = 7;
 const MAX_TERMS = 12;
 const LEAD_IN = 24;
 
@@ -20,9 +26,14 @@ const LEAD_IN = 24;
 export const isUnspaced = (word) => IS_UNSPACED.test(word);
 
 /** "0912.345.678" as "0912345678". */
-function joined(written) {
-  const digits = digitsOf(written);
-  return digits.length < SHORTEST_JOINED ? null : digits;
+const joined = (written) =>
+  digitsOf(written).length < SHORTEST_JOINED ? null : written.replace(SEPARATOR, '');
+
+/** Spaces part the numbers of a query, such as three sizes, unless it begins as a phone number does. */
+function joinedAsTyped(written, at, query) {
+  const mayBePhone = written.startsWith('0') || query[at - 1] === '+';
+  if (mayBePhone && digitsOf(written).length >= SHORTEST_PHONE) return joined(written);
+  return written.replace(/\S+/g, (piece) => joined(piece) ?? piece);
 }
 
 /** From each group on, since another number may stand right before the one that is looked for. */
@@ -39,10 +50,8 @@ export function wordsOf(text) {
 /** The words that a message must all hold. In a query, Khmer's zero-width space parts words. */
 export function messageTerms(typed) {
   const folded = fold(typed.replaceAll('\u200b', ' '));
-  // A long group may be a number of its own, which a message can hold anywhere.
-  const asOne = (written) => (!/\d{5}/.test(written) && joined(written)) || written;
-  const whole = folded.replace(GROUPED_NUMBER, asOne);
-  return [...new Set(whole.match(WORD))].slice(0, MAX_TERMS);
+  const words = folded.replace(GROUPED_NUMBER, joinedAsTyped).match(WORD);
+  return [...new Set(words)].slice(0, MAX_TERMS);
 }
 
 /** What a message can be found by: its words or caption, and its files' names. */
@@ -76,9 +85,9 @@ function matchesIn(text, terms) {
     }),
   );
   for (const { 1: written, index } of numbersIn(folded)) {
-    const digits = [...written.matchAll(/\d/g)];
+    const kept = [...written.replace(SEPARATOR, ' ').matchAll(/\S/g)];
     for (const term of terms.filter((one) => joined(written).startsWith(one)))
-      matches.push([origins[index], origins[index + digits[term.length - 1].index + 1]]);
+      matches.push([origins[index], origins[index + kept[term.length - 1].index + 1]]);
   }
   return matches.sort(([a], [b]) => a - b);
 }

@@ -162,6 +162,13 @@ test('the list pages to its end, and a new message brings an old chat to the top
   await expect(inboxRow(mai, 'Guest 70')).toBeInViewport();
   await oldest.write('Me again');
   await expect(inboxRow(mai, 'Oldest')).toBeInViewport({ ratio: 1 });
+
+  // The keys go on scrolling after the focused row has left the page.
+  await inboxRow(mai, 'Oldest').focus();
+  await expect(async () => {
+    await mai.keyboard.press('PageDown');
+    await expect(inboxRow(mai, 'Guest 2')).toBeInViewport({ timeout: 300 });
+  }).toPass({ intervals: [50] });
 });
 
 test('search finds closed chats and any script, the same offline', async ({ shop, phoneOf }) => {

@@ -36,6 +36,13 @@ export function createRowWindow(usualHeight) {
     return { placed, hasMoved: moved !== 0 };
   }
 
+  /** The keys scroll only while the focus is in the list, and it would leave with its row. */
+  function keepFocus(staying) {
+    const focused = [...body.children].find((cell) => cell.contains(document.activeElement));
+    if (focused && !staying.some(({ id }) => id === focused.dataset.row))
+      frame.focus({ preventScroll: true });
+  }
+
   return {
     heightOf,
 
@@ -68,6 +75,7 @@ export function createRowWindow(usualHeight) {
       const from = placed.filter(({ bottom }) => bottom < scrollTop - DRAWN_BEYOND).length;
       const end = scrollTop + room + DRAWN_BEYOND;
       const to = placed.filter(({ top }) => top < end).length;
+      keepFocus(placed.slice(from, to));
       // Room is kept for rows that are yet to come, so that they are drawn at once.
       const spare = Math.max(0, Math.ceil((end - (placed.at(-1)?.bottom ?? 0)) / usualHeight));
       return { near: { from, to: to + spare }, isNearEnd: scrollHeight - scrollTop < 2 * room };

@@ -5,7 +5,7 @@ import { matchesSearch, searchTerms } from '../../../../rules/search.js';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useNow } from '../../hooks/useNow';
 import { narrowedList } from '../../redux/cachedLists';
-import { useOrdersInfiniteQuery } from '../../redux/endpoints/orders';
+import { useOrdersInfiniteQuery, useOrderSumsQuery } from '../../redux/endpoints/orders';
 import { selectOrganization } from '../../redux/session';
 
 /** The days that `chosen` stands for: `today`, `yesterday`, or its own `from` and `to`. */
@@ -48,6 +48,8 @@ export function useOrderList() {
   // What is cancelled is not waiting to go.
   if (chosen.mark === 'toDispatch') filters.status ??= 'active';
 
+  // The whole list stays current behind a filter, for when the network goes, and so must its sums.
+  useOrderSumsQuery({});
   const narrowed = useOrdersInfiniteQuery(filters);
   const list = narrowedList(
     narrowed,

@@ -43,8 +43,8 @@ export default function CustomerList() {
       <SearchBox label={t('contacts.search')} value={search} onChange={setSearch} />
       {isDesk ? <ContactsTableHead /> : null}
       <PagedList
-        // A search starts at the top.
-        key={terms.length > 0}
+        // Another search starts at the top.
+        key={search.trim()}
         {...list}
         renderItem={isDesk ? renderTableRow : renderRow}
         contentContainerStyle={{

@@ -90,8 +90,8 @@ export default function InboxList({ ref, filters, search, chosenId, triage, onOp
 
   return (
     <PagedList
-      // Another filter, or a search, starts at the top.
-      key={JSON.stringify([filters, search !== ''])}
+      // Another filter or search starts at the top.
+      key={JSON.stringify([filters, search.trim()])}
       ref={list}
       query={query}
       data={isCut ? rows.slice(0, CHATS_ABOVE_MESSAGES) : rows}

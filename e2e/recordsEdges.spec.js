@@ -94,6 +94,24 @@ test('after an offline restart, loaded records are readable and an unloaded list
   await expect(button(mai, 'Save')).toBeDisabled();
 });
 
+test('offline, the sum of all orders holds one that came while a filter was on', async ({
+  shop,
+  phoneOf,
+}) => {
+  const { id } = await addWalkIn(shop.mai);
+  await postOrder(shop.mai, id);
+  const mai = await phoneOf('mai');
+  await openTab(mai, 'Orders');
+  await expect(shown(mai, '1 order, $301.00')).toBeVisible();
+  await shown(mai, 'Dispatched').click();
+
+  await postOrder(shop.dara, id);
+  await isStored(mai, '602.00');
+  await shop.stopServer();
+  await shown(mai, 'Dispatched').click();
+  await expect(shown(mai, '2 orders, $602.00')).toBeVisible();
+});
+
 test('saving for a customer whom a colleague has just deleted says so', async ({
   shop,
   phoneOf,

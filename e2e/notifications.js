@@ -5,7 +5,9 @@ export const ALLOWED = { permissions: ['notifications'], serviceWorkers: 'allow'
 export const notificationsOf = (page) => () =>
   page.evaluate(async () => {
     const registration = await navigator.serviceWorker.getRegistration('/app/');
-    const shown = registration?.active ? await registration.getNotifications() : [];
+    // Under the app's lock, or looking would make Chromium forget one that is being shown.
+    const list = () => (registration?.active ? registration.getNotifications() : []);
+    const shown = await navigator.locks.request('notifications', list);
     return shown.map(({ title, body }) => `${title}: ${body}`);
   });
 
@@ -27,7 +29,9 @@ const workerOf = (page) =>
 /** No script can click a real notification, so its worker is handed the event that a click gives. */
 export const tapNotification = (page) =>
   workerOf(page).evaluate(async () => {
-    const [notification] = await self.registration.getNotifications();
+    const [notification] = await navigator.locks.request('notifications', () =>
+      self.registration.getNotifications(),
+    );
     const click = new self.NotificationEvent('notificationclick', { notification });
     // Only a real click may be extended, or focus a tab.
     click.waitUntil = (work) => work.catch(() => {});

@@ -22,9 +22,12 @@ navigator.serviceWorker?.addEventListener('message', ({ data }) => {
   if (data.opened) tell('open', data.opened);
 });
 
+/** Chromium forgets a notification if any tab lists them while it is being shown. */
+const inTurn = (work) => navigator.locks.request('notifications', work);
+
 async function displayed(filter) {
   const found = isAllowed() && (await navigator.serviceWorker.getRegistration('/app/'));
-  return found?.active ? found.getNotifications(filter) : [];
+  return found?.active ? inTurn(() => found.getNotifications(filter)) : [];
 }
 
 async function close(filter) {
@@ -49,15 +52,17 @@ async function isOnScreenInAnyTab(conversationId) {
 
 /** Phones' browsers show notifications only through a service worker. */
 async function post({ id, title, subtitle, body, lines = [body], isQuiet, data }) {
+  const options = {
+    body: lines.join('\n'),
+    tag: id,
+    renotify: !isQuiet,
+    ...(isMuted && { silent: true }),
+    icon: '/app/notification-icon.png',
+    data,
+  };
+  const heading = subtitle ? `${title} · ${subtitle}` : title;
   const posting = navigator.serviceWorker.ready.then((registration) =>
-    registration.showNotification(subtitle ? `${title} · ${subtitle}` : title, {
-      body: lines.join('\n'),
-      tag: id,
-      renotify: !isQuiet,
-      ...(isMuted && { silent: true }),
-      icon: '/app/notification-icon.png',
-      data,
-    }),
+    inTurn(() => registration.showNotification(heading, options)),
   );
   // On a first visit it is still installing, and the title and sound must not wait for that.
   if (navigator.serviceWorker.controller) await posting;

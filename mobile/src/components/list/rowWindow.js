@@ -38,7 +38,7 @@ export function createRowWindow(usualHeight) {
 
   /** The keys scroll only while the focus is in the list, and it would leave with its row. */
   function keepFocus(staying) {
-    const focused = [...body.children].find((cell) => cell.contains(document.activeElement));
+    const focused = [...body.children].find((cell) => cell.matches(':focus-within'));
     if (focused && !staying.some(({ id }) => id === focused.dataset.row))
       frame.focus({ preventScroll: true });
   }

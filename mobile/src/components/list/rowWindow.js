@@ -1,3 +1,5 @@
+import { watchScroller } from './watchScroller';
+
 const DRAWN_BEYOND = 400;
 
 /**
@@ -48,13 +50,7 @@ export function createRowWindow(usualHeight) {
 
     attach(scroller, rowsParent, listener) {
       [frame, body, onChange] = [scroller, rowsParent, listener];
-      const sizes = new ResizeObserver(onChange);
-      for (const observed of [frame, body]) sizes.observe(observed);
-      frame.addEventListener('scroll', onChange, { passive: true });
-      return () => {
-        sizes.disconnect();
-        frame.removeEventListener('scroll', onChange);
-      };
+      return watchScroller(frame, body, onChange);
     },
 
     /** Call after every change to the rows. */

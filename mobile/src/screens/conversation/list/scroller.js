@@ -1,3 +1,4 @@
+import { watchScroller } from '../../../components/list/watchScroller';
 import { NEAR_END } from './nearEnd';
 
 /**
@@ -49,13 +50,7 @@ export function createScroller() {
         hold();
         onChange();
       }
-      const sizes = new ResizeObserver(changed);
-      for (const observed of [frame, content]) sizes.observe(observed);
-      frame.addEventListener('scroll', changed, { passive: true });
-      return () => {
-        sizes.disconnect();
-        frame.removeEventListener('scroll', changed);
-      };
+      return watchScroller(frame, content, changed);
     },
 
     goTo({ rowKey, isCentered }) {

@@ -82,6 +82,7 @@ export function phonesIn(text, country) {
     .map(({ number, startsAt, endsAt }) => ({
       phoneE164: number.number,
       start: startsAt,
-      end: endsAt,
+      // The library takes the house number in "0901234567, 12 Lê Lợi" for an extension.
+      end: number.ext ? startsAt + digits.slice(startsAt, endsAt).search(/\D+\d+#?$/) : endsAt,
     }));
 }

@@ -19,7 +19,9 @@ export function useOrderDraft({ customer, conversationId, message, original }) {
   const organization = useSelector(selectOrganization);
   const { country, currency } = organization;
   const withMessage = (values) =>
-    message ? filledFrom(values, orderFromMessage(message, organization), organization) : values;
+    message
+      ? filledFrom(values, orderFromMessage(message, organization, customer.name), organization)
+      : values;
   const fresh = () =>
     withMessage(filledFrom(blankOrder(customer, country), original ?? {}, organization));
 

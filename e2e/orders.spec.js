@@ -10,7 +10,11 @@ test('a message with an address becomes a confirmed order in four taps, and only
   phoneOf,
 }) => {
   await postOrder(shop.dara, (await addWalkIn(shop.dara)).id);
-  const chat = await shop.chat('telegram', { name: 'Hồng' }, `${ADDRESS}. SĐT 0912 345 678`);
+  const chat = await shop.chat(
+    'telegram',
+    { name: 'Hồng' },
+    `Võ Thị Hồng\nSĐT 0912 345 678\n${ADDRESS}`,
+  );
   const mai = await openChat(await phoneOf('mai'), 'Hồng');
   const actions = button(mai, 'More actions').first();
 
@@ -25,7 +29,8 @@ test('a message with an address becomes a confirmed order in four taps, and only
     .poll(async () => (await shop.mai.messages(chat.id)).at(-1))
     .toMatchObject({
       state: 'sent',
-      text: `Thank you Hồng! Your order #2:\n1 × Lotus tea: $150.50\nTotal: $150.50\nPhone: 0912 345 678\nDeliver to: ${ADDRESS}\nPlease tell us if anything is wrong.`,
+      // The shop is in Vietnam, though this agent's app is in English.
+      text: `Cảm ơn Võ Thị Hồng! Đơn hàng #2 của bạn:\n1 × Lotus tea: 150,50\u00a0US$\nTổng cộng: 150,50\u00a0US$\nĐiện thoại: 0912 345 678\nGiao đến: ${ADDRESS}\nNếu có gì chưa đúng, bạn báo shop nhé.`,
     });
 
   await actions.click();
@@ -211,5 +216,5 @@ test('a WhatsApp cart fills the items, and is confirmed in the lead’s own word
   await button(lead, 'Make an order').click();
   await expect(shown(lead, 'To: 0912 345 678 · No address')).toBeVisible();
   await button(lead, 'Save and send confirmation').click();
-  await chat.untilReply('2 × Blue kettle: $24.25\nPay $24.25');
+  await chat.untilReply('2 × Blue kettle: 24,25\u00a0US$\nPay 24,25\u00a0US$');
 });

@@ -1,16 +1,37 @@
 import * as z from 'zod';
 import { optionalText } from './fields.js';
+import { showMoney } from './money.js';
 import { itemLine, totalOf } from './orders.js';
+import { showPhone } from './phone.js';
 import { fillSavedReply } from './savedReplies.js';
 import { codePoints } from './text.js';
 
 export const confirmationSlots = ['name', 'number', 'items', 'total', 'phone', 'address', 'note'];
 
+// A customer reads these, so they are in the shop's language and not in that of the agent's app.
+const WORDING = {
+  en: {
+    usual:
+      'Thank you {name}! Your order #{number}:\n{items}\nTotal: {total}\nPhone: {phone}\nDeliver to: {address}\nPlease tell us if anything is wrong.',
+    moreItems: (count) => `and ${count} more ${count === 1 ? 'item' : 'items'}`,
+  },
+  vi: {
+    usual:
+      'Cảm ơn {name}! Đơn hàng #{number} của bạn:\n{items}\nTổng cộng: {total}\nĐiện thoại: {phone}\nGiao đến: {address}\nNếu có gì chưa đúng, bạn báo shop nhé.',
+    moreItems: (count) => `và ${count} mặt hàng khác`,
+  },
+};
+
+const languageIn = (country) => (country === 'VN' ? 'vi' : 'en');
+
+/** The text of a shop that has not written its own. */
+export const usualConfirmation = ({ country }) => WORDING[languageIn(country)].usual;
+
 const SLOT = /{\s*([^{}]*?)\s*}/g;
 
 const slotsIn = (text) => [...text.matchAll(SLOT)].map(([, slot]) => slot.toLowerCase());
 
-/** A null text stands for the app's own, in the agent's language. */
+/** A null text stands for the usual one. */
 export const orderSettings = z.object({
   confirmationText: optionalText(500, 'confirmation_too_long')
     .nonoptional()
@@ -39,16 +60,18 @@ function fill(text, name, values) {
  * What the customer is sent for `order`. A line whose slots are all empty is left out, and so are
  * the last items if the whole would be longer than `limit`.
  */
-export function confirmationFor(order, text, { money, phone, moreItems, limit }) {
+export function confirmationFor(order, text, { country, currency }, limit) {
+  const language = languageIn(country);
+  const money = (amount) => showMoney(amount, currency, language);
   const { number, total, recipient, deliveryNote } = order;
   const lines = order.items.map((item) => `${itemLine(item)}: ${money(totalOf([item]))}`);
   for (let shown = lines.length; ; shown -= 1) {
-    const rest = shown < lines.length ? [moreItems(lines.length - shown)] : [];
+    const rest = shown < lines.length ? [WORDING[language].moreItems(lines.length - shown)] : [];
     const filled = fill(text, recipient.name, {
       number: String(number),
       items: [...lines.slice(0, shown), ...rest].join('\n'),
       total: money(total),
-      phone: recipient.phoneE164 && phone(recipient.phoneE164),
+      phone: recipient.phoneE164 && showPhone(recipient.phoneE164, country),
       address: recipient.address,
       note: deliveryNote,
     });

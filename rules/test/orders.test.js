@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { confirmationFor } from '../confirmation.js';
+import { confirmationFor, usualConfirmation } from '../confirmation.js';
 import { dayIn } from '../days.js';
 import { orderFromMessage, phonesOfMessage } from '../orderMessages.js';
 import { isDoubtfulPhone, normalisePhone } from '../phone.js';
@@ -20,10 +20,37 @@ test.each([
     'Tên: Lan\nSđt 0901234567\nĐịa chỉ: 12 Lê Lợi\nHuế',
     { name: 'Lan', phoneE164: PHONE, address: '12 Lê Lợi, Huế' },
   ],
+  ...[
+    'Nguyễn Thị Lan\n0901234567\n12 Lê Lợi, Huế',
+    'Nguyễn Thị Lan, 0901234567, 12 Lê Lợi, Huế',
+    'Nguyễn Thị Lan - sđt 0901234567 - đc 12 Lê Lợi, Huế',
+    'Nguyễn Thị Lan\n12 Lê Lợi, Huế\n0901234567',
+    '12 Lê Lợi, Huế\n0901234567\nNguyễn Thị Lan',
+    'SĐT: 0901234567, tên: Nguyễn Thị Lan, địa chỉ: 12 Lê Lợi, Huế',
+  ].map((text) => [text, { name: 'Nguyễn Thị Lan', phoneE164: PHONE, address: '12 Lê Lợi, Huế' }]),
+  [
+    'Anna Webb\n0901234567\n12 Lê Lợi',
+    { name: 'Anna Webb', phoneE164: PHONE, address: '12 Lê Lợi' },
+  ],
+  ['12 Lê Lợi\nhong vo\nHuế', { name: 'hong vo', address: '12 Lê Lợi, Huế' }],
+  ['12 Lê Lợi\n0901234567\nHà Nội', { phoneE164: PHONE, address: '12 Lê Lợi, Hà Nội' }],
+  ['Trần Hưng Đạo\nQuận 1\n0901234567', { phoneE164: PHONE, address: 'Trần Hưng Đạo, Quận 1' }],
+  ['Sunrise City\n23 Lê Lợi', { address: 'Sunrise City, 23 Lê Lợi' }],
+  ['Chợ Bến Thành 0901234567', { phoneE164: PHONE, address: 'Chợ Bến Thành' }],
+  ['giao cho em 0901234567 12 Lê Lợi', { phoneE164: PHONE, address: 'giao cho em, 12 Lê Lợi' }],
   ['๐๙๐๑๒๓๔๕๖๗', { phoneE164: PHONE, address: '' }],
   ['12 Lê Lợi, tầng 3', { address: '12 Lê Lợi, tầng 3' }],
 ])('%j gives its recipient', (text, recipient) => {
-  expect(orderFromMessage({ text }, SHOP)).toEqual({ recipient });
+  expect(orderFromMessage({ text }, SHOP, 'Hồng Võ')).toEqual({ recipient });
+});
+
+test('what is plainly no part of the recipient becomes the note', () => {
+  const text =
+    'Cho em 2 hộp trà\nTên: Lan\nSđt: 0901234567 / 0912345678\nĐịa chỉ: 12 Lê Lợi\nGhi chú: giao sau 5h, gọi trước';
+  expect(orderFromMessage({ text }, SHOP)).toEqual({
+    recipient: { name: 'Lan', phoneE164: PHONE, address: '12 Lê Lợi' },
+    deliveryNote: 'Cho em 2 hộp trà\ngiao sau 5h, gọi trước\n0912345678',
+  });
 });
 
 test('prices and dates are not taken for phones, and a contact card’s number is', () => {
@@ -48,14 +75,18 @@ test('a confirmation drops its empty lines, and its last items if it would be to
     items: ['{total} $&', 'Cups', 'Pots'].map((name) => ({ name, qty: 2, unitPrice: '5.00' })),
     recipient: { name: 'Telegram customer 4821', phoneE164: null, address: 'Huế' },
   };
-  const words = { money: (amount) => `$${amount}`, phone: String, moreItems: (n) => `+${n}` };
   const text = 'Thanks {name}! #{number}\n{items}\nPhone: {phone}\nTo: {Address}';
-  const fill = (limit) => confirmationFor(order, text, { ...words, limit });
+  const fill = (limit) => confirmationFor(order, text, { country: 'US', currency: 'USD' }, limit);
 
   expect(fill(999)).toBe(
     'Thanks! #7\n2 × {total} $&: $10.00\n2 × Cups: $10.00\n2 × Pots: $10.00\nTo: Huế',
   );
-  expect(fill(50)).toBe('Thanks! #7\n2 × {total} $&: $10.00\n+2\nTo: Huế');
+  expect(fill(60)).toBe('Thanks! #7\n2 × {total} $&: $10.00\nand 2 more items\nTo: Huế');
+});
+
+test('the usual confirmation is in the language of the shop’s country', () => {
+  expect(usualConfirmation({ country: 'VN' })).toMatch(/^Cảm ơn {name}!/);
+  expect(usualConfirmation({ country: 'KH' })).toMatch(/^Thank you {name}!/);
 });
 
 test('a number with a digit missing or extra is doubted', () => {

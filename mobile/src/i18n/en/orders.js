@@ -67,8 +67,6 @@ export const confirmation = {
   title: 'Order confirmation',
   text: 'Text',
   hint: 'These are filled from the order: {{slots}}. A line with nothing to fill is left out. Clear the text to go back to the usual one.',
-  usual:
-    'Thank you {name}! Your order #{number}:\n{items}\nTotal: {total}\nPhone: {phone}\nDeliver to: {address}\nPlease tell us if anything is wrong.',
   preview: 'With your latest order',
   saved: 'Confirmation saved',
 };

@@ -63,8 +63,6 @@ export const confirmation = {
   title: 'Tin xác nhận đơn',
   text: 'Nội dung',
   hint: 'Các từ sau được điền từ đơn hàng: {{slots}}. Dòng không có gì để điền sẽ bị bỏ. Xóa hết nội dung để dùng lại mẫu có sẵn.',
-  usual:
-    'Cảm ơn {name}! Đơn hàng #{number} của bạn:\n{items}\nTổng cộng: {total}\nĐiện thoại: {phone}\nGiao đến: {address}\nNếu có gì chưa đúng, bạn báo shop nhé.',
   preview: 'Với đơn mới nhất',
   saved: 'Đã lưu tin xác nhận',
 };

@@ -1,24 +1,20 @@
-import { useTranslation } from 'react-i18next';
-import { confirmationFor } from '../../../../rules/confirmation.js';
-import { useMoney } from '../../hooks/useMoney';
-import { usePhone } from '../../hooks/usePhone';
+import { useSelector } from 'react-redux';
+import { confirmationFor, usualConfirmation } from '../../../../rules/confirmation.js';
 import { useOrderSettingsQuery } from '../../redux/endpoints/orders';
+import { selectOrganization } from '../../redux/session';
 
 /** The shop's confirmation `text`, its `query`, and `fill(order, limit)`, which writes one out. */
 export function useConfirmation() {
-  const { t } = useTranslation();
-  const { money } = useMoney();
-  const { phone } = usePhone();
+  const organization = useSelector(selectOrganization);
   const query = useOrderSettingsQuery();
-  const usual = t('confirmation.usual');
+  const usual = organization ? usualConfirmation(organization) : '';
   const text = query.data?.confirmationText ?? usual;
-  const moreItems = (count) => t('orders.moreItems', { count });
 
   return {
     query,
     usual,
     text,
     fill: (order, limit, from = text) =>
-      confirmationFor(order, from, { money, phone, moreItems, limit }),
+      organization ? confirmationFor(order, from, organization, limit) : '',
   };
 }

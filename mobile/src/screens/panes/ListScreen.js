@@ -8,16 +8,18 @@ import SidePane from './SidePane';
 import { OpensIn, usePane } from './usePane';
 import { useSqueeze } from './useSqueeze';
 
-const OpenedContext = createContext(null);
+const OpenedContext = createContext({});
 
-/** The params of the screen that the list has opened beside it, for marking its row. */
-export const useOpenedParams = () => use(OpenedContext)?.params ?? {};
+/** The params of the screens beside the list, the uppermost's prevailing, for marking its row. */
+export const useOpenedParams = () => use(OpenedContext);
 
 /** A tab with a list. On a desk it takes the whole width, and its rows open beside it. */
 export default function ListScreen({ icon, prompt, children }) {
   const [hasUnsaved, setHasUnsaved] = useState(false);
   const isDesk = useFrozen(useIsDesk(), hasUnsaved);
   const pane = usePane(isDesk);
+  const [shown, setShown] = useState({});
+  if (!pane.opened && Object.keys(shown).length > 0) setShown({});
   const squeeze = useSqueeze(isDesk);
   const empty = (
     <View style={styles.prompt}>
@@ -30,10 +32,12 @@ export default function ListScreen({ icon, prompt, children }) {
       <View style={[styles.panes, squeeze.room]}>
         <View style={[styles.list, squeeze.aside]}>
           <OpensIn pane={isDesk ? pane : null}>
-            <OpenedContext value={pane.opened}>{children}</OpenedContext>
+            <OpenedContext value={shown}>{children}</OpenedContext>
           </OpensIn>
         </View>
-        {isDesk ? <SidePane pane={pane} empty={empty} onUnsaved={setHasUnsaved} /> : null}
+        {isDesk ? (
+          <SidePane pane={pane} empty={empty} onUnsaved={setHasUnsaved} onShown={setShown} />
+        ) : null}
       </View>
     </Screen>
   );

@@ -46,9 +46,10 @@ function useOlderBrowsersBack(stack, host) {
 /**
  * The app's own screens in a part of the page, with a history of their own and no address. It shows
  * what `pane` has opened, over the screen `root` or else over `empty`. A form that holds something
- * typed asks before either replaces it, and `onUnsaved` hears whether there is one.
+ * typed asks before either replaces it, and `onUnsaved` hears whether there is one. `onShown`
+ * hears the params of the screens that it holds.
  */
-export default function PaneStack({ pane, root = EMPTY, empty = null, onUnsaved }) {
+export default function PaneStack({ pane, root = EMPTY, empty = null, onUnsaved, onShown }) {
   const stack = useNavigationContainerRef();
   const [initialState] = useState(() => ({ routes: routesFor(root, pane.opened) }));
   const [hasUnsaved, setHasUnsaved] = useState(false);
@@ -77,6 +78,7 @@ export default function PaneStack({ pane, root = EMPTY, empty = null, onUnsaved 
   // A form that was kept when the root changed returns to its own customer, who must not stay.
   function settle({ routes }) {
     setCanGoBack(routes.length > 1);
+    onShown?.(Object.assign({}, ...routes.map(({ params }) => params)));
     if (routes.length > 1) return;
     pane.forget();
     show(null);

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useIsShort } from '../hooks/useIsShort';
 import { sizes, space } from '../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -28,9 +29,17 @@ export function BackButton() {
 /** A tab's large title, or with `back` a pushed screen's centred one. Children are its actions. */
 export default function Header({ title, subtitle, back, children }) {
   const { width, fontScale } = useWindowDimensions();
-  const isCramped = width / fontScale < LARGE_TITLE_WIDTH;
+  const isShort = useIsShort();
+  const isCramped = isShort || width / fontScale < LARGE_TITLE_WIDTH;
   return (
-    <View style={[styles.bar, isCramped && styles.cramped, back && styles.pushed]}>
+    <View
+      style={[
+        styles.bar,
+        isCramped && styles.cramped,
+        isShort && styles.low,
+        back && styles.pushed,
+      ]}
+    >
       {back ? <BackButton /> : null}
       <View style={styles.titles}>
         <AppText
@@ -60,6 +69,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   cramped: { paddingRight: space.xs },
+  low: { paddingVertical: space.xs },
   pushed: { paddingHorizontal: space.xs },
   titles: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.target },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, space } from '../theme/tokens';
 import AppText from './AppText';
 import Tappable from './Tappable';
@@ -8,9 +8,12 @@ import Tappable from './Tappable';
 
 const sizeOf = ({ width, share = 1 }) => (width ? { width } : { flex: share, minWidth: 0 });
 
+/** For a table's list and its headings, which keep the same room for a scrollbar and so line up. */
+export const besideScrollbar = Platform.select({ web: { scrollbarGutter: 'stable' } });
+
 export function TableHead({ columns }) {
   return (
-    <View aria-hidden style={[styles.row, styles.head]}>
+    <View aria-hidden style={[styles.row, styles.head, besideScrollbar]}>
       {columns.map((column) => (
         <AppText
           key={column.title}
@@ -63,7 +66,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  head: { minHeight: 40, borderBottomColor: colors.border },
+  head: { minHeight: 40, overflow: 'hidden', borderBottomColor: colors.border },
   chosen: { borderLeftColor: colors.accent, backgroundColor: colors.wash },
   number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -1,15 +1,17 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
 import CountBadge from '../components/CountBadge';
 import Icon from '../components/Icon';
 import Tappable from '../components/Tappable';
+import { useIsShort } from '../hooks/useIsShort';
 import { useInboxCountsQuery } from '../redux/endpoints/conversations';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import { tabScreens } from './screens';
 
-const Tab = memo(function Tab({ name, icon, params, count, isCurrent, isRail, navigation }) {
+const Tab = memo(function Tab({ name, icon, params, count, isCurrent, shape, navigation }) {
   const { t } = useTranslation();
   const color = isCurrent ? 'accent' : 'muted';
 
@@ -20,7 +22,7 @@ const Tab = memo(function Tab({ name, icon, params, count, isCurrent, isRail, na
       accessibilityHint={count ? t('inbox.unread', { count }) : undefined}
       aria-selected={isCurrent}
       onPress={() => navigation.navigate(name, params)}
-      style={[styles.tab, isRail ? styles.railTab : styles.barTab]}
+      style={[styles.tab, styles[shape]]}
     >
       <Icon of={icon} size={23} color={color} />
       <AppText
@@ -32,13 +34,15 @@ const Tab = memo(function Tab({ name, icon, params, count, isCurrent, isRail, na
       >
         {t(`tabs.${name}`)}
       </AppText>
-      {count ? <CountBadge count={count} style={styles.badge} /> : null}
+      {count ? <CountBadge count={count} style={shape !== 'lowTab' && styles.badge} /> : null}
     </Tappable>
   );
 });
 
 /** Floats at the bottom of a phone, and is a rail down the side of a wide screen. */
-export default function TabBar({ state, navigation, insets, isRail }) {
+export default function TabBar({ state, navigation, isRail }) {
+  const insets = useSafeAreaInsets();
+  const barTab = useIsShort() ? 'lowTab' : 'barTab';
   const { unread } = useInboxCountsQuery(
     { status: 'active' },
     { selectFromResult: ({ data }) => ({ unread: data?.unread }) },
@@ -53,7 +57,8 @@ export default function TabBar({ state, navigation, insets, isRail }) {
         {tabScreens.map(({ name, icon }, index) => (
           <Tab
             key={name}
-            {...{ name, icon, isRail, navigation }}
+            {...{ name, icon, navigation }}
+            shape={isRail ? 'railTab' : barTab}
             params={state.routes[index].params}
             count={name === 'Inbox' && unread}
             isCurrent={index === state.index}
@@ -86,6 +91,7 @@ const styles = StyleSheet.create({
   rail: { flex: 1, backgroundColor: colors.tabBar },
   tab: { alignItems: 'center', gap: 2, height: sizes.tabBar },
   barTab: { flex: 1 },
-  railTab: { width: 84 },
+  lowTab: { flexGrow: 1, flexDirection: 'row', gap: space.xs, height: sizes.target },
+  railTab: { width: 84, flexShrink: 1 },
   badge: { position: 'absolute', top: 5, left: '50%', marginLeft: 5 },
 });

@@ -1,13 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { Platform } from 'react-native';
-import { useIsWide } from '../hooks/useIsWide';
 import { useTeamLists } from '../hooks/useTeamLists';
 import InboxScreen from '../screens/inbox/InboxScreen';
 import { useHeldReplyToast } from '../screens/inbox/useHeldReplyToast';
 import { later, useLoadAhead } from '../screens/later';
 import { covering } from './covering';
 import { tabScreens } from './screens';
-import TabBar from './TabBar';
+import TabFrame from './TabFrame';
 import { useTabsFetched } from './useTabsFetched';
 
 const Tab = createBottomTabNavigator();
@@ -29,7 +28,6 @@ const BACK = Platform.select({
 });
 
 export default function Tabs() {
-  const isWide = useIsWide();
   useTeamLists();
   useHeldReplyToast();
   useLoadAhead();
@@ -38,9 +36,10 @@ export default function Tabs() {
   return (
     <Tab.Navigator
       {...BACK}
-      screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+      screenOptions={{ headerShown: false }}
       screenLayout={covering.layout}
-      tabBar={(props) => <TabBar {...props} isRail={isWide} />}
+      layout={(props) => <TabFrame {...props} />}
+      tabBar={() => null}
     >
       {tabScreens.map(({ name }) => (
         <Tab.Screen

@@ -53,6 +53,15 @@ export const radius = {
   full: 999,
 };
 
-export const sizes = { target: 44, field: 52, tabBar: 68, column: 640, wide: 900, desk: 1200 };
+export const sizes = {
+  target: 44,
+  field: 52,
+  tabBar: 68,
+  column: 640,
+  wide: 900,
+  desk: 1200,
+  short: 480,
+  half: 300,
+};
 
 export const glow = { boxShadow: '0 6px 14px rgba(23, 203, 232, 0.35)' };

@@ -61,7 +61,7 @@ export default function RowList({ ref, data, idOf, keyOf, renderItem, rowHeight 
   };
 
   return (
-    <View ref={frame} tabIndex={-1} style={styles.frame}>
+    <View ref={frame} tabIndex={-1} style={[styles.frame, list.style]}>
       <View style={list.contentContainerStyle}>
         <div ref={body} style={undrawn}>
           {data.slice(drawn.from, drawn.to).map((item) => (

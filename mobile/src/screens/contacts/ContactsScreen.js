@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipBar, ChipChoice } from '../../components/Chips';
 import Header from '../../components/Header';
+import Pair from '../../components/Pair';
 import { useCustomerCountQuery } from '../../redux/endpoints/customers';
 import { DealList, TaskList } from '../followUps/FollowUpLists';
 import ListScreen from '../panes/ListScreen';
@@ -22,15 +23,20 @@ export default function ContactsScreen() {
 
   return (
     <ListScreen icon={Users} prompt={t('panes.chooseCustomer')}>
-      <Header title={t('tabs.Contacts')} subtitle={count ? t('contacts.count', { count }) : ' '} />
-      <ChipBar>
-        <ChipChoice
-          label={t('contacts.list')}
-          options={options}
-          value={shown}
-          onChange={setShown}
+      <Pair>
+        <Header
+          title={t('tabs.Contacts')}
+          subtitle={count ? t('contacts.count', { count }) : ' '}
         />
-      </ChipBar>
+        <ChipBar>
+          <ChipChoice
+            label={t('contacts.list')}
+            options={options}
+            value={shown}
+            onChange={setShown}
+          />
+        </ChipBar>
+      </Pair>
       <List />
     </ListScreen>
   );

@@ -10,6 +10,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
 import SearchBox from '../../components/SearchBox';
+import { besideScrollbar } from '../../components/Table';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsDesk } from '../../hooks/useIsWide';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
@@ -46,6 +47,7 @@ export default function CustomerList() {
         // Another search starts at the top.
         key={search.trim()}
         {...list}
+        style={isDesk ? besideScrollbar : undefined}
         renderItem={isDesk ? renderTableRow : renderRow}
         contentContainerStyle={{
           paddingTop: space.xs,

@@ -6,6 +6,7 @@ import { channelLimits } from '../../../../rules/channels.js';
 import { views } from '../../../../rules/conversations.js';
 import { ChipBar, ChipChoice } from '../../components/Chips';
 import MenuChip from '../../components/MenuChip';
+import Pair from '../../components/Pair';
 import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
 import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
@@ -33,30 +34,31 @@ export default function FilterChips({ filters, isCounted }) {
   }).filter(([, label]) => label);
 
   return (
-    <>
-      <ChipBar>
-        <ChipChoice
-          label={t('filters.view')}
-          options={options}
-          value={view}
-          onChange={(next) => dispatch(filtersChanged({ view: next }))}
-        />
-      </ChipBar>
-
-      <View style={styles.applied}>
-        {applied.map(([name, label]) => (
-          <MenuChip
-            key={name}
-            aria-label={t('filters.remove', { name: label })}
-            label={label}
-            tone="cyan"
-            ending={X}
-            onPress={() => dispatch(filtersChanged({ [name]: FIRST_FILTERS[name] }))}
+    <Pair>
+      <>
+        <ChipBar>
+          <ChipChoice
+            label={t('filters.view')}
+            options={options}
+            value={view}
+            onChange={(next) => dispatch(filtersChanged({ view: next }))}
           />
-        ))}
-      </View>
+        </ChipBar>
+        <View style={styles.applied}>
+          {applied.map(([name, label]) => (
+            <MenuChip
+              key={name}
+              aria-label={t('filters.remove', { name: label })}
+              label={label}
+              tone="cyan"
+              ending={X}
+              onPress={() => dispatch(filtersChanged({ [name]: FIRST_FILTERS[name] }))}
+            />
+          ))}
+        </View>
+      </>
       <NeedsChips chosen={needs} counts={counts?.needs} />
-    </>
+    </Pair>
   );
 }
 

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import { useIsShort } from '../../hooks/useIsShort';
 import { useToastOnError } from '../../hooks/useToastOnError';
 import { useSetAwayMutation } from '../../redux/endpoints/agents';
 import { selectHeldElsewhere } from '../../redux/heldReplies';
@@ -21,6 +22,7 @@ export default function InboxNotices({ onOpen }) {
   const isAway = useSelector((state) => selectMe(state)?.away);
   const held = useSelector((state) => selectHeldElsewhere(state)[0]);
   const heldText = useHeldText(held);
+  const isShort = useIsShort();
   const toastOnError = useToastOnError();
   const [setAway, { isLoading }] = useSetAwayMutation();
 
@@ -47,7 +49,7 @@ export default function InboxNotices({ onOpen }) {
         </Banner>
       ) : null}
       <UpdateNotice style={styles.notice} />
-      <NotificationOffer style={styles.notice} />
+      {isShort ? null : <NotificationOffer style={styles.notice} />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import ChannelHealth from '../../components/shared/ChannelHealth';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
 import MenuChip from '../../components/MenuChip';
+import Pair from '../../components/Pair';
 import SearchBox from '../../components/SearchBox';
 import { selectInboxFilters } from '../../redux/inboxFilters';
 import { space } from '../../theme/tokens';
@@ -64,7 +65,7 @@ function InboxPane({ chosenId, onOpen }) {
           onEnd={() => triage.select(null)}
         />
       ) : (
-        <>
+        <Pair>
           <Header title={t('tabs.Inbox')}>
             <MenuChip
               aria-label={`${t('filters.status')}: ${status}`}
@@ -93,7 +94,7 @@ function InboxPane({ chosenId, onOpen }) {
               onPress={() => triage.select([])}
             />
           </View>
-        </>
+        </Pair>
       )}
       <FilterChips filters={filters} isCounted={!search} />
       <ChannelHealth />

@@ -4,6 +4,7 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { orderSources, orderStatuses } from '../../../../rules/orders.js';
 import { Chip, ChipBar } from '../../components/Chips';
+import Pair from '../../components/Pair';
 import { fullDate } from '../../i18n/dates';
 import DaysSheet from './DaysSheet';
 
@@ -40,20 +41,22 @@ function OrderFilters({ chosen, choose }) {
 
   return (
     <>
-      <ChipBar>
-        {of('mark', ['toDispatch', 'dispatched'], 'orders.marks')}
-        {of('day', ['today', 'yesterday'], 'common')}
-        <Chip
-          icon={Calendar}
-          label={from || to ? days.join(' – ') : t('orders.days')}
-          chosen={Boolean(from || to)}
-          onPress={() => setIsChoosingDays(true)}
-        />
-      </ChipBar>
-      <ChipBar>
-        {of('status', orderStatuses, 'orders.statuses')}
-        {of('source', orderSources, 'orders.sources')}
-      </ChipBar>
+      <Pair>
+        <ChipBar>
+          {of('mark', ['toDispatch', 'dispatched'], 'orders.marks')}
+          {of('day', ['today', 'yesterday'], 'common')}
+          <Chip
+            icon={Calendar}
+            label={from || to ? days.join(' – ') : t('orders.days')}
+            chosen={Boolean(from || to)}
+            onPress={() => setIsChoosingDays(true)}
+          />
+        </ChipBar>
+        <ChipBar>
+          {of('status', orderStatuses, 'orders.statuses')}
+          {of('source', orderSources, 'orders.sources')}
+        </ChipBar>
+      </Pair>
       {isChoosingDays ? (
         <DaysSheet
           days={{ from, to }}

@@ -4,7 +4,9 @@ import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import ListCard from '../../components/ListCard';
 import PagedList from '../../components/PagedList';
+import Pair from '../../components/Pair';
 import SearchBox from '../../components/SearchBox';
+import { besideScrollbar } from '../../components/Table';
 import { useIsDesk } from '../../hooks/useIsWide';
 import ListScreen from '../panes/ListScreen';
 import ExportButton from './ExportButton';
@@ -32,16 +34,19 @@ export default function OrdersScreen() {
 
   return (
     <ListScreen icon={ClipboardList} prompt={t('panes.chooseOrder')}>
-      <Header title={t('tabs.Orders')} subtitle={useOrderSums(filters) || ' '}>
-        <ExportButton filters={filters} />
-      </Header>
-      <SearchBox label={t('orders.search')} value={search} onChange={setSearch} />
+      <Pair>
+        <Header title={t('tabs.Orders')} subtitle={useOrderSums(filters) || ' '}>
+          <ExportButton filters={filters} />
+        </Header>
+        <SearchBox label={t('orders.search')} value={search} onChange={setSearch} />
+      </Pair>
       <OrderFilters chosen={chosen} choose={choose} />
       {isDesk ? <OrdersTableHead /> : null}
       <PagedList
         // Another filter starts at the top.
         key={JSON.stringify(filters)}
         {...list}
+        style={isDesk ? besideScrollbar : undefined}
         renderItem={isDesk ? renderTableRow : renderRow}
         empty={<EmptyState icon={ClipboardList} {...empty} />}
       />

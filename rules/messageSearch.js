@@ -1,4 +1,5 @@
-import { digitsOf, fold } from './search.js';
+import { isDoubtfulPhone, normalisePhone } from './phone.js';
+import { digitsOf, fold, localForms } from './search.js';
 
 // Scripts that put no spaces between words: Thai, Lao, Burmese, Khmer, kana and Chinese.
 const UNSPACED = '\\u0e00-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3040-\\u30ff\\u3400-\\u9fff';
@@ -52,6 +53,16 @@ export function messageTerms(typed) {
   const folded = fold(typed.replaceAll('\u200b', ' '));
   const words = folded.replace(GROUPED_NUMBER, joinedAsTyped).match(WORD);
   return [...new Set(words)].slice(0, MAX_TERMS);
+}
+
+/** The lists of terms of which a message must hold one. A whole phone number has one for each form. */
+export function messageReadings(typed, country) {
+  const terms = messageTerms(typed);
+  const phoneE164 = normalisePhone(typed, country);
+  if (!phoneE164 || isDoubtfulPhone(phoneE164)) return terms.length > 0 ? [terms] : [];
+  const forms = new Set([phoneE164.slice(1), ...localForms(phoneE164, country)]);
+  forms.delete(terms.join(' '));
+  return [terms, ...[...forms].map((form) => [form])];
 }
 
 /** What a message can be found by: its words or caption, and its files' names. */

@@ -22,7 +22,7 @@ export const fold = (text) =>
     .normalize('NFC');
 
 /** How people in `country` write a number without its code. A foreign one has no such form. */
-function localForms(phoneE164, country) {
+export function localForms(phoneE164, country) {
   if (!country) return [localDigits(phoneE164)];
   const code = `+${getCountryCallingCode(country)}`;
   if (!phoneE164.startsWith(code)) return [];

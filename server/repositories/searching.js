@@ -8,9 +8,7 @@ import { holdsTerm } from '../db/fragments.js';
  */
 export async function lookUp(scope, typed = '') {
   const { db, orgId, searchIndex } = scope;
-  // Only a number needs the country, which costs a query.
-  const country = /\p{N}/u.test(typed) ? (await scope.organization.get()).country : undefined;
-  const terms = searchTerms(typed, country);
+  const terms = searchTerms(typed, await scope.organization.countryFor(typed));
   const few = terms.length > 0 ? await searchIndex.few(db, orgId, terms) : null;
   return { terms, candidates: few?.candidates, isNobody: few?.count === 0 };
 }

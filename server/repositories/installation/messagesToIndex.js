@@ -6,10 +6,16 @@ export default function messagesToIndex(scope) {
   const { db } = scope;
 
   return {
-    /** The organizations of the next `limit` messages that wait for the index. */
-    async orgIds(limit) {
-      const rows = await db.selectFrom('messagesToIndex').select('orgId').limit(limit).execute();
-      return [...new Set(rows.map(({ orgId }) => orgId))];
+    /** Among the next `limit` messages that wait for the index: who has most, and how many all have. */
+    async longestQueue(limit) {
+      const counts = await db
+        .selectFrom(db.selectFrom('messagesToIndex').select('orgId').limit(limit).as('next'))
+        .select(({ fn }) => ['orgId', fn.countAll().as('length')])
+        .groupBy('orgId')
+        .orderBy('length', 'desc')
+        .execute();
+      const total = counts.reduce((sum, { length }) => sum + length, 0);
+      return { length: 0, ...counts[0], total };
     },
 
     hasHistoryLeft: async () => (await scope.facts.get(STORED_BEFORE)) !== DONE,

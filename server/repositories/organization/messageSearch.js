@@ -32,7 +32,14 @@ export default function messageSearch(scope) {
   const { db, orgId } = scope;
   const index = messageIndexOf(db);
 
-  async function confirmed(candidates, { terms, conversationId }) {
+  async function candidatesFor({ readings, ...wanted }) {
+    const byId = new Map();
+    for (const terms of readings)
+      for (const one of await index.find(orgId, { ...wanted, terms })) byId.set(one.id, one);
+    return [...byId.values()].sort((a, b) => b.place - a.place).slice(0, wanted.limit);
+  }
+
+  async function confirmed(candidates, { readings, conversationId }) {
     if (candidates.length === 0) return [];
     const rows = await withTheirChats(db, { orgId, ids: candidates.map(({ id }) => id) });
     const byId = new Map(rows.map((row) => [row.id, row]));
@@ -40,7 +47,8 @@ export default function messageSearch(scope) {
       const row = byId.get(id);
       const isShown = row && !row.discardedAt;
       const isInChat = isShown && (!conversationId || row.conversationId === conversationId);
-      return isInChat && holdsTerms(textOf(row), terms) ? [Object.assign(row, { place })] : [];
+      const isFound = isInChat && readings.some((terms) => holdsTerms(textOf(row), terms));
+      return isFound ? [Object.assign(row, { place })] : [];
     });
   }
 
@@ -77,7 +85,7 @@ export default function messageSearch(scope) {
       let [before = Number.MAX_SAFE_INTEGER] = startOf({ by: BY_PLACE, cursor });
       const rows = [];
       for (let round = 0; round < MAX_ROUNDS; round += 1) {
-        const candidates = await index.find(orgId, { ...wanted, before, limit: limit + 1 });
+        const candidates = await candidatesFor({ ...wanted, before, limit: limit + 1 });
         rows.push(...(await confirmed(candidates, wanted)));
         if (rows.length > limit || candidates.length <= limit)
           return asPage(rows, { by: BY_PLACE, limit });

@@ -1,9 +1,12 @@
-import { messageTerms } from '../../../rules/messageSearch.js';
+import { messageReadings } from '../../../rules/messageSearch.js';
 import { found } from '../../core/errors.js';
 import { viewPage } from '../../repositories/paging.js';
 
 // Small enough that a customer's message never waits long behind it.
 const BATCH = 250;
+// A shorter queue is not worth a commit at once: a search indexes a batch before it looks.
+const LONG_QUEUE = 50;
+const LOOKED_AT = 5000;
 
 const indexBatch = (store, orgId) =>
   store.transaction(orgId, ({ messageSearch }) => messageSearch.catchUp(BATCH));
@@ -11,10 +14,9 @@ const indexBatch = (store, orgId) =>
 /** Indexes a batch of new, edited or older messages. Tells whether more are due at once. */
 export async function indexMessages({ store }) {
   const { messagesToIndex } = store.installation();
-  let indexed = 0;
-  for (const orgId of await messagesToIndex.orgIds(BATCH))
-    indexed += await indexBatch(store, orgId);
-  if (indexed >= BATCH) return true;
+  const { orgId, length, total } = await messagesToIndex.longestQueue(LOOKED_AT);
+  if (orgId) await indexBatch(store, orgId);
+  if (length >= LONG_QUEUE || total === LOOKED_AT) return true;
   if (!(await messagesToIndex.hasHistoryLeft())) return false;
   await store.installationTransaction((tx) => tx.messagesToIndex.addHistory(BATCH));
   return true;
@@ -22,15 +24,15 @@ export async function indexMessages({ store }) {
 
 /** Messages and notes that hold every word of `q`, newest first, the very latest included. */
 export async function searchMessages({ store, log }, agent, { q, ...query }) {
-  const { conversations, messageSearch } = store.read(agent.orgId);
+  const { conversations, messageSearch, organization } = store.read(agent.orgId);
   if (query.conversationId) found(await conversations.get(query.conversationId));
-  const terms = messageTerms(q);
-  if (terms.length === 0) return { items: [], nextCursor: null };
+  const readings = messageReadings(q, await organization.countryFor(q));
+  if (readings.length === 0) return { items: [], nextCursor: null };
 
   // On a full disk, what is already indexed can still be found.
   if (await messageSearch.isBehind())
     await indexBatch(store, agent.orgId).catch((err) => log.error({ err }, 'indexing failed'));
-  return viewPage(await messageSearch.page({ ...query, terms }), messageSearch.view);
+  return viewPage(await messageSearch.page({ ...query, readings }), messageSearch.view);
 }
 
 /** A conversation's messages that hold a photo or file, newest first. */

@@ -34,10 +34,12 @@ export const storeSomeFigures = ({ store }, orgId) =>
     return chats.length === CHATS_AT_ONCE;
   });
 
-/** The same for every organization that is behind. */
-export async function countSomeChats(context) {
+/** The same for every organization that is behind, with a `rest` after each. */
+export async function countSomeChats(context, rest) {
   let isAnyLeft = false;
-  for (const { id } of await context.store.installation().figures.organizationsBehind())
+  for (const { id } of await context.store.installation().figures.organizationsBehind()) {
     if (await storeSomeFigures(context, id)) isAnyLeft = true;
+    await rest?.();
+  }
   return isAnyLeft;
 }

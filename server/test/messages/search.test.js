@@ -40,6 +40,19 @@ test('words are found without accents or case, by their start, in any order and 
     expect(await texts(mai, typed), typed).toEqual([]);
 });
 
+test('a whole phone number is found in its local and its international form', async () => {
+  const shop = await openShop();
+  const lines = ['+84 912 345 678', 'sdt 0912.345.678', 'Zalo 84912345678', '0912 345 679'];
+  const lina = await shop.chat('whatsapp', undefined, lines[0]);
+  for (const line of lines.slice(1)) await lina.write(line);
+  const newestFirst = lines.slice(0, 3).reverse();
+
+  for (const typed of ['0912345678', '+84912345678', '091 234 5678', '(+84) 912-345-678'])
+    expect(await texts(shop.mai, typed), typed).toEqual(newestFirst);
+  const { nextCursor } = await page(shop.mai, '0912345678', '&limit=2');
+  expect(await texts(shop.mai, '0912345678', `&cursor=${nextCursor}`)).toEqual([lines[0]]);
+});
+
 test('captions, file names and notes are found, newest first, in one chat or all', async () => {
   const shop = await openShop();
   const { mai } = shop;
@@ -101,6 +114,22 @@ test('history from before the index is indexed in the background', async () => {
 
   await until(async () => (await texts(shop.mai, 'n2x')).length === 1);
   expect(await texts(shop.mai, 'order', '&limit=1')).toEqual(['Order n600x']);
+});
+
+test("a long queue for the index is drained whichever shop has it, and the others' follow", async () => {
+  const shop = await openShop();
+  const other = await shop.addShop('other');
+  await shop.chat('whatsapp');
+  const { id: conversationId } = await other.chat('whatsapp');
+  const { store } = shop.server.context;
+  await store.transaction(other.organization.id, async ({ messages }) => {
+    const received = { conversationId, direction: 'in', state: 'received' };
+    for (let seq = 2; seq <= 600; seq += 1)
+      await messages.add({ ...received, seq, text: `Order n${seq}x` });
+  });
+
+  await until(async () => (await store.installation().messagesToIndex.longestQueue(1)).total === 0);
+  expect(await texts(other.mai, 'n2x')).toEqual(['Order n2x']);
 });
 
 test('a chat is read around and after any message', async () => {

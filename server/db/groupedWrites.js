@@ -6,15 +6,27 @@ import { compiler } from './compiledOnce.js';
 import { connectionOf, execute } from './connections.js';
 import { storableJson } from './postgres/storable.js';
 
-function grouped(table, buildOne, forMany) {
-  const forOne = compiler(buildOne);
-  // A lone row costs PostgreSQL less as plain values than as JSON.
-  const statementFor = (db, rows) => (rows.length > 1 ? forMany(db, rows) : forOne(db, rows[0]));
-  const group = { table, statementFor };
+function gathered(group, statementFor) {
   return (db, row) => {
     const connection = connectionOf(db);
-    return connection?.gather ? connection.gather(db, group, row) : execute(db, forOne(db, row));
+    if (connection?.gather) return connection.gather(db, group, row);
+    return execute(db, statementFor(db, row));
   };
+}
+
+function grouped(about, buildOne, forMany) {
+  const forOne = compiler(buildOne);
+  // A lone row costs PostgreSQL less as plain values than as JSON.
+  const statementsFor = (db, rows) => [rows.length > 1 ? forMany(db, rows) : forOne(db, rows[0])];
+  return gathered({ ...about, statementsFor }, forOne);
+}
+
+/** Any write to `table` that gives nothing. Each stays a statement, but needs no round trip of its own. */
+export function deferredWrite(table, build) {
+  const compile = compiler(build);
+  const forOne = (db, { shape, ...values }) => compile(db, values, shape);
+  const statementsFor = (db, rows) => rows.map((row) => forOne(db, row));
+  return gathered({ table, statementsFor }, forOne);
 }
 
 const refs = (names) => sql.join(names.map((name) => sql.ref(name)));
@@ -28,7 +40,7 @@ function fromJson(build) {
 /** Adds rows that all have the same columns. */
 export const groupedInsert = (table) =>
   grouped(
-    table,
+    { table, isInsert: true },
     (db, row) => db.insertInto(table).values(row),
     fromJson((db, { json }, names) =>
       db
@@ -46,7 +58,7 @@ export function groupedSum(table, key, totals) {
   const sums = sql.join(totals.map((name) => sql`sum(${sql.ref(name)})`));
 
   return grouped(
-    table,
+    { table },
     (db, row) => db.insertInto(table).values(row).onConflict(adding),
     fromJson((db, { json }) =>
       db
@@ -94,7 +106,7 @@ export function groupedUpdate(table, { hasVersion } = {}) {
   });
 
   return grouped(
-    table,
+    { table },
     (db, { orgId, id, ...changes }) =>
       raising(db.updateTable(table).set(changes), sql.lit(1))
         .where('orgId', '=', orgId)

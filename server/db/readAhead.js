@@ -6,7 +6,7 @@ const MAX_AHEAD = 48;
 /**
  * Look-ups that spare PostgreSQL's round trips when they are told what will be asked next.
  * `readMany(json)` gives the rows for a list of look-ups, each with its index as `at`. What was read
- * is dropped at any write but a grouped one; `isCurrent(row)` tells whether one of those outdates it.
+ * is dropped at any write but a grouped one; `isCurrent(wanted, row)` tells whether it outlasts those.
  */
 export function readingAhead(db, { readOne, readMany, isCurrent }) {
   const connection = connectionOf(db);
@@ -48,7 +48,7 @@ export function readingAhead(db, { readOne, readMany, isCurrent }) {
       if (writeCount !== connection.writeCount) rows.clear();
       if (!rows.has(key)) await readFrom(place);
       const row = rows.get(key);
-      return rows.delete(key) && (!row || isCurrent(row)) ? row : readOne(wanted);
+      return rows.delete(key) && isCurrent(wanted, row) ? row : readOne(wanted);
     },
   };
 }

@@ -11,7 +11,9 @@ async function finishAll(db, attempts) {
   const gathered = new Map();
   for (const { finish, items } of attempts.flatMap(({ finishes }) => finishes))
     gathered.set(finish, (gathered.get(finish) ?? []).concat(items));
-  for (const [finish, items] of gathered) await finish(db, items);
+  const sequels = [];
+  for (const [finish, items] of gathered) sequels.push(await finish(db, items));
+  return sequels;
 }
 
 /** Puts each lock's first write before any lock's second, so that no backlog holds up another's. */
@@ -29,7 +31,7 @@ function takeTurns(queue) {
  * Returns `write(lock, work)`, which runs `work` in a transaction that holds `lock` and resolves
  * once it is on disk. Writes that arrive together share one commit; each still fails alone.
  * `work(db, beforeCommit)` may call `beforeCommit(finish, items)`: then `finish(db, items)` runs
- * once, for the items of all the writes that are in the commit.
+ * once, for the items of all the writes that are in the commit, and gives a function to call after it.
  */
 export function createWriter(kysely, engine) {
   const lanes = new Map();
@@ -41,9 +43,11 @@ export function createWriter(kysely, engine) {
         await execute(db, raw(engine.begin(lane)));
         const works = jobs.map(({ work }) => work);
         const attempts = await attemptEach(db, works, engine);
-        await finishAll(db, attempts);
+        const sequels = await finishAll(db, attempts);
         await execute(db, COMMIT);
-        engine.afterCommit?.();
+        // The commit stands, whatever becomes of these.
+        for (const sequel of sequels) queueMicrotask(sequel);
+        if (engine.afterCommit) queueMicrotask(engine.afterCommit);
         return attempts;
       } catch (error) {
         // The database may have rolled back already; the first error is the one that matters.

@@ -37,11 +37,15 @@ const many = compiledOnce((db, { orgId, json }) => {
     .selectAll('chat');
 });
 
+export const identityKey = ({ accountId, externalId }) => `${accountId} ${externalId}`;
+
 /** Finds the conversation for `{accountId, externalId, messageExternalId}`. */
-export const chatsByIdentity = ({ db, orgId, versions }) =>
+export const chatsByIdentity = ({ db, orgId, versions, movedIdentities }) =>
   readingAhead(db, {
     readOne: (wanted) => one(db, { orgId, ...wanted }),
     readMany: (json) => many(db, { orgId, json }),
     // Whatever adds a message also raises its conversation's version.
-    isCurrent: ({ id, version }) => (versions.get(id) ?? version) === version,
+    isCurrent: (wanted, chat) =>
+      !movedIdentities.has(identityKey(wanted)) &&
+      (!chat || (versions.get(chat.id) ?? chat.version) === chat.version),
   });

@@ -10,6 +10,13 @@ export const toJson = (value) => (value === null ? null : JSON.stringify(value))
 
 export const fromJson = (text) => (text === null ? null : JSON.parse(text));
 
+/** A row as it will be stored, so that it need not be read back. `blank` has every column's default. */
+export function filledIn(blank, fields) {
+  const row = { ...blank };
+  for (const name in fields) row[name] = fields[name] ?? blank[name];
+  return row;
+}
+
 const insert = firstCompiledOnce((db, row, table) =>
   db.insertInto(table).values(row).returningAll(),
 );

@@ -7,12 +7,14 @@ async function scopeOver(folder) {
   class Scope {
     constructor(parts) {
       Object.assign(this, parts);
+      this.built = new Map();
     }
   }
   for (const [name, module] of await importFolder(new URL(folder, import.meta.url))) {
     Object.defineProperty(Scope.prototype, name, {
       get() {
-        return Object.defineProperty(this, name, { value: module.default(this) })[name];
+        if (!this.built.has(name)) this.built.set(name, module.default(this));
+        return this.built.get(name);
       },
     });
   }
@@ -47,6 +49,13 @@ export function createStore({ database, vault, clock }) {
     });
   }
 
+  async function logEvents(db, entries) {
+    const appended = await appendEvents(db, entries);
+    return () => {
+      for (const [orgId, events] of appended) database.signals.publish('events', orgId, events);
+    };
+  }
+
   const across = (db) => new InstallationScope({ db, vault, now: clock() });
   const within = (db, orgId, signal) =>
     new OrganizationScope({
@@ -56,6 +65,7 @@ export function createStore({ database, vault, clock }) {
       now: clock(),
       signal,
       versions: new Map(),
+      movedIdentities: new Set(),
       searchIndex: database.searchIndex,
     });
 
@@ -75,10 +85,7 @@ export function createStore({ database, vault, clock }) {
         const signals = [];
         const scope = within(db, orgId, (...signal) => signals.push(signal));
         const value = await work(scope);
-        if (scope.events.pending.length > 0) {
-          beforeCommit(appendEvents, scope.events.pending);
-          signals.push(['events', orgId]);
-        }
+        if (scope.events.pending.length > 0) beforeCommit(logEvents, scope.events.pending);
         return { value, signals };
       });
       for (const signal of signals) database.signals.publish(...signal);

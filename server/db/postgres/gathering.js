@@ -1,5 +1,10 @@
 import { PostgresDialect, PostgresDriver } from 'kysely';
 
+// A row must be there before another refers to it or changes it.
+const ADDED_FIRST = ['customers', 'conversations'];
+const turnOf = ({ table, isInsert }) =>
+  isInsert && ADDED_FIRST.includes(table) ? ADDED_FIRST.indexOf(table) : ADDED_FIRST.length;
+
 const isRead = ({ query }) => query.kind === 'SelectQueryNode';
 
 /**
@@ -10,12 +15,24 @@ function gathering(inner) {
   const groups = new Map();
   const isAwaitedBy = ({ sql }) => [...groups.keys()].some(({ table }) => sql.includes(table));
 
+  function sendGathered() {
+    const inTurn = [...groups].sort(([one], [other]) => turnOf(one) - turnOf(other));
+    groups.clear();
+    const statements = inTurn.flatMap(([group, { db, rows }]) =>
+      group.statementsFor(db, rows).map((statement) => ({ statement, group, rows })),
+    );
+    return statements.map(async ({ statement, group, rows }) => {
+      const answer = await inner.executeQuery(statement);
+      group.onAnswer?.(answer.rows, rows);
+    });
+  }
+
   return {
     inner,
     /** How many statements may have changed data, those of gathered rows aside. */
     writeCount: 0,
 
-    /** `group` is `{table, statementFor(db, rows)}`. */
+    /** `group` is `{table, isInsert, statementsFor(db, rows), onAnswer(answer, rows)}`. */
     gather(db, group, row) {
       if (groups.has(group)) groups.get(group).rows.push(row);
       else groups.set(group, { db, rows: [row] });
@@ -28,10 +45,8 @@ function gathering(inner) {
       if (groups.size === 0 || (isRead(query) && !isAwaitedBy(query)))
         return inner.executeQuery(query);
 
-      const ahead = [...groups].map(([{ statementFor }, { db, rows }]) => statementFor(db, rows));
-      groups.clear();
       // All in one round trip. After a failure PostgreSQL refuses the rest, and commits nothing.
-      return (await Promise.all([...ahead, query].map((one) => inner.executeQuery(one)))).at(-1);
+      return (await Promise.all([...sendGathered(), inner.executeQuery(query)])).at(-1);
     },
   };
 }

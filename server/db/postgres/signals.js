@@ -3,6 +3,8 @@ import { EventEmitter } from 'node:events';
 import pg from 'pg';
 
 const RELISTEN_MS = 1000;
+// Under load each signal would cost a statement and a commit of its own.
+const SEND_EVERY_MS = 25;
 
 /** Small messages between the processes on one database. One can be lost, so none is relied on. */
 export function postgresSignals({ config, pool, log }) {
@@ -12,6 +14,7 @@ export function postgresSignals({ config, pool, log }) {
   const outgoing = new Set();
   let listener = null;
   let timer = null;
+  let sentAt = -Infinity;
 
   function listen() {
     listener = new pg.Client(config);
@@ -30,17 +33,21 @@ export function postgresSignals({ config, pool, log }) {
 
   function sendOutgoing() {
     const texts = [...outgoing];
+    if (texts.length === 0) return;
     outgoing.clear();
-    pool
+    sentAt = performance.now();
+    return pool
       .query("select pg_notify('team_inbox', text) from unnest($1::text[]) text", [texts])
       .catch(missed);
   }
 
   return {
-    publish(topic, payload) {
-      emitter.emit(topic, payload);
+    /** Only this process gets the `detail`. */
+    publish(topic, payload, detail) {
+      emitter.emit(topic, payload, detail);
       const text = JSON.stringify({ from: self, topic, payload });
-      if (outgoing.size === 0) setImmediate(sendOutgoing);
+      if (outgoing.size === 0)
+        setTimeout(sendOutgoing, Math.max(1, sentAt + SEND_EVERY_MS - performance.now()));
       // The changes of one commit mostly say the same thing, and the last word on it must be last.
       outgoing.delete(text);
       outgoing.add(text);
@@ -51,6 +58,7 @@ export function postgresSignals({ config, pool, log }) {
     },
     async close() {
       clearTimeout(timer);
+      await sendOutgoing();
       // A silent connection would never answer the goodbye.
       const cut = setTimeout(() => listener?.connection.stream.destroy(), RELISTEN_MS);
       await listener?.removeAllListeners('end').end();

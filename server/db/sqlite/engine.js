@@ -89,7 +89,7 @@ export async function openSqlite(file, log) {
     // Nothing else in the process runs during a commit.
     commitMs: 20,
     signals: {
-      publish: (topic, payload) => emitter.emit(topic, payload),
+      publish: (...signal) => emitter.emit(...signal),
       subscribe: (topic, listener) => emitter.on(topic, listener),
     },
     searchIndex: sqliteSearchIndex(database),

@@ -1,11 +1,51 @@
 import { isLate, shelfOf, waitingSinceOf, waitRankOf } from '../../../rules/conversations.js';
 import { firstCompiledOnce } from '../../db/compiledOnce.js';
-import { groupedUpdate } from '../../db/groupedWrites.js';
+import { groupedInsert, groupedUpdate } from '../../db/groupedWrites.js';
 import { chatsByIdentity } from '../chatsByIdentity.js';
 import { inboxPage, selectRows } from '../inboxPage.js';
 import { replyPhoneOf } from '../replyAddress.js';
-import { insertRow, isoTime, newId } from '../rows.js';
+import { filledIn, isoTime, newId } from '../rows.js';
 import { labelIdsOf } from './labelled.js';
+
+const BLANK = {
+  id: null,
+  orgId: null,
+  customerId: null,
+  searchText: null,
+  accountId: null,
+  channel: null,
+  address: null,
+  status: 'open',
+  spam: 0,
+  erased: 0,
+  snoozed: 0,
+  snoozedUntil: null,
+  shelf: null,
+  labelIds: null,
+  assigneeId: null,
+  assignedSeq: 0,
+  lastMessageAt: null,
+  lastMessagePreview: null,
+  lastMessageType: null,
+  lastSenderType: null,
+  lastSentBy: null,
+  lastSeq: 0,
+  earlierCount: 0,
+  readSeq: 0,
+  unreadCount: 0,
+  notSentCount: 0,
+  unansweredSince: null,
+  waitingSince: null,
+  waitSeq: 0,
+  waitRank: 0,
+  lateWaitSince: null,
+  awayRepliedAt: 0,
+  customerWroteAt: null,
+  replyWindowEndsAt: null,
+  earlyAmendments: null,
+  countedVersion: 0,
+  version: 0,
+};
 
 export const withCustomer = (conversation, customer) => ({
   ...conversation,
@@ -30,6 +70,7 @@ const byId = firstCompiledOnce((db, { orgId, id }) =>
   rowsOf(db, orgId).where('conversations.id', '=', id),
 );
 
+const insert = groupedInsert('conversations');
 const write = groupedUpdate('conversations', { hasVersion: true });
 
 export default function conversations(scope) {
@@ -61,18 +102,18 @@ export default function conversations(scope) {
     page: (filters) => inboxPage(scope, filters),
 
     async add({ account, customer, address }) {
-      const conversation = await insertRow(scope, 'conversations', {
+      const conversation = filledIn(BLANK, {
         id: newId(),
+        orgId,
         customerId: customer.id,
         searchText: customer.searchText,
         accountId: account.id,
         channel: account.kind,
         address: JSON.stringify(address),
-        status: 'open',
         lastMessageAt: now,
         ...placeOf({ status: 'open', lastMessageAt: now }),
-        version: 0,
       });
+      await insert(db, conversation);
       await scope.inboxCounts.follow(null, conversation);
       return withCustomer(conversation, customer);
     },

@@ -1,11 +1,31 @@
 import { phoneForms } from '../../../rules/phoneForms.js';
 import { searchableText } from '../../../rules/search.js';
 import { firstCodePoints } from '../../../rules/text.js';
-import { writeCompiledOnce } from '../../db/compiledOnce.js';
+import { deferredWrite, groupedInsert } from '../../db/groupedWrites.js';
 import { customersPage } from '../customersPage.js';
-import { fromJson, insertRow, isoTime, newId, rowWhere, updateVersioned } from '../rows.js';
+import { filledIn, fromJson, isoTime, newId, rowWhere, updateVersioned } from '../rows.js';
 
-const changeCount = writeCompiledOnce((db, { orgId, delta }) =>
+const BLANK = {
+  id: null,
+  orgId: null,
+  name: null,
+  namedBy: null,
+  phoneE164: null,
+  source: null,
+  address: null,
+  notes: null,
+  aliases: null,
+  searchText: null,
+  createdBy: null,
+  createdAt: null,
+  updatedAt: null,
+  erasedAt: null,
+  version: 1,
+};
+
+const insert = groupedInsert('customers');
+
+const changeCount = deferredWrite('organizations', (db, { orgId, delta }) =>
   db
     .updateTable('organizations')
     .set((eb) => ({ customerCount: eb('customerCount', '+', delta) }))
@@ -34,12 +54,13 @@ export default function customers(scope) {
   // Only a number needs the country, which costs a query.
   const countryFor = async (...list) =>
     list.some(({ phoneE164, aliases }) => phoneE164 || aliases)
-      ? (await scope.organization.get()).country
+      ? (await scope.organization.settings()).country
       : undefined;
 
   const asNew = (customer, country) => ({
     ...customer,
     id: newId(),
+    orgId,
     searchText: customer.searchText ?? searchTextOf(customer, country),
     createdAt: now,
     updatedAt: now,
@@ -61,15 +82,17 @@ export default function customers(scope) {
     page: (query) => customersPage(scope, query),
 
     async add(customer) {
+      const row = filledIn(BLANK, asNew(customer, await countryFor(customer)));
       await addToCount(1);
-      return insertRow(scope, 'customers', asNew(customer, await countryFor(customer)));
+      await insert(db, row);
+      return row;
     },
 
     async addAll(list) {
       if (list.length === 0) return;
       await addToCount(list.length);
       const country = await countryFor(...list);
-      const rows = list.map((customer) => ({ ...asNew(customer, country), orgId }));
+      const rows = list.map((customer) => asNew(customer, country));
       // SQLite's search index writes a segment for every row that is out of the alphabet's order.
       rows.sort((a, b) => (a.searchText > b.searchText) - (a.searchText < b.searchText));
       await db.insertInto('customers').values(rows).execute();

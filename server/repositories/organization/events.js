@@ -1,21 +1,10 @@
 import { sql } from 'kysely';
 import { blankAll, subjectOf, withoutMessage } from '../../core/redaction.js';
-import { compiledOnce, firstCompiledOnce } from '../../db/compiledOnce.js';
-import { groupedInsert } from '../../db/groupedWrites.js';
-import { redactStored } from '../../db/storedEvents.js';
+import { compiledOnce } from '../../db/compiledOnce.js';
+import { insertEvents, redactStored } from '../../db/storedEvents.js';
 import { isoTime } from '../rows.js';
 
 const LARGE_BYTES = 32 * 1024;
-
-const advanceCursor = firstCompiledOnce((db, { orgId, count }) =>
-  db
-    .updateTable('organizations')
-    .set((eb) => ({ cursor: eb('cursor', '+', count) }))
-    .where('id', '=', orgId)
-    .returning('cursor'),
-);
-
-const insert = groupedInsert('events');
 
 const eventsAfter = compiledOnce((db, { orgId, cursor }, limit) =>
   db
@@ -28,28 +17,36 @@ const eventsAfter = compiledOnce((db, { orgId, cursor }, limit) =>
     .limit(sql.lit(limit)),
 );
 
-async function insertAll(db, events) {
-  for (const orgId of new Set(events.map((event) => event.orgId))) {
-    const pending = events.filter((event) => event.orgId === orgId);
-    const { cursor: last } = await advanceCursor(db, { orgId, count: pending.length });
-    let cursor = last - pending.length;
-    for (const event of pending) await insert(db, { ...event, cursor: (cursor += 1) });
+async function append(db, orgId, entries) {
+  let events = [];
+  const insertSoFar = () => events.length > 0 && insertEvents(db, orgId, events);
+  for (const entry of entries) {
+    if (entry.redact) {
+      await insertSoFar();
+      await redactStored(db, entry);
+      events = [];
+    } else {
+      events.push(entry);
+    }
   }
+  await insertSoFar();
 }
+
+const isAsReadBack = ({ redact, data }) => !redact && data.length <= LARGE_BYTES;
 
 /**
  * Appends the events of every transaction in one commit, each with its `orgId`, in their order. A
- * redaction among them acts on all that came before it, in this commit too.
+ * redaction among them acts on all that came before it, in this commit too. Gives `[orgId, events]`
+ * for each organization, without the events if they are large or may have been redacted.
  */
 export async function appendEvents(db, entries) {
-  let from = 0;
-  for (const [at, entry] of entries.entries()) {
-    if (!entry.redact) continue;
-    await insertAll(db, entries.slice(from, at));
-    await redactStored(db, entry);
-    from = at + 1;
+  const appended = [];
+  for (const orgId of new Set(entries.map((entry) => entry.orgId))) {
+    const own = entries.filter((entry) => entry.orgId === orgId);
+    await append(db, orgId, own);
+    appended.push([orgId, own.every(isAsReadBack) ? own : undefined]);
   }
-  await insertAll(db, entries.slice(from));
+  return appended;
 }
 
 export default function events({ db, orgId, now }) {

@@ -1,6 +1,7 @@
-import { writeCompiledOnce } from '../../db/compiledOnce.js';
+import { deferredWrite } from '../../db/groupedWrites.js';
+import { identityKey } from '../chatsByIdentity.js';
 
-const insert = writeCompiledOnce((db, row, isClaim) =>
+const insert = deferredWrite('identities', (db, row, isClaim) =>
   db
     .insertInto('identities')
     .values(row)
@@ -13,10 +14,12 @@ const insert = writeCompiledOnce((db, row, isClaim) =>
     ),
 );
 
-export default function identities({ db, orgId }) {
+export default function identities({ db, orgId, movedIdentities }) {
   async function lead({ id: conversationId, accountId }, externalIds, isClaim) {
-    for (const externalId of externalIds)
-      await insert(db, { orgId, accountId, externalId, conversationId }, isClaim);
+    for (const externalId of externalIds) {
+      movedIdentities.add(identityKey({ accountId, externalId }));
+      await insert(db, { orgId, accountId, externalId, conversationId, shape: isClaim });
+    }
   }
 
   return {

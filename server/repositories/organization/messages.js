@@ -2,9 +2,8 @@ import { senderTypeOf } from '../../../rules/messages.js';
 import { groupedInsert } from '../../db/groupedWrites.js';
 import { viewAttachment } from '../mediaLinks.js';
 import { pageOf } from '../paging.js';
-import { fromJson, isoTime, newId, rowWhere, toJson, updateVersioned } from '../rows.js';
+import { filledIn, fromJson, isoTime, newId, rowWhere, toJson, updateVersioned } from '../rows.js';
 
-// Every column as a new message has it unless given, so that storing one need not read it back.
 const BLANK = {
   id: null,
   orgId: null,
@@ -165,8 +164,7 @@ export default function messages(scope) {
         .executeTakeFirst(),
 
     async add(fields) {
-      const message = { ...BLANK };
-      for (const name in fields) message[name] = fields[name] ?? BLANK[name];
+      const message = filledIn(BLANK, fields);
       message.id ??= newId();
       message.createdAt ??= now;
       message.senderType ??= senderTypeOf(message);

@@ -1,9 +1,3 @@
-import { firstCompiledOnce } from '../../db/compiledOnce.js';
-
-const roundRobinOf = firstCompiledOnce((db, { orgId }) =>
-  db.selectFrom('organizations').select('roundRobin').where('id', '=', orgId),
-);
-
 /** Who of the team can be reached, and whose turn it is. */
 export default function rota({ db, orgId, now }) {
   const any = (eb, table, refine = (query) => query) =>
@@ -13,8 +7,6 @@ export default function rota({ db, orgId, now }) {
       .limit(1);
 
   return {
-    isRoundRobinOn: async () => Boolean((await roundRobinOf(db, { orgId })).roundRobin),
-
     /** The agents with access, the one who has gone longest without a turn first. */
     team: () =>
       db

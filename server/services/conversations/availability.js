@@ -11,7 +11,7 @@ function presenceOf({ away, isConnected, hasAlerts, isSignedIn }, isOpen) {
 
 /** The team in order of turn, with each agent's `presence` and whether round-robin deals to them. */
 export async function teamNow({ organization, rota, now }) {
-  const row = await organization.get();
+  const row = await organization.settings();
   const settings = inboxSettingsOf(row);
   const isOpen = openingTimes(settings, row.timezone).isOpenAt(now);
   return (await rota.team()).map((agent) => {
@@ -29,7 +29,7 @@ export async function withWaitingCounts({ inboxCounts }, team) {
 
 /** With round-robin on, takes the turn of the available agent who has gone longest without. */
 export async function takeTurn(tx) {
-  if (!(await tx.rota.isRoundRobinOn())) return null;
+  if (!(await tx.organization.settings()).roundRobin) return null;
   const team = await teamNow(tx);
   const next = team.find(({ isDealtTo }) => isDealtTo);
   if (next) await tx.rota.noteTurn(next.id, team.at(-1).lastTurn + 1);

@@ -5,7 +5,7 @@ const PAGE = 200;
 const POLL_MS = 250;
 
 /**
- * Follows the event log for this process's sockets. A signal or the poll only says "look now", so a
+ * Follows the event log for this process's sockets. The poll finds whatever no signal told of, so a
  * lost one costs time and never an event.
  */
 export function createFeed(context) {
@@ -28,7 +28,8 @@ export function createFeed(context) {
     }
   }
 
-  async function readLog(orgId) {
+  /** What this process has just `committed` is not read back, if it is the next page of the log. */
+  async function readLog(orgId, committed) {
     const room = rooms.get(orgId);
     if (!room) return;
     room.isBehind = true;
@@ -38,7 +39,8 @@ export function createFeed(context) {
     try {
       while (room.isBehind) {
         room.isBehind = false;
-        const events = await store.read(orgId).events.after(room.cursor, PAGE);
+        const isNext = committed?.[0].cursor === room.cursor + 1 && committed.length <= PAGE;
+        const events = isNext ? committed : await store.read(orgId).events.after(room.cursor, PAGE);
         room.cursor = events.at(-1)?.cursor ?? room.cursor;
         room.isBehind ||= hasMore(events, PAGE);
         handOut(room.followers, events);

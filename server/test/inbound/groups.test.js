@@ -64,6 +64,58 @@ test('webhooks that arrive together are stored as if one by one, and each copy o
   ]);
 });
 
+test('numbers that change hands within a group lead to the same chats as one by one', async () => {
+  const { shop, newWriter, itemOf, store } = await openIntake();
+  const step = fc.record({ user: fc.option(fc.nat(2), { freq: 3 }), number: fc.nat(1) });
+
+  /** Which lines ended up in one chat, and whether its customer got a number. */
+  async function chatsAfter(steps, storeAll) {
+    const lines = [newWriter(), newWriter()];
+    const { name } = lines[0];
+    const items = steps.map(({ user, number }, at) => {
+      const item = itemOf(lines[number], String(at));
+      const [, waId] = item.customer.ids;
+      const userId = user === null ? undefined : `${name} ${user}`;
+      const address = { ...item.customer.address, userId };
+      const ids = [userId, waId].filter(Boolean);
+      return { ...item, customer: { ...item.customer, name, ids, address } };
+    });
+    await storeAll(items);
+    const chats = [];
+    for (const { id, customer } of await shop.mai.inbox('limit=100')) {
+      if (customer.name !== name) continue;
+      const texts = (await shop.mai.messages(id)).map(({ text }) => text);
+      chats.push(`${texts} ${customer.phoneE164 !== null}`);
+    }
+    return chats.sort();
+  }
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(step, { minLength: 4, maxLength: 8 }), async (steps) => {
+      const oneByOne = await chatsAfter(steps, async (items) => {
+        for (const item of items) await store([item]);
+      });
+      expect(oneByOne).not.toEqual([]);
+      expect(await chatsAfter(steps, store)).toEqual(oneByOne);
+    }),
+    { seed: 1, numRuns: 8 },
+  );
+});
+
+test('a new customer and chat are returned exactly as they are stored', async () => {
+  const shop = await openShop();
+  const { store } = shop.server.context;
+  const account = { id: shop.accounts.whatsapp.id, kind: 'whatsapp' };
+
+  const added = await store.transaction(shop.organization.id, async (tx) => {
+    const customer = await tx.customers.add({ name: 'Lina', namedBy: 'agent', source: 'walk_in' });
+    return [customer, await tx.conversations.add({ account, customer, address: {} })];
+  });
+
+  const { customers, conversations } = store.read(shop.organization.id);
+  expect([await customers.get(added[0].id), await conversations.get(added[1].id)]).toEqual(added);
+});
+
 test('a webhook that cannot be stored costs those that came with it nothing', async () => {
   const { newWriter, itemOf, store, chatOf } = await openIntake();
   const [lina, niran] = [newWriter(), newWriter()];

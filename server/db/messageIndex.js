@@ -56,6 +56,12 @@ export function messageIndexOf(db) {
   return {
     schema: engine.schema,
 
+    /**
+     * Runs a query of `messages`, and until the commit keeps others from changing them or adding to
+     * the organization's index. Those that another transaction is changing are left out.
+     */
+    holding: (orgId, messages) => engine.holding(db, orgId, messages),
+
     /** `messages` are `{id, conversationId, createdAt, text}`, oldest first. */
     add(orgId, messages) {
       const seed = seedOf(orgId);

@@ -92,6 +92,12 @@ export function createStore({ database, vault, clock }) {
       return value;
     },
 
+    /**
+     * Runs `work` without the organization's lock, so on PostgreSQL no message waits for it. It must
+     * lock what it relies on, and can add no event or signal.
+     */
+    transactionBeside: (orgId, work) => write(`beside ${orgId}`, (db) => work(within(db, orgId))),
+
     /** The repositories that span organizations, for reading. */
     installation() {
       requireNoTransaction();

@@ -93,6 +93,14 @@ const amongAll = compiledOnce((db, { orgId, tokens, before }, limit) =>
 export const postgresMessageIndex = {
   schema,
 
+  // It never waits for a message, so it cannot be in a deadlock with whoever changes them.
+  async holding(db, orgId, messages) {
+    await sql`select pg_advisory_xact_lock(hashtext('messageIndex'), hashtext(${orgId}))`.execute(
+      db,
+    );
+    return messages.forShare().skipLocked().execute();
+  },
+
   async add(db, orgId, entries) {
     const rows = entries.map((entry) => ({ ...entry, tokens: asText(entry.tokens) }));
     await insert(db, orgId, JSON.stringify(rows));

@@ -48,6 +48,8 @@ const candidates = compiledOnce((db, { tokens, before }, limit) =>
 export const sqliteMessageIndex = {
   schema,
 
+  holding: (_db, _orgId, messages) => messages.execute(),
+
   async add(db, _orgId, entries) {
     for (const { id, from, to } of entries) await place(db, { id, from, to });
     const rows = JSON.stringify(entries.map(({ id, tokens }) => [id, asText(tokens)]));

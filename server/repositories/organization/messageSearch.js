@@ -55,29 +55,34 @@ export default function messageSearch(scope) {
   return {
     isBehind: async () => Boolean(await firstWaiting(db, { orgId })),
 
-    /** Indexes the newest `limit` of the messages that are waiting for it, and gives their number. */
+    /** Indexes the newest `limit` of the messages that wait for it, and gives their number. */
     async catchUp(limit) {
-      const waiting = await db
+      const waiting = db
         .selectFrom('messagesToIndex')
         .select('id')
         .where('orgId', '=', orgId)
         .orderBy('id', 'desc')
-        .limit(limit)
-        .execute();
-      const ids = waiting.map(({ id }) => id);
+        .limit(limit);
+      const ids = (await waiting.execute()).map(({ id }) => id);
       if (ids.length === 0) return 0;
-      const messages = await db
-        .selectFrom('messages')
-        .select(['id', 'conversationId', 'kind', 'createdAt', 'text', 'attachments'])
-        .where('id', 'in', ids)
-        .orderBy('id')
-        .execute();
+      const stored = db.selectFrom('messages').select('id').where('id', 'in', ids);
+      const messages = await index.holding(
+        orgId,
+        stored.select(['conversationId', 'kind', 'createdAt', 'text', 'attachments']).orderBy('id'),
+      );
       const written = messages
         .map((message) => ({ ...message, text: textOf(message) }))
         .filter(({ kind, text }) => kind !== 'activity' && text);
       await index.add(orgId, written);
-      await db.deleteFrom('messagesToIndex').where('id', 'in', ids).execute();
-      return ids.length;
+
+      const done = new Set(messages.map(({ id }) => id));
+      // One that was left out waits on, unless it is gone.
+      const left = done.size < ids.length ? await stored.execute() : [];
+      const waitsOn = new Set(left.map(({ id }) => id).filter((id) => !done.has(id)));
+      const finished = ids.filter((id) => !waitsOn.has(id));
+      if (finished.length > 0)
+        await db.deleteFrom('messagesToIndex').where('id', 'in', finished).execute();
+      return finished.length;
     },
 
     /** Newest first. Among many false candidates a page can be short and still have a next. */

@@ -5,7 +5,14 @@ let threads;
 async function startThreads() {
   const { Piscina } = await import('piscina');
   const filename = new URL('./readingThread.js', import.meta.url).href;
-  return new Piscina({ filename, minThreads: 0, maxThreads: 2, idleTimeout: IDLE_MS });
+  return new Piscina({ filename, minThreads: 1, maxThreads: 2, idleTimeout: IDLE_MS });
+}
+
+const runOnThread = async (...task) => (await (threads ??= startThreads())).run(...task);
+
+/** Loads `job` on the thread, which takes many times as long as a week's report does. */
+export async function loadApart({ settings }, job) {
+  if (!settings.isStandIn) await runOnThread(job.href, { name: 'load' });
 }
 
 /**
@@ -16,6 +23,5 @@ export async function readApart({ settings, store }, orgId, job, input) {
   const { databaseUrl, dataDir, isStandIn } = settings;
   // A database in memory has no second connection.
   if (isStandIn) return (await import(job)).default(store.read(orgId), input);
-  threads ??= startThreads();
-  return (await threads).run({ settings: { databaseUrl, dataDir }, orgId, job: job.href, input });
+  return runOnThread({ settings: { databaseUrl, dataDir }, orgId, job: job.href, input });
 }

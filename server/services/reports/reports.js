@@ -4,9 +4,11 @@ import { dayNumber, dayText } from '../../../rules/days.js';
 import { MAX_REPORT_DAYS } from '../../../rules/reports.js';
 import { dayAt } from '../../../rules/timeZones.js';
 import { forbidden, found, invalid } from '../../core/errors.js';
-import { readApart } from '../installation/longReads.js';
+import { loadApart, readApart } from '../installation/longReads.js';
 
 const COMPUTE = new URL('./compute.js', import.meta.url);
+
+export const prepareReports = (context) => loadApart(context, COMPUTE);
 
 function scopeFor({ store }, agent) {
   if (!mayReadReports(agent)) throw forbidden('leads_only');

@@ -46,7 +46,10 @@ function gathering(inner) {
         return inner.executeQuery(query);
 
       // All in one round trip. After a failure PostgreSQL refuses the rest, and commits nothing.
-      return (await Promise.all([...sendGathered(), inner.executeQuery(query)])).at(-1);
+      const answers = await Promise.allSettled([...sendGathered(), inner.executeQuery(query)]);
+      const failed = answers.find(({ status }) => status === 'rejected');
+      if (failed) throw failed.reason;
+      return answers.at(-1).value;
     },
   };
 }

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { connectConsoleToSimulator } from '../../cli/demo/simulatedAccounts.js';
 import { readSettings } from '../../core/settings.js';
@@ -135,6 +136,22 @@ test('one administrator always remains, even when two remove each other at once'
   ]);
   const team = await listOf(shop.somchai, '/agents');
   expect(team.filter(({ isAdmin, disabled }) => isAdmin && !disabled)).toHaveLength(1);
+});
+
+test('a channel shows when a customer last wrote, whatever was answered or closed since', async () => {
+  const { linh, mai, chat } = await administeredShop();
+  const earlier = await chat('whatsapp', { name: 'Lina', phone: '+84901230001' });
+  const later = await chat('whatsapp', { name: 'Niran', phone: '+84901230002' });
+  await sleep(1000);
+  await later.write('Anybody there?');
+  const { createdAt } = (await mai.messages(later.id)).at(-1);
+  const shown = async () =>
+    (await listOf(linh, '/admin/channels')).find(({ kind }) => kind === 'whatsapp').lastMessageAt;
+
+  await mai.reply(earlier.id, 'Yes, two left');
+  expect(await shown()).toBe(createdAt);
+  await mai.patch(`/conversations/${later.id}`, { status: 'closed' });
+  expect(await shown()).toBe(createdAt);
 });
 
 test('a channel is connected, checked, updated and removed without its secrets coming back', async () => {

@@ -1,5 +1,4 @@
 import { stringify } from 'csv-stringify/sync';
-import writeExcelFile from 'write-excel-file/node';
 
 const cellOf = (value, { isNumber }) => {
   if (value === null || value === undefined || value === '') return null;
@@ -20,14 +19,17 @@ const writers = {
         escape_formulas: true,
       }),
     ),
-  xlsx: (columns, rows) =>
-    writeExcelFile(
-      [
-        columns.map(({ title }) => ({ value: title, fontWeight: 'bold' })),
-        ...rows.map((row) => row.map((value, at) => cellOf(value, columns[at]))),
-      ],
-      { columns: columns.map(({ width = 16 }) => ({ width })), stickyRowsCount: 1 },
-    ).toBuffer(),
+  // Loading this library takes longer than writing most files.
+  xlsx: async (columns, rows) =>
+    (await import('write-excel-file/node'))
+      .default(
+        [
+          columns.map(({ title }) => ({ value: title, fontWeight: 'bold' })),
+          ...rows.map((row) => row.map((value, at) => cellOf(value, columns[at]))),
+        ],
+        { columns: columns.map(({ width = 16 }) => ({ width })), stickyRowsCount: 1 },
+      )
+      .toBuffer(),
 };
 
 /** The bytes of a file that Excel opens as written. */

@@ -4,9 +4,9 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Store from 'lucide-react-native/icons/store';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import Users from 'lucide-react-native/icons/users';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsWide } from '../src/hooks/useIsWide';
+import { useTexts } from '../src/i18n/texts';
 import { colors } from '../src/theme/tokens';
 import AuditLog from './audit/AuditLog';
 import Channels from './channels/Channels';
@@ -25,7 +25,7 @@ const SECTIONS = [
 ];
 
 export default function Sections() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const isWide = useIsWide();
   const wanted = useRoute().params?.section;

@@ -1,6 +1,5 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Button from '../../src/components/Button';
 import Card from '../../src/components/Card';
@@ -9,6 +8,7 @@ import DateField from '../../src/components/DateField';
 import EmptyState from '../../src/components/EmptyState';
 import Row from '../../src/components/Row';
 import { dateAndTime } from '../../src/i18n/dates';
+import { useTexts } from '../../src/i18n/texts';
 import { useAuditInfiniteQuery, useTeamQuery } from '../endpoints';
 import { layout } from '../parts/layout';
 import Loaded from '../parts/Loaded';
@@ -23,7 +23,7 @@ const factsOf = (details) =>
     );
 
 function Entry({ entry: { action, by, createdAt, details } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const who = by ?? (action.startsWith('sign_in') ? null : t('audit.byServer'));
   return (
     <Row
@@ -36,7 +36,7 @@ function Entry({ entry: { action, by, createdAt, details } }) {
 }
 
 export default function AuditLog() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const team = useTeamQuery().data?.items ?? [];
   const { control } = useForm({
     defaultValues: { action: '', agentId: '', since: null, until: null },

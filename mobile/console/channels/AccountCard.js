@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { channelLimits } from '../../../rules/channels.js';
 import Banner from '../../src/components/Banner';
@@ -11,6 +10,7 @@ import Pill from '../../src/components/Pill';
 import Row from '../../src/components/Row';
 import InlineError from '../../src/components/shared/InlineError';
 import { shortMoment } from '../../src/i18n/dates';
+import { useTexts } from '../../src/i18n/texts';
 import { space } from '../../src/theme/tokens';
 import { useAdminAction } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
@@ -24,7 +24,7 @@ const EXTRAS = {
 };
 
 export default function AccountCard({ account, onEdit, onOutcome }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { run, isBusy, error } = useAdminAction();
   const [isRemoving, setIsRemoving] = useState(false);
   const [isExtraOpen, setIsExtraOpen] = useState(false);

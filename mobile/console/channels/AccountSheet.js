@@ -1,5 +1,4 @@
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { channelLimits } from '../../../rules/channels.js';
@@ -10,6 +9,7 @@ import FormSheet from '../../src/components/FormSheet';
 import InlineError from '../../src/components/shared/InlineError';
 import TextField from '../../src/components/TextField';
 import { useFormSubmit } from '../../src/hooks/useFormSubmit';
+import { useTexts } from '../../src/i18n/texts';
 import { selectOrganization } from '../../src/redux/session';
 import { useChannelKindsQuery } from '../endpoints';
 import { useAdminCall } from '../parts/AdminCalls';
@@ -22,7 +22,7 @@ const VERIFY_TOKEN = { setting: 'verifyToken', isSecret: true };
 
 /** Connects an account of `account.kind` or, if it has an `id`, updates that one. */
 export default function AccountSheet({ account, onSaved, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const call = useAdminCall();
   const organization = useSelector(selectOrganization);
   const { kinds, publicUrl, isSimulated } = useChannelKindsQuery().data;

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import * as z from 'zod';
 import { alertTemplateChoice } from '../../../rules/alerts.js';
@@ -11,6 +10,7 @@ import InlineError from '../../src/components/shared/InlineError';
 import Sheet from '../../src/components/Sheet';
 import TextField from '../../src/components/TextField';
 import { useFormSubmit } from '../../src/hooks/useFormSubmit';
+import { useTexts } from '../../src/i18n/texts';
 import { useAlertTemplateQuery } from '../endpoints';
 import { useAdminCall } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
@@ -27,7 +27,7 @@ const schema = alertTemplateChoice.extend({
 });
 
 function Form({ accountId, stored: { template, dailyCap, sentToday, choices }, onSaved }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const call = useAdminCall();
   const form = useForm({
     resolver: zodResolver(schema),
@@ -73,7 +73,7 @@ function Form({ accountId, stored: { template, dailyCap, sentToday, choices }, o
 
 /** The template that carries an alert to an agent whose own WhatsApp window has closed. */
 export default function AlertTemplateSheet({ account, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const query = useAlertTemplateQuery(account.id);
   return (
     <Sheet title={t('alertTemplate.title')} onClose={onClose}>

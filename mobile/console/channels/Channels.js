@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { channelKinds, channelLimits } from '../../../rules/channels.js';
 import Card from '../../src/components/Card';
 import ChannelMark from '../../src/components/ChannelMark';
 import Row from '../../src/components/Row';
+import { useTexts } from '../../src/i18n/texts';
 import { useAccountsQuery } from '../endpoints';
 import Loaded from '../parts/Loaded';
 import AccountCard from './AccountCard';
@@ -11,7 +11,7 @@ import AccountSheet from './AccountSheet';
 import OutcomeSheet from './OutcomeSheet';
 
 export default function Channels() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const query = useAccountsQuery(undefined, { pollingInterval: 3000 });
   const [{ editing, outcome }, show] = useState({});
   const close = () => show({});

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { channelLimits } from '../../../rules/channels.js';
 import AppText from '../../src/components/AppText';
 import Banner from '../../src/components/Banner';
 import Button from '../../src/components/Button';
 import Sheet from '../../src/components/Sheet';
+import { useTexts } from '../../src/i18n/texts';
 import CopyValue from '../parts/CopyValue';
 import { layout } from '../parts/layout';
 
 function MetaValues({ dashboard: { callbackUrl, verifyToken, fields }, webhookPath }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <>
       <AppText color="soft">{t('accounts.enterAtMeta')}</AppText>
@@ -25,7 +25,7 @@ function MetaValues({ dashboard: { callbackUrl, verifyToken, fields }, webhookPa
 
 /** What the platform said of an account, and what is left to do there. */
 export default function OutcomeSheet({ outcome, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { kind, name, problemDetail, removed, notes = [], dashboard, consent } = outcome;
 
   return (

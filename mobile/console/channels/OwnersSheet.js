@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../src/components/AppText';
 import { SwitchRow } from '../../src/components/Row';
 import InlineError from '../../src/components/shared/InlineError';
 import Sheet from '../../src/components/Sheet';
+import { useTexts } from '../../src/i18n/texts';
 import { useOwnersQuery } from '../endpoints';
 import { useAdminAction } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
@@ -11,7 +11,7 @@ import Loaded from '../parts/Loaded';
 
 /** Who has attached the bot to their own Telegram account. Only the approved reach the Inbox. */
 export default function OwnersSheet({ account, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const query = useOwnersQuery(account.id, { pollingInterval: 3000 });
   const { run, error } = useAdminAction();
   const url = `/admin/channels/${account.id}/owners`;

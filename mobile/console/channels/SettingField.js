@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import ChoiceField from '../../src/components/ChoiceField';
 import TextField from '../../src/components/TextField';
+import { useTexts } from '../../src/i18n/texts';
 import { VERBATIM } from '../../src/screens/signIn/fields';
 
 const valuesOf = ({ choices, isYesNo }) => (isYesNo ? [false, true] : choices);
@@ -10,7 +10,7 @@ export const firstAnswer = (question, stored) =>
 
 /** One of a platform's questions, as the server describes it. A stored secret is never filled in. */
 export default function SettingField({ control, question, isStored }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { setting, message, isSecret } = question;
   const field = {
     control,

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../src/components/AppText';
@@ -7,12 +6,13 @@ import Button from '../../src/components/Button';
 import { SwitchRow } from '../../src/components/Row';
 import InlineError from '../../src/components/shared/InlineError';
 import Sheet from '../../src/components/Sheet';
+import { useTexts } from '../../src/i18n/texts';
 import { toastShown } from '../../src/redux/toast';
 import { useAdminAction } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
 
 export default function EraseSheet({ customer: { id, name }, detail, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const { run, isBusy, error } = useAdminAction();
   const [isSure, setIsSure] = useState(false);

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../src/components/AppText';
 import Avatar from '../../src/components/Avatar';
@@ -9,6 +8,7 @@ import SearchBox from '../../src/components/SearchBox';
 import InlineError from '../../src/components/shared/InlineError';
 import { useDebouncedValue } from '../../src/hooks/useDebouncedValue';
 import { fullDate } from '../../src/i18n/dates';
+import { useTexts } from '../../src/i18n/texts';
 import { sourceName } from '../../src/screens/contacts/sourceName';
 import { space } from '../../src/theme/tokens';
 import { useFoundCustomersQuery } from '../endpoints';
@@ -16,7 +16,7 @@ import { layout } from '../parts/layout';
 import EraseSheet from './EraseSheet';
 
 export default function Erasing() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState(null);
   const q = useDebouncedValue(typed.trim());

@@ -1,5 +1,4 @@
 import Download from 'lucide-react-native/icons/download';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { sheetTypes } from '../../../rules/spreadsheets.js';
 import AppText from '../../src/components/AppText';
@@ -7,11 +6,12 @@ import Button from '../../src/components/Button';
 import Card from '../../src/components/Card';
 import InlineError from '../../src/components/shared/InlineError';
 import { saveFile } from '../../src/device/saveFile';
+import { useTexts } from '../../src/i18n/texts';
 import { useAdminAction } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
 
 export default function Exporting() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { run, isBusy, error } = useAdminAction();
 
   async function download(format) {

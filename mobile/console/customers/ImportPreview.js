@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../src/components/AppText';
 import Button from '../../src/components/Button';
 import Field from '../../src/components/Field';
 import Pill from '../../src/components/Pill';
 import { errorMessage } from '../../src/i18n';
+import { useTexts } from '../../src/i18n/texts';
 import { layout } from '../parts/layout';
 
 const AT_A_TIME = 50;
 
 function Rows({ title, rows, color }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [shown, setShown] = useState(AT_A_TIME);
   if (rows.length === 0) return null;
   return (
@@ -34,7 +34,7 @@ function Rows({ title, rows, color }) {
 
 /** How a file was understood, before anything of it is stored. */
 export default function ImportPreview({ columns, preview, refused, doubtful }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <>
       <Field label={t('importing.columns')}>

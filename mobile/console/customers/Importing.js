@@ -1,7 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { contactSources } from '../../../rules/customers.js';
 import { MAX_IMPORT_BYTES } from '../../../rules/spreadsheets.js';
@@ -12,6 +11,7 @@ import Card from '../../src/components/Card';
 import { ChipChoice } from '../../src/components/Chips';
 import Field from '../../src/components/Field';
 import InlineError from '../../src/components/shared/InlineError';
+import { useTexts } from '../../src/i18n/texts';
 import { sourceName } from '../../src/screens/contacts/sourceName';
 import { useAdminAction } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
@@ -21,7 +21,7 @@ const TOO_LARGE = { code: 'sheet_too_large', limit: MAX_IMPORT_BYTES / 2 ** 20 }
 
 /** A file is sent twice: once to see what it would do, and again, if that is agreed, to do it. */
 export default function Importing() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { run, isBusy, error, clearError } = useAdminAction();
   const [{ file, preview, outcome, refusal }, setProgress] = useState({});
   const [source, setSource] = useState('phone_call');

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '../../src/components/Button';
+import { useTexts } from '../../src/i18n/texts';
 import Channels from '../channels/Channels';
 import { openInbox } from '../parts/appAddress';
 import Page from '../parts/Page';
@@ -8,7 +8,7 @@ import Team from '../team/Team';
 
 /** The end of the first set-up: a channel, then the agents. */
 export default function FirstSteps({ onDone }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [isAtAgents, setIsAtAgents] = useState(false);
 
   return isAtAgents ? (

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../src/components/Button';
 import InlineError from '../../src/components/shared/InlineError';
+import { useTexts } from '../../src/i18n/texts';
 import { selectEmail } from '../../src/redux/session';
 import { signOut } from '../../src/redux/signIn';
 import EntryPage from '../../src/screens/signIn/EntryPage';
@@ -11,7 +11,7 @@ import TwoStepFirst from './TwoStepFirst';
 
 /** Shows its children once the server has let this agent act as an administrator. */
 export default function Gate({ password, children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const email = useSelector(selectEmail);
   const { data, error, refetch } = useChannelKindsQuery();

@@ -3,7 +3,6 @@ import axios from 'axios';
 import { getCountries } from 'libphonenumber-js/min';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import * as z from 'zod';
 import { firstAdministrator, newOrganization } from '../../../rules/admin.js';
@@ -12,6 +11,7 @@ import CredentialsForm from '../../src/components/CredentialsForm';
 import InlineError from '../../src/components/shared/InlineError';
 import TextField from '../../src/components/TextField';
 import { useFormSubmit } from '../../src/hooks/useFormSubmit';
+import { useTexts } from '../../src/i18n/texts';
 import { signIn } from '../../src/redux/signIn';
 import EntryPage from '../../src/screens/signIn/EntryPage';
 import { PasswordField, VERBATIM } from '../../src/screens/signIn/fields';
@@ -43,7 +43,7 @@ const defaultValues = {
 
 /** The organization and its first administrator, who is then signed in. */
 export default function Setup({ token, onDone }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [refusal, setRefusal] = useState(null);
   const form = useForm({ resolver: zodResolver(schema), defaultValues });

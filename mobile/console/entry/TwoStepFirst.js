@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import AppText from '../../src/components/AppText';
 import Button from '../../src/components/Button';
+import { useTexts } from '../../src/i18n/texts';
 import { postSecret } from '../../src/redux/endpoints/account';
 import { askForRecoveryCodes } from '../../src/redux/accountState';
 import AuthenticatorSetup from '../../src/screens/account/AuthenticatorSetup';
@@ -15,7 +15,7 @@ const askForNewCodes = (data) => askForRecoveryCodes('/me/two-step/recovery-code
 
 /** Turns two-step on for an administrator. With a `password` just chosen, it starts unasked. */
 export default function TwoStepFirst({ password, onDone, onBack }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [{ isAsking, isOn, secret, codes }, setProgress] = useState({});
   const show = (made) => setProgress({ secret: made });

@@ -1,12 +1,12 @@
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../src/components/Banner';
 import Card from '../../src/components/Card';
 import Row from '../../src/components/Row';
 import { dateAndTime } from '../../src/i18n/dates';
+import { useTexts } from '../../src/i18n/texts';
 import { selectEmail, selectOrganization } from '../../src/redux/session';
 import { checkSignIn } from '../../src/redux/signIn';
 import { useBackupQuery } from '../endpoints';
@@ -15,7 +15,7 @@ import Loaded from '../parts/Loaded';
 import OrganizationForm from './OrganizationForm';
 
 function Backup({ isScheduled, lastGoodAt, lastFailedAt }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <>
       <Card title={t('backup.title')}>
@@ -35,7 +35,7 @@ function Backup({ isScheduled, lastGoodAt, lastFailedAt }) {
 }
 
 export default function Organization() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const organization = useSelector(selectOrganization);
   const email = useSelector(selectEmail);

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { organizationChanges } from '../../../rules/admin.js';
@@ -11,6 +10,7 @@ import ConfirmDialog from '../../src/components/ConfirmDialog';
 import { SwitchRow } from '../../src/components/Row';
 import InlineError from '../../src/components/shared/InlineError';
 import TextField from '../../src/components/TextField';
+import { useTexts } from '../../src/i18n/texts';
 import { checkSignIn } from '../../src/redux/signIn';
 import { toastShown } from '../../src/redux/toast';
 import { useAdminAction } from '../parts/AdminCalls';
@@ -18,7 +18,7 @@ import { layout } from '../parts/layout';
 import PlaceFields from './PlaceFields';
 
 export default function OrganizationForm({ organization }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const { run, isBusy, error } = useAdminAction();
   const [unconfirmed, setUnconfirmed] = useState(null);

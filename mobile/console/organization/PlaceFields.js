@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import TextField from '../../src/components/TextField';
+import { useTexts } from '../../src/i18n/texts';
 import { VERBATIM } from '../../src/screens/signIn/fields';
 
 /** The organization's country, time zone and currency, under `prefix` in the form's values. */
 export default function PlaceFields({ control, prefix = '' }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return ['country', 'timezone', 'currency'].map((name) => (
     <TextField
       {...VERBATIM}

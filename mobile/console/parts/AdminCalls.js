@@ -1,6 +1,6 @@
 import { createContext, useContext, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { useTexts } from '../../src/i18n/texts';
 import { api } from '../../src/redux/api';
 import { postSecret } from '../../src/redux/endpoints/account';
 import { directRequest } from '../../src/redux/endpoints/definitions';
@@ -15,7 +15,7 @@ const request = (config) => directRequest({ method: 'POST', timeout: TIMEOUT_MS,
 
 /** Provides `useAdminCall`, and asks for the password whenever the server wants it again. */
 export function AdminCalls({ children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [asking, setAsking] = useState(null);
 

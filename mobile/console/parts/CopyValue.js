@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AppText from '../../src/components/AppText';
 import CopyButton from '../../src/components/shared/CopyButton';
+import { useTexts } from '../../src/i18n/texts';
 import { layout } from './layout';
 
 /** Something to be typed in elsewhere. */
 export default function CopyValue({ label, value }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <View role="group" aria-label={label} style={layout.wrapped}>
       <View style={layout.filling}>

@@ -1,18 +1,18 @@
 import Inbox from 'lucide-react-native/icons/inbox';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../src/components/AppText';
 import Icon from '../../src/components/Icon';
 import Row from '../../src/components/Row';
 import Tappable from '../../src/components/Tappable';
+import { useTexts } from '../../src/i18n/texts';
 import { selectOrganization } from '../../src/redux/session';
 import { colors, radius, sizes, space } from '../../src/theme/tokens';
 import { openInbox } from './appAddress';
 
 /** Down the side of a wide page, and along the bottom of a phone. */
 export default function SectionBar({ sections, current, isWide, onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const organization = useSelector(selectOrganization);
 
   const tabs = sections.map(({ name, icon }) => {

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { newAgent } from '../../../rules/admin.js';
 import { roles } from '../../../rules/signIn.js';
@@ -10,12 +9,13 @@ import FormSheet from '../../src/components/FormSheet';
 import InlineError from '../../src/components/shared/InlineError';
 import TextField from '../../src/components/TextField';
 import { useFormSubmit } from '../../src/hooks/useFormSubmit';
+import { useTexts } from '../../src/i18n/texts';
 import { VERBATIM } from '../../src/screens/signIn/fields';
 import { useAdminCall } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
 
 export default function AddAgentSheet({ onAdded, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const call = useAdminCall();
   const form = useForm({
     resolver: zodResolver(newAgent),

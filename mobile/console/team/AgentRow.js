@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AgentAvatar from '../../src/components/AgentAvatar';
 import Pill from '../../src/components/Pill';
 import Row from '../../src/components/Row';
 import { useIsWide } from '../../src/hooks/useIsWide';
+import { useTexts } from '../../src/i18n/texts';
 import { space } from '../../src/theme/tokens';
 
 /** The marks that an account can carry, the most pressing first, with their tones. */
@@ -16,7 +16,7 @@ const MARKS = [
 ];
 
 export default function AgentRow({ agent, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isWide = useIsWide();
   const marks = MARKS.filter(([name]) => agent[name]);
   const pills = (

@@ -5,7 +5,6 @@ import ShieldOff from 'lucide-react-native/icons/shield-off';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { roles } from '../../../rules/signIn.js';
@@ -15,6 +14,7 @@ import ConfirmDialog from '../../src/components/ConfirmDialog';
 import Row, { SwitchRow } from '../../src/components/Row';
 import InlineError from '../../src/components/shared/InlineError';
 import Sheet from '../../src/components/Sheet';
+import { useTexts } from '../../src/i18n/texts';
 import { toastShown } from '../../src/redux/toast';
 import { useAdminAction } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
@@ -30,7 +30,7 @@ const ACTIONS = [
 ];
 
 export default function AgentSheet({ agent, team, onPassword, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const { run, isBusy, error, clearError } = useAdminAction();
   const [asked, setAsked] = useState(null);

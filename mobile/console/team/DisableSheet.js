@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import AgentAvatar from '../../src/components/AgentAvatar';
 import AppText from '../../src/components/AppText';
@@ -7,11 +6,12 @@ import Button from '../../src/components/Button';
 import { ChoiceRow } from '../../src/components/Row';
 import InlineError from '../../src/components/shared/InlineError';
 import Sheet from '../../src/components/Sheet';
+import { useTexts } from '../../src/i18n/texts';
 import { useAdminAction } from '../parts/AdminCalls';
 import { layout } from '../parts/layout';
 
 export default function DisableSheet({ agent, team, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { run, isBusy, error } = useAdminAction();
   const [heirId, setHeirId] = useState(null);
   const name = agent.displayName;

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../src/components/AppText';
 import Button from '../../src/components/Button';
 import QrCode from '../../src/components/QrCode';
 import Sheet from '../../src/components/Sheet';
+import { useTexts } from '../../src/i18n/texts';
 import { selectOrganization } from '../../src/redux/session';
 import { space } from '../../src/theme/tokens';
 import { useChannelKindsQuery } from '../endpoints';
@@ -14,7 +14,7 @@ import { layout } from '../parts/layout';
 
 /** All that an agent needs for a first sign-in. The password is never shown again. */
 export default function PasswordHandOver({ agent, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { code } = useSelector(selectOrganization);
   const address = appAddress(useChannelKindsQuery().data?.publicUrl);
 

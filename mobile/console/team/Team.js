@@ -1,8 +1,8 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Button from '../../src/components/Button';
 import Card from '../../src/components/Card';
+import { useTexts } from '../../src/i18n/texts';
 import { useTeamQuery } from '../endpoints';
 import Loaded from '../parts/Loaded';
 import AddAgentSheet from './AddAgentSheet';
@@ -11,7 +11,7 @@ import AgentSheet from './AgentSheet';
 import PasswordHandOver from './PasswordHandOver';
 
 export default function Team() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const query = useTeamQuery(undefined, { pollingInterval: 15_000 });
   const [{ isAdding, agentId, withPassword }, show] = useState({});
   const close = () => show({});

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Surface } from 'react-native-paper';
+import { useTexts } from '../i18n/texts';
 import { colors, radius, space } from '../theme/tokens';
 import AppText from './AppText';
 import Button from './Button';
@@ -19,7 +19,7 @@ export default function ConfirmDialog({
   onConfirm,
   onCancel,
 }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Overlay transparent aria-label={title} onRequestClose={onCancel}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrim}>

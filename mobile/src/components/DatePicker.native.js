@@ -1,9 +1,9 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 import { dateAndTime, fullDate } from '../i18n/dates';
+import { useTexts } from '../i18n/texts';
 import { colors } from '../theme/tokens';
 import Button from './Button';
 import PickerButton from './PickerButton';
@@ -14,7 +14,7 @@ const askAndroid = (mode, value, then) =>
 
 /** Picks a `Date`, or null when `optional`: in a sheet on iOS, in the system's dialogs on Android. */
 export default function DatePicker({ label, value, withTime, optional, onChange }) {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useTexts();
   const [inSheet, setInSheet] = useState(null);
   const show = withTime ? dateAndTime : fullDate;
 

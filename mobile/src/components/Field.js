@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnnounced } from '../hooks/useAnnounced';
 import { errorMessage } from '../i18n';
+import { useTexts } from '../i18n/texts';
 import { space } from '../theme/tokens';
 import AppText from './AppText';
 
 /** The label above a form control and the message below it. A rule's message is an error code. */
 export default function Field({ label, hint, value, error, style, children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const problem = error && errorMessage(t, { code: error.message, message: error.message, value });
   useAnnounced(problem && `${label}: ${problem}`);
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useIsShort } from '../hooks/useIsShort';
+import { useTexts } from '../i18n/texts';
 import { sizes, space } from '../theme/tokens';
 import AppText from './AppText';
 import IconButton from './IconButton';
@@ -12,7 +12,7 @@ import { usePaneAround } from './paneContext';
 const LARGE_TITLE_WIDTH = 360;
 
 export function BackButton() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   if (usePaneAround()?.canGoBack === false) return <View style={styles.actions} />;
   return (

@@ -1,11 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUnloadQuestion } from '../hooks/useUnloadQuestion';
+import { useTexts } from '../i18n/texts';
 import ConfirmDialog from './ConfirmDialog';
 
 export function DiscardQuestion(props) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <ConfirmDialog
       danger

@@ -1,15 +1,15 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTexts } from '../i18n/texts';
 import { fonts, oneLineInput } from '../theme/fonts';
 import { colors, radius, space } from '../theme/tokens';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
 export default function SearchBox({ ref, label, value, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.box, isFocused && styles.focused]}>

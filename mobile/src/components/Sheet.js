@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useTexts } from '../i18n/texts';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import AboveKeyboard from './AboveKeyboard';
 import AppText from './AppText';
@@ -10,7 +10,7 @@ import { WindowInsets } from './WindowInsets';
 
 /** A bottom sheet, shown for as long as it is rendered. Back, Escape and the scrim close it too. */
 export default function Sheet({ title, onClose, footer, children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Overlay transparent aria-label={title} onRequestClose={onClose}>
       <View style={styles.scrim}>

@@ -1,10 +1,10 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTexts } from '../i18n/texts';
 import { colors, radius, space } from '../theme/tokens';
 
 function SkeletonRows({ count = 6 }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <View role="progressbar" aria-label={t('common.loading')}>
       {Array.from({ length: count }, (_, row) => (

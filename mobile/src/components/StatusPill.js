@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../i18n/texts';
 import Pill from './Pill';
 
 export const statusTones = {
@@ -10,6 +10,6 @@ export const statusTones = {
 };
 
 export default function StatusPill({ status }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return <Pill label={t(`inbox.statuses.${status}`)} tone={statusTones[status]} />;
 }

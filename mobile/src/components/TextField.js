@@ -2,8 +2,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { useTexts } from '../i18n/texts';
 import { fonts, oneLineInput } from '../theme/fonts';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import Field from './Field';
@@ -12,7 +12,7 @@ import IconButton from './IconButton';
 
 /** A react-hook-form text field with its label and error. Other props go to the input. */
 export default function TextField({ control, name, label, hint, icon, secret, style, ...input }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
   const [isFocused, setIsFocused] = useState(false);

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { showMoney } from '../../../rules/money.js';
+import { useTexts } from '../i18n/texts';
 import { selectOrganization } from '../redux/session';
 
 /** Amounts in the organization's currency, and points, as the app's language writes them. */
 export function useMoney() {
-  const { language } = useTranslation().i18n;
+  const { language } = useTexts().i18n;
   const currency = useSelector(selectOrganization)?.currency;
   return {
     currency,

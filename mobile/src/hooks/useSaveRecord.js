@@ -1,8 +1,8 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { isDoubtfulPhone } from '../../../rules/phone.js';
+import { useTexts } from '../i18n/texts';
 import { toastShown } from '../redux/toast';
 
 const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
@@ -28,7 +28,7 @@ export const following = (values) => ({
  * gives a number that looks a digit off, it asks first.
  */
 export function useSaveRecord(form, { id, save, savedText, onSaved, newPhoneIn, ...given }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   // One for the life of the form: a double tap or a retry then never makes a second record.
   const [ownClientId] = useState(() => nanoid());

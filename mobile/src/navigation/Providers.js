@@ -11,6 +11,7 @@ import Toast from '../components/shared/Toast';
 import { WindowInsetsProvider } from '../components/WindowInsets';
 import { useActivityEnd } from '../device/pickerCalls';
 import { firstWindowMetrics } from '../device/windowMetrics';
+import { TextsProvider } from '../i18n/texts';
 import { paperTheme } from '../theme/libraries';
 import GestureRoot from './GestureRoot';
 import { openScreen } from './wantedScreen';
@@ -22,17 +23,19 @@ export default function Providers({ store, children }) {
   useActivityEnd();
   return (
     <StoreProvider store={store}>
-      <GestureRoot>
-        <SafeAreaProvider initialMetrics={metrics}>
-          <KeyboardProvider>
-            <PaperProvider theme={paperTheme}>
-              <StatusBar style="light" />
-              <WindowInsetsProvider>{children}</WindowInsetsProvider>
-              <Toast onReturnToChat={openChat} />
-            </PaperProvider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureRoot>
+      <TextsProvider>
+        <GestureRoot>
+          <SafeAreaProvider initialMetrics={metrics}>
+            <KeyboardProvider>
+              <PaperProvider theme={paperTheme}>
+                <StatusBar style="light" />
+                <WindowInsetsProvider>{children}</WindowInsetsProvider>
+                <Toast onReturnToChat={openChat} />
+              </PaperProvider>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureRoot>
+      </TextsProvider>
     </StoreProvider>
   );
 }

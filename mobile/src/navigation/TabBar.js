@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../components/AppText';
@@ -7,12 +6,13 @@ import CountBadge from '../components/CountBadge';
 import Icon from '../components/Icon';
 import Tappable from '../components/Tappable';
 import { useIsShort } from '../hooks/useIsShort';
+import { useTexts } from '../i18n/texts';
 import { useInboxCountsQuery } from '../redux/endpoints/conversations';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import { tabScreens } from './screens';
 
 const Tab = memo(function Tab({ name, icon, params, count, isCurrent, shape, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const color = isCurrent ? 'accent' : 'muted';
 
   return (

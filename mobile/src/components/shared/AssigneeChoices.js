@@ -1,8 +1,8 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
+import { useTexts } from '../../i18n/texts';
 import { useAvailabilityQuery } from '../../redux/endpoints/agents';
 import { selectMe } from '../../redux/session';
 import AgentAvatar from '../AgentAvatar';
@@ -11,7 +11,7 @@ import { ChoiceRow } from '../Row';
 
 /** Oneself, each colleague and Unassigned, of those that `offers(assigneeId)` lets through. */
 export default function AssigneeChoices({ value, offers, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const myId = useSelector((state) => selectMe(state)?.id);
   const agents = useActiveAgents()
     .filter(({ id }) => offers(id))

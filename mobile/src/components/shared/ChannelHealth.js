@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
+import { useTexts } from '../../i18n/texts';
 import { selectChannelsQuery } from '../../redux/endpoints/channels';
 import { radius, space, tones } from '../../theme/tokens';
 import AppText from '../AppText';
@@ -38,7 +38,7 @@ const noticesOf = (account, isInChat) =>
   ].flatMap((notice) => (notice ? { ...notice, account } : []));
 
 function Notice({ account: { kind, name, warning, importing }, title, detail, tone, isProgress }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { fill, text: color } = tones[tone];
   const facts = isProgress ? { name, count: importing.chats } : { name, warning };
   return (

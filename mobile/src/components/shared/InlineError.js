@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useAnnounced } from '../../hooks/useAnnounced';
 import { errorMessage } from '../../i18n';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import Banner from '../Banner';
 import Button from '../Button';
@@ -12,7 +12,7 @@ import Button from '../Button';
  * it is told here only when the error `isAlone`, on what would otherwise be blank.
  */
 export default function InlineError({ error, isAlone, onRetry, style }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isOffline = useSelector(selectIsOffline);
   const isTold = isOffline && error?.code === 'unreachable' && !isAlone;
   const text = error && !isTold && errorMessage(t, error);

@@ -1,13 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import Banner from '../Banner';
 
 export default function OfflineBanner() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isOffline = useSelector(selectIsOffline);
   const isFocused = useIsFocused();
   return isOffline && isFocused ? (

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import AppText from '../AppText';
 import Button from '../Button';
 
 /** A button for what needs the server: offline it is disabled, under a note that says why. */
 export default function OnlineButton(props) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isOffline = useSelector(selectIsOffline);
   return (
     <>

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import { space } from '../../theme/tokens';
 import Button from '../Button';
@@ -12,7 +12,7 @@ import OnlineButton from './OnlineButton';
 import ConfirmDialog from '../ConfirmDialog';
 
 function SaveButtons({ saving: { submit, isBusy }, mainAction }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isOffline = useSelector(selectIsOffline);
   const save = { label: t('common.save'), onPress: () => submit() };
   if (!mainAction || isOffline) return <OnlineButton {...save} busy={isBusy} />;
@@ -30,7 +30,7 @@ function SaveButtons({ saving: { submit, isBusy }, mainAction }) {
  * `mainAction`, a `Button`'s props, beside it.
  */
 export default function RecordForm({ title, subtitle, saving, summary, mainAction, children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { again, error, earlier, doubtfulPhone, isBusy, hasUnsaved } = saving;
   const mayPass = error?.status === 0 || error?.status >= 500;
   const customerGone = error?.status === 404 && { message: t('editor.customerGone') };

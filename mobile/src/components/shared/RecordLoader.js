@@ -1,9 +1,9 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useAnnounced } from '../../hooks/useAnnounced';
 import { errorMessage } from '../../i18n';
+import { useTexts } from '../../i18n/texts';
 import { selectListed } from '../../redux/cachedLists';
 import Button from '../Button';
 import EmptyState from '../EmptyState';
@@ -16,7 +16,7 @@ import SkeletonRows from '../SkeletonRows';
  * copy in a cached list of the endpoint `listedIn` is shown.
  */
 export default function RecordLoader({ title, query, id, listedIn, children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const record = useSelector((state) => query.currentData ?? selectListed(state, listedIn, id));
   const isGone = query.error?.status === 404;
   const problem = !record && !isGone && query.error && errorMessage(t, query.error);

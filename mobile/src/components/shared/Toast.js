@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { useAnnounced } from '../../hooks/useAnnounced';
 import { errorMessage } from '../../i18n';
+import { useTexts } from '../../i18n/texts';
 import { selectToast, selectUndo, toastDismissed, toastShown } from '../../redux/toast';
 import { callForEach } from '../../redux/triage';
 import { colors, radius, space } from '../../theme/tokens';
@@ -17,7 +17,7 @@ import { useIsFormInFront } from '../formInFront';
 const UNDER_HEADER = 104;
 
 export default function Toast({ onReturnToChat }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const text = useSelector(selectToast);
   const undo = useSelector(selectUndo);

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { twoStepForm } from '../../../../rules/signIn.js';
@@ -13,6 +12,7 @@ import CopyButton from '../../components/shared/CopyButton';
 import InlineError from '../../components/shared/InlineError';
 import OnlineButton from '../../components/shared/OnlineButton';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useTexts } from '../../i18n/texts';
 import { askForRecoveryCodes, checkTwoStep } from '../../redux/accountState';
 import { toastShown } from '../../redux/toast';
 import { sizes, space } from '../../theme/tokens';
@@ -23,7 +23,7 @@ import { CodeField } from '../signIn/fields';
  * `onDone` gets the server's answer, or null if it is on and the answer was lost.
  */
 export default function AuthenticatorSetup({ secret: { key, uri }, onDone }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   // A phone cannot scan its own screen.
   const isPhone = useWindowDimensions().width < sizes.wide;

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import FormScreen from '../../components/FormScreen';
 import Header from '../../components/Header';
+import { useTexts } from '../../i18n/texts';
 import { toastShown } from '../../redux/toast';
 import NewPasswordForm from './NewPasswordForm';
 
 export default function ChangePasswordScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
 
   function onDone() {

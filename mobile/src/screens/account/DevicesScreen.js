@@ -1,7 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import FormScreen from '../../components/FormScreen';
@@ -14,10 +13,11 @@ import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/Row';
 import SkeletonRows from '../../components/SkeletonRows';
 import { dateAndTime, fullDate } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { useDevicesQuery, useSignOutDeviceMutation } from '../../redux/endpoints/account';
 
 function DeviceRow({ device, onSignOut }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const name = device.deviceName ?? t('devices.unknown');
   const title = t('devices.signOutOne', { name });
   const facts = [
@@ -43,7 +43,7 @@ function DeviceRow({ device, onSignOut }) {
 }
 
 function SignOutQuestion({ id, title, onDone, onCancel }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [signOutDevice, { error, isLoading }] = useSignOutDeviceMutation();
   return (
     <ConfirmDialog
@@ -60,7 +60,7 @@ function SignOutQuestion({ id, title, onDone, onCancel }) {
 }
 
 export default function DevicesScreen() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { data: devices, error, isLoading, refetch } = useDevicesQuery();
   const [asked, setAsked] = useState(null);
   const everyOther = t('devices.signOutOthers');

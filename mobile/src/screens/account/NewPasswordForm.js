@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import * as z from 'zod';
 import { passwordChange } from '../../../../rules/signIn.js';
@@ -8,6 +7,7 @@ import CredentialsForm from '../../components/CredentialsForm';
 import InlineError from '../../components/shared/InlineError';
 import OnlineButton from '../../components/shared/OnlineButton';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useTexts } from '../../i18n/texts';
 import { selectEmail } from '../../redux/session';
 import { PasswordField } from '../signIn/fields';
 import { useChangePassword } from './useChangePassword';
@@ -23,7 +23,7 @@ const changing = typedTwice(passwordChange);
 const replacing = typedTwice(passwordChange.omit({ password: true }));
 
 export default function NewPasswordForm({ isTemporary, onDone }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const email = useSelector(selectEmail);
   const form = useForm({
     resolver: zodResolver(isTemporary ? replacing : changing),

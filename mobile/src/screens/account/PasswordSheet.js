@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { passwordForm } from '../../../../rules/signIn.js';
@@ -9,13 +8,14 @@ import InlineError from '../../components/shared/InlineError';
 import OnlineButton from '../../components/shared/OnlineButton';
 import Sheet from '../../components/Sheet';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useTexts } from '../../i18n/texts';
 import { selectEmail } from '../../redux/session';
 import { space } from '../../theme/tokens';
 import { PasswordField } from '../signIn/fields';
 
 /** Asks for the password, gives it to the thunk that `post` makes and hands the answer to `onDone`. */
 export default function PasswordSheet({ title, post, onDone, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const email = useSelector(selectEmail);
   const form = useForm({ resolver: zodResolver(passwordForm), defaultValues: { password: '' } });

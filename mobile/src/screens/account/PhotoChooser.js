@@ -1,20 +1,20 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
 import InlineError from '../../components/shared/InlineError';
 import { choosePortrait } from '../../device/portrait';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import { changeProfile } from '../../redux/endpoints/account';
 import { space } from '../../theme/tokens';
 
 /** A chosen photo is saved at once. */
 export default function PhotoChooser({ me }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const isOffline = useSelector(selectIsOffline);
   const [{ error, isBusy }, setProgress] = useState({});

@@ -1,18 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import User from 'lucide-react-native/icons/user';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { profileForm } from '../../../../rules/signIn.js';
 import RecordForm from '../../components/shared/RecordForm';
 import TextField from '../../components/TextField';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
+import { useTexts } from '../../i18n/texts';
 import { changeProfile } from '../../redux/endpoints/account';
 import { selectMe } from '../../redux/session';
 import PhotoChooser from './PhotoChooser';
 
 export default function ProfileScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const me = useSelector(selectMe);
   const form = useForm({

@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import CopyButton from '../../components/shared/CopyButton';
+import { useTexts } from '../../i18n/texts';
 import { recoveryCodesSettled } from '../../redux/session';
 import { space } from '../../theme/tokens';
 
 export default function RecoveryCodes({ codes, onDone }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const text = codes.join('\n');
 

@@ -2,7 +2,6 @@ import ListRestart from 'lucide-react-native/icons/list-restart';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Banner from '../../components/Banner';
 import Card from '../../components/Card';
@@ -14,6 +13,7 @@ import LeaveGuard from '../../components/LeaveGuard';
 import OnlineButton from '../../components/shared/OnlineButton';
 import Row from '../../components/Row';
 import SkeletonRows from '../../components/SkeletonRows';
+import { useTexts } from '../../i18n/texts';
 import { askForRecoveryCodes } from '../../redux/accountState';
 import { postSecret, useTwoStepQuery } from '../../redux/endpoints/account';
 import { selectAreCodesOwed } from '../../redux/session';
@@ -29,7 +29,7 @@ const POSTS = {
 };
 
 function TwoStepState({ isOn, isRequired, recoveryCodesLeft, onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const areCodesOwed = useSelector(selectAreCodesOwed);
   return (
     <>
@@ -65,7 +65,7 @@ function TwoStepState({ isOn, isRequired, recoveryCodesLeft, onChoose }) {
 }
 
 export default function TwoStepScreen() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { data, error, isLoading, refetch } = useTwoStepQuery();
   const [choice, setChoice] = useState(null);
   // The server's last answer: a key to set up with, or recovery codes to save.

@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
+import { useTexts } from '../../i18n/texts';
 import { followNextStep, lastPasswordChange } from '../../redux/accountState';
 import { postSecret } from '../../redux/endpoints/account';
 import { toastShown } from '../../redux/toast';
@@ -10,7 +10,7 @@ const mayHaveWorked = ({ status }) => status === 0 || status >= 500;
 
 /** Changes the password. Where an answer was lost, the server is asked whether the change was made. */
 export function useChangePassword(isTemporary, onDone) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   /** The new password of each try that got no answer, by its `clientId`. */
   const unanswered = useRef(new Map());

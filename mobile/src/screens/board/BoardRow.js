@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
@@ -7,11 +6,12 @@ import Figure from '../../components/Figure';
 import ListCard from '../../components/ListCard';
 import { useAgent } from '../../hooks/useAgent';
 import { useMoney } from '../../hooks/useMoney';
+import { useTexts } from '../../i18n/texts';
 import { selectMe } from '../../redux/session';
 import { space } from '../../theme/tokens';
 
 export default function BoardRow({ standing: { agentId, displayName, points, rank } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isMine = useSelector(selectMe)?.id === agentId;
   const photo = useAgent(agentId)?.avatarUrl;
   const shown = useMoney().signed(points);

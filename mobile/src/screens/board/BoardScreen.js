@@ -1,6 +1,5 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { periods } from '../../../../rules/orders.js';
 import { ChipBar, ChipChoice } from '../../components/Chips';
 import EmptyState from '../../components/EmptyState';
@@ -9,6 +8,7 @@ import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useMoney } from '../../hooks/useMoney';
+import { useTexts } from '../../i18n/texts';
 import { useBoardQuery } from '../../redux/endpoints/orders';
 import ReportsButton from '../reports/ReportsButton';
 import BoardRow from './BoardRow';
@@ -19,7 +19,7 @@ const agentOf = ({ agentId }) => agentId;
 const placeOf = (_standing, index) => String(index);
 
 export default function BoardScreen() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { money } = useMoney();
   const [period, setPeriod] = useState('month');
   const query = useBoardQuery(period);

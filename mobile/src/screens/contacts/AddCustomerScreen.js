@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { customerForm } from '../../../../rules/customers.js';
 import { normalisePhone } from '../../../../rules/phone.js';
 import RecordForm from '../../components/shared/RecordForm';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
+import { useTexts } from '../../i18n/texts';
 import { rowsOf } from '../../redux/cachedLists';
 import {
   useCustomersInfiniteQuery,
@@ -18,7 +18,7 @@ import CustomerFields from './CustomerFields';
 const fromSearch = (sought = '') => ({ [/\p{L}/u.test(sought) ? 'name' : 'phone']: sought });
 
 export default function AddCustomerScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const country = useSelector(selectOrganization)?.country;
   const contacts = useCustomersInfiniteQuery({}).currentData;
   const [saveCustomer] = useSaveCustomerMutation();

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import Avatar from '../../components/Avatar';
 import ListCard from '../../components/ListCard';
 import Row from '../../components/Row';
+import { useTexts } from '../../i18n/texts';
 import { sourceName } from './sourceName';
 
 export default function ContactRow({ customer }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const facts = [customer.phoneE164 ?? t('customer.noPhone'), sourceName(t, customer.source)];
 

@@ -1,9 +1,9 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChipBar, ChipChoice } from '../../components/Chips';
 import Header from '../../components/Header';
 import Pair from '../../components/Pair';
+import { useTexts } from '../../i18n/texts';
 import { useCustomerCountQuery } from '../../redux/endpoints/customers';
 import { DealList, TaskList } from '../followUps/FollowUpLists';
 import ListScreen from '../panes/ListScreen';
@@ -12,7 +12,7 @@ import CustomerList from './CustomerList';
 const LISTS = { customers: CustomerList, tasks: TaskList, deals: DealList };
 
 export default function ContactsScreen() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const count = useCustomerCountQuery().data?.count;
   const [shown, setShown] = useState('customers');
   const options = Object.keys(LISTS).map((value) => ({

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import { TableHead, TableRow } from '../../components/Table';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 import { useOpenedParams } from '../panes/ListScreen';
 import { sourceName } from './sourceName';
@@ -16,11 +16,11 @@ const columnsIn = (t) => [
 ];
 
 export function ContactsTableHead() {
-  return <TableHead columns={columnsIn(useTranslation().t)} />;
+  return <TableHead columns={columnsIn(useTexts().t)} />;
 }
 
 export function ContactsTableRow({ customer: { id, name, phoneE164, address, source } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const phone = phoneE164 ?? t('customer.noPhone');
   const who = (

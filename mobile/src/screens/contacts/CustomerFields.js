@@ -1,13 +1,13 @@
 import Phone from 'lucide-react-native/icons/phone';
 import User from 'lucide-react-native/icons/user';
-import { useTranslation } from 'react-i18next';
 import { contactSources } from '../../../../rules/customers.js';
 import ChoiceField from '../../components/ChoiceField';
 import TextField from '../../components/TextField';
+import { useTexts } from '../../i18n/texts';
 import { sourceName } from './sourceName';
 
 export default function CustomerFields({ form: { control, setFocus }, withSource }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <>
       <TextField

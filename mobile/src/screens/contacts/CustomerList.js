@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { matchesSearch, searchTerms } from '../../../../rules/search.js';
@@ -14,6 +13,7 @@ import { besideScrollbar } from '../../components/Table';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsDesk } from '../../hooks/useIsWide';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
+import { useTexts } from '../../i18n/texts';
 import { narrowedList } from '../../redux/cachedLists';
 import { useCustomersInfiniteQuery } from '../../redux/endpoints/customers';
 import { selectOrganization } from '../../redux/session';
@@ -26,7 +26,7 @@ const renderTableRow = ({ item }) => <ContactsTableRow customer={item} />;
 
 export default function CustomerList() {
   const navigation = useNavigation();
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const bottom = useTabBarRoom();
   const isDesk = useIsDesk();
   const [search, setSearch] = useState('');

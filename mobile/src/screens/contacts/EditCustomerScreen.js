@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { contactSources, customerForm } from '../../../../rules/customers.js';
 import { mayMerge } from '../../../../rules/permissions.js';
@@ -9,6 +8,7 @@ import { normalisePhone } from '../../../../rules/phone.js';
 import RecordForm from '../../components/shared/RecordForm';
 import { useMay } from '../../hooks/useMay';
 import { following, useSaveRecord } from '../../hooks/useSaveRecord';
+import { useTexts } from '../../i18n/texts';
 import { useSaveCustomerMutation } from '../../redux/endpoints/customers';
 import { selectOrganization } from '../../redux/session';
 import MergeQuestion from '../customer/MergeQuestion';
@@ -16,7 +16,7 @@ import WithCustomer from '../customer/WithCustomer';
 import CustomerFields from './CustomerFields';
 
 function CustomerEditor({ customer, onSaved }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
 
   const country = useSelector(selectOrganization)?.country;
   const [saveCustomer] = useSaveCustomerMutation();
@@ -65,7 +65,7 @@ function CustomerEditor({ customer, onSaved }) {
 }
 
 export default function EditCustomerScreen({ navigation, route: { params } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <WithCustomer id={params.customerId} title={t('customer.edit')}>
       {(customer) => (

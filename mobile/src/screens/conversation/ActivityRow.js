@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import { useAgent } from '../../hooks/useAgent';
 import { dateAndTime, timeOfDay } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 function assignmentKey({ assigneeId, fromId, reason }, actorId) {
@@ -29,7 +29,7 @@ function keyOf(content, actorId) {
 
 /** Who did what to a chat. */
 export default function ActivityRow({ activity: { content, sentBy, createdAt } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const nameOf = (agent) => agent?.displayName ?? t('history.colleague');
   const text = t(`history.${keyOf(content, sentBy)}`, {
     actor: nameOf(useAgent(sentBy)),

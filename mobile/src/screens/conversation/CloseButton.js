@@ -1,10 +1,10 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import { memo, useEffect, useRef, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Icon from '../../components/Icon';
 import MenuChip from '../../components/MenuChip';
 import { watched } from '../../device/watched';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import { useShortcuts } from '../shortcuts/useShortcuts';
 import { useClosing } from './useClosing';
@@ -15,7 +15,7 @@ const DOUBLE_TAP_MS = 600;
 const justPressed = watched(false);
 
 const Chip = memo(function Chip({ hasReply, action }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isResting = useSyncExternalStore(justPressed.subscribe, justPressed.get);
 
   function press() {

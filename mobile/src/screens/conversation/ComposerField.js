@@ -1,11 +1,11 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import Zap from 'lucide-react-native/icons/zap';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import GrowingInput from '../../components/GrowingInput';
 import IconButton from '../../components/IconButton';
+import { useTexts } from '../../i18n/texts';
 import { type } from '../../theme/fonts';
 import { colors, radius, space, tones } from '../../theme/tokens';
 
@@ -21,7 +21,7 @@ export default function ComposerField({
   onSend,
   ...input
 }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const replyPlaceholder = hasFiles ? 'staged.captionPlaceholder' : 'composer.placeholder';
 
   return (

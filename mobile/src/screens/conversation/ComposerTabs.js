@@ -1,11 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Tappable from '../../components/Tappable';
+import { useTexts } from '../../i18n/texts';
 import { space, tones } from '../../theme/tokens';
 import ViewersLine from './ViewersLine';
 import { useViewers } from './useViewers';
@@ -16,7 +16,7 @@ const KINDS = [
 ];
 
 const Kinds = memo(function Kinds({ chosen, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <View role="radiogroup" aria-label={t('composer.kind')} style={styles.tabs}>
       {KINDS.map(({ kind, icon, color }) => (

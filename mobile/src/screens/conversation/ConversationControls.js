@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { shelfOf } from '../../../../rules/conversations.js';
 import AgentAvatar from '../../components/AgentAvatar';
@@ -13,6 +12,7 @@ import MenuChip from '../../components/MenuChip';
 import { statusTones } from '../../components/StatusPill';
 import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
+import { useTexts } from '../../i18n/texts';
 import { space, tones } from '../../theme/tokens';
 
 // With less room than this, as with large text, the three scroll rather than lie under the labels.
@@ -20,7 +20,7 @@ const LEAST_WIDTH = 288;
 
 /** Assign, Status and New order, which fit the screen, then the chat's labels. */
 function ConversationControls({ conversation, disabled, onOpen }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const { id: conversationId, customerId } = conversation;
   const assignee = useAgent(conversation.assigneeId);

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
@@ -15,6 +14,7 @@ import IconButton from '../../components/IconButton';
 import Tappable from '../../components/Tappable';
 import { useAccountName } from '../../hooks/useAccountName';
 import { useToastOnError } from '../../hooks/useToastOnError';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import { useUpdateConversationMutation } from '../../redux/endpoints/conversations';
 import { selectMe } from '../../redux/session';
@@ -30,7 +30,7 @@ const phoneShown = ({ channel, customer, replyPhone = customer.phoneE164 }) =>
   channel === 'whatsapp' ? replyPhone : customer.phoneE164;
 
 function CustomerLink({ conversation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { customer, channel } = conversation;
   const account = useAccountName(conversation) ?? channelLimits[channel].label;
   const navigation = useNavigation();
@@ -58,7 +58,7 @@ function CustomerLink({ conversation }) {
 }
 
 function TakeButton({ conversation: { id }, disabled }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const me = useSelector(selectMe);
   const toastOnError = useToastOnError();
   const [update, { isLoading }] = useUpdateConversationMutation();
@@ -73,7 +73,7 @@ function TakeButton({ conversation: { id }, disabled }) {
 }
 
 export default function ConversationHeader({ conversation, back, onLeave }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { customer, replyPhone } = conversation;
   const isOffline = useSelector(selectIsOffline);
   const [sheet, open] = useState(null);

@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import { useAgent } from '../../hooks/useAgent';
+import { useTexts } from '../../i18n/texts';
 import { sendAnyway } from '../../redux/heldReplies';
 import { queuedMessageDiscarded } from '../../redux/sendQueue';
 import { radius, space, tones } from '../../theme/tokens';
 
 /** The choice under a reply that a colleague overtook. */
 export default function HeldReply({ entry }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const { code, sentBy, assigneeId } = entry.problem;
   const name = useAgent(sentBy ?? assigneeId)?.displayName ?? t('history.colleague');

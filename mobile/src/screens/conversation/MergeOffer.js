@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { phoneForms } from '../../../../rules/phoneForms.js';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import { useTexts } from '../../i18n/texts';
 import { useCustomersInfiniteQuery } from '../../redux/endpoints/customers';
 import { space } from '../../theme/tokens';
 import MergeQuestion from '../customer/MergeQuestion';
 
 /** For a WhatsApp chat from a number that another customer had first. Numbers do change hands. */
 export default function MergeOffer({ customer, phone }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { currentData: found } = useCustomersInfiniteQuery({ q: phone });
   const holder = found?.pages[0].items.find(({ phoneE164 }) =>
     phoneForms(phone).includes(phoneE164),

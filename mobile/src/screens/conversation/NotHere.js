@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 /** Offline, stands above the messages that this device has when the chat has more. */
 export default function NotHere() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <View style={styles.line}>
       <AppText variant="caption" color="muted" centered>

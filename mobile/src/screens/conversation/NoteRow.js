@@ -1,11 +1,11 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import { useAgent } from '../../hooks/useAgent';
 import { timeOfDay } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { selectMe } from '../../redux/session';
 import { radius, space, tones } from '../../theme/tokens';
 import FailedSend from '../message/FailedSend';
@@ -13,7 +13,7 @@ import LinkedText from '../message/LinkedText';
 
 /** A note spans the page, unlike any bubble, and says in words that the customer cannot see it. */
 export default function NoteRow({ note }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const author = useAgent(note.sentBy);
   const mentionsMe = useSelector((state) => note.mentions?.includes(selectMe(state)?.id));
   const details = [

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { itemLine } from '../../../../rules/orders.js';
 import AppText from '../../components/AppText';
@@ -10,6 +9,7 @@ import Tappable from '../../components/Tappable';
 import { useAgent } from '../../hooks/useAgent';
 import { useMoney } from '../../hooks/useMoney';
 import { timeOfDay } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { colors, radius, space } from '../../theme/tokens';
 
 export const isOrderCard = ({ kind, content }) =>
@@ -17,7 +17,7 @@ export const isOrderCard = ({ kind, content }) =>
 
 /** An order, or its cancellation, in the chat that it came from. The customer does not see it. */
 export default function OrderCard({ activity: { content, sentBy, createdAt } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const { type, orderId, number, total, items, itemCount } = content;
   const isCancelled = type === 'orderCancelled';

@@ -1,14 +1,14 @@
 import Ban from 'lucide-react-native/icons/ban';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import { useToastOnError } from '../../hooks/useToastOnError';
+import { useTexts } from '../../i18n/texts';
 import { useUpdateConversationMutation } from '../../redux/endpoints/conversations';
 import { space } from '../../theme/tokens';
 
 export default function SpamNotice({ conversationId: id }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const toastOnError = useToastOnError();
   const [update, { isLoading }] = useUpdateConversationMutation();
   return (

@@ -1,16 +1,16 @@
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import AgentAvatar from '../../components/AgentAvatar';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Tappable from '../../components/Tappable';
+import { useTexts } from '../../i18n/texts';
 import { colors, radius, sizes, space } from '../../theme/tokens';
 
 /** What the composer offers to fill in. `at` is the one that Enter would take. */
 export default function Suggestions({ items, at, isBrowsing, onPick }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const list = useRef(null);
   useEffect(() => {
     list.current?.scrollTo({ y: Math.max(0, at - 1) * sizes.target, animated: false });

@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { useDispatch } from 'react-redux';
 import InlineError from '../../components/shared/InlineError';
+import { useTexts } from '../../i18n/texts';
 import { noteInSight } from '../../redux/seen';
 import { space } from '../../theme/tokens';
 import MediaHost from '../message/media/MediaHost';
@@ -27,7 +27,7 @@ function useEndOnSending(entry, toEnd) {
 }
 
 export default function Timeline({ conversation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const { id, customer, firstSeq } = conversation;
   const { place, readTo, toEnd } = usePlace(conversation);

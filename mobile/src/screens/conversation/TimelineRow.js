@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import AppText from '../../components/AppText';
 import { dayName } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { isHeld } from '../../redux/heldReplies';
 import { colors, space } from '../../theme/tokens';
 import MessageRow from '../message/MessageRow';
@@ -12,7 +12,7 @@ import ActivityRow from './ActivityRow';
 import NoteRow from './NoteRow';
 
 function NewMessagesLine() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <View style={styles.unread}>
       <View style={styles.rule} />
@@ -34,7 +34,7 @@ function DayLabel({ time }) {
 
 /** Stands where the loaded messages end and the chat does not. Its height never changes. */
 export function MoreSign({ isFetching, time }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const atRest = time ? <DayLabel time={time} /> : null;
   return (
     <View style={styles.more}>

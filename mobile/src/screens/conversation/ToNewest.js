@@ -1,15 +1,15 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import CountBadge from '../../components/CountBadge';
 import IconButton from '../../components/IconButton';
+import { useTexts } from '../../i18n/texts';
 import { selectLeftAt } from '../../redux/seen';
 import { colors, radius, space } from '../../theme/tokens';
 
 /** The way back down a chat that is scrolled up, with the number of messages that came meanwhile. */
 export default function ToNewest({ conversationId, messages, atLeast, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const leftAt = useSelector((state) => selectLeftAt(state, conversationId));
   if (leftAt === undefined) return null;
   const loaded = messages.filter(({ seq, kind }) => seq > leftAt && kind !== 'activity').length;

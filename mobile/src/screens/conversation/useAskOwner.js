@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { isColleaguesChat } from '../../../../rules/conversations.js';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import { useAgent } from '../../hooks/useAgent';
+import { useTexts } from '../../i18n/texts';
 import { selectMe } from '../../redux/session';
 
 /**
@@ -11,7 +11,7 @@ import { selectMe } from '../../redux/session';
  * through `ask(send)`, and render `question`.
  */
 export function useAskOwner(conversation) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const me = useSelector(selectMe);
   const name = useAgent(conversation.assigneeId)?.displayName ?? t('history.colleague');
   const [agreedOwnerId, setAgreedOwnerId] = useState(null);

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { looksLikeShortcut } from '../../../../rules/savedReplies.js';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import { useTexts } from '../../i18n/texts';
 
 /** Asks before a mistyped shortcut goes to the customer. Send through `ask(text, send)`, and render `question`. */
 export function useAskShortcut() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [waiting, setWaiting] = useState(null);
   const ask = (text, send) => (looksLikeShortcut(text) ? setWaiting({ text, send }) : send());
 

@@ -1,8 +1,8 @@
 import { createContext, use, useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useStore } from 'react-redux';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { errorMessage } from '../../i18n';
+import { useTexts } from '../../i18n/texts';
 import { selectConversation } from '../../redux/conversations';
 import { currentSeenSeq } from '../../redux/seen';
 import { toastShown, undoOffered } from '../../redux/toast';
@@ -18,7 +18,7 @@ export const useClosing = () => use(ClosingContext);
  * It goes by the row, so a reply that is held, or a customer who writes again, keeps them here.
  */
 export function useMovingOn(conversationId, conversation, onMoveOn) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const store = useStore();
   const expected = useRef(null);

@@ -1,11 +1,11 @@
-import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useAgent } from '../../hooks/useAgent';
+import { useTexts } from '../../i18n/texts';
 import { selectViewers } from '../../redux/presence';
 
 /** Which colleagues are in a chat, as `{text, typing}`; null when none is. */
 export function useViewers(conversationId) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { agentId, count, typing } = useSelector(
     (state) => selectViewers(state, conversationId),
     shallowEqual,

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { channelLimits } from '../../../../rules/channels.js';
 import ChannelMark from '../../components/ChannelMark';
 import Row from '../../components/Row';
 import StatusPill from '../../components/StatusPill';
 import { useAccountName } from '../../hooks/useAccountName';
 import { shortMoment } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { useCustomerChatsQuery } from '../../redux/endpoints/customers';
 import Section from './Section';
 import StartChat from './StartChat';
@@ -28,7 +28,7 @@ function ChatRow({ chat }) {
 }
 
 function ChatsSection({ customer, chats }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const query = useCustomerChatsQuery(customer.id, { refetchOnMountOrArgChange: true });
 
   return (

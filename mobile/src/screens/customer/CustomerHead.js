@@ -1,18 +1,18 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
 import Pill from '../../components/Pill';
+import { useTexts } from '../../i18n/texts';
 import { toastShown } from '../../redux/toast';
 import { space } from '../../theme/tokens';
 import { sourceName } from '../contacts/sourceName';
 
 function CustomerHead({ customer: { name, phoneE164, source } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const call = () =>
     Linking.openURL(`tel:${phoneE164}`).catch(() => dispatch(toastShown(t('customer.cannotCall'))));

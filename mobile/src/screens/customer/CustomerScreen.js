@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual, useSelector } from 'react-redux';
 import { deletionProblem } from '../../../../rules/customers.js';
 import Button from '../../components/Button';
 import FormScreen from '../../components/FormScreen';
 import Header from '../../components/Header';
 import IconButton from '../../components/IconButton';
+import { useTexts } from '../../i18n/texts';
 import { rowsOf } from '../../redux/cachedLists';
 import { selectConversationsById } from '../../redux/conversations';
 import { useOrdersInfiniteQuery } from '../../redux/endpoints/orders';
@@ -26,7 +26,7 @@ const selectChatsOf = (state, customerId) =>
 // `customerId` is the one in this screen's address, to which the editors return. After a merge
 // it is no longer `customer.id`, but still leads to the same record.
 function CustomerPage({ customer, customerId }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const chats = useSelector((state) => selectChatsOf(state, customer.id), shallowEqual);
   const ordersQuery = useOrdersInfiniteQuery({ customerId, limit: 10 });
@@ -66,7 +66,7 @@ function CustomerPage({ customer, customerId }) {
 }
 
 export default function CustomerScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { customerId } = route.params;
   return (
     <WithCustomer id={customerId} title={t('customer.title')}>

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/Row';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import { useDeleteCustomerMutation } from '../../redux/endpoints/customers';
 import { toastShown } from '../../redux/toast';
 
 function DeleteQuestion({ customer, onCancel }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [remove, { isLoading, error }] = useDeleteCustomerMutation();
@@ -39,7 +39,7 @@ function DeleteQuestion({ customer, onCancel }) {
 
 /** Delete, or the reason why not: `problem` is its error code. */
 export default function DeleteCard({ customer, problem }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isOffline = useSelector(selectIsOffline);
   const [isAsking, setIsAsking] = useState(false);
   const reason = problem

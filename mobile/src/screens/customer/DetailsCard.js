@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 /** A customer's address and notes, if they have any. */
 function DetailsCard({ customer }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const known = ['address', 'notes'].filter((name) => customer[name]);
   if (known.length === 0) return null;
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
+import { useTexts } from '../../i18n/texts';
 import { rowsOf } from '../../redux/cachedLists';
 import {
   useCustomerDealsInfiniteQuery,
@@ -10,7 +10,7 @@ import { DealRow, TaskRow } from '../followUps/FollowUpRows';
 import Section from './Section';
 
 export function DealsSection({ customerId }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const query = useCustomerDealsInfiniteQuery({ customerId, limit: 10 });
   const open = (dealId) => navigation.navigate('DealEditor', { customerId, dealId });
@@ -32,7 +32,7 @@ export function DealsSection({ customerId }) {
 
 /** Open tasks, soonest first, and then finished ones, latest first. */
 export function TasksSection({ customerId }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const now = useNow();
   const toDo = useCustomerTasksInfiniteQuery({ customerId, done: false, limit: 100 });

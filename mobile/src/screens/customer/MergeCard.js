@@ -1,6 +1,5 @@
 import Merge from 'lucide-react-native/icons/merge';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { mayMerge } from '../../../../rules/permissions.js';
@@ -11,6 +10,7 @@ import SearchBox from '../../components/SearchBox';
 import InlineError from '../../components/shared/InlineError';
 import Sheet from '../../components/Sheet';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useTexts } from '../../i18n/texts';
 import { rowsOf } from '../../redux/cachedLists';
 import { selectIsOffline } from '../../redux/connection';
 import { useCustomersInfiniteQuery } from '../../redux/endpoints/customers';
@@ -27,7 +27,7 @@ const mergeOf = (customer, chosen) =>
     : { customer, survivor: chosen };
 
 function MergeSheet({ customer, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const me = useSelector(selectMe);
   const [search, setSearch] = useState('');
@@ -78,7 +78,7 @@ function MergeSheet({ customer, onClose }) {
 }
 
 function MergeCard({ customer }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isOffline = useSelector(selectIsOffline);
   const [isOpen, setIsOpen] = useState(false);
   return (

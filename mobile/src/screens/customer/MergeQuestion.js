@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import { useTexts } from '../../i18n/texts';
 import { useMergeCustomerMutation } from '../../redux/endpoints/customers';
 
 /** Asks before `customer` is merged into `survivor`; each is `{id, name}`. */
 export default function MergeQuestion({ title, customer, survivor, onMerged, onCancel }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [merge, { isLoading, error }] = useMergeCustomerMutation();
 
   async function confirm() {

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
+import { useTexts } from '../../i18n/texts';
 import { rowsOf } from '../../redux/cachedLists';
 import { space } from '../../theme/tokens';
 import OrderRow from '../orders/OrderRow';
@@ -9,7 +9,7 @@ import Section from './Section';
 
 /** The orders that `query` lists for a customer, under their count and sum. */
 export default function OrdersSection({ customerId, query }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const sums = useOrderSums({ customerId });
   const head = sums && (
     <AppText variant="label" color="accent" style={styles.sums}>

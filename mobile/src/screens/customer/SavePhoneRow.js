@@ -1,6 +1,5 @@
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { mayMerge } from '../../../../rules/permissions.js';
@@ -9,6 +8,7 @@ import Row from '../../components/Row';
 import InlineError from '../../components/shared/InlineError';
 import { useMay } from '../../hooks/useMay';
 import { usePhone } from '../../hooks/usePhone';
+import { useTexts } from '../../i18n/texts';
 import { useSaveCustomerMutation } from '../../redux/endpoints/customers';
 import { toastShown } from '../../redux/toast';
 import { space } from '../../theme/tokens';
@@ -16,7 +16,7 @@ import MergeQuestion from './MergeQuestion';
 
 /** Gives a customer a number. It asks before replacing one, and offers to merge if it is another's. */
 export default function SavePhoneRow({ customer, phoneE164, onSaved }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
 
   const { phone } = usePhone();

@@ -1,16 +1,16 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import InlineError from '../../components/shared/InlineError';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 /** One of the Customer page's lists: its rows, as children, and the state of their `query`. */
 export default function Section({ title, query, empty, addLabel, onAdd, ...parts }) {
   const { head, footer, children } = parts;
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const waiting = t(query.isError ? 'customer.notLoaded' : 'common.loading');
 
   return (

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { nanoid } from '@reduxjs/toolkit';
 import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Row from '../../components/Row';
+import { useTexts } from '../../i18n/texts';
 import { useChannelsQuery } from '../../redux/endpoints/channels';
 import { useStartChatMutation } from '../../redux/endpoints/customers';
 import TemplatePicker from '../message/compose/TemplatePicker';
@@ -39,7 +39,7 @@ function FirstMessage({ customerId, accountId, onClose }) {
 
 /** A row for each WhatsApp account on which this customer could be written to first. */
 export default function StartChat({ customer, chats }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [accountId, setAccountId] = useState(null);
   const { data: accounts = [] } = useChannelsQuery();
   const unused = accounts.filter(

@@ -1,16 +1,16 @@
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import AssigneeChoices from '../../components/shared/AssigneeChoices';
 import Field from '../../components/Field';
 import InlineError from '../../components/shared/InlineError';
 import PickerButton from '../../components/PickerButton';
 import Sheet from '../../components/Sheet';
+import { useTexts } from '../../i18n/texts';
 import { useAgentsQuery } from '../../redux/endpoints/agents';
 
 export default function AssigneeField({ control }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { field, fieldState } = useController({ control, name: 'assigneeId' });
   const { data: agents = [], error, refetch } = useAgentsQuery();
   const [isOpen, setIsOpen] = useState(false);

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { dealForm, stages } from '../../../../rules/followUps.js';
 import { asTyped } from '../../../../rules/money.js';
 import ChoiceField from '../../components/ChoiceField';
@@ -11,11 +10,12 @@ import RecordLoader from '../../components/shared/RecordLoader';
 import TextField from '../../components/TextField';
 import { useMoney } from '../../hooks/useMoney';
 import { following } from '../../hooks/useSaveRecord';
+import { useTexts } from '../../i18n/texts';
 import { useDealQuery, useSaveDealMutation } from '../../redux/endpoints/followUps';
 import { useFollowUpSaving } from './useFollowUpSaving';
 
 function DealEditor({ deal }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { currency } = useMoney();
   const form = useForm({
     resolver: zodResolver(dealForm(currency)),
@@ -57,7 +57,7 @@ function DealEditor({ deal }) {
 }
 
 export default function DealEditorScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { dealId } = route.params;
   const query = useDealQuery(dealId ?? skipToken);
   if (!dealId) return <DealEditor />;

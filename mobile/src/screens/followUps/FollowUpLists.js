@@ -4,7 +4,6 @@ import { startOfDay } from 'date-fns/startOfDay';
 import Handshake from 'lucide-react-native/icons/handshake';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { openStages } from '../../../../rules/followUps.js';
 import { ChipBar, ChipChoice } from '../../components/Chips';
@@ -12,6 +11,7 @@ import EmptyState from '../../components/EmptyState';
 import ListCard from '../../components/ListCard';
 import PagedList from '../../components/PagedList';
 import { useNow } from '../../hooks/useNow';
+import { useTexts } from '../../i18n/texts';
 import { rowsOf } from '../../redux/cachedLists';
 import {
   useCustomerDealsInfiniteQuery,
@@ -23,7 +23,7 @@ import { DealRow, isOverdue, TaskRow } from './FollowUpRows';
 const TASK_VIEWS = ['mine', 'overdue', 'today'];
 
 function Choice({ label, values, texts, value, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const options = values.map((each) => ({ value: each, label: t(`${texts}.${each}`) }));
   return (
     <ChipBar>
@@ -34,7 +34,7 @@ function Choice({ label, values, texts, value, onChange }) {
 
 /** The open tasks of every customer: the agent's own, or the team's that are overdue or due today. */
 export function TaskList() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const now = useNow();
   const [view, setView] = useState('mine');
@@ -78,7 +78,7 @@ export function TaskList() {
 
 /** The open deals of every customer, a stage at a time. */
 export function DealList() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const [stage, setStage] = useState(openStages[0]);
   const query = useCustomerDealsInfiniteQuery({ stage });

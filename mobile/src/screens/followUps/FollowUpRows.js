@@ -1,10 +1,10 @@
 import { parseISO } from 'date-fns/parseISO';
-import { useTranslation } from 'react-i18next';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import { useAgent } from '../../hooks/useAgent';
 import { useMoney } from '../../hooks/useMoney';
 import { dateAndTime, fullDate } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 
 const STAGE_TONES = { new: 'cyan', negotiating: 'orange', won: 'green', lost: 'rose' };
 
@@ -15,7 +15,7 @@ const unbroken = (text) => text.replace(/ /g, '\u00a0');
 export const isOverdue = ({ done, dueAt }, now) => !done && Date.parse(dueAt) < now;
 
 export function DealRow({ deal, withCustomer, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { title, amount, stage, expectedClose, customer } = deal;
   const closing = expectedClose && unbroken(fullDate(parseISO(expectedClose)));
   return (
@@ -31,7 +31,7 @@ export function DealRow({ deal, withCustomer, onPress }) {
 }
 
 export function TaskRow({ task, now, withCustomer, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const assignee = useAgent(task.assigneeId)?.displayName;
   return (
     <Row

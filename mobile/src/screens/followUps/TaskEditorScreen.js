@@ -4,7 +4,6 @@ import { isPast } from 'date-fns/isPast';
 import { setHours } from 'date-fns/setHours';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { taskForm } from '../../../../rules/followUps.js';
 import Card from '../../components/Card';
@@ -14,13 +13,14 @@ import RecordLoader from '../../components/shared/RecordLoader';
 import { SwitchRow } from '../../components/Row';
 import TextField from '../../components/TextField';
 import { following } from '../../hooks/useSaveRecord';
+import { useTexts } from '../../i18n/texts';
 import { useSaveTaskMutation, useTaskQuery } from '../../redux/endpoints/followUps';
 import { selectMe } from '../../redux/session';
 import AssigneeField from './AssigneeField';
 import { useFollowUpSaving } from './useFollowUpSaving';
 
 function TaskEditor({ task }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const me = useSelector(selectMe);
   const form = useForm({
     resolver: zodResolver(taskForm),
@@ -60,7 +60,7 @@ function TaskEditor({ task }) {
 }
 
 export default function TaskEditorScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { taskId } = route.params;
   const query = useTaskQuery(taskId ?? skipToken);
   if (!taskId) return <TaskEditor />;

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import CountBadge from '../../components/CountBadge';
 import Icon from '../../components/Icon';
 import Tappable from '../../components/Tappable';
+import { useTexts } from '../../i18n/texts';
 import { useForYou } from './useForYou';
 
 export default function ForYouButton() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const { badge } = useForYou();
 

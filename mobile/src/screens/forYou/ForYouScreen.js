@@ -5,7 +5,6 @@ import Bell from 'lucide-react-native/icons/bell';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ListTodo from 'lucide-react-native/icons/list-todo';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
@@ -18,6 +17,7 @@ import Screen from '../../components/Screen';
 import { useAgent } from '../../hooks/useAgent';
 import { useToastOnError } from '../../hooks/useToastOnError';
 import { shortMoment } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { useMarkAllSeenMutation } from '../../redux/endpoints/forYou';
 import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
 import { useForYou } from './useForYou';
@@ -25,7 +25,7 @@ import { useForYou } from './useForYou';
 const ICONS = { mention: AtSign, handover: ArrowRightLeft, notSent: CircleAlert, task: ListTodo };
 
 function Item({ item, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { kind, text, customer, conversationId, isNew } = item;
   const actor = useAgent(item.byId)?.displayName ?? t('history.colleague');
   const open = () =>
@@ -51,7 +51,7 @@ function Item({ item, navigation }) {
 const idOf = ({ kind, id }) => `${kind} ${id}`;
 
 export default function ForYouScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const toastOnError = useToastOnError();
   const { query, lateCount } = useForYou();

@@ -1,5 +1,4 @@
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
@@ -9,6 +8,7 @@ import MenuChip from '../../components/MenuChip';
 import Pair from '../../components/Pair';
 import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
+import { useTexts } from '../../i18n/texts';
 import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
 import { space } from '../../theme/tokens';
 import NeedsChips from './NeedsChips';
@@ -16,7 +16,7 @@ import { useInboxCounts } from './useInboxCounts';
 
 /** Mine, Unassigned and All with their counts, each other filter that is on, and what needs the team. */
 export default function FilterChips({ filters, isCounted }) {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useTexts();
   const dispatch = useDispatch();
   const { view, needs, channel, labelId, assigneeId, sort } = filters;
   const known = useInboxCounts(filters);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { channelKinds, channelLimits } from '../../../../rules/channels.js';
@@ -10,13 +9,14 @@ import Field from '../../components/Field';
 import { ChoiceRow } from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
+import { useTexts } from '../../i18n/texts';
 import { useLabelsQuery } from '../../redux/endpoints/labels';
 import { filtersChanged } from '../../redux/inboxFilters';
 import { selectMe } from '../../redux/session';
 import { space } from '../../theme/tokens';
 
 export function StatusFilterSheet({ filters, onChosen, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
 
   function choose(status) {
@@ -41,7 +41,7 @@ export function StatusFilterSheet({ filters, onChosen, onClose }) {
 }
 
 export default function FiltersSheet({ filters, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const me = useSelector(selectMe);
   const agents = useActiveAgents();

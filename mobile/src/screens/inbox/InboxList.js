@@ -1,11 +1,11 @@
 import Inbox from 'lucide-react-native/icons/inbox';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useImperativeHandle, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
+import { useTexts } from '../../i18n/texts';
 import { api } from '../../redux/api';
 import { useInboxCountsQuery } from '../../redux/endpoints/conversations';
 import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
@@ -25,7 +25,7 @@ const ROW_HEIGHT = 87;
 const CHATS_ABOVE_MESSAGES = 4;
 
 function NoRows({ filters: { sort, ...filters }, search }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const hasAnyChat = useInboxCountsQuery({}).data?.all > 0;
   const applied = Object.keys(filters).filter((name) => filters[name] !== FIRST_FILTERS[name]);
@@ -72,7 +72,7 @@ export default function InboxList({ ref, filters, search, chosenId, triage, onOp
     ),
     [chosenId, isOffline, selected, act, toggle, onOpen],
   );
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const found = useFoundMessages(search);
   const [widened, setWidened] = useState(null);
   const hasMessages = found.messages.length > 0;

@@ -1,12 +1,12 @@
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import Moon from 'lucide-react-native/icons/moon';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import { useIsShort } from '../../hooks/useIsShort';
 import { useToastOnError } from '../../hooks/useToastOnError';
+import { useTexts } from '../../i18n/texts';
 import { useSetAwayMutation } from '../../redux/endpoints/agents';
 import { selectHeldElsewhere } from '../../redux/heldReplies';
 import { selectMe } from '../../redux/session';
@@ -18,7 +18,7 @@ import { useHeldText } from './useHeldReplyToast';
 
 /** What an agent must not forget: a reply that waits for their decision, being away, and notifications. */
 export default function InboxNotices({ onOpen }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isAway = useSelector((state) => selectMe(state)?.away);
   const held = useSelector((state) => selectHeldElsewhere(state)[0]);
   const heldText = useHeldText(held);

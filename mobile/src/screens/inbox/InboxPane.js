@@ -1,7 +1,6 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { memo, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import ChannelHealth from '../../components/shared/ChannelHealth';
@@ -10,6 +9,7 @@ import IconButton from '../../components/IconButton';
 import MenuChip from '../../components/MenuChip';
 import Pair from '../../components/Pair';
 import SearchBox from '../../components/SearchBox';
+import { useTexts } from '../../i18n/texts';
 import { selectInboxFilters } from '../../redux/inboxFilters';
 import { space } from '../../theme/tokens';
 import ForYouButton from '../forYou/ForYouButton';
@@ -37,7 +37,7 @@ function useSearchFilters(search) {
 }
 
 function InboxPane({ chosenId, onOpen }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [typed, setTyped] = useState('');
   const search = typed.trim();
   const [filters, keepStatus] = useSearchFilters(search);

@@ -1,7 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
@@ -17,6 +16,7 @@ import { useAccountName } from '../../hooks/useAccountName';
 import { useAgent } from '../../hooks/useAgent';
 import { useLabels } from '../../hooks/useLabels';
 import { shortMoment } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { selectOnScreenConversationId } from '../../redux/presence';
 import { selectQueue } from '../../redux/sendQueue';
 import { colors, space } from '../../theme/tokens';
@@ -44,7 +44,7 @@ function selectUnsent(state, { id, notSentCount }) {
 
 /** `isSelected` is null unless chats are being selected. */
 function InboxRow({ conversation, isChosen, isSelected = null, onOpen, onToggle }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { id, customer, channel, unreadCount, lastMessageAt } = conversation;
   const assignee = useAgent(conversation.assigneeId);
   const account = useAccountName(conversation);

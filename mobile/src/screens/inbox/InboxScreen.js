@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useCallback, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import EmptyState from '../../components/EmptyState';
@@ -9,6 +8,7 @@ import { DiscardQuestion } from '../../components/LeaveGuard';
 import Screen from '../../components/Screen';
 import { useFrozen } from '../../hooks/useFrozen';
 import { useIsDesk, useIsWide } from '../../hooks/useIsWide';
+import { useTexts } from '../../i18n/texts';
 import { selectConversation } from '../../redux/conversations';
 import { colors } from '../../theme/tokens';
 import { useSpareChat } from '../conversation/spare';
@@ -22,7 +22,7 @@ const ConversationPane = later('ConversationPane');
 
 /** The list, and on a wide screen the Conversation that the address names beside it. A desk adds the customer. */
 export default function InboxScreen({ route, navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isFocused = useIsFocused();
   const chosenId = route.params?.conversationId;
   const customerId = useSelector((state) => selectConversation(state, chosenId)?.customerId);

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { needsFilters } from '../../../../rules/conversations.js';
 import AppText from '../../components/AppText';
 import Tappable from '../../components/Tappable';
+import { useTexts } from '../../i18n/texts';
 import { filtersChanged } from '../../redux/inboxFilters';
 import { colors, space } from '../../theme/tokens';
 
@@ -11,7 +11,7 @@ const ALARMING = ['late', 'notSent'];
 
 /** One tap narrows the list to what needs the team, and a second takes that off. */
 export default function NeedsChips({ chosen, counts }) {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useTexts();
   const dispatch = useDispatch();
   // A shop with no time to answer has no use for Late.
   const shown = needsFilters.filter((name) => name !== 'late' || name === chosen || counts?.late);

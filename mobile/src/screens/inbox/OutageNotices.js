@@ -1,6 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
 import { mayManageInbox } from '../../../../rules/permissions.js';
@@ -8,13 +7,14 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import { useMay } from '../../hooks/useMay';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import { selectChannelsQuery } from '../../redux/endpoints/channels';
 import { useOutagesQuery, useRetryAfterOutageMutation } from '../../redux/endpoints/failedReplies';
 import { toastShown } from '../../redux/toast';
 
 function Notice({ outage: { accountId, count, unknownCount }, account: { kind, name }, style }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [isAsking, setIsAsking] = useState(false);
   const [retryAll, { isLoading, error }] = useRetryAfterOutageMutation();

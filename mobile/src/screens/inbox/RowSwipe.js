@@ -1,11 +1,11 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useTranslation } from 'react-i18next';
 import SwipeRow from '../../components/SwipeRow';
+import { useTexts } from '../../i18n/texts';
 
 /** Left closes a chat and right snoozes it. Selecting it offers both without a gesture. */
 export default function RowSwipe({ conversation, isOff, onAct, children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const swipe = (action, icon, tone) =>
     isOff || conversation.status === 'closed'
       ? null

@@ -1,9 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import { useCallback, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 const MINUTE = 60_000;
@@ -23,7 +23,7 @@ function waitText(t, since, word) {
 
 /** How long a customer has waited, in words that keep up with the clock; null if they are not. */
 export function useWait(since, word = asWaiting) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const subscribe = useCallback(
     (onTick) => {
       const timer = since && setInterval(onTick, MINUTE / 4);

@@ -1,13 +1,13 @@
 import { getFocusedRouteNameFromRoute, useIsFocused, useRoute } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { useTexts } from '../../i18n/texts';
 import { selectConversation } from '../../redux/conversations';
 import { selectHeldElsewhere, selectHeldReplies } from '../../redux/heldReplies';
 import { toastShown } from '../../redux/toast';
 
 export function useHeldText(entry) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const name = useSelector(
     (state) => selectConversation(state, entry?.conversationId)?.customer.name,
   );

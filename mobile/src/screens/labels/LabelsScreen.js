@@ -1,9 +1,9 @@
 import Tag from 'lucide-react-native/icons/tag';
-import { useTranslation } from 'react-i18next';
 import { labelFields, labelTones } from '../../../../rules/labels.js';
 import ChoiceField from '../../components/ChoiceField';
 import Icon from '../../components/Icon';
 import TextField from '../../components/TextField';
+import { useTexts } from '../../i18n/texts';
 import {
   useDeleteLabelMutation,
   useLabelsQuery,
@@ -13,7 +13,7 @@ import { tones } from '../../theme/tokens';
 import SharedListScreen from '../settings/SharedListScreen';
 
 function LabelFields({ control }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <>
       <TextField control={control} name="name" label={t('labels.name')} />

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { asQuote } from '../../../../rules/messages.js';
 import Tappable from '../../components/Tappable';
 import { errorMessage } from '../../i18n';
+import { useTexts } from '../../i18n/texts';
 import { fetchMessage } from '../../redux/endpoints/media';
 import { selectMessages } from '../../redux/messages';
 import { toastShown } from '../../redux/toast';
@@ -13,7 +13,7 @@ import Quote from './Quote';
 
 /** What a message answers. It leads to that message, however old. */
 export default function Answered({ message, customerName, onLongPress }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const quoteId = message.quote?.id ?? message.quoteId;
   const quoted = useSelector((state) =>

@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
+import { useTexts } from '../../i18n/texts';
 import { radius, space } from '../../theme/tokens';
 import { filesOf } from './albums';
 import Answered from './Answered';
@@ -22,7 +22,7 @@ function contentOf({ content, template, askPhone }) {
 }
 
 function Deleted() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return <Remark icon={Ban} text={t('message.deleted')} />;
 }
 

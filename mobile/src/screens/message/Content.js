@@ -1,9 +1,9 @@
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { showMoney } from '../../../../rules/money.js';
 import AppText from '../../components/AppText';
 import { mapAddress } from '../../device/maps';
+import { useTexts } from '../../i18n/texts';
 import { radius, space } from '../../theme/tokens';
 import BubbleCard from './BubbleCard';
 import { useBubble } from './bubbleContext';
@@ -12,7 +12,7 @@ import Remark from './Remark';
 import { isSafeLink, useOpenLink } from './useOpenLink';
 
 function Place({ content }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const open = useOpenLink();
   const { name, address, latitude, longitude } = content;
   const title = name || t('message.kinds.location');
@@ -29,7 +29,7 @@ function Place({ content }) {
 }
 
 function Cards({ content: { cards } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const open = useOpenLink();
   return cards.flatMap(({ name, phones }, at) =>
     (phones.length > 0 ? phones : [null]).map((phone, line) => (
@@ -51,7 +51,7 @@ const priceOf = ({ unitPrice, currency }, language) =>
   /^[A-Z]{3}$/i.test(currency) ? showMoney(unitPrice, currency, language) : unitPrice;
 
 function Cart({ content: { items } }) {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useTexts();
   const { palette } = useBubble();
   return (
     <>
@@ -90,7 +90,7 @@ function LinkCard({ icon, title, detail, url }) {
 }
 
 function SharedLink({ content: { url, title } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <LinkCard
       icon={kindIcons.link}
@@ -103,21 +103,21 @@ function SharedLink({ content: { url, title } }) {
 
 /** The ad or link that brought the customer here. */
 export function Referral({ referral: { source, title, url } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const origin = t([`message.origins.${source}`, 'message.origins.link']);
   return <LinkCard icon={Megaphone} title={origin} detail={title || url} url={url} />;
 }
 
 /** Says what kind of message the text under it is. */
 function Label({ content: { type, name } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { message } = useBubble();
   const text = [t(`message.kinds.${type}`), name].filter(Boolean).join(' · ');
   return <Remark icon={kindIcons[type]} text={text} isAboveText={Boolean(message.text)} />;
 }
 
 function Placeholder({ content: { what } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const text = what ? t('message.unsupportedKind', { what }) : t('message.unsupported');
   return <Remark icon={kindIcons.unsupported} text={text} />;
 }

@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import { errorMessage } from '../../i18n';
+import { useTexts } from '../../i18n/texts';
 import TakeControl from './TakeControl';
 import { useUnsent } from './useUnsent';
 
 /** Why a message failed, and the ways to deal with it. */
 export default function FailedSend({ message }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { queued, failureCode, failureReason, sentPart } = message;
   const { retry, isRetrying, discard, edit } = useUnsent(message);
   const [isAsking, setIsAsking] = useState(false);

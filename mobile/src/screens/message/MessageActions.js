@@ -1,7 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
@@ -10,6 +9,7 @@ import { dateAndTime } from '../../i18n/dates';
 import { quoteChosen } from '../../redux/quoting';
 import MessageOrderActions from '../orders/MessageOrderActions';
 import { asQuote } from '../../../../rules/messages.js';
+import { useTexts } from '../../i18n/texts';
 import { useUnsent } from './useUnsent';
 
 const isUnsent = ({ state }) => state === 'sending' || state === 'failed';
@@ -30,7 +30,7 @@ export const hasActions = (message) =>
   !message.deletedAt && (canQuote(message) || isUnsent(message) || wordsOf(message) !== '');
 
 export default function MessageActions({ message, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const unsent = useUnsent(message);
   const copyText = useCopy();

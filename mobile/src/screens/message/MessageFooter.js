@@ -2,12 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import { useAgent } from '../../hooks/useAgent';
 import { timeOfDay } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { isHeld } from '../../redux/heldReplies';
 import { space } from '../../theme/tokens';
 import FailedSend from './FailedSend';
@@ -31,7 +31,7 @@ function markKey({ sentPart, attachments }, stage) {
 
 /** Who sent a message and when (if `isSigned`), and how far it has got (if `isMarked`). */
 export default function MessageFooter({ message, isSigned, isMarked }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { direction, sentBy, createdAt, editedAt, deletedAt, queued } = message;
   const agent = useAgent(sentBy);
   const sender = direction === 'out' && !sentBy ? t(unsignedKey(message)) : agent?.displayName;

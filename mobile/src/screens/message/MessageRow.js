@@ -1,12 +1,12 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AfterPaint from '../../components/AfterPaint';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
 import Icon from '../../components/Icon';
 import Tappable from '../../components/Tappable';
+import { useTexts } from '../../i18n/texts';
 import { colors, radius, sizes, space } from '../../theme/tokens';
 import { asOneMessage } from './albums';
 import Bubble from './Bubble';
@@ -19,7 +19,7 @@ const INDENT = space.lg + AVATAR + space.sm;
 const GAP = 2;
 
 function Reactions({ emojis }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <View style={styles.reactions}>
       <AppText variant="small" aria-label={t('message.reactions', { emojis })}>
@@ -31,7 +31,7 @@ function Reactions({ emojis }) {
 
 /** Always there for a keyboard or screen reader, but drawn only when pointed at. */
 const ActionsButton = memo(function ActionsButton({ isOut, isPointedAt, onPointAt, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Tappable
       aria-label={t('message.actions')}

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
@@ -6,12 +5,13 @@ import { colors, radius, space } from '../../theme/tokens';
 import { useBubble } from './bubbleContext';
 import { kindIcons } from './kinds';
 import { summaryOf } from '../../../../rules/messages.js';
+import { useTexts } from '../../i18n/texts';
 
 const HEADINGS = { in: 'message.replyingTo', out: 'message.replyingToTeam' };
 
 /** The message being answered, in a bubble or above the composer. */
 export default function Quote({ quote, customerName, lines = 2, style }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { palette } = useBubble();
   const icon = kindIcons[quote.type];
 

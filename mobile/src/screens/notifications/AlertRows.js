@@ -1,16 +1,16 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
 import ChannelMark from '../../components/ChannelMark';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/Row';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import { useUnlinkAlertsMutation } from '../../redux/endpoints/notifications';
 
 /** A row for each of the shop's channels that can carry alerts. One of them may be linked. */
 export default function AlertRows({ alerts: { channels, link }, onLink }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isOffline = useSelector(selectIsOffline);
   const [unlink, unlinking] = useUnlinkAlertsMutation();
   const [isAsking, setIsAsking] = useState(false);

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import { useTexts } from '../../i18n/texts';
 import { background } from '../../push/background';
 import { pushGateway } from '../../push/pushGateway';
 import { pushDeviceChanged, selectPushDevice } from '../../redux/pushDevice';
@@ -9,7 +9,7 @@ import { selectMe } from '../../redux/session';
 
 /** Once on each phone: the system's question about notifications, then Android's "Stay connected". */
 export default function FirstSignIn() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const wantsPush = useSelector((state) => Boolean(selectMe(state)?.pushEnabled));
   const { wasAsked, staysConnected } = useSelector(selectPushDevice);

@@ -1,7 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Send from 'lucide-react-native/icons/send';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { channelLimits } from '../../../../rules/channels.js';
 import AppText from '../../components/AppText';
@@ -12,11 +11,12 @@ import InlineError from '../../components/shared/InlineError';
 import Sheet from '../../components/Sheet';
 import { useIsWide } from '../../hooks/useIsWide';
 import { timeOfDay } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { useAlertCodeMutation } from '../../redux/endpoints/notifications';
 import { colors, radius, space } from '../../theme/tokens';
 
 function Code({ channel, offer, onRenew }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   // On a computer, the account to link is on the agent's phone.
   const isWide = useIsWide();
   return (
@@ -47,7 +47,7 @@ function Code({ channel, offer, onRenew }) {
 
 /** Shows a one-time code, and says so by itself once the shop has had it. */
 export default function LinkAlertsSheet({ channel, linkedTo, onClose }) {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useTexts();
   const [getCode, { data: offer, error, isLoading }] = useAlertCodeMutation();
   const { language } = i18n;
   const named = { channel: channelLimits[channel].label };

@@ -1,6 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { isFixedByWriting } from '../../../../rules/alerts.js';
 import { channelLimits } from '../../../../rules/channels.js';
@@ -10,6 +9,7 @@ import Row from '../../components/Row';
 import InlineError from '../../components/shared/InlineError';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { errorMessage } from '../../i18n';
+import { useTexts } from '../../i18n/texts';
 import { pushGateway } from '../../push/pushGateway';
 import { testNotification } from '../../push/wording';
 import { useAlertsQuery, useSendTestAlertMutation } from '../../redux/endpoints/notifications';
@@ -26,7 +26,7 @@ const POLL_MS = 5000;
 
 /** Tests what would reach the agent: the linked chat, or else this device's own notifications. */
 function TestRow({ link }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [sendAlert, { isLoading }] = useSendTestAlertMutation();
 
@@ -53,7 +53,7 @@ function TestRow({ link }) {
 
 /** Whether the agent will be reached with the phone locked, and the ways to be. */
 export default function LockedPhoneCard() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const me = useSelector(selectMe);
   const polling = {
     pollingInterval: useIsOnScreen() ? POLL_MS : 0,

@@ -7,7 +7,6 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { notificationKinds } from '../../../../rules/notifications.js';
@@ -16,6 +15,7 @@ import Card from '../../components/Card';
 import { SwitchRow } from '../../components/Row';
 import { useAnnounced } from '../../hooks/useAnnounced';
 import { errorMessage } from '../../i18n';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import { useSaveNotificationsMutation } from '../../redux/endpoints/notifications';
 import { selectMe } from '../../redux/session';
@@ -53,7 +53,7 @@ function useSwitches(me) {
 
 /** Under its switch, and also when offline, or the switch would seem to flip back by itself. */
 function NotSaved({ error }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const text = t('push.notSaved', { reason: errorMessage(t, error) });
   useAnnounced(text);
   return <Banner tone="rose" icon={CircleAlert} text={text} style={styles.notSaved} />;
@@ -61,7 +61,7 @@ function NotSaved({ error }) {
 
 /** The notification part of Settings. */
 export default function NotificationCards() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const me = useSelector(selectMe);
   const isOffline = useSelector(selectIsOffline);
   const { values, errors, change } = useSwitches(me);

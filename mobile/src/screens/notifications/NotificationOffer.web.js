@@ -1,18 +1,18 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import IconButton from '../../components/IconButton';
+import { useTexts } from '../../i18n/texts';
 import { pushDeviceChanged, selectPushDevice } from '../../redux/pushDevice';
 import { selectMe } from '../../redux/session';
 import { usePermission } from './usePermission';
 
 /** Offers notifications until that is put away, and says what a refusal means. */
 export default function NotificationOffer({ style }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [permission, ask] = usePermission();
   const wantsPush = useSelector((state) => selectMe(state)?.pushEnabled);

@@ -1,15 +1,15 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
+import { useTexts } from '../../i18n/texts';
 import { pushGateway } from '../../push/pushGateway';
 import { usePermission } from './usePermission';
 
 /** Says why the system shows no notification, with the way to change that. */
 export default function PermissionBanner() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [permission, ask] = usePermission();
   if (permission === null || permission === 'granted') return null;
 

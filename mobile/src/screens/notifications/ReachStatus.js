@@ -1,6 +1,5 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { isFixedByWriting } from '../../../../rules/alerts.js';
@@ -9,6 +8,7 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import { useToastOnError } from '../../hooks/useToastOnError';
 import { dateAndTime } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { background } from '../../push/background';
 import { useSetAwayMutation } from '../../redux/endpoints/agents';
 import { useSaveNotificationsMutation } from '../../redux/endpoints/notifications';
@@ -18,7 +18,7 @@ import { usePermission } from './usePermission';
 
 /** The one thing that the agent can do about the obstacle, as `[label, action]`, if there is one. */
 function useNextStep({ obstacle, channels, link }, onLink) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const toastOnError = useToastOnError();
   const [permission] = usePermission();
@@ -51,7 +51,7 @@ function verdictOf(t, { by, obstacle, channels, link }) {
 }
 
 export default function ReachStatus({ alerts, onLink }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [label, takeStep] = useNextStep(alerts, onLink);
   return (
     <View style={styles.status}>

@@ -2,9 +2,9 @@ import AlarmClockCheck from 'lucide-react-native/icons/alarm-clock-check';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import Radio from 'lucide-react-native/icons/radio';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Row, { SwitchRow } from '../../components/Row';
+import { useTexts } from '../../i18n/texts';
 import { background } from '../../push/background';
 import { pushDeviceChanged, selectPushDevice } from '../../redux/pushDevice';
 import { useFromSystem } from './useFromSystem';
@@ -13,7 +13,7 @@ const ICONS = { battery: BatteryCharging, maker: Smartphone, alarms: AlarmClockC
 
 /** Android's switch, and the system settings that would defeat it. */
 export default function StayConnectedRows() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const isOn = Boolean(useSelector(selectPushDevice).staysConnected);
   const [obstacles] = useFromSystem(background.obstacles);

@@ -1,15 +1,15 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { channelLimits } from '../../../../rules/channels.js';
 import Pill from '../../components/Pill';
 import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
+import { useTexts } from '../../i18n/texts';
 import { useTeamReachQuery } from '../../redux/endpoints/notifications';
 
 /** For leads: who on the team would miss a customer with their phone locked. */
 export default function TeamReachRow({ polling }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { data: team } = useTeamReachQuery(undefined, polling);
   const [isOpen, setIsOpen] = useState(false);
   if (!team) return null;

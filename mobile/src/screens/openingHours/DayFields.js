@@ -1,17 +1,17 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_SPANS_A_DAY } from '../../../../rules/inboxSettings.js';
 import { readTime, USUAL_HOURS } from '../../../../rules/openingHoursForm.js';
 import IconButton from '../../components/IconButton';
 import { SwitchRow } from '../../components/Row';
 import TextField from '../../components/TextField';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 function SpanFields({ control, name, dayName, children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const typed = useWatch({ control, name }) ?? USUAL_HOURS;
   const [from, to] = [readTime(typed.from), readTime(typed.to)];
   const isOvernight = from && to && to <= from && to !== '00:00';
@@ -38,7 +38,7 @@ function SpanFields({ control, name, dayName, children }) {
 
 /** One weekday: closed, or open for one or more spans. */
 export default function DayFields({ control, day }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const name = `openingHours.value.${day}`;
   const { fields, append, remove, replace } = useFieldArray({ control, name });
   const dayName = t(`hours.days.${day}`);

@@ -5,7 +5,6 @@ import { addDays } from 'date-fns/addDays';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -14,10 +13,11 @@ import Field from '../../components/Field';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import { fullDate } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 export default function HolidaysCard({ control }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { field, fieldState } = useController({ control, name: 'holidays' });
   const [next, setNext] = useState({ date: null, added: 0 });
 

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Controller, useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { weekdays } from '../../../../rules/days.js';
@@ -14,6 +13,7 @@ import RecordForm from '../../components/shared/RecordForm';
 import RecordLoader from '../../components/shared/RecordLoader';
 import TextField from '../../components/TextField';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
+import { useTexts } from '../../i18n/texts';
 import {
   useInboxSettingsQuery,
   useSaveInboxSettingsMutation,
@@ -37,7 +37,7 @@ function SwitchedCard({ control, name, children, ...row }) {
 }
 
 function AnswerTimeField({ control, saved }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const times = [...new Set([...USUAL_MINUTES, saved ?? USUAL_MINUTES[0]])].sort((a, b) => a - b);
   const options = times.map((value) => ({
     value,
@@ -64,7 +64,7 @@ function AnswerTimeField({ control, saved }) {
 }
 
 function OpeningHoursForm({ settings, onSaved }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const timezone = useSelector((state) => selectOrganization(state)?.timezone);
   const [saveSettings] = useSaveInboxSettingsMutation();
   const form = useForm({
@@ -123,7 +123,7 @@ function OpeningHoursForm({ settings, onSaved }) {
 }
 
 export default function OpeningHoursScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const query = useInboxSettingsQuery();
   // An answer that release 1.0.0 left on the device lacks these settings.
   const currentData = query.currentData?.holidays && query.currentData;

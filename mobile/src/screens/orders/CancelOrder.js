@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import OnlineButton from '../../components/shared/OnlineButton';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import { useTexts } from '../../i18n/texts';
 import { useCancelOrderMutation } from '../../redux/endpoints/orders';
 
 export default function CancelOrder({ order }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [cancel, { isLoading, isSuccess, error, reset }] = useCancelOrderMutation();
   const [isAsking, setIsAsking] = useState(false);
 

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { confirmationSlots, orderSettings } from '../../../../rules/confirmation.js';
 import AppText from '../../components/AppText';
@@ -9,6 +8,7 @@ import InlineError from '../../components/shared/InlineError';
 import RecordForm from '../../components/shared/RecordForm';
 import TextField from '../../components/TextField';
 import { following, useSaveRecord } from '../../hooks/useSaveRecord';
+import { useTexts } from '../../i18n/texts';
 import { rowsOf } from '../../redux/cachedLists';
 import { useOrdersInfiniteQuery, useSaveOrderSettingsMutation } from '../../redux/endpoints/orders';
 import { space } from '../../theme/tokens';
@@ -17,7 +17,7 @@ import { useConfirmation } from './useConfirmation';
 const SLOTS = confirmationSlots.map((slot) => `{${slot}}`).join(' ');
 
 export default function ConfirmationScreen({ navigation }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { query, usual, text, fill } = useConfirmation();
   const latest = rowsOf(useOrdersInfiniteQuery({}).currentData).find((order) => order.recipient);
   const [saveSettings] = useSaveOrderSettingsMutation();

@@ -1,17 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { correctionForm } from '../../../../rules/orders.js';
 import RecordForm from '../../components/shared/RecordForm';
 import RecordLoader from '../../components/shared/RecordLoader';
 import { usePhone } from '../../hooks/usePhone';
 import { following, useSaveRecord } from '../../hooks/useSaveRecord';
+import { useTexts } from '../../i18n/texts';
 import { useOrderQuery, useSaveOrderMutation } from '../../redux/endpoints/orders';
 import { asRequest, typedRecipient } from './orderValues';
 import RecipientFields from './RecipientFields';
 
 function Correction({ order, onSaved }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { country } = usePhone();
   const [saveOrder] = useSaveOrderMutation();
   const stored = order.recipient ?? order.customer;
@@ -38,7 +38,7 @@ function Correction({ order, onSaved }) {
 }
 
 export default function CorrectOrderScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { orderId } = route.params;
   const query = useOrderQuery(orderId);
   const leave = () => (route.path ? navigation.popTo('Order', { orderId }) : navigation.goBack());

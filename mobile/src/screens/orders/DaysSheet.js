@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { daysForm } from '../../../../rules/orders.js';
 import Button from '../../components/Button';
 import DateField from '../../components/DateField';
 import Sheet from '../../components/Sheet';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 export default function DaysSheet({ days: { from = null, to = null }, onChoose, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(daysForm),
     defaultValues: { from, to },

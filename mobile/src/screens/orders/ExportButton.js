@@ -1,13 +1,13 @@
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { mayExportOrders } from '../../../../rules/permissions.js';
 import Button from '../../components/Button';
 import { useMay } from '../../hooks/useMay';
+import { useTexts } from '../../i18n/texts';
 import ExportSheet from './ExportSheet';
 
 export default function ExportButton({ filters }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isAllowed = useMay(mayExportOrders);
   const [isOpen, setIsOpen] = useState(false);
   if (!isAllowed) return null;

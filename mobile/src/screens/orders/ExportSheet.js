@@ -5,7 +5,6 @@ import Printer from 'lucide-react-native/icons/printer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_DISPATCHED } from '../../../../rules/orders.js';
 import AppText from '../../components/AppText';
@@ -14,6 +13,7 @@ import Button from '../../components/Button';
 import Row, { SwitchRow } from '../../components/Row';
 import InlineError from '../../components/shared/InlineError';
 import Sheet from '../../components/Sheet';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 import { useCourierExport } from './useCourierExport';
 import { useOrderSums } from './useOrderSums';
@@ -22,7 +22,7 @@ const FORMATS = { xlsx: FileSpreadsheet, csv: FileText, slips: Printer };
 const MAX_LISTED = 20;
 
 function Incomplete({ orders, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const lacking = orders.filter(({ recipient }) => !recipient.phoneE164 || !recipient.address);
   if (lacking.length === 0) return null;
@@ -60,7 +60,7 @@ function Incomplete({ orders, onClose }) {
 
 /** Hands the listed orders to the courier. Cancelled ones go only when they are what is listed. */
 export default function ExportSheet({ filters: listed, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const filters = { ...listed, status: listed.status ?? 'active' };
   const sums = useOrderSums(filters);
   const { query, orders, isWhole, unmarkedCount, run, running, error } = useCourierExport(

@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ITEMS } from '../../../../rules/orders.js';
 import Button from '../../components/Button';
@@ -10,12 +9,13 @@ import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
 import TextField from '../../components/TextField';
 import { useMoney } from '../../hooks/useMoney';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 import ItemOffers from './ItemOffers';
 import { BLANK_ITEM, typedPrice } from './orderValues';
 
 function Item({ form: { control, setFocus, setValue }, at, onRemove }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { currency } = useMoney();
   const path = `items.${at}`;
   const { name = '', unitPrice } = useWatch({ control, name: path }) ?? {};
@@ -73,7 +73,7 @@ function Item({ form: { control, setFocus, setValue }, at, onRemove }) {
 }
 
 export default function ItemFields({ form }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'items' });
 
   return (

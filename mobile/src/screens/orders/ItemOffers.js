@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { fold } from '../../../../rules/search.js';
 import { Chip } from '../../components/Chips';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useMoney } from '../../hooks/useMoney';
+import { useTexts } from '../../i18n/texts';
 import { useSoldItemsQuery } from '../../redux/endpoints/orders';
 import { space } from '../../theme/tokens';
 
 /** What the shop has sold under a name like `typed`, or before anything is typed its most sold. */
 export default function ItemOffers({ typed, onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { money } = useMoney();
   const q = useDebouncedValue(typed.trim().slice(0, 200)) || undefined;
   const words = fold(typed).split(/\s+/);

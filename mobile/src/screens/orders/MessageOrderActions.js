@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardPlus from 'lucide-react-native/icons/clipboard-plus';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { phonesOfMessage } from '../../../../rules/orderMessages.js';
 import Row from '../../components/Row';
 import { usePhone } from '../../hooks/usePhone';
+import { useTexts } from '../../i18n/texts';
 import { selectConversation } from '../../redux/conversations';
 import SavePhoneRow from '../customer/SavePhoneRow';
 
@@ -12,7 +12,7 @@ const MAX_PHONES = 3;
 
 /** The rows of a message's sheet that take something from it into the records. */
 export default function MessageOrderActions({ message, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const { country } = usePhone();
   const { id: messageId, conversationId } = message;

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Pill from '../../components/Pill';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 const TONES = { chat: 'cyan', outside: 'grey', active: 'green', cancelled: 'rose' };
 
 export default function OrderBadges({ order: { source, status, dispatchedAt } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <View style={styles.badges}>
       <Pill label={t(`orders.sources.${source}`)} tone={TONES[source]} />

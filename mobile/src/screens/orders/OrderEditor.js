@@ -1,6 +1,5 @@
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { channelLimits } from '../../../../rules/channels.js';
 import { mayCancelOrder } from '../../../../rules/permissions.js';
@@ -11,6 +10,7 @@ import { SwitchRow } from '../../components/Row';
 import RecordForm from '../../components/shared/RecordForm';
 import { useSaveRecord } from '../../hooks/useSaveRecord';
 import { useToastOnError } from '../../hooks/useToastOnError';
+import { useTexts } from '../../i18n/texts';
 import { useCancelOrderMutation, useSaveOrderMutation } from '../../redux/endpoints/orders';
 import { currentSeenSeq } from '../../redux/seen';
 import { sendMessage } from '../../redux/sendQueue';
@@ -27,7 +27,7 @@ import { useOrderDraft } from './useOrderDraft';
 const NO_CHAT = { assigneeId: null };
 
 export default function OrderEditor({ title, conversation, onDone, ...from }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const me = useSelector(selectMe);
   const toastOnError = useToastOnError();

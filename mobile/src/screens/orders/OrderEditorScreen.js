@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import RecordLoader from '../../components/shared/RecordLoader';
+import { useTexts } from '../../i18n/texts';
 import { selectConversation } from '../../redux/conversations';
 import { useConversationQuery } from '../../redux/endpoints/conversations';
 import { useCustomerQuery } from '../../redux/endpoints/customers';
@@ -16,7 +16,7 @@ import OrderEditor from './OrderEditor';
  * (`copyOf`) that it is made of.
  */
 export default function OrderEditorScreen({ navigation, route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { customerId, conversationId, messageId, copyOf } = route.params;
   const title = t(conversationId || copyOf ? 'orders.new' : 'orders.record');
   const organization = useSelector(selectOrganization);

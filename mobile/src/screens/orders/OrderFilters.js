@@ -1,18 +1,18 @@
 import { parseISO } from 'date-fns/parseISO';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { orderSources, orderStatuses } from '../../../../rules/orders.js';
 import { Chip, ChipBar } from '../../components/Chips';
 import Pair from '../../components/Pair';
 import { fullDate } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import DaysSheet from './DaysSheet';
 
 const NO_DAYS = { day: undefined, from: undefined, to: undefined };
 
 /** At most one of `values` is chosen; a second tap clears it. */
 function Filter({ values, texts, chosen, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return values.map((value) => (
     <Chip
       key={value}
@@ -26,7 +26,7 @@ function Filter({ values, texts, chosen, onChange }) {
 }
 
 function OrderFilters({ chosen, choose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [isChoosingDays, setIsChoosingDays] = useState(false);
   const { from, to } = chosen;
   const days = [...new Set([from, to])].map((day) => (day ? fullDate(parseISO(day)) : '…'));

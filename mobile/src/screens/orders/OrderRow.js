@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Tappable from '../../components/Tappable';
 import { useAgent } from '../../hooks/useAgent';
 import { useMoney } from '../../hooks/useMoney';
 import { shortMoment } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 import OrderBadges from './OrderBadges';
 
 export default function OrderRow({ order, title }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const total = useMoney().money(order.total);
   const creator = useAgent(order.createdBy);

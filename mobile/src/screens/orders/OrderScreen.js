@@ -6,7 +6,6 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Trophy from 'lucide-react-native/icons/trophy';
 import User from 'lucide-react-native/icons/user';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { totalOf } from '../../../../rules/orders.js';
 import { mayCancelOrder } from '../../../../rules/permissions.js';
@@ -21,6 +20,7 @@ import { useAgent } from '../../hooks/useAgent';
 import { useMay } from '../../hooks/useMay';
 import { useMoney } from '../../hooks/useMoney';
 import { dateAndTime } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { useOrderQuery } from '../../redux/endpoints/orders';
 import { space } from '../../theme/tokens';
 import CancelOrder from './CancelOrder';
@@ -29,7 +29,7 @@ import RecipientCard from './RecipientCard';
 import Total from './Total';
 
 function History({ order }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { signed } = useMoney();
   const creator = useAgent(order.createdBy)?.displayName ?? '…';
   const canceller = useAgent(order.cancelledBy)?.displayName ?? '…';
@@ -64,7 +64,7 @@ function History({ order }) {
 }
 
 const OrderDetail = memo(function OrderDetail({ order, error, onRetry }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const { money } = useMoney();
 
@@ -123,7 +123,7 @@ const OrderDetail = memo(function OrderDetail({ order, error, onRetry }) {
 });
 
 export default function OrderScreen({ route }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { orderId } = route.params;
   const query = useOrderQuery(orderId);
   return (

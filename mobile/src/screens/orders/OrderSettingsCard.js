@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
-import { useTranslation } from 'react-i18next';
 import { mayManageInbox } from '../../../../rules/permissions.js';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import { useMay } from '../../hooks/useMay';
+import { useTexts } from '../../i18n/texts';
 
 export default function OrderSettingsCard() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const isAllowed = useMay(mayManageInbox);
   if (!isAllowed) return null;

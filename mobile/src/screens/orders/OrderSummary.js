@@ -1,15 +1,15 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { fitsLimit } from '../../../../rules/money.js';
 import { typedTotal } from '../../../../rules/orders.js';
 import AppText from '../../components/AppText';
 import InlineError from '../../components/shared/InlineError';
 import { useMoney } from '../../hooks/useMoney';
+import { useTexts } from '../../i18n/texts';
 import Total from './Total';
 
 /** The recipient's fields are mostly out of sight, so what they hold is said beside Save. */
 function Destination({ control }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { phone, address } = useWatch({ control, name: 'recipient' });
   const place = [phone.trim() || t('customer.noPhone'), address.trim() || t('orders.noAddress')];
   return (
@@ -20,7 +20,7 @@ function Destination({ control }) {
 }
 
 export default function OrderSummary({ control }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { total, leftOut } = typedTotal(useWatch({ control, name: 'items' }), useMoney().currency);
   return (
     <>

@@ -1,5 +1,4 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useTranslation } from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import Header from '../../components/Header';
 import ListCard from '../../components/ListCard';
@@ -8,6 +7,7 @@ import Pair from '../../components/Pair';
 import SearchBox from '../../components/SearchBox';
 import { besideScrollbar } from '../../components/Table';
 import { useIsDesk } from '../../hooks/useIsWide';
+import { useTexts } from '../../i18n/texts';
 import ListScreen from '../panes/ListScreen';
 import ExportButton from './ExportButton';
 import OrderFilters from './OrderFilters';
@@ -25,7 +25,7 @@ const renderRow = ({ item }) => (
 const renderTableRow = ({ item }) => <OrdersTableRow order={item} />;
 
 export default function OrdersScreen() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { list, filters, isFiltered, search, setSearch, chosen, choose } = useOrderList();
   const isDesk = useIsDesk();
   const empty = isFiltered

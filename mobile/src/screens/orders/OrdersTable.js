@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { itemLine } from '../../../../rules/orders.js';
 import AppText from '../../components/AppText';
 import { TableHead, TableRow } from '../../components/Table';
 import { useAgent } from '../../hooks/useAgent';
 import { useMoney } from '../../hooks/useMoney';
 import { shortMoment } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { useOpenedParams } from '../panes/ListScreen';
 import OrderBadges from './OrderBadges';
 
@@ -19,11 +19,11 @@ const columnsIn = (t) => [
 ];
 
 export function OrdersTableHead() {
-  return <TableHead columns={columnsIn(useTranslation().t)} />;
+  return <TableHead columns={columnsIn(useTexts().t)} />;
 }
 
 export function OrdersTableRow({ order }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const { id, number, customer, source, status, dispatchedAt } = order;
   const total = useMoney().money(order.total);

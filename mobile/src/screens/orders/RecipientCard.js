@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Truck from 'lucide-react-native/icons/truck';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -11,12 +10,13 @@ import { useCopy } from '../../hooks/useCopy';
 import { usePhone } from '../../hooks/usePhone';
 import { useToastOnError } from '../../hooks/useToastOnError';
 import { dateAndTime } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import { useMarkDispatchedMutation } from '../../redux/endpoints/orders';
 
 /** Where an order goes, and whether it has gone. */
 export default function RecipientCard({ order }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const copyText = useCopy();
   const navigation = useNavigation();
   const isOffline = useSelector(selectIsOffline);

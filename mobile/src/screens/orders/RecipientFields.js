@@ -1,18 +1,18 @@
 import History from 'lucide-react-native/icons/rotate-ccw';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
 import TextField from '../../components/TextField';
 import { usePhone } from '../../hooks/usePhone';
+import { useTexts } from '../../i18n/texts';
 import { useLastRecipientQuery } from '../../redux/endpoints/orders';
 import { space } from '../../theme/tokens';
 import { typedRecipient } from './orderValues';
 
 function LastAddress({ form: { control, getValues, setValue }, customer }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { country } = usePhone();
   const last = useLastRecipientQuery(customer.id).currentData?.recipient;
   const address = useWatch({ control, name: 'recipient.address' });
@@ -36,7 +36,7 @@ function LastAddress({ form: { control, getValues, setValue }, customer }) {
 
 /** Where an order goes. With the `customer`, where their last one went is offered. */
 export default function RecipientFields({ form, customer }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { control } = form;
   return (
     <>

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import { useAgent } from '../../hooks/useAgent';
 import { dayName, timeOfDay } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 
 export default function RepeatQuestion({ earlier: { number, createdBy, createdAt }, ...answers }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const name = useAgent(createdBy)?.displayName ?? t('history.colleague');
   const time = `${dayName(createdAt)}, ${timeOfDay(createdAt)}`;
   return (

@@ -1,12 +1,12 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Figure from '../../components/Figure';
 import { useMoney } from '../../hooks/useMoney';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 export default function Total({ amount }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { money } = useMoney();
   return (
     <View aria-live="polite" style={styles.total}>

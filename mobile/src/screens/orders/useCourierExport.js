@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { dayIn } from '../../../../rules/days.js';
 import { sheetTypes } from '../../../../rules/spreadsheets.js';
@@ -7,6 +6,7 @@ import { printHtml } from '../../device/print';
 import { saveFile } from '../../device/saveFile';
 import { useMoney } from '../../hooks/useMoney';
 import { usePhone } from '../../hooks/usePhone';
+import { useTexts } from '../../i18n/texts';
 import {
   fetchOrderSheet,
   useMarkDispatchedMutation,
@@ -18,7 +18,7 @@ import { packingSlips } from './packingSlips';
 
 /** The orders that `filters` show, and `run(format, marks)`, which hands them over. */
 export function useCourierExport(filters, onDone) {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useTexts();
   const dispatch = useDispatch();
   const organization = useSelector(selectOrganization);
   const { money } = useMoney();

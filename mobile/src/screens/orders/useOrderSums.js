@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/useMoney';
+import { useTexts } from '../../i18n/texts';
 import { useOrderSumsQuery } from '../../redux/endpoints/orders';
 
 /** The count and total of a list's orders in words, the cancelled apart; '' if there are none. */
 export function useOrderSums(filters) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { money } = useMoney();
   const sums = useOrderSumsQuery(filters).currentData ?? {};
   return Object.entries(sums)

@@ -1,16 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Tappable from '../../components/Tappable';
+import { useTexts } from '../../i18n/texts';
 import { colors, radius, space } from '../../theme/tokens';
 import PaneStack from './PaneStack';
 
 /** A pane under the chat, which stays readable above it. Lowered, it keeps what was typed. */
 export default function PaneSheet({ isLowered, onLower, ...stack }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <View
       role="complementary"

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AboveKeyboard from '../../components/AboveKeyboard';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useTexts } from '../../i18n/texts';
 import { colors } from '../../theme/tokens';
 import PaneStack from './PaneStack';
 
 /** The pane at the right of a desk. Other props are `PaneStack`'s. */
 export default function SidePane({ isHidden, ...stack }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isWide = useIsWide();
   return (
     <View

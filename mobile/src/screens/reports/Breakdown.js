@@ -1,15 +1,15 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import Tappable from '../../components/Tappable';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useTexts } from '../../i18n/texts';
 import { colors, space } from '../../theme/tokens';
 import { figureNames, useFigures } from './useFigures';
 
 /** Every figure for each agent or channel. Pressing a row narrows the report to it, or widens it again. */
 export default function Breakdown({ title, rows, onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { show } = useFigures();
   const isWide = useIsWide();
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 import { useFigures } from './useFigures';
 
@@ -14,7 +14,7 @@ export const CHART_HEIGHT = 140;
  * `columns` by `rows`. The caption reads out the highest line, or the one that was pressed.
  */
 export default function Chart({ title, lines, figure, columns, nameOf, draw, side, marks }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { show } = useFigures();
   const [width, setWidth] = useState(0);
   const [pressed, setPressed] = useState(null);

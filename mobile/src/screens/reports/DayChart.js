@@ -1,7 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
-import { useTranslation } from 'react-i18next';
 import { Path } from 'react-native-svg';
 import { fullDate } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { colors } from '../../theme/tokens';
 import Chart, { CHART_HEIGHT } from './Chart';
 
@@ -21,7 +21,7 @@ function drawBars({ shares, step, told }) {
 }
 
 export default function DayChart({ days, figure }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const nameOf = (at) => fullDate(parseISO(days[at].date));
   return (
     <Chart

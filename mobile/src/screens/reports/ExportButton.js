@@ -1,6 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { sheetTypes } from '../../../../rules/spreadsheets.js';
 import IconButton from '../../components/IconButton';
@@ -8,11 +7,12 @@ import Row from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import { saveFile } from '../../device/saveFile';
 import { errorMessage } from '../../i18n';
+import { useTexts } from '../../i18n/texts';
 import { fetchReportSheet } from '../../redux/endpoints/reports';
 import { toastShown } from '../../redux/toast';
 
 export default function ExportButton({ wanted }) {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useTexts();
   const dispatch = useDispatch();
   const [isChoosing, setIsChoosing] = useState(false);
 

@@ -1,16 +1,16 @@
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { reportQuery } from '../../../../rules/reports.js';
 import { ChipChoice } from '../../components/Chips';
 import DateField from '../../components/DateField';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 const ANY_DATES = 'dates';
 
 function Dates({ start, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { control, subscribe } = useForm({ defaultValues: start });
 
   useEffect(() => {
@@ -32,7 +32,7 @@ function Dates({ start, onChange }) {
 
 /** One of the `usual` periods, by name, or any two dates. `onChange` gets `{from, to}`. */
 export default function PeriodChoice({ usual, first, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [{ name, start }, setChoice] = useState({ name: first, start: usual[first] });
 
   function choose(chosen) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import InlineError from '../../components/shared/InlineError';
 import { useAgent } from '../../hooks/useAgent';
+import { useTexts } from '../../i18n/texts';
 import { usePresentLoadQuery } from '../../redux/endpoints/reports';
 import { filtersChanged, FIRST_FILTERS } from '../../redux/inboxFilters';
 import { space } from '../../theme/tokens';
@@ -14,7 +14,7 @@ import { Tile, Tiles } from './Tile';
 const wordLongestWait = (t, unit, amount) => t(`reports.units.${unit}`, { amount });
 
 function AgentLoad({ load: { agentId, chats, waiting }, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const agent = useAgent(agentId);
   return (
     <Tile
@@ -30,7 +30,7 @@ function AgentLoad({ load: { agentId, chats, waiting }, onPress }) {
 
 /** Who waits at this moment. Each figure opens the Inbox on just those chats. */
 export default function PresentLoad() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { data: now, error, refetch } = usePresentLoadQuery();

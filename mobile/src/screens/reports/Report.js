@@ -1,7 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import X from 'lucide-react-native/icons/x';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { channelLimits } from '../../../../rules/channels.js';
 import AppText from '../../components/AppText';
@@ -10,6 +9,7 @@ import MenuChip from '../../components/MenuChip';
 import { useHasPainted } from '../../hooks/useHasPainted';
 import { useIsWide } from '../../hooks/useIsWide';
 import { fullDate } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 import Breakdown from './Breakdown';
 import DayChart from './DayChart';
@@ -22,7 +22,7 @@ const spanOf = ({ from, to }) =>
 
 /** A period's figures. The chosen one is charted, and `only` narrows all to an agent or a channel. */
 function Report({ report, only, onNarrow }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { show, compare } = useFigures();
   const isWide = useIsWide();
   // The charts and tables are most of the work, and lie below the figures.

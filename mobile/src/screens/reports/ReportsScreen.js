@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { usualPeriods } from '../../../../rules/reports.js';
@@ -9,6 +8,7 @@ import Screen from '../../components/Screen';
 import InlineError from '../../components/shared/InlineError';
 import SkeletonRows from '../../components/SkeletonRows';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
+import { useTexts } from '../../i18n/texts';
 import { useReportQuery } from '../../redux/endpoints/reports';
 import { selectOrganization } from '../../redux/session';
 import { space } from '../../theme/tokens';
@@ -20,7 +20,7 @@ import Report from './Report';
 const REFRESH_MS = 60_000;
 
 export default function ReportsScreen() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { timezone } = useSelector(selectOrganization);
   const [periods] = useState(() => usualPeriods(Date.now(), timezone));
   const [period, setPeriod] = useState(periods.week);

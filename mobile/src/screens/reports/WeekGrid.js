@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
 import { weekdays } from '../../../../rules/days.js';
 import AppText from '../../components/AppText';
+import { useTexts } from '../../i18n/texts';
 import { colors } from '../../theme/tokens';
 import Chart, { CHART_HEIGHT } from './Chart';
 
@@ -29,7 +29,7 @@ const clockTime = (hour) => `${String(hour).padStart(2, '0')}:00`;
 
 /** The 168 hours of the week, brighter where the figure is higher. */
 export default function WeekGrid({ hours, figure }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dayNames = weekdays.map((day) => t(`reports.weekdays.${day}`));
   return (
     <Chart

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useMoney } from '../../hooks/useMoney';
+import { useTexts } from '../../i18n/texts';
 
 /** Each figure of a report's line, by how it is written. */
 const KINDS = {
@@ -16,7 +16,7 @@ const KINDS = {
 export const figureNames = Object.keys(KINDS);
 
 export function useFigures() {
-  const { t, i18n } = useTranslation();
+  const { t, i18n } = useTexts();
   const { money } = useMoney();
   const number = (value, options) => new Intl.NumberFormat(i18n.language, options).format(value);
   const inUnit = (unit, amount) =>

@@ -1,10 +1,10 @@
 import i18next from 'i18next';
 import Zap from 'lucide-react-native/icons/zap';
-import { useTranslation } from 'react-i18next';
 import { savedReplyFields } from '../../../../rules/requests/savedReplies.js';
 import { NAME_SLOT } from '../../../../rules/savedReplies.js';
 import { firstCodePoints } from '../../../../rules/text.js';
 import TextField from '../../components/TextField';
+import { useTexts } from '../../i18n/texts';
 import {
   useDeleteSavedReplyMutation,
   useSavedRepliesQuery,
@@ -14,7 +14,7 @@ import SharedListScreen from '../settings/SharedListScreen';
 import SavedReplyFiles from './SavedReplyFiles';
 
 function SavedReplyFields({ control, onBusy }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <>
       <TextField

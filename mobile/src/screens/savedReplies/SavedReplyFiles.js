@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useController, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { MAX_FILES } from '../../../../rules/messages.js';
@@ -8,6 +7,7 @@ import Field from '../../components/Field';
 import InlineError from '../../components/shared/InlineError';
 import OnlineButton from '../../components/shared/OnlineButton';
 import { chooseFiles, choosePhotos, pickingProblem } from '../../device/picking';
+import { useTexts } from '../../i18n/texts';
 import { uploadFile } from '../../redux/endpoints/savedReplies';
 import { space } from '../../theme/tokens';
 import FileTray from '../message/compose/FileTray';
@@ -15,7 +15,7 @@ import { kindIcons } from '../message/kinds';
 
 /** The form's `mediaIds`. Each file is uploaded as it is picked, and never again; `onBusy` hears of it. */
 export default function SavedReplyFiles({ control, onBusy }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const { field } = useController({ control, name: 'mediaIds' });
   const { defaultValues } = useFormState({ control });

@@ -1,10 +1,10 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChipChoice } from '../../components/Chips';
 import EmptyState from '../../components/EmptyState';
 import SearchBox from '../../components/SearchBox';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 import FoundMessages from './FoundMessages';
 import Gallery from './Gallery';
@@ -12,7 +12,7 @@ import { useFoundMessages } from './useFoundMessages';
 
 /** One chat's search and, while nothing is typed, its photos and files. */
 export default function FindInChat({ conversation: { id }, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [typed, setTyped] = useState('');
   const [shown, setShown] = useState('photos');
   const search = typed.trim();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { markedLine, searchedText } from '../../../../rules/messageSearch.js';
@@ -7,12 +6,13 @@ import Avatar from '../../components/Avatar';
 import Tappable from '../../components/Tappable';
 import { useAgent } from '../../hooks/useAgent';
 import { dayName } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { messageWanted } from '../../redux/wantedMessage';
 import { colors, space } from '../../theme/tokens';
 import MorePages from './MorePages';
 
 function FoundMessage({ message, terms, onPress }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { customer, channel, kind, direction, text, attachments, createdAt } = message;
   const agent = useAgent(message.sentBy);
   const pieces = markedLine(searchedText(text, attachments), terms);
@@ -50,7 +50,7 @@ function FoundMessage({ message, terms, onPress }) {
 
 /** What `useFoundMessages` has `found`. Pressing one asks its chat to show it, and calls `onOpen`. */
 export default function FoundMessages({ found, title, onOpen }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
 
   function open(message) {

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import EmptyState from '../../components/EmptyState';
 import Tappable from '../../components/Tappable';
 import { dayName } from '../../i18n/dates';
+import { useTexts } from '../../i18n/texts';
 import { rowsOf } from '../../redux/cachedLists';
 import { useChatFilesInfiniteQuery } from '../../redux/endpoints/search';
 import { messageWanted } from '../../redux/wantedMessage';
@@ -26,7 +26,7 @@ function PhotoCell({ file: { key, attachment } }) {
 }
 
 function FileLine({ file: { key, attachment, message }, onShow }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const day = dayName(message.createdAt);
   return (
     <View style={styles.file}>
@@ -44,7 +44,7 @@ function FileLine({ file: { key, attachment, message }, onShow }) {
 
 /** A chat's photos, or else its other files, newest first. */
 export default function Gallery({ conversationId, isPhotos, onOpen }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const query = useChatFilesInfiniteQuery(conversationId);
   const messages = rowsOf(query.currentData);

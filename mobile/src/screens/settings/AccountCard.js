@@ -3,9 +3,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import User from 'lucide-react-native/icons/user';
-import { useTranslation } from 'react-i18next';
 import Card from '../../components/Card';
 import Row from '../../components/Row';
+import { useTexts } from '../../i18n/texts';
 
 const ROWS = [
   { screen: 'Profile', icon: User, label: 'account.profile' },
@@ -15,7 +15,7 @@ const ROWS = [
 ];
 
 export default function AccountCard() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   return (
     <Card title={t('account.title')}>

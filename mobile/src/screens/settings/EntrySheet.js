@@ -1,18 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../components/Button';
 import FormSheet from '../../components/FormSheet';
 import InlineError from '../../components/shared/InlineError';
 import OnlineButton from '../../components/shared/OnlineButton';
 import ConfirmDialog from '../../components/ConfirmDialog';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 /** Adds, edits or deletes one entry of a `SharedListScreen`. */
 export default function EntrySheet({ entry, texts, schema, Fields, rowOf, onClose, ...mutations }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { useSave, useDelete } = mutations;
   const [save, saving] = useSave();
   const [remove, deleting] = useDelete();

@@ -7,12 +7,12 @@ import Users from 'lucide-react-native/icons/users';
 import Zap from 'lucide-react-native/icons/zap';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { mayManageInbox } from '../../../../rules/permissions.js';
 import Card from '../../components/Card';
 import Row, { SwitchRow } from '../../components/Row';
 import { useToastOnError } from '../../hooks/useToastOnError';
+import { useTexts } from '../../i18n/texts';
 import { selectIsOffline } from '../../redux/connection';
 import { useSetAwayMutation } from '../../redux/endpoints/agents';
 import {
@@ -26,7 +26,7 @@ import TeamAwaySheet from './TeamAwaySheet';
 import TurnsSheet from './TurnsSheet';
 
 function LeadRows({ isOffline }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const navigation = useNavigation();
   const toastOnError = useToastOnError();
   const { data: settings } = useInboxSettingsQuery();
@@ -96,7 +96,7 @@ function LeadRows({ isOffline }) {
 
 /** The Away switch, and for a lead how the team's inbox is run. */
 export default function InboxCard() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const me = useSelector(selectMe);
   const isOffline = useSelector(selectIsOffline);
   const toastOnError = useToastOnError();

@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
+import { useTexts } from '../../i18n/texts';
 import { selectMe, selectOrganization } from '../../redux/session';
 import { space } from '../../theme/tokens';
 
 export default function ProfileHead() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const me = useSelector(selectMe);
   const organization = useSelector(selectOrganization);
   if (!me) return null;

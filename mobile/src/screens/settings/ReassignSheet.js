@@ -1,6 +1,5 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AgentAvatar from '../../components/AgentAvatar';
@@ -12,6 +11,7 @@ import Row, { SwitchRow } from '../../components/Row';
 import Sheet from '../../components/Sheet';
 import SkeletonRows from '../../components/SkeletonRows';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
+import { useTexts } from '../../i18n/texts';
 import { useReassignChatsMutation, useSetAgentAwayMutation } from '../../redux/endpoints/agents';
 import { useInboxCountsQuery } from '../../redux/endpoints/conversations';
 import { toastShown } from '../../redux/toast';
@@ -19,7 +19,7 @@ import { space } from '../../theme/tokens';
 
 /** The agents who have chats that are not closed, with how many. */
 function Owners({ onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const active = useInboxCountsQuery({ status: 'active' });
   const snoozed = useInboxCountsQuery({ status: 'snoozed' });
   const agents = useActiveAgents();
@@ -46,7 +46,7 @@ function Owners({ onChoose }) {
 
 /** A lead picks whose chats to move, then who gets them. */
 export default function ReassignSheet({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [from, setFrom] = useState(null);
   const [assigneeId, setAssigneeId] = useState(undefined);

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import Header from '../../components/Header';
 import Screen from '../../components/Screen';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 import InboxCard from './InboxCard';
 import NotificationCards from '../notifications/NotificationCards';
@@ -14,7 +14,7 @@ import ProfileHead from './ProfileHead';
 import SignOutCard from './SignOutCard';
 
 export default function SettingsScreen() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const paddingBottom = useTabBarRoom();
   return (
     <Screen>

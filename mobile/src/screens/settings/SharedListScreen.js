@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { mayManageInbox } from '../../../../rules/permissions.js';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -10,11 +9,12 @@ import OnlineButton from '../../components/shared/OnlineButton';
 import Row from '../../components/Row';
 import SkeletonRows from '../../components/SkeletonRows';
 import { useMay } from '../../hooks/useMay';
+import { useTexts } from '../../i18n/texts';
 import EntrySheet from './EntrySheet';
 
 /** A list that leads keep. `texts` names its strings, and `rowOf(entry)` gives a `Row`'s props. */
 export default function SharedListScreen({ query, icon, blank, ...list }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { texts, rowOf } = list;
   const { data: entries, error, isLoading, refetch } = query;
   const isLead = useMay(mayManageInbox);

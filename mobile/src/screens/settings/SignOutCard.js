@@ -1,15 +1,15 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import Card from '../../components/Card';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import Row from '../../components/Row';
+import { useTexts } from '../../i18n/texts';
 import { selectQueue } from '../../redux/sendQueue';
 import { signOut } from '../../redux/signIn';
 
 export default function SignOutCard() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [isAsking, setIsAsking] = useState(false);
   const count = useSelector((state) => selectQueue(state).length);

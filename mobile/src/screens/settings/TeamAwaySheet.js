@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
 import AgentAvatar from '../../components/AgentAvatar';
 import { SwitchRow } from '../../components/Row';
 import InlineError from '../../components/shared/InlineError';
 import Sheet from '../../components/Sheet';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
+import { useTexts } from '../../i18n/texts';
 import { useSetAgentAwayMutation } from '../../redux/endpoints/agents';
 
 /** A lead sets Away for whoever cannot do it themselves. */
 export default function TeamAwaySheet({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const agents = useActiveAgents();
   const [setAway, { error }] = useSetAgentAwayMutation();
 

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import AgentAvatar from '../../components/AgentAvatar';
 import { SwitchRow } from '../../components/Row';
 import InlineError from '../../components/shared/InlineError';
 import Sheet from '../../components/Sheet';
 import { useActiveAgents } from '../../hooks/useActiveAgents';
+import { useTexts } from '../../i18n/texts';
 import {
   useInboxSettingsQuery,
   useSaveInboxSettingsMutation,
@@ -11,7 +11,7 @@ import {
 
 /** Who round-robin deals to. */
 export default function TurnsSheet({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const agents = useActiveAgents();
   const { data: settings, isFetching } = useInboxSettingsQuery();
   const [save, { error, isLoading }] = useSaveInboxSettingsMutation();

@@ -1,13 +1,13 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import Row from '../../components/Row';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useTexts } from '../../i18n/texts';
 import ShortcutsSheet from './ShortcutsSheet';
 import { hasShortcuts } from './useShortcuts';
 
 export default function ShortcutsRow() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [isOpen, setIsOpen] = useState(false);
   if (!useIsWide() || !hasShortcuts) return null;
   return (

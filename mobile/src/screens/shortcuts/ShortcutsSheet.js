@@ -1,16 +1,16 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Pill from '../../components/Pill';
 import { SwitchRow } from '../../components/Row';
 import Sheet from '../../components/Sheet';
+import { useTexts } from '../../i18n/texts';
 import { selectUsesSingleKeys, singleKeysSwitched } from '../../redux/shortcuts';
 import { space } from '../../theme/tokens';
 import { shortcutKeys } from './keys';
 
 export default function ShortcutsSheet({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const usesSingleKeys = useSelector(selectUsesSingleKeys);
 

@@ -1,20 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { recoveryForm, twoStepForm } from '../../../../rules/signIn.js';
 import Button from '../../components/Button';
 import CredentialsForm from '../../components/CredentialsForm';
 import InlineError from '../../components/shared/InlineError';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useTexts } from '../../i18n/texts';
 import { signIn } from '../../redux/signIn';
 import EntryPage from './EntryPage';
 import { CodeField } from './fields';
 
 /** The second step, for `credentials` that the server has found right. */
 export default function CodeStep({ credentials, onBack }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [isRecovery, setIsRecovery] = useState(false);
   const form = useForm({

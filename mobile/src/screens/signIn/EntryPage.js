@@ -1,14 +1,14 @@
 import { Image } from 'expo-image';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import FormScreen from '../../components/FormScreen';
+import { useTexts } from '../../i18n/texts';
 import { colors, space } from '../../theme/tokens';
 
 /** The frame of Sign-in and of the steps that follow it. */
 export default function EntryPage({ title, subtitle, onBack, children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <FormScreen contentStyle={styles.form}>
       <View style={styles.head}>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useTexts } from '../../i18n/texts';
 import { followNextStep } from '../../redux/accountState';
 import { selectNextStep } from '../../redux/session';
 import { proceed, signOut } from '../../redux/signIn';
@@ -11,7 +11,7 @@ import SignInScreen from './SignInScreen';
 
 /** Sign-in, then whatever the server wants done before it opens the rest of the app. */
 export default function EntryScreen() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const nextStep = useSelector(selectNextStep);
   const onDone = (signInState) => dispatch(proceed(signInState));

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import InlineError from '../../components/shared/InlineError';
+import { useTexts } from '../../i18n/texts';
 import { followNextStep } from '../../redux/accountState';
 import { postSecret } from '../../redux/endpoints/account';
 import AuthenticatorSetup from '../account/AuthenticatorSetup';
@@ -11,7 +11,7 @@ import RecoveryCodes from '../account/RecoveryCodes';
 import EntryPage from './EntryPage';
 
 export default function RequiredTwoStep({ onDone, onBack }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [{ secret, confirmed, error, isBusy }, setProgress] = useState({});
 

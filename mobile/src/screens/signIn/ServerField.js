@@ -1,14 +1,14 @@
 import Server from 'lucide-react-native/icons/server';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import TextField from '../../components/TextField';
+import { useTexts } from '../../i18n/texts';
 import { VERBATIM } from './fields';
 
 /** Folded into a link while the phone already knows a server. */
 export default function ServerField({ control, known }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [isOpen, setIsOpen] = useState(!known);
   const { invalid } = useController({ control, name: 'server' }).fieldState;
   if (invalid && !isOpen) setIsOpen(true);

@@ -4,7 +4,6 @@ import Mail from 'lucide-react-native/icons/mail';
 import Store from 'lucide-react-native/icons/store';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { serverAddress, signInForm } from '../../../../rules/signIn.js';
 import AppText from '../../components/AppText';
@@ -14,6 +13,7 @@ import CredentialsForm from '../../components/CredentialsForm';
 import InlineError from '../../components/shared/InlineError';
 import TextField from '../../components/TextField';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
+import { useTexts } from '../../i18n/texts';
 import { selectEmail, selectOrganization, selectSignInNotice } from '../../redux/session';
 import { serverChoice, signIn } from '../../redux/signIn';
 import CodeStep from './CodeStep';
@@ -25,14 +25,14 @@ const withServer = signInForm.extend({ server: serverAddress({ allowsHttp: __DEV
 
 /** Why the agent finds themself here. */
 function Notice() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const code = useSelector(selectSignInNotice);
   if (code !== 'sign_in_required') return <InlineError error={code && { code }} />;
   return <Banner tone="cyan" icon={Clock} text={t('signIn.expired')} />;
 }
 
 export default function SignInScreen() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [server] = useState(() => dispatch(serverChoice()));
   const orgCode = useSelector(selectOrganization)?.code ?? '';

@@ -1,7 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Lock from 'lucide-react-native/icons/lock';
-import { useTranslation } from 'react-i18next';
 import TextField from '../../components/TextField';
+import { useTexts } from '../../i18n/texts';
 
 export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false };
 
@@ -20,7 +20,7 @@ export function PasswordField({ isNew, ...field }) {
 }
 
 export function CodeField({ isRecovery, ...field }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <TextField
       {...VERBATIM}

@@ -1,6 +1,5 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
@@ -11,12 +10,13 @@ import Row from '../../components/Row';
 import CopyButton from '../../components/shared/CopyButton';
 import Sheet from '../../components/Sheet';
 import { installation, isInstalled } from '../../device/webApp';
+import { useTexts } from '../../i18n/texts';
 import { space } from '../../theme/tokens';
 
 const isOnlyOnThisComputer = () => /^(localhost$|127\.|\[::1\])/.test(window.location.hostname);
 
 function InstallSheet({ onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const install = useSyncExternalStore(installation.subscribe, installation.get);
   const address = `${window.location.origin}/app/`;
   const isOutOfReach = isOnlyOnThisComputer() || !window.isSecureContext;
@@ -49,7 +49,7 @@ function InstallSheet({ onClose }) {
 
 /** How to put the web app on a home screen. An installed app can still show a colleague. */
 export default function InstallCard() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <Card>

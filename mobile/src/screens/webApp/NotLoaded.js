@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BackButton } from '../../components/Header';
 import EmptyState from '../../components/EmptyState';
 import SkeletonRows from '../../components/SkeletonRows';
+import { useTexts } from '../../i18n/texts';
 import { colors, space } from '../../theme/tokens';
 import UpdateNotice from './UpdateNotice';
 
 /** In place of a screen whose code has not arrived. After a new release, only Update can bring it. */
 export default function NotLoaded({ hasFailed }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { top } = useSafeAreaInsets();
   const navigation = useNavigation();
   const isPushed = navigation.getState().type === 'stack' && navigation.canGoBack();

@@ -1,13 +1,13 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import { update } from '../../device/webApp';
+import { useTexts } from '../../i18n/texts';
 
 /** The page never reloads unasked, since the agent may be in the middle of a form or a recording. */
 export default function UpdateNotice({ style }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const reload = useSyncExternalStore(update.subscribe, update.get);
   if (!reload) return null;
 

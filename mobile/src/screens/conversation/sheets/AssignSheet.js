@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { mayAssign, mayManageInbox } from '../../../../../rules/permissions.js';
 import { NOTE_LENGTH } from '../../../../../rules/notes.js';
@@ -10,6 +9,7 @@ import Button from '../../../components/Button';
 import InlineError from '../../../components/shared/InlineError';
 import FormSheet from '../../../components/FormSheet';
 import TextField from '../../../components/TextField';
+import { useTexts } from '../../../i18n/texts';
 import { useUpdateConversationMutation } from '../../../redux/endpoints/conversations';
 import { selectMe } from '../../../redux/session';
 import Suggestions from '../Suggestions';
@@ -17,7 +17,7 @@ import { useSuggestions } from '../useSuggestions';
 
 /** The hand-off note, which offers colleagues after `@` as the Note box does. */
 function NoteField({ form: { control, setValue, setFocus } }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const text = useWatch({ control, name: 'note' });
   const suggestions = useSuggestions({ kind: 'note', text }, null, {
     onText(next) {
@@ -48,7 +48,7 @@ function NoteField({ form: { control, setValue, setFocus } }) {
 
 /** Taking and releasing are one tap. Giving the chat to a colleague first offers a note. */
 export default function AssignSheet({ conversation, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const me = useSelector(selectMe);
   const { id, assigneeId: ownerId } = conversation;
   const [update, { isLoading, error }] = useUpdateConversationMutation();

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import Sheet from '../../../components/Sheet';
 import { useToastOnError } from '../../../hooks/useToastOnError';
+import { useTexts } from '../../../i18n/texts';
 import { useUpdateConversationMutation } from '../../../redux/endpoints/conversations';
 import { currentSeenSeq } from '../../../redux/seen';
 import FindInChat from '../../search/FindInChat';
@@ -22,7 +22,7 @@ const STEPS = {
 
 /** One sheet for steps that lead to each other, since iOS cannot swap one modal for another. */
 export default function ChoicesSheet({ step, ...props }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const toastOnError = useToastOnError();
   const [update] = useUpdateConversationMutation();

@@ -1,17 +1,17 @@
 import Tag from 'lucide-react-native/icons/tag';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Icon from '../../../components/Icon';
 import InlineError from '../../../components/shared/InlineError';
 import { ChoiceRow } from '../../../components/Row';
+import { useTexts } from '../../../i18n/texts';
 import { useSetLabelMutation } from '../../../redux/endpoints/conversations';
 import { useLabelsQuery } from '../../../redux/endpoints/labels';
 import { space, tones } from '../../../theme/tokens';
 
 export default function LabelChoices({ conversation: { id, labelIds }, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { data: labels, error, refetch } = useLabelsQuery();
   const [setLabel, saving] = useSetLabelMutation();
 

@@ -3,13 +3,13 @@ import Ban from 'lucide-react-native/icons/ban';
 import MessageSquareDot from 'lucide-react-native/icons/message-square-dot';
 import Search from 'lucide-react-native/icons/search';
 import Tag from 'lucide-react-native/icons/tag';
-import { useTranslation } from 'react-i18next';
 import Row from '../../../components/Row';
 import { useToastOnError } from '../../../hooks/useToastOnError';
+import { useTexts } from '../../../i18n/texts';
 import { useMarkUnreadMutation } from '../../../redux/endpoints/conversations';
 
 export default function MoreChoices({ conversation, onOpen, onChange, onClose, onLeave }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { id, spam } = conversation;
   const toastOnError = useToastOnError();
   const [markUnread] = useMarkUnreadMutation();

@@ -5,13 +5,13 @@ import { nextMonday } from 'date-fns/nextMonday';
 import { setHours } from 'date-fns/setHours';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button';
 import DatePicker from '../../../components/DatePicker';
 import InlineError from '../../../components/shared/InlineError';
 import Row from '../../../components/Row';
 import { dateAndTime } from '../../../i18n/dates';
+import { useTexts } from '../../../i18n/texts';
 import { space } from '../../../theme/tokens';
 
 const morningOf = (day) => setHours(startOfDay(day), 9);
@@ -25,7 +25,7 @@ const timesFrom = (now) => ({
 });
 
 export default function SnoozeChoices({ onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const [times] = useState(() => timesFrom(new Date()));
   // Undefined until another time is asked for, and null while its field is empty.
   const [other, setOther] = useState(undefined);

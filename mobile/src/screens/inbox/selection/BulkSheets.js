@@ -1,5 +1,4 @@
 import Tag from 'lucide-react-native/icons/tag';
-import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { mayAssign } from '../../../../../rules/permissions.js';
 import Avatar from '../../../components/Avatar';
@@ -9,6 +8,7 @@ import Icon from '../../../components/Icon';
 import Row, { ChoiceRow } from '../../../components/Row';
 import AssigneeChoices from '../../../components/shared/AssigneeChoices';
 import Sheet from '../../../components/Sheet';
+import { useTexts } from '../../../i18n/texts';
 import { useLabelsQuery } from '../../../redux/endpoints/labels';
 import { selectMe } from '../../../redux/session';
 import { tones } from '../../../theme/tokens';
@@ -22,7 +22,7 @@ function Assignees({ chats, onChange }) {
 
 /** A label that every chat has comes off; any other goes on. */
 function Labels({ chats, onChange }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { data: labels = [] } = useLabelsQuery();
   if (labels.length === 0)
     return <EmptyState icon={Tag} title={t('labels.empty')} hint={t('labels.askLead')} />;
@@ -45,7 +45,7 @@ function Labels({ chats, onChange }) {
 const CHOICES = { assign: Assignees, label: Labels, snooze: SnoozeChoices };
 
 export function BulkSheet({ action, chats, onChoose, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const Choices = CHOICES[action];
   const whom =
     chats.length === 1 ? chats[0].customer.name : t('teamwork.chats', { count: chats.length });
@@ -57,7 +57,7 @@ export function BulkSheet({ action, chats, onChoose, onClose }) {
 }
 
 export function RefusedSheet({ report: { text, reasons }, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Sheet
       title={t('selection.refused', { done: text, amount: reasons.length })}

@@ -3,7 +3,6 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Tag from 'lucide-react-native/icons/tag';
 import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import AppText from '../../../components/AppText';
@@ -11,6 +10,7 @@ import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Tappable from '../../../components/Tappable';
+import { useTexts } from '../../../i18n/texts';
 import { selectIsOffline } from '../../../redux/connection';
 import { colors, radius, space } from '../../../theme/tokens';
 
@@ -18,7 +18,7 @@ const ICONS = { assign: UserRound, label: Tag, snooze: AlarmClock, close: CheckC
 
 /** Stands in place of the Inbox's title and search, at their height, so that no row moves. */
 export default function SelectionBar({ count, isBusy, onAction, onSelectAll, onEnd }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isOffline = useSelector(selectIsOffline);
 
   return (

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { errorMessage } from '../../../i18n';
+import { useTexts } from '../../../i18n/texts';
 import { toastShown, undoOffered } from '../../../redux/toast';
 import { callForEach, callToRestore } from '../../../redux/triage';
 
@@ -15,7 +15,7 @@ const ACTIONS = {
 
 /** `apply(action, chats, value)` changes each chat. `report` names those refused, and why. */
 export function useBulkChanges() {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const [isBusy, setIsBusy] = useState(false);
   const [report, setReport] = useState(null);

@@ -1,12 +1,12 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { channelLimits, MB } from '../../../../../rules/channels.js';
 import InlineError from '../../../components/shared/InlineError';
 import Row from '../../../components/Row';
 import { chooseFiles, choosePhotos, pickingProblem, takePhoto } from '../../../device/picking';
+import { useTexts } from '../../../i18n/texts';
 import { space } from '../../../theme/tokens';
 import { kindIcons } from '../kinds';
 
@@ -19,7 +19,7 @@ export default function AttachChoices({
   onAdded,
   onStep,
 }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { file: files, asksPhone, label } = channelLimits[channel];
   const [{ picker, error }, setState] = useState({});
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { phoneRequestLength } from '../../../../../rules/channels.js';
+import { useTexts } from '../../../i18n/texts';
 import AttachChoices from './AttachChoices';
 import { TemplateSteps } from './TemplatePicker';
 import WordsForm from './WordsForm';
@@ -11,7 +11,7 @@ import WritingSheet from './WritingSheet';
  * composer's, and may first put a question, which is passed as `children` to show above the sheet.
  */
 export default function AttachSheet({ conversation, firstStep, reply, staged, onClose, children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { channel, accountId } = conversation;
   const [step, setStep] = useState(firstStep);
   const [sending, setSending] = useState({});

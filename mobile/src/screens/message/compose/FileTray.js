@@ -3,12 +3,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import IconButton from '../../../components/IconButton';
 import Tappable from '../../../components/Tappable';
+import { useTexts } from '../../../i18n/texts';
 import { colors, radius, sizes, space } from '../../../theme/tokens';
 import { BubbleContext, palettes } from '../bubbleContext';
 import { kindIcons } from '../kinds';
@@ -26,7 +26,7 @@ function Thumbnail({ file, name }) {
 }
 
 function Tile({ file, onRemove, onEarlier, onLater }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const name = file.name ?? t('message.kinds.file');
   const mover = (icon, label, onPress) => (
     <IconButton
@@ -69,7 +69,7 @@ function Tile({ file, onRemove, onEarlier, onLater }) {
 }
 
 function VoiceTile({ file, onRemove }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   function discard() {
     stopPlayback();
     onRemove();

@@ -1,13 +1,13 @@
 import Square from 'lucide-react-native/icons/square';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import IconButton from '../../../components/IconButton';
 import { useRecorder } from '../../../device/useRecorder';
 import { useIsOnScreen } from '../../../hooks/useIsOnScreen';
 import { useUnloadQuestion } from '../../../hooks/useUnloadQuestion';
+import { useTexts } from '../../../i18n/texts';
 import { colors, radius, space } from '../../../theme/tokens';
 import { clockOf } from '../media/Recording';
 import { stopPlayback } from '../media/usePlayback';
@@ -19,7 +19,7 @@ const explained = (problem) =>
 
 /** Records for as long as it is shown. `onEnd` gets `{files, problem}`; a discarded note is no file. */
 export default function Recorder({ onEnd }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const recorder = useRecorder();
   const isOnScreen = useIsOnScreen();
   const [seconds, setSeconds] = useState(null);

@@ -1,9 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import IconButton from '../../../components/IconButton';
+import { useTexts } from '../../../i18n/texts';
 import { quoteDropped, selectQuote } from '../../../redux/quoting';
 import { space } from '../../../theme/tokens';
 import Quote from '../Quote';
@@ -23,7 +23,7 @@ export function useQuoteChosen(conversationId, onChosen) {
 
 /** Above the reply being typed: what it quotes, and its length. */
 export default function ReplyExtras({ conversation: { id, channel, customer }, text }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const dispatch = useDispatch();
   const quote = useSelector((state) => selectQuote(state, id));
 

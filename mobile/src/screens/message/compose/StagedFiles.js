@@ -1,13 +1,13 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { channelLimits } from '../../../../../rules/channels.js';
 import AppText from '../../../components/AppText';
+import { useTexts } from '../../../i18n/texts';
 import { colors, radius, space } from '../../../theme/tokens';
 import FileTray from './FileTray';
 
 /** Above the reply being typed: the files that it will take, or the place to drop some. */
 export default function StagedFiles({ staged, channel, hasCaption, isDropping }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { captionLength, label } = channelLimits[channel];
   const hasFiles = staged.files.length > 0;
 

@@ -1,19 +1,19 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { headerProblem } from '../../../../../rules/templates.js';
 import Field from '../../../components/Field';
 import PickerButton from '../../../components/PickerButton';
 import InlineError from '../../../components/shared/InlineError';
 import { chooseFile, choosePhoto, pickingProblem } from '../../../device/picking';
+import { useTexts } from '../../../i18n/texts';
 import { colors, radius } from '../../../theme/tokens';
 import { kindIcons } from '../kinds';
 
 /** The picture, video or document at the top of a template, which every send brings anew. */
 export default function TemplateFile({ control, template }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { field, fieldState } = useController({ control, name: 'file' });
   const [problem, setProblem] = useState(null);
   const { header } = template;

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { filledTemplate, ruleOfField, templateValue } from '../../../../../rules/templates.js';
@@ -9,6 +8,7 @@ import Button from '../../../components/Button';
 import Field from '../../../components/Field';
 import InlineError from '../../../components/shared/InlineError';
 import TextField from '../../../components/TextField';
+import { useTexts } from '../../../i18n/texts';
 import { colors, radius, space } from '../../../theme/tokens';
 import TemplateFile from './TemplateFile';
 import { fieldLabel, inWords, withBlanks } from './templateWords';
@@ -23,7 +23,7 @@ const formFor = ({ fields, header }) =>
 
 /** A template's fields, under the message as the customer will get it. */
 export default function TemplateForm({ template, busy, error, onSend, onBack }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { name, language, fields } = template;
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formFor(template)),

@@ -1,6 +1,5 @@
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { fold } from '../../../../../rules/search.js';
@@ -10,6 +9,7 @@ import InlineError from '../../../components/shared/InlineError';
 import Row from '../../../components/Row';
 import SearchBox from '../../../components/SearchBox';
 import SkeletonRows from '../../../components/SkeletonRows';
+import { useTexts } from '../../../i18n/texts';
 import { selectIsOffline } from '../../../redux/connection';
 import { useTemplatesQuery } from '../../../redux/endpoints/templates';
 import { space } from '../../../theme/tokens';
@@ -24,7 +24,7 @@ const SHOWN_LENGTH = 140;
 const keyOf = ({ name, language }) => `${inWords(name)} · ${language}`;
 
 function TemplateList({ accountId, onChoose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const isOffline = useSelector(selectIsOffline);
   const { data, error, refetch } = useTemplatesQuery(accountId, { refetchOnMountOrArgChange: 60 });
   const [search, setSearch] = useState('');
@@ -90,7 +90,7 @@ export function TemplateSteps({ accountId, ...form }) {
  * It stays open until its owner stops rendering it, showing `busy` and `error` meanwhile.
  */
 export default function TemplatePicker({ onClose, ...steps }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <WritingSheet title={t('attach.template')} onClose={onClose}>
       <TemplateSteps {...steps} />

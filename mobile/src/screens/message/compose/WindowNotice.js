@@ -1,17 +1,17 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { channelLimits } from '../../../../../rules/channels.js';
 import AppText from '../../../components/AppText';
 import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
+import { useTexts } from '../../../i18n/texts';
 import { space } from '../../../theme/tokens';
 import { CLOSING_MINUTES, timeLeft, useMinutesLeft } from './replyWindow';
 
 /** How long the platform will take a free reply. It only informs: the platform has the last word. */
 export default function WindowNotice({ conversation, onTemplates }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const minutes = useMinutesLeft(conversation);
   const { channel } = conversation;
   const { label } = channelLimits[channel];

@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../../../i18n/texts';
 
 const TICK_MS = 10_000;
 
@@ -27,7 +27,7 @@ export function timeLeft(t, total) {
 
 /** For an inbox row: "30 min left" while an unclosed chat is about to run out of time, else null. */
 export function useClosingSoon(conversation) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const minutes = useMinutesLeft(conversation);
   const isSoon = minutes > 0 && minutes <= CLOSING_MINUTES && conversation.status !== 'closed';
   return isSoon ? timeLeft(t, minutes) : null;

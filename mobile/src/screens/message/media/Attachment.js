@@ -1,5 +1,5 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../../../i18n/texts';
 import BubbleCard from '../BubbleCard';
 import { kindIcons } from '../kinds';
 import FileCard from './FileCard';
@@ -16,7 +16,7 @@ const PARTS = {
 };
 
 export default function Attachment({ attachment, fileKey }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { type, state, name } = attachment;
   const Part = PARTS[type] ?? FileCard;
   const title = name || t(`message.kinds.${type}`);

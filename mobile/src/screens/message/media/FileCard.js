@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useTranslation } from 'react-i18next';
 import { errorMessage } from '../../../i18n';
+import { useTexts } from '../../../i18n/texts';
 import BubbleCard from '../BubbleCard';
 import { kindIcons } from '../kinds';
 import Remark from '../Remark';
@@ -8,13 +8,13 @@ import { fileSize } from './fileSize';
 import { useOpenFile } from './useAddress';
 
 export function Trouble({ error }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return error ? <Remark role="alert" icon={CircleAlert} text={errorMessage(t, error)} /> : null;
 }
 
 /** A file that opens in another app. `detail` replaces its size. */
 export default function FileCard({ attachment, title, detail }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { start, isBusy, error } = useOpenFile(attachment);
   const { type, size } = attachment;
 

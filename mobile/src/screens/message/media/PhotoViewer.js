@@ -1,11 +1,11 @@
 import { Image } from 'expo-image';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import IconButton from '../../../components/IconButton';
+import { useTexts } from '../../../i18n/texts';
 import { space } from '../../../theme/tokens';
 import { useArrowKeys } from './useArrowKeys';
 import { usePicture } from './usePicture';
@@ -13,7 +13,7 @@ import Viewer from './Viewer';
 import Zoomable from './Zoomable';
 
 function Steps({ at, total, onStep }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   // Not `disabled`, which would drop the focus out of the viewer at either end.
   const step = (by, icon, label) => (
     <IconButton
@@ -36,7 +36,7 @@ function Steps({ at, total, onStep }) {
 
 /** One of `photos` at full size, with swipes, arrows and keys to the others. */
 export default function PhotoViewer({ photo, photos, onShow, onShowInChat, onClose }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { attachment, message } = photo;
   const { image, hasFailed, retry } = usePicture(attachment, 'url');
   const thumbnail = usePicture(attachment, 'thumbnailUrl').image.source;

@@ -1,12 +1,12 @@
 import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Tappable from '../../../components/Tappable';
+import { useTexts } from '../../../i18n/texts';
 import { colors, radius, space } from '../../../theme/tokens';
 import { OpenViewerContext, useBubble } from '../bubbleContext';
 import { usePicture } from './usePicture';
@@ -21,7 +21,7 @@ function frameOf({ type, width, height }) {
 }
 
 export function LoadingTile({ attachment, frame = frameOf(attachment) }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <View style={[frame, styles.tile]}>
       <ActivityIndicator aria-label={t('media.loadingPhoto')} />
@@ -30,7 +30,7 @@ export function LoadingTile({ attachment, frame = frameOf(attachment) }) {
 }
 
 function BrokenPicture({ onRetry, style }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   return (
     <Tappable
       aria-label={`${t('media.notLoaded')}. ${t('common.retry')}`}
@@ -50,7 +50,7 @@ function BrokenPicture({ onRetry, style }) {
 
 /** A sticker, or a photo's thumbnail that opens the viewer. */
 export default function Picture({ attachment, fileKey, frame = frameOf(attachment) }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { onLongPress } = useBubble();
   const isSticker = attachment.type === 'sticker';
   const { image, hasFailed, retry } = usePicture(attachment, isSticker ? 'url' : 'thumbnailUrl');

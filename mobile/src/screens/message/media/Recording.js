@@ -1,10 +1,10 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '../../../components/AppText';
 import Tappable from '../../../components/Tappable';
 import { playsOgg } from '../../../device/audioFormats';
+import { useTexts } from '../../../i18n/texts';
 import { colors, radius, space } from '../../../theme/tokens';
 import { Disc } from '../BubbleCard';
 import { useBubble } from '../bubbleContext';
@@ -16,7 +16,7 @@ export const clockOf = (seconds) =>
 
 /** A voice message or audio file. One that this device cannot play is offered as a file. */
 export default function Recording({ attachment, fileKey, title }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { palette, onLongPress } = useBubble();
   const { playing, currentTime, duration, isBusy, hasFailed, error, toggle } = usePlayback(
     attachment,

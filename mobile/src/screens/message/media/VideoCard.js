@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import { use } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTexts } from '../../../i18n/texts';
 import BubbleCard from '../BubbleCard';
 import { OpenViewerContext } from '../bubbleContext';
 import { Trouble } from './FileCard';
@@ -9,7 +9,7 @@ import { useWithAddress } from './useAddress';
 
 /** Nothing of a video is fetched until it is pressed. */
 export default function VideoCard({ attachment, fileKey, title }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const openViewer = use(OpenViewerContext);
   const { start, isBusy, error } = useWithAddress(attachment, async (getAddress) =>
     openViewer({ key: fileKey, address: await getAddress() }),

@@ -1,6 +1,5 @@
 import Download from 'lucide-react-native/icons/download';
 import X from 'lucide-react-native/icons/x';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppText from '../../../components/AppText';
@@ -8,13 +7,14 @@ import IconButton from '../../../components/IconButton';
 import InlineError from '../../../components/shared/InlineError';
 import Overlay from '../../../components/Overlay';
 import { dateAndTime } from '../../../i18n/dates';
+import { useTexts } from '../../../i18n/texts';
 import { colors, space } from '../../../theme/tokens';
 import { useBubble } from '../bubbleContext';
 import { useOpenFile } from './useAddress';
 
 /** The full screen around a photo or video. `error` is its failure to show, if any. */
 export default function Viewer({ attachment, error, footer, onRetry, onClose, children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const { message } = useBubble();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const opening = useOpenFile(attachment);

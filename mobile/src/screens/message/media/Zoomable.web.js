@@ -1,6 +1,6 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useTexts } from '../../../i18n/texts';
 
 const SCALE = 2.5;
 const [DRAG, SWIPE] = [10, 60];
@@ -39,7 +39,7 @@ function useSwipe(onSwipe) {
  * swipe calls `onSwipe(±1)`.
  */
 export default function Zoomable({ onSwipe, children }) {
-  const { t } = useTranslation();
+  const { t } = useTexts();
   const frame = useRef();
   const [spot, setSpot] = useState(null);
   const swipe = useSwipe(onSwipe);

@@ -54,6 +54,8 @@ test('a very long word and a 12-digit total stay in their places with large text
 
   await expect(mai.getByText(/^The customer has blocked the shop.*by the user/)).toBeVisible();
   expect(await overflowing(mai)).toEqual([]);
+  const box = mai.getByRole('textbox', { name: 'Message' });
+  expect(await box.evaluate((node) => node.scrollHeight - node.clientHeight)).toBe(0);
   expect(await sizeOf('សួស្តី')).toBeGreaterThan(await sizeOf('Hello'));
   for (const path of [`orders/${id}`, `customers/${chat.customerId}`, 'board', 'settings']) {
     await mai.goto(`${shop.url}/app/${path}`);

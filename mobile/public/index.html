@@ -55,6 +55,12 @@
         outline: 2px solid #f8fafc;
         outline-offset: -2px;
       }
+      /* With large text, the reply box's hint would wrap and be cut through. */
+      textarea[rows='1']::placeholder {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
       /* A field shows focus on its frame. */
       input:focus-visible,
       textarea:focus-visible {

@@ -6,6 +6,8 @@ import Tappable from './Tappable';
 // A column is `{title, width or share, isNumber}`. Each row is one button, read as a whole, so the
 // headings are for the eye alone.
 
+export const TABLE_ROW_HEIGHT = 52;
+
 const sizeOf = ({ width, share = 1 }) => (width ? { width } : { flex: share, minWidth: 0 });
 
 /** For a table's list and its headings, which keep the same room for a scrollbar and so line up. */
@@ -58,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    minHeight: 52,
+    minHeight: TABLE_ROW_HEIGHT,
     paddingLeft: space.md,
     paddingRight: space.lg,
     borderLeftWidth: space.xs,

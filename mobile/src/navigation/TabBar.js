@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
 import AppText from '../components/AppText';
 import CountBadge from '../components/CountBadge';
 import Icon from '../components/Icon';
@@ -10,10 +11,17 @@ import { useTexts } from '../i18n/texts';
 import { useInboxCountsQuery } from '../redux/endpoints/conversations';
 import { colors, radius, sizes, space } from '../theme/tokens';
 import { tabScreens } from './screens';
+import { askForTab } from './tabQueries';
 
 const Tab = memo(function Tab({ name, icon, params, count, isCurrent, shape, navigation }) {
   const { t } = useTexts();
+  const dispatch = useDispatch();
   const color = isCurrent ? 'accent' : 'muted';
+
+  function open() {
+    dispatch(askForTab(name));
+    navigation.navigate(name, params);
+  }
 
   return (
     <Tappable
@@ -21,7 +29,7 @@ const Tab = memo(function Tab({ name, icon, params, count, isCurrent, shape, nav
       aria-label={t(`tabs.${name}`)}
       accessibilityHint={count ? t('inbox.unread', { count }) : undefined}
       aria-selected={isCurrent}
-      onPress={() => navigation.navigate(name, params)}
+      onPress={open}
       style={[styles.tab, styles[shape]]}
     >
       <Icon of={icon} size={23} color={color} />

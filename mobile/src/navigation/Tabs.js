@@ -7,7 +7,7 @@ import { later, useLoadAhead } from '../screens/later';
 import { covering } from './covering';
 import { tabScreens } from './screens';
 import TabFrame from './TabFrame';
-import { useTabsFetched } from './useTabsFetched';
+import { useTabsFetched } from './tabQueries';
 
 const Tab = createBottomTabNavigator();
 
@@ -27,27 +27,34 @@ const BACK = Platform.select({
   web: { backBehavior: 'fullHistory', UNSTABLE_router: recordingChats },
 });
 
-export default function Tabs() {
+/** Apart from the navigator, which would otherwise be drawn again whenever one of these is. */
+function Upkeep() {
   useTeamLists();
   useHeldReplyToast();
   useLoadAhead();
   useTabsFetched();
+  return null;
+}
 
+export default function Tabs() {
   return (
-    <Tab.Navigator
-      {...BACK}
-      screenOptions={{ headerShown: false }}
-      screenLayout={covering.layout}
-      layout={(props) => <TabFrame {...props} />}
-      tabBar={() => null}
-    >
-      {tabScreens.map(({ name }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          component={name === 'Inbox' ? InboxScreen : later(name)}
-        />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Upkeep />
+      <Tab.Navigator
+        {...BACK}
+        screenOptions={{ headerShown: false }}
+        screenLayout={covering.layout}
+        layout={(props) => <TabFrame {...props} />}
+        tabBar={() => null}
+      >
+        {tabScreens.map(({ name }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={name === 'Inbox' ? InboxScreen : later(name)}
+          />
+        ))}
+      </Tab.Navigator>
+    </>
   );
 }

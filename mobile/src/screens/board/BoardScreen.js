@@ -18,18 +18,21 @@ const agentOf = ({ agentId }) => agentId;
 // The list stays at its ranks when agents overtake each other.
 const placeOf = (_standing, index) => String(index);
 
+/** No event says that a new month has begun. Apart, so that leaving the Board does not redraw it. */
+function RefetchOnReturn({ period }) {
+  const { refetch } = useBoardQuery(period);
+  const isOnScreen = useIsOnScreen();
+  useEffect(() => {
+    if (isOnScreen) refetch();
+  }, [isOnScreen, period, refetch]);
+  return null;
+}
+
 export default function BoardScreen() {
   const { t } = useTexts();
   const { money } = useMoney();
   const [period, setPeriod] = useState('month');
   const query = useBoardQuery(period);
-  const { refetch } = query;
-  const isOnScreen = useIsOnScreen();
-
-  // No event says that a new month has begun.
-  useEffect(() => {
-    if (isOnScreen) refetch();
-  }, [isOnScreen, period, refetch]);
 
   return (
     <Screen>
@@ -52,6 +55,7 @@ export default function BoardScreen() {
         keyOf={placeOf}
         empty={<EmptyState icon={Trophy} title={t(`board.empty.${period}`)} />}
       />
+      <RefetchOnReturn period={period} />
     </Screen>
   );
 }

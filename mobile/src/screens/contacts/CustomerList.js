@@ -9,7 +9,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import PagedList from '../../components/PagedList';
 import SearchBox from '../../components/SearchBox';
-import { besideScrollbar } from '../../components/Table';
+import { besideScrollbar, TABLE_ROW_HEIGHT } from '../../components/Table';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsDesk } from '../../hooks/useIsWide';
 import { useTabBarRoom } from '../../hooks/useTabBarRoom';
@@ -20,6 +20,8 @@ import { selectOrganization } from '../../redux/session';
 import { sizes, space } from '../../theme/tokens';
 import ContactRow from './ContactRow';
 import { ContactsTableHead, ContactsTableRow } from './ContactsTable';
+
+const CARD_HEIGHT = 80;
 
 const renderRow = ({ item }) => <ContactRow customer={item} />;
 const renderTableRow = ({ item }) => <ContactsTableRow customer={item} />;
@@ -48,6 +50,7 @@ export default function CustomerList() {
         key={search.trim()}
         {...list}
         style={isDesk ? besideScrollbar : undefined}
+        rowHeight={isDesk ? TABLE_ROW_HEIGHT : CARD_HEIGHT}
         renderItem={isDesk ? renderTableRow : renderRow}
         contentContainerStyle={{
           paddingTop: space.xs,

@@ -5,7 +5,7 @@ import ListCard from '../../components/ListCard';
 import PagedList from '../../components/PagedList';
 import Pair from '../../components/Pair';
 import SearchBox from '../../components/SearchBox';
-import { besideScrollbar } from '../../components/Table';
+import { besideScrollbar, TABLE_ROW_HEIGHT } from '../../components/Table';
 import { useIsDesk } from '../../hooks/useIsWide';
 import { useTexts } from '../../i18n/texts';
 import ListScreen from '../panes/ListScreen';
@@ -15,6 +15,8 @@ import OrderRow from './OrderRow';
 import { OrdersTableHead, OrdersTableRow } from './OrdersTable';
 import { useOrderList } from './useOrderList';
 import { useOrderSums } from './useOrderSums';
+
+const CARD_HEIGHT = 88;
 
 const renderRow = ({ item }) => (
   <ListCard>
@@ -47,6 +49,7 @@ export default function OrdersScreen() {
         key={JSON.stringify(filters)}
         {...list}
         style={isDesk ? besideScrollbar : undefined}
+        rowHeight={isDesk ? TABLE_ROW_HEIGHT : CARD_HEIGHT}
         renderItem={isDesk ? renderTableRow : renderRow}
         empty={<EmptyState icon={ClipboardList} {...empty} />}
       />

@@ -8,17 +8,22 @@ import '../redux/endpoints/orders';
 import { selectHasSaved } from '../redux/storage/savedQueries';
 
 const FIRST_SHOWN = {
-  customers: {},
-  customerCount: undefined,
-  orders: {},
-  orderSums: {},
-  board: 'month',
+  Contacts: { customers: {}, customerCount: undefined },
+  Orders: { orders: {}, orderSums: {} },
+  Board: { board: 'month' },
 };
 
-const fetchUnsaved = (dispatch, getState) => {
-  for (const [name, argument] of Object.entries(FIRST_SHOWN))
-    if (!selectHasSaved(getState(), name)) dispatch(api.util.prefetch(name, argument, {}));
+const ask = (name, argument) => api.util.prefetch(name, argument, {});
+
+/** Starts a tab's queries before it is drawn, so that its first render has their saved answers. */
+export const askForTab = (tab) => (dispatch) => {
+  for (const query of Object.entries(FIRST_SHOWN[tab] ?? {})) dispatch(ask(...query));
 };
+
+function fetchUnsaved(dispatch, getState) {
+  for (const [name, argument] of Object.values(FIRST_SHOWN).flatMap(Object.entries))
+    if (!selectHasSaved(getState(), name)) dispatch(ask(name, argument));
+}
 
 /** Fetches what the other tabs open with, unless the device has an earlier answer to show. */
 export function useTabsFetched() {

@@ -101,8 +101,9 @@ export const correctionForm = (country) =>
  * it has `leftOut`. A line on which nothing is typed yet is not one of them.
  */
 export function typedTotal(lines, currency) {
-  const line = z.object(typedLine(currency));
-  const read = lines.map((typed) => line.safeParse(typed).data);
+  const read = lines.map(
+    (typed) => typed.unitPrice && z.object(typedLine(currency)).safeParse(typed).data,
+  );
   const isLeftOut = ({ name, unitPrice }, at) => !read[at] && Boolean(name || unitPrice);
   return {
     total: totalOf(read.filter(Boolean)),

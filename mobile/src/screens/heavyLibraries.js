@@ -1,4 +1,5 @@
 // These are slow to run, and would hold up the first screen that uses them.
+import 'libphonenumber-js/min';
 import 'linkifyjs';
 import 'react-hook-form';
 import 'zod';

@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { MAX_ITEMS } from '../../../../rules/orders.js';
@@ -72,7 +72,7 @@ function Item({ form: { control, setFocus, setValue }, at, onRemove }) {
   );
 }
 
-export default function ItemFields({ form }) {
+function ItemFields({ form }) {
   const { t } = useTexts();
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'items' });
 
@@ -93,6 +93,8 @@ export default function ItemFields({ form }) {
     </>
   );
 }
+
+export default memo(ItemFields);
 
 const styles = StyleSheet.create({
   item: { gap: space.md, padding: space.md },

@@ -1,5 +1,5 @@
 import History from 'lucide-react-native/icons/rotate-ccw';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import Card from '../../components/Card';
@@ -35,7 +35,7 @@ function LastAddress({ form: { control, getValues, setValue }, customer }) {
 }
 
 /** Where an order goes. With the `customer`, where their last one went is offered. */
-export default function RecipientFields({ form, customer }) {
+function RecipientFields({ form, customer }) {
   const { t } = useTexts();
   const { control } = form;
   return (
@@ -70,5 +70,7 @@ export default function RecipientFields({ form, customer }) {
     </>
   );
 }
+
+export default memo(RecipientFields);
 
 const styles = StyleSheet.create({ fields: { gap: space.md, padding: space.md } });

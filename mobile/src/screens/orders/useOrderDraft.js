@@ -34,7 +34,8 @@ export function useOrderDraft({ customer, conversationId, message, original }) {
     return { ...draft, key, messageId: message?.id ?? draft.messageId, values, isRestored: true };
   });
   const form = useForm({
-    resolver: zodResolver(orderForm(currency, country)),
+    // Built when the order is first checked, and not at each render.
+    resolver: (...checked) => zodResolver(orderForm(currency, country))(...checked),
     defaultValues: start.values,
   });
   const { key, clientId, messageId } = start;

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import AppText from '../../components/AppText';
@@ -29,7 +30,7 @@ function AgentLoad({ load: { agentId, chats, waiting }, onPress }) {
 }
 
 /** Who waits at this moment. Each figure opens the Inbox on just those chats. */
-export default function PresentLoad() {
+function PresentLoad() {
   const { t } = useTexts();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -77,5 +78,7 @@ export default function PresentLoad() {
     </View>
   );
 }
+
+export default memo(PresentLoad);
 
 const styles = StyleSheet.create({ section: { gap: space.sm } });

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { useMoney } from '../../hooks/useMoney';
 import { useTexts } from '../../i18n/texts';
 
@@ -15,17 +16,21 @@ const KINDS = {
 
 export const figureNames = Object.keys(KINDS);
 
+const [TENTHS, PERCENT] = [{ maximumFractionDigits: 1 }, { style: 'percent' }];
+
+// Making a format takes far longer than using it, and a report has hundreds of figures.
+const formatOf = weakMapMemoize((language, options) => new Intl.NumberFormat(language, options));
+
 export function useFigures() {
   const { t, i18n } = useTexts();
   const { money } = useMoney();
-  const number = (value, options) => new Intl.NumberFormat(i18n.language, options).format(value);
-  const inUnit = (unit, amount) =>
-    t(`reports.units.${unit}`, { amount: number(amount, { maximumFractionDigits: 1 }) });
+  const number = (value, options) => formatOf(i18n.language, options).format(value);
+  const inUnit = (unit, amount) => t(`reports.units.${unit}`, { amount: number(amount, TENTHS) });
 
   const writers = {
     count: number,
     money,
-    share: (value) => number(value, { style: 'percent' }),
+    share: (value) => number(value, PERCENT),
     duration(seconds) {
       if (seconds < 60) return inUnit('seconds', Math.round(seconds));
       return seconds < 3600 ? inUnit('minutes', seconds / 60) : inUnit('hours', seconds / 3600);

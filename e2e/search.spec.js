@@ -41,3 +41,22 @@ test('the Inbox finds an old line and opens the chat there; the chat has its own
   await button(mai, 'Show in chat').click();
   await expect(shown(mai, 'Paid')).toBeInViewport();
 });
+
+test('a number is marked in its other form, and a result follows an edit and a deletion', async ({
+  shop,
+  phoneOf,
+}) => {
+  const lina = await shop.chat('whatsapp', undefined, 'Call +84 912 345 678 today');
+  const written = lina.latest();
+  await lina.write('Thanks');
+  const mai = await phoneOf('mai');
+
+  await mai.getByRole('searchbox').fill('0912345678');
+  const result = mai.getByRole('link', { name: /Call \+84/ });
+  await expect(result.getByText('84 912 345 678', { exact: true })).toBeVisible();
+
+  await lina.edit(written, 'Call +84 912 345 678 tomorrow');
+  await expect(result).toContainText('tomorrow');
+  await lina.remove(written);
+  await expect(result).toHaveCount(0);
+});

@@ -1,4 +1,4 @@
-import { isDoubtfulPhone, normalisePhone } from './phone.js';
+import { phonesIn } from './phone.js';
 import { digitsOf, fold, localForms } from './search.js';
 
 // Scripts that put no spaces between words: Thai, Lao, Burmese, Khmer, kana and Chinese.
@@ -55,14 +55,15 @@ export function messageTerms(typed) {
   return [...new Set(words)].slice(0, MAX_TERMS);
 }
 
-/** The lists of terms of which a message must hold one. A whole phone number has one for each form. */
+/** The lists of terms of which a message must hold one. A phone number gives one for each of its forms. */
 export function messageReadings(typed, country) {
   const terms = messageTerms(typed);
-  const phoneE164 = normalisePhone(typed, country);
-  if (!phoneE164 || isDoubtfulPhone(phoneE164)) return terms.length > 0 ? [terms] : [];
-  const forms = new Set([phoneE164.slice(1), ...localForms(phoneE164, country)]);
-  forms.delete(terms.join(' '));
-  return [terms, ...[...forms].map((form) => [form])];
+  const [phone] = phonesIn(typed, country);
+  if (!phone) return terms.length > 0 ? [terms] : [];
+  const { phoneE164, start, end } = phone;
+  const words = messageTerms(`${typed.slice(0, start)} ${typed.slice(end)}`);
+  const forms = [phoneE164.slice(1), ...localForms(phoneE164, country)];
+  return [terms, ...forms.filter((form) => !terms.includes(form)).map((form) => [...words, form])];
 }
 
 /** What a message can be found by: its words or caption, and its files' names. */

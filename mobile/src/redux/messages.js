@@ -46,8 +46,17 @@ export const messagesSlice = createSlice({
       }),
   selectors: {
     selectMessages: (state, conversationId) => state.byConversation[conversationId] ?? NONE,
+
+    /** A message that a query gave, or what this device has heard of it since. */
+    selectLatestOf(state, message) {
+      const isIt = ({ id }) => id === message.id;
+      const heard =
+        state.unplaced.findLast(isIt) ??
+        state.byConversation[message.conversationId]?.findLast(isIt);
+      return heard && isNewer(heard, message) ? heard : message;
+    },
   },
 });
 
 export const { messagesReceived } = messagesSlice.actions;
-export const { selectMessages } = messagesSlice.selectors;
+export const { selectLatestOf, selectMessages } = messagesSlice.selectors;

@@ -47,8 +47,15 @@ test('a whole phone number is found in its local and its international form', as
   for (const line of lines.slice(1)) await lina.write(line);
   const newestFirst = lines.slice(0, 3).reverse();
 
-  for (const typed of ['0912345678', '+84912345678', '091 234 5678', '(+84) 912-345-678'])
+  for (const typed of [
+    '0912345678',
+    '+84912345678',
+    '091 234 5678',
+    '(+84) 912-345-678',
+    '84912345678',
+  ])
     expect(await texts(shop.mai, typed), typed).toEqual(newestFirst);
+  expect(await texts(shop.mai, 'sdt +84 912 345 678')).toEqual([lines[1]]);
   const { nextCursor } = await page(shop.mai, '0912345678', '&limit=2');
   expect(await texts(shop.mai, '0912345678', `&cursor=${nextCursor}`)).toEqual([lines[0]]);
 });

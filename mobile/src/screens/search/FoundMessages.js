@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { markedLine, searchedText } from '../../../../rules/messageSearch.js';
 import AppText from '../../components/AppText';
 import Avatar from '../../components/Avatar';
@@ -7,14 +7,18 @@ import Tappable from '../../components/Tappable';
 import { useAgent } from '../../hooks/useAgent';
 import { dayName } from '../../i18n/dates';
 import { useTexts } from '../../i18n/texts';
+import { selectLatestOf } from '../../redux/messages';
 import { messageWanted } from '../../redux/wantedMessage';
 import { colors, space } from '../../theme/tokens';
 import MorePages from './MorePages';
 
 function FoundMessage({ message, terms, onPress }) {
   const { t } = useTexts();
-  const { customer, channel, kind, direction, text, attachments, createdAt } = message;
+  const { customer, channel, kind, direction, createdAt } = message;
+  const { text, attachments, deletedAt } = useSelector((state) => selectLatestOf(state, message));
   const agent = useAgent(message.sentBy);
+  if (deletedAt) return null;
+
   const pieces = markedLine(searchedText(text, attachments), terms);
   const author = direction === 'out' && (agent?.displayName ?? t('search.team'));
   const lead = [author, kind === 'note' && t('search.note')].filter(Boolean).join(' · ');

@@ -1,6 +1,6 @@
 import { addWalkIn, postOrder } from '../server/test/support/records.js';
-import { button } from './records.js';
-import { expect, inboxRow, openTab, test } from './support.js';
+import { button, fillItem } from './records.js';
+import { expect, inboxRow, openChat, openTab, test } from './support.js';
 
 const sized = (width, height) => ({ viewport: { width, height } });
 
@@ -89,4 +89,18 @@ test('the marked row of a table is the order that shows beside it', async ({ sho
 
   await button(mai, 'Back').click();
   await expect(marked).toHaveAccessibleName(/, #1, /);
+});
+
+test('an order can be taken in a window 340 points high', async ({ shop, phoneOf }) => {
+  await addGuests(shop, 1);
+  const mai = await openChat(await phoneOf('mai', sized(640, 340)), 'Guest 0');
+
+  await button(mai, 'New order').click();
+  await expect(mai.getByRole('complementary').getByRole('textbox').first()).toBeInViewport({
+    ratio: 1,
+  });
+  await fillItem(mai, 'Lotus tea', '2', '5');
+  await button(mai, 'Save').click();
+
+  await expect.poll(async () => (await shop.mai.get('/orders')).body.items).toHaveLength(1);
 });

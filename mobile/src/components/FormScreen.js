@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useIsShort } from '../hooks/useIsShort';
 import { space } from '../theme/tokens';
 import AboveKeyboard from './AboveKeyboard';
 import { useReportForm } from './formInFront';
@@ -11,6 +12,8 @@ export default function FormScreen({ header, footer, contentStyle, children }) {
   const isWholeScreen = usePaneAround() === null;
   // A pane is already clear of the keyboard.
   const Frame = isWholeScreen ? AboveKeyboard : Fragment;
+  // A low window has no room to pin it.
+  const isPinned = !useIsShort();
   useReportForm(isWholeScreen);
   return (
     <Screen>
@@ -21,8 +24,9 @@ export default function FormScreen({ header, footer, contentStyle, children }) {
           contentContainerStyle={[styles.fields, contentStyle]}
         >
           {children}
+          {footer && !isPinned ? <View style={styles.end}>{footer}</View> : null}
         </ScrollView>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer && isPinned ? <View style={styles.footer}>{footer}</View> : null}
       </Frame>
     </Screen>
   );
@@ -30,5 +34,6 @@ export default function FormScreen({ header, footer, contentStyle, children }) {
 
 const styles = StyleSheet.create({
   fields: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  end: { gap: space.sm },
   footer: { gap: space.sm, padding: space.lg, paddingTop: space.sm },
 });

@@ -214,7 +214,27 @@ test('a WhatsApp cart fills the items, and is confirmed in the lead’s own word
   await openChat(lead, 'Hồng');
   await button(lead, 'More actions').click();
   await button(lead, 'Make an order').click();
-  await expect(shown(lead, 'To: 0912 345 678 · No address')).toBeVisible();
+  await expect(shown(lead, /^To: .+ · 0912 345 678 · No address$/)).toBeVisible();
   await button(lead, 'Save and send confirmation').click();
   await chat.untilReply('2 × Blue kettle: 24,25\u00a0US$\nPay 24,25\u00a0US$');
+});
+
+test('details that come in several messages add up, and are all said beside Save', async ({
+  shop,
+  phoneOf,
+}) => {
+  const lines = [ADDRESS, '0987654321', 'Trần Nam'];
+  const chat = await shop.chat('whatsapp', { name: 'Mèo' }, lines[0]);
+  for (const line of lines.slice(1)) await chat.write(line);
+  const mai = await openChat(await phoneOf('mai'), 'Mèo');
+  await expect(button(mai, 'More actions')).toHaveCount(3);
+
+  for (const at of lines.keys()) {
+    if (at > 0) await button(mai.getByRole('complementary'), 'Back').click();
+    await button(mai, 'More actions').nth(at).click();
+    await button(mai, 'Make an order').click();
+    await expect(field(mai, 'Address')).toHaveValue(ADDRESS);
+  }
+
+  await expect(shown(mai, `To: Trần Nam · 0987 654 321 · ${ADDRESS}`)).toBeInViewport();
 });

@@ -1,6 +1,6 @@
 // Reads who gets an order, and where, from the words of a customer's message.
 import { phonesIn } from './phone.js';
-import { fold } from './search.js';
+import { nameAmong } from './recipientNames.js';
 
 const anyOf = (...words) => `(?:${words.join('|')})`;
 const PHONE_WORDS = anyOf(
@@ -16,38 +16,41 @@ const PHONE_WORDS = anyOf(
   'mobile',
   'tel',
 );
-const ADDRESS_WORDS = anyOf(
-  'địa chỉ(?: nhận hàng| giao hàng)?',
-  'dia chi',
-  'đ/c',
-  'đc',
-  'dc',
-  'address',
+const ADDRESS_WORDS = anyOf('địa chỉ', 'dia chi', 'đ/c', 'đc', 'dc', 'address');
+const NAME_WORDS = anyOf(
+  'họ (?:và )?tên',
+  'ho (?:va )?ten',
+  'tên',
+  'ten',
+  'người nhận',
+  'nguoi nhan',
+  'name',
 );
-const NAME_WORDS = anyOf('họ (?:và )?tên', 'người nhận', 'tên', 'name');
 const NOTE_WORDS = anyOf('ghi chú', 'ghi chu', 'lưu ý', 'note');
-const FAMILY_NAMES =
-  'nguyen tran le pham hoang huynh phan vu vo dang bui do ho ngo duong ly dinh truong'.split(' ');
+// What may follow any of those, as in "Địa chỉ nhận hàng là".
+const TAIL = `(?: ${anyOf('người nhận', 'nguoi nhan', '(?:nhận|nhan|giao)(?: hàng| hang)?', 'liên hệ')})?(?: là| is)?`;
 
-const PHONE_LABEL = new RegExp(`(?:^|[\\s,;.(])${PHONE_WORDS}(?: là| is)?\\s*[:.-]?\\s*$`, 'iu');
-// Without a colon, đc is as likely to stand for được.
-const ADDRESS_HEADING = new RegExp(`(?:^|[\\s,;.])${ADDRESS_WORDS}(?: là| is)?\\s*:`, 'iu');
-const ADDRESS_LABEL = new RegExp(`^${ADDRESS_WORDS}(?: là| is)?(?:\\s*[:.-]\\s*|\\s+)`, 'iu');
-const NAME_FIELD = new RegExp(`(?:^|[,;.])\\s*${NAME_WORDS}\\s*:\\s*([^,;\\n]+)`, 'imu');
-const NOTE_FIELD = new RegExp(`(?:^|[,;.])\\s*${NOTE_WORDS}\\s*:(.*)`, 'imu');
+const PHONE_LABEL = new RegExp(`(?:^|[\\s,;.(])${PHONE_WORDS}${TAIL}\\s*[:.-]?\\s*$`, 'iu');
+const HEADING = new RegExp(
+  `(?<=^|[\\s,;.•*+-])(?:(?<name>${NAME_WORDS})|(?<address>${ADDRESS_WORDS})|${NOTE_WORDS})${TAIL} ?:`,
+  'giu',
+);
+// Without a colon these count only at the start, since đc is as likely to stand for được.
+const ADDRESS_LABEL = new RegExp(`^${ADDRESS_WORDS}${TAIL}(?:\\s*[.-]\\s*|\\s+)`, 'iu');
+const NAME_LABEL = new RegExp(`^${NAME_WORDS}${TAIL} `, 'iu');
 
 const PHONE_PLACE = '\ufffc';
 
-const partsOf = (text, separator = /[\n,;]/) =>
+// With the bullet of a list.
+const trimmed = (part) => part.replace(/^[\s:.,;–•*+-]+|(?<![\s:.,;–-])[\s:.,;–-]+$/g, '');
+
+const partsOf = (text) =>
   text
-    .split(separator)
-    .map((part) => part.replace(/^[\s:.,;–-]+|[\s:.,;–-]+$/g, ''))
+    .split(/[\n,;]/)
+    .map((part) => trimmed(part).replace(ADDRESS_LABEL, ''))
     .filter(Boolean);
 
-const asOneLine = (text) =>
-  partsOf(text.replaceAll(PHONE_PLACE, ''))
-    .map((part) => part.replace(ADDRESS_LABEL, ''))
-    .join(', ');
+const asOneLine = (parts) => parts.filter((part) => part !== PHONE_PLACE).join(', ');
 
 /** `text` with a line that marks the place of each of its `phones`, and of their labels. */
 const withoutPhones = (text, phones) =>
@@ -59,28 +62,41 @@ const withoutPhones = (text, phones) =>
     return `${before}\n${PHONE_PLACE}\n${rest.slice(end).replace(/^\s*[)/]/, '')}`;
   }, text);
 
-/** Streets are named after people, so a line without a label counts only where a name is expected. */
-function isName(line, at, lines, customerName) {
-  if (!/^[\p{L}\p{M}]+(?: [\p{L}\p{M}]+){0,4}$/u.test(line)) return false;
-  if (fold(line) === fold(customerName)) return true;
-
-  const [before, after = ''] = [lines[at - 1], lines[at + 1]];
-  const others = lines.filter((other) => other !== line);
-  if (!others.some((other) => /\d/.test(other))) return false;
-  const [family, given] = fold(line).split(' ');
-  const isFullName = FAMILY_NAMES.includes(family) && Boolean(given);
-  if (at > 0) return isFullName && before === PHONE_PLACE && !after;
-  if (after === PHONE_PLACE) return isFullName || !/(?:^| )\p{Ll}/u.test(line);
-  return isFullName && /^\d/.test(after.replace(ADDRESS_LABEL, ''));
+/**
+ * `{name, notes, parts, addressAt}`. A labelled name is one part and a note one line; the other
+ * `parts` keep their order, and `addressAt` is where a labelled address begins among them.
+ */
+function byHeadings(text) {
+  const headings = [...text.matchAll(HEADING)];
+  const read = { notes: [], parts: partsOf(text.slice(0, headings[0]?.index)) };
+  for (const [at, { 0: heading, index, groups }] of headings.entries()) {
+    const body = text.slice(index + heading.length, headings[at + 1]?.index).trimStart();
+    if (groups.address) {
+      read.addressAt ??= read.parts.length;
+      read.parts.push(...partsOf(body));
+    } else if (groups.name) {
+      const parts = partsOf(body);
+      if (parts[0] !== PHONE_PLACE) read.name ??= parts.shift();
+      read.parts.push(...parts);
+    } else {
+      const [line, ...lines] = body.replaceAll(`\n${PHONE_PLACE}\n`, '').split('\n');
+      read.notes.push(trimmed(line).replace(/ +/g, ' '));
+      read.parts.push(...partsOf(lines.join('\n')));
+    }
+  }
+  return read;
 }
 
-/** `[name, the rest of the text]` */
-function takeName(text, customerName) {
-  const labelled = NAME_FIELD.exec(text);
-  if (labelled) return [partsOf(labelled[1])[0], text.replace(NAME_FIELD, '\n')];
-  const lines = partsOf(text, '\n');
-  const found = lines.findIndex((line, at) => isName(line, at, lines, customerName));
-  return [lines[found], lines.filter((_, at) => at !== found).join('\n')];
+/** `[name, its index]` */
+function unlabelledName(parts, customerName) {
+  const afterLabel = NAME_LABEL.test(parts[0] ?? '') && parts[0].replace(NAME_LABEL, '');
+  if (afterLabel && /^(?:\p{Lu}[\p{L}\p{M}]*(?: |$)){2,5}$/u.test(afterLabel))
+    return [afterLabel, 0];
+  const at = nameAmong(
+    parts.map((part) => (part === PHONE_PLACE ? null : part)),
+    customerName,
+  );
+  return [parts[at], at];
 }
 
 /**
@@ -90,16 +106,21 @@ function takeName(text, customerName) {
 export function recipientIn(typed, country, customerName = '') {
   const text = typed.normalize('NFC');
   const phones = phonesIn(text, country);
-  const words = withoutPhones(text, phones);
-  const [name, rest] = takeName(words.replace(NOTE_FIELD, '\n'), customerName);
-  const addressAt = Math.max(0, rest.search(ADDRESS_HEADING));
+  const { parts, addressAt = 0, ...labelled } = byHeadings(withoutPhones(text, phones));
+  const [name, nameAt] = labelled.name ? [labelled.name] : unlabelledName(parts, customerName);
+  const partsWhere = (isWanted) =>
+    asOneLine(parts.filter((_, at) => at !== nameAt && isWanted(at)));
   const notes = [
-    asOneLine(rest.slice(0, addressAt)),
-    NOTE_FIELD.exec(words)?.[1].trim(),
+    partsWhere((at) => at < addressAt),
+    ...labelled.notes,
     ...phones.slice(1).map(({ start, end }) => text.slice(start, end)),
   ];
   return {
-    recipient: { name, phoneE164: phones[0]?.phoneE164, address: asOneLine(rest.slice(addressAt)) },
+    recipient: {
+      name,
+      phoneE164: phones[0]?.phoneE164,
+      address: partsWhere((at) => at >= addressAt),
+    },
     deliveryNote: notes.filter(Boolean).join('\n') || undefined,
   };
 }

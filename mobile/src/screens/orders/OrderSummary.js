@@ -10,11 +10,15 @@ import Total from './Total';
 /** The recipient's fields are mostly out of sight, so what they hold is said beside Save. */
 function Destination({ control }) {
   const { t } = useTexts();
-  const { phone, address } = useWatch({ control, name: 'recipient' });
-  const place = [phone.trim() || t('customer.noPhone'), address.trim() || t('orders.noAddress')];
+  const { name, phone, address } = useWatch({ control, name: 'recipient' });
+  const place = [
+    name.trim(),
+    phone.trim() || t('customer.noPhone'),
+    address.trim() || t('orders.noAddress'),
+  ];
   return (
     <AppText variant="caption" color="soft" numberOfLines={2}>
-      {t('orders.goesTo', { place: place.join(' · ').replace(/\s+/g, ' ') })}
+      {t('orders.goesTo', { place: place.filter(Boolean).join(' · ').replace(/\s+/g, ' ') })}
     </AppText>
   );
 }

@@ -43,17 +43,22 @@ export function useOrderDraft({ customer, conversationId, message, original }) {
   const isDropped = useRef(false);
 
   useEffect(() => {
-    let kept = JSON.stringify(form.getValues());
+    let kept;
+    function keepIfChanged(values) {
+      const typed = JSON.stringify(values);
+      if (typed === kept || isDropped.current) return;
+      kept = typed;
+      dispatch(
+        orderDraftChanged({ key, customerId, clientId, messageId, values: JSON.parse(typed) }),
+      );
+    }
+
+    // What a message gave is kept at once, so that details sent in several messages add up.
+    if (messageId) keepIfChanged(form.getValues());
+    else kept = JSON.stringify(form.getValues());
     return form.subscribe({
       formState: { values: true },
-      callback({ values }) {
-        const typed = JSON.stringify(values);
-        if (typed === kept || isDropped.current) return;
-        kept = typed;
-        dispatch(
-          orderDraftChanged({ key, customerId, clientId, messageId, values: JSON.parse(typed) }),
-        );
-      },
+      callback: ({ values }) => keepIfChanged(values),
     });
   }, [form, dispatch, key, customerId, clientId, messageId]);
 

@@ -216,7 +216,7 @@ test('a WhatsApp cart fills the items, and is confirmed in the lead’s own word
   await button(lead, 'Make an order').click();
   await expect(shown(lead, /^To: .+ · 0912 345 678 · No address$/)).toBeVisible();
   await button(lead, 'Save and send confirmation').click();
-  await chat.untilReply('2 × Blue kettle: 24,25\u00a0US$\nPay 24,25\u00a0US$');
+  await chat.untilReply('2 × Blue kettle: $24.25\nPay $24.25');
 });
 
 test('details that come in several messages add up, and are all said beside Save', async ({

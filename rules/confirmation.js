@@ -22,10 +22,11 @@ const WORDING = {
   },
 };
 
-const languageIn = (country) => (country === 'VN' ? 'vi' : 'en');
+// Amounts are written as the text around them would have them.
+const languageOf = (text) => (/[ăđơưạ-ỹ]/iu.test(text.normalize('NFC')) ? 'vi' : 'en');
 
 /** The text of a shop that has not written its own. */
-export const usualConfirmation = ({ country }) => WORDING[languageIn(country)].usual;
+export const usualConfirmation = ({ country }) => WORDING[country === 'VN' ? 'vi' : 'en'].usual;
 
 const SLOT = /{\s*([^{}]*?)\s*}/g;
 
@@ -61,7 +62,7 @@ function fill(text, name, values) {
  * the last items if the whole would be longer than `limit`.
  */
 export function confirmationFor(order, text, { country, currency }, limit) {
-  const language = languageIn(country);
+  const language = languageOf(text);
   const money = (amount) => showMoney(amount, currency, language);
   const { number, total, recipient, deliveryNote } = order;
   const lines = order.items.map((item) => `${itemLine(item)}: ${money(totalOf([item]))}`);

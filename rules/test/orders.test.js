@@ -98,7 +98,7 @@ test('a confirmation drops its empty lines, and its last items if it would be to
     recipient: { name: 'Telegram customer 4821', phoneE164: null, address: 'Huế' },
   };
   const text = 'Thanks {name}! #{number}\n{items}\nPhone: {phone}\nTo: {Address}';
-  const fill = (limit) => confirmationFor(order, text, { country: 'US', currency: 'USD' }, limit);
+  const fill = (limit) => confirmationFor(order, text, { country: 'VN', currency: 'USD' }, limit);
 
   expect(fill(999)).toBe(
     'Thanks! #7\n2 × {total} $&: $10.00\n2 × Cups: $10.00\n2 × Pots: $10.00\nTo: Huế',

@@ -1,5 +1,4 @@
 // These are slow to run, and would hold up the first screen that uses them.
-import 'libphonenumber-js/min';
 import 'linkifyjs';
 import 'react-hook-form';
 import 'zod';

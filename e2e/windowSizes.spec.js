@@ -36,7 +36,7 @@ test('a list keeps its place when the window is widened and narrowed', async ({
   }
 });
 
-test('a window 340 points high shows two whole chats, and every control', async ({
+test('a window 340 points high shows every control and two whole chats, or one if it is narrow', async ({
   shop,
   phoneOf,
 }) => {
@@ -52,6 +52,13 @@ test('a window 340 points high shows two whole chats, and every control', async 
     mai.getByRole('tab', { name: 'Settings' }),
   ])
     await expect(control).toBeInViewport({ ratio: 1 });
+
+  await mai.setViewportSize({ width: 390, height: 340 });
+  const bottomOf = (locator) => locator.evaluate((node) => node.getBoundingClientRect().bottom);
+  await expect(mai.getByRole('tab', { name: 'Settings' })).toHaveText('');
+  expect(await bottomOf(inboxRow(mai, 'Guest 2'))).toBeLessThan(
+    (await mai.getByRole('tablist').boundingBox()).y,
+  );
 });
 
 test('a table’s headings stand over their columns, with a scrollbar and without', async ({

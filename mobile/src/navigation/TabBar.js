@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import AppText from '../components/AppText';
@@ -13,7 +13,16 @@ import { colors, radius, sizes, space } from '../theme/tokens';
 import { tabScreens } from './screens';
 import { askForTab } from './tabQueries';
 
-const Tab = memo(function Tab({ name, icon, params, count, isCurrent, shape, navigation }) {
+const Tab = memo(function Tab({
+  name,
+  icon,
+  params,
+  count,
+  isCurrent,
+  isNamed,
+  shape,
+  navigation,
+}) {
   const { t } = useTexts();
   const dispatch = useDispatch();
   const color = isCurrent ? 'accent' : 'muted';
@@ -33,15 +42,17 @@ const Tab = memo(function Tab({ name, icon, params, count, isCurrent, shape, nav
       style={[styles.tab, styles[shape]]}
     >
       <Icon of={icon} size={23} color={color} />
-      <AppText
-        variant="tiny"
-        font={isCurrent ? 'bold' : undefined}
-        color={color}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-      >
-        {t(`tabs.${name}`)}
-      </AppText>
+      {isNamed ? (
+        <AppText
+          variant="tiny"
+          font={isCurrent ? 'bold' : undefined}
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+        >
+          {t(`tabs.${name}`)}
+        </AppText>
+      ) : null}
       {count ? <CountBadge count={count} style={shape !== 'lowTab' && styles.badge} /> : null}
     </Tappable>
   );
@@ -51,6 +62,7 @@ const Tab = memo(function Tab({ name, icon, params, count, isCurrent, shape, nav
 export default function TabBar({ state, navigation, isRail }) {
   const insets = useSafeAreaInsets();
   const barTab = useIsShort() ? 'lowTab' : 'barTab';
+  const fitsNamesBeside = useWindowDimensions().width >= 2 * sizes.half;
   const { unread } = useInboxCountsQuery(
     { status: 'active' },
     { selectFromResult: ({ data }) => ({ unread: data?.unread }) },
@@ -69,6 +81,7 @@ export default function TabBar({ state, navigation, isRail }) {
             shape={isRail ? 'railTab' : barTab}
             params={state.routes[index].params}
             count={name === 'Inbox' && unread}
+            isNamed={barTab === 'barTab' || fitsNamesBeside}
             isCurrent={index === state.index}
           />
         ))}

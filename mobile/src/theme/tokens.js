@@ -61,7 +61,7 @@ export const sizes = {
   wide: 900,
   desk: 1200,
   short: 480,
-  half: 300,
+  half: 280,
 };
 
 export const glow = { boxShadow: '0 6px 14px rgba(23, 203, 232, 0.35)' };

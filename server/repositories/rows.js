@@ -17,10 +17,6 @@ export function filledIn(blank, fields) {
   return row;
 }
 
-const insert = firstCompiledOnce((db, row, table) =>
-  db.insertInto(table).values(row).returningAll(),
-);
-
 const select = firstCompiledOnce((db, columns, table) =>
   db
     .selectFrom(table)
@@ -36,9 +32,6 @@ const update = firstCompiledOnce((db, { orgId, id, ...changes }, table) =>
     .where('id', '=', id)
     .returning('version'),
 );
-
-/** Adds a row to the organization and returns it whole. */
-export const insertRow = ({ db, orgId }, table, row) => insert(db, { orgId, ...row }, table);
 
 /** The organization's row with these values in a unique key. A missing value matches nothing. */
 export const rowWhere = async ({ db, orgId }, table, columns) =>

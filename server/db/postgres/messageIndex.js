@@ -111,7 +111,6 @@ export const postgresMessageIndex = {
     for (const count of LATEST) {
       const latest = await amongLatest(db, { ...values, chat }, { count, limit });
       if (latest.length === limit) return latest;
-      if (latest.length === 0) break;
     }
     return amongAll(db, values, limit);
   },

@@ -21,7 +21,10 @@ function grouped(about, buildOne, forMany) {
   return gathered({ ...about, statementsFor }, forOne);
 }
 
-/** Any write to `table` that gives nothing. Each stays a statement, but needs no round trip of its own. */
+/**
+ * Any write to `table` that gives nothing. Each stays a statement, but needs no round trip of its
+ * own. A row's `shape` goes to `build` as it does in `compiledOnce`.
+ */
 export function deferredWrite(table, build) {
   const compile = compiler(build);
   const forOne = (db, { shape, ...values }) => compile(db, values, shape);
